@@ -1,0 +1,15 @@
+/** Defaults for new plans and objects. */
+import type { Settings, Units } from '@/types/settings';
+
+export const DEFAULT_HUE = 220;
+
+export const DEFAULT_GRID_MM: Record<Units, number> = { metric: 100, imperial: 152.4 };
+
+export const DEFAULT_SETTINGS: Settings = {
+  units: 'metric',
+  snap45: true,
+  gridMm: DEFAULT_GRID_MM.metric,
+  blueprintTheme: false,
+  defaultWallMm: 100,
+  autoBackup: false,
+};

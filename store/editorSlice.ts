@@ -1,0 +1,118 @@
+/** The open plan, its undo history, and what the user has in hand. */
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+
+import { UNDO_STEPS } from '@/config/limits.config';
+import type { Draft, PanelName, Selection, ToolName, ToolOptions } from '@/types/editor';
+import type { Floor, Plan } from '@/types/plan';
+
+/** The drawing as it stood, and the floor on which it then changed. */
+interface HistoryStep {
+  floors: Floor[];
+  floorId: string;
+}
+
+export interface EditorState {
+  plan: Plan | null;
+  floorId: string;
+  past: HistoryStep[];
+  future: HistoryStep[];
+  /** Edits in a row with the same key, like the steps of a slider, are one undo step. */
+  mergeKey: string | null;
+  tool: ToolName;
+  options: ToolOptions;
+  selection: Selection | null;
+  draft: Draft | null;
+  panel: PanelName | null;
+}
+
+const CLOSED: EditorState = {
+  plan: null,
+  floorId: '',
+  past: [],
+  future: [],
+  mergeKey: null,
+  tool: 'select',
+  options: {
+    roomWalls: true,
+    arc: false,
+    selectMany: false,
+    opening: { kind: 'door', leaf: 'single' },
+    piece: null,
+    keepProportions: false,
+  },
+  selection: null,
+  draft: null,
+  panel: null,
+};
+
+interface FloorsEdit extends HistoryStep {
+  at: string;
+  mergeKey?: string;
+}
+
+/** Reducers work on the plain state: proxying thousands of walls and 200 steps would cost a frame. */
+function plain<Payload = void>(reduce: (state: EditorState, payload: Payload) => Partial<EditorState>) {
+  return (draft: EditorState, action: PayloadAction<Payload>): EditorState => {
+    const state = original(draft) ?? draft;
+    return { ...state, ...reduce(state, action.payload) };
+  };
+}
+
+function travel(state: EditorState, from: 'past' | 'future', at: string): Partial<EditorState> {
+  const step = state[from].at(-1);
+  if (!step || !state.plan) return {};
+  const to = from === 'past' ? 'future' : 'past';
+  return {
+    plan: { ...state.plan, floors: step.floors, modifiedAt: at },
+    floorId: step.floorId,
+    [from]: state[from].slice(0, -1),
+    [to]: [...state[to], { floors: state.plan.floors, floorId: state.floorId }],
+    mergeKey: null,
+    draft: null,
+  };
+}
+
+export const editorSlice = createSlice({
+  name: 'editor',
+  initialState: CLOSED,
+  reducers: {
+    planOpened: plain<Plan>((_, plan) => {
+      const isEmpty = plan.floors.every((floor) => floor.walls.length + floor.rooms.length + floor.furniture.length === 0 && !floor.underlay);
+      return { ...CLOSED, plan, floorId: plan.floors[0].id, tool: isEmpty && !plan.locked ? 'room' : 'select' };
+    }),
+    planClosed: plain(() => CLOSED),
+    /** Changes that Undo leaves alone. */
+    planAmended: plain<Partial<Pick<Plan, 'name' | 'locked'>> & Pick<Plan, 'modifiedAt'>>(({ plan }, change) =>
+      plan ? { plan: { ...plan, ...change } } : {},
+    ),
+    /** Dispatched only by the edit thunks, which pass the change through the gate first. */
+    floorsEdited: plain<FloorsEdit>((state, { floors, floorId, at, mergeKey = null }) => {
+      if (!state.plan) return {};
+      const merges = mergeKey !== null && mergeKey === state.mergeKey;
+      const before = { floors: state.plan.floors, floorId: state.floorId };
+      return {
+        plan: { ...state.plan, floors, modifiedAt: at },
+        floorId,
+        past: merges ? state.past : [...state.past.slice(1 - UNDO_STEPS), before],
+        future: [],
+        mergeKey,
+        draft: null,
+      };
+    }),
+    undone: plain<string>((state, at) => travel(state, 'past', at)),
+    redone: plain<string>((state, at) => travel(state, 'future', at)),
+    toolChosen: plain<ToolName>((_, tool) => ({
+      tool,
+      draft: null,
+      selection: null,
+      panel: tool === 'furniture' ? 'catalog' : null,
+    })),
+    optionsChanged: plain<Partial<ToolOptions>>(({ options }, change) => ({ options: { ...options, ...change } })),
+    /** Selecting something shows its Inspector in place of any other panel. */
+    selected: plain<Selection | null>(({ panel }, selection) => ({ selection, mergeKey: null, panel: selection ? null : panel })),
+    draftChanged: plain<Draft | null>((_, draft) => ({ draft })),
+    panelShown: plain<PanelName | null>((_, panel) => ({ panel })),
+  },
+});
+
+export const editorActions = editorSlice.actions;

@@ -1,0 +1,70 @@
+/** The bundled furniture catalog and the drawings that it yields. */
+import type { Point } from './geometry';
+import type { PieceShape } from './plan';
+
+export type PackId = 'base' | 'wiring' | 'crimeScene';
+
+export interface SizePreset {
+  name: string;
+  width: number;
+  depth: number;
+  seats?: number;
+}
+
+/** Recommended free space on each side of a piece's own edges; 0 where it needs none. */
+export interface Clearance {
+  front: number;
+  back: number;
+  left: number;
+  right: number;
+}
+
+/** Pieces collide only with pieces of their own level, and only `floor` pieces bound a gap. */
+export type PieceLevel = 'under' | 'floor' | 'surface' | 'wall' | 'ceiling';
+
+export interface CatalogEntry {
+  key: string;
+  name: string;
+  category: string;
+  packId: PackId;
+  defaultWidth: number;
+  defaultDepth: number;
+  defaultHeight: number;
+  /** The drawing at default size. */
+  readonly svgPath: string;
+  synonyms: readonly string[];
+  presets: readonly SizePreset[];
+  clearance: Clearance;
+  level: PieceLevel;
+  /** Width and depth are one diameter. */
+  round: boolean;
+}
+
+/** An SVG path command in absolute coordinates. Curves are cubic, so that any transform maps them. */
+export type PathStep = ['M' | 'L', number, number] | ['C', number, number, number, number, number, number] | ['Z'];
+
+/** A piece drawn for one size, centred on the origin with its back up, and mirrored if the piece is. */
+export interface PieceSymbol {
+  /** The piece's own edge, clockwise. */
+  outline: Point[];
+  /** Convex polygons that cover the floor it takes, chairs included. */
+  solids: Point[][];
+  /** Painted in this order. `beneath` (chairs), `body` and `raised` are filled and stroked. */
+  beneath: PathStep[];
+  body: PathStep[];
+  raised: PathStep[];
+  /** Stroked only. */
+  lines: PathStep[];
+  dashed: PathStep[];
+  /** Filled with the line colour. */
+  inked: PathStep[];
+  seats: number;
+  /** The leg sizes in effect, for L and U shapes. */
+  legs: PieceShape['legs'];
+}
+
+/** An entry of My furniture. */
+export interface SavedPiece extends PieceShape {
+  id: string;
+  name: string;
+}

@@ -1,0 +1,66 @@
+/** What the Editor is doing: the tool in hand and what is selected. None of it is stored. */
+import type { Point } from './geometry';
+import type { Floor, Opening, PieceShape } from './plan';
+
+export type ToolName = 'select' | 'wall' | 'room' | 'opening' | 'furniture';
+
+export type PanelName = 'area' | 'catalog' | 'pieces';
+
+export type ObjectKind = 'wall' | 'room' | 'opening' | 'furniture';
+
+export interface Selection {
+  kind: ObjectKind;
+  ids: string[];
+  /** Where the finger was. For a wall it picks the stretch of face whose length is shown. */
+  near?: Point;
+  /** A tapped dimension stands for a room's whole side, though several walls may make it up. */
+  wholeSide?: boolean;
+  /** A typed length moves the other end than it would by default. */
+  flipped?: boolean;
+}
+
+export interface ToolOptions {
+  /** The Room tool builds walls; off, it draws a zone. */
+  roomWalls: boolean;
+  arc: boolean;
+  /** Taps add to the selection, and a drag over empty space selects by box. */
+  selectMany: boolean;
+  opening: Pick<Opening, 'kind' | 'leaf'>;
+  /** The piece that the Furniture tool is carrying to the plan. */
+  piece: (PieceShape & { label: string }) | null;
+  keepProportions: boolean;
+}
+
+/** One wall of a chain. */
+export interface ChainLeg {
+  wallId: string;
+  /** A unit vector. */
+  direction: Point;
+  /** Where it was drawn to. */
+  end: Point;
+  /** Its inside face, where that was typed or rounded to the grid; otherwise `end` decides. */
+  clear: number | null;
+  typed: boolean;
+  /** What `end` snapped to. */
+  hold: 'nothing' | 'guide' | 'wall' | 'corner';
+  bulge: number;
+}
+
+/** Walls drawn one after another. They are solved together, since each corner lengthens the wall before it. */
+export interface ChainDraft {
+  kind: 'chain';
+  /** The floor without the chain's walls. */
+  base: Floor;
+  start: Point;
+  thickness: number;
+  legs: ChainLeg[];
+  closed: boolean;
+}
+
+export interface PolygonDraft {
+  kind: 'polygon';
+  corners: Point[];
+}
+
+/** A tool's unfinished work between two gestures. */
+export type Draft = ChainDraft | PolygonDraft;

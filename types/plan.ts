@@ -1,0 +1,124 @@
+/** The stored plan. Values are immutable: an edit makes new objects, so identity means "unchanged". */
+import type { Curve, Point, Vertex } from './geometry';
+
+/** Stored on its centre line. */
+export interface Wall extends Curve {
+  id: string;
+  floorId: string;
+  thickness: number;
+  hue: number;
+}
+
+export interface Room {
+  id: string;
+  floorId: string;
+  name: string;
+  /** Clockwise on screen, along the wall faces. */
+  polygon: Vertex[];
+  /** Walls standing free inside the room, anticlockwise. */
+  holes: Vertex[][];
+  hue: number;
+  labelVisible: boolean;
+  /**
+   * `enclosed` follows the walls; `zone` keeps its own polygon. `open` has lost a wall and `merged` has
+   * joined a larger room: both wait to give their name back when the space closes again.
+   */
+  kind: 'enclosed' | 'zone' | 'open' | 'merged';
+  /** Left out of the totals, like a courtyard. */
+  excluded: boolean;
+}
+
+export interface Opening {
+  id: string;
+  wallId: string;
+  kind: 'door' | 'window' | 'stairs' | 'other';
+  /** From the wall's start to the opening's centre, along the centre line. */
+  offsetAlongWall: number;
+  width: number;
+  /** The hinge: `left` is the jamb nearer the wall's start. */
+  swing: 'left' | 'right' | 'none';
+  /** The side of the wall that it opens to, seen travelling from start to end on screen. */
+  side: 'left' | 'right';
+  leaf: 'single' | 'double' | 'sliding';
+}
+
+/** What decides a piece's drawing. */
+export interface PieceShape {
+  catalogKey: string;
+  width: number;
+  depth: number;
+  height: number;
+  mirrored: boolean;
+  /** Overrides the seat count that follows from the size. */
+  seats: number | null;
+  /** For L and U shapes: the depth of the leg along the back, and the width of the side leg. */
+  legs: { back: number; side: number } | null;
+}
+
+/** `x, y` is the centre. At rotation 0 the width runs along x and the back is up. */
+export interface FurnitureItem extends PieceShape, Point {
+  id: string;
+  floorId: string;
+  rotation: number;
+  hue: number;
+  label: string;
+}
+
+export interface Measurement {
+  id: string;
+  floorId: string;
+  a: Point;
+  b: Point;
+  source: 'manual' | 'meter';
+}
+
+export interface Note {
+  id: string;
+  floorId: string;
+  kind: 'text' | 'freehand';
+  points: Point[];
+  text: string;
+  hue: number;
+}
+
+export interface Underlay {
+  id: string;
+  floorId: string;
+  /** `underlays/<name>`, in the plan file and in the app's storage alike. */
+  filePath: string;
+  sourceType: 'pdf' | 'image';
+  pageIndex: number;
+  /** Pixels of the stored image; null until calibrated. */
+  pxPerMm: number | null;
+  opacity: number;
+  /** Where the image's top-left corner lies. It turns about that corner. */
+  offset: Point;
+  rotation: number;
+  widthPx: number;
+  heightPx: number;
+}
+
+/** Within each list, later objects lie on top. */
+export interface Floor {
+  id: string;
+  planId: string;
+  name: string;
+  order: number;
+  underlay: Underlay | null;
+  walls: Wall[];
+  rooms: Room[];
+  openings: Opening[];
+  furniture: FurnitureItem[];
+  measurements: Measurement[];
+  notes: Note[];
+}
+
+/** A plan with its whole drawing. */
+export interface Plan {
+  id: string;
+  name: string;
+  createdAt: string;
+  modifiedAt: string;
+  locked: boolean;
+  floors: Floor[];
+}

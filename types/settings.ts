@@ -1,0 +1,13 @@
+/** What the user sets once for all plans. */
+
+export type Units = 'metric' | 'imperial';
+
+export interface Settings {
+  units: Units;
+  snap45: boolean;
+  /** 0 switches the grid off. */
+  gridMm: number;
+  blueprintTheme: boolean;
+  defaultWallMm: number;
+  autoBackup: boolean;
+}
