@@ -1,0 +1,8 @@
+/** The user's settings. */
+import type { Settings } from '@/types/settings';
+
+import { useAppSelector } from './useStore';
+
+export function useSettings(): Settings {
+  return useAppSelector((state) => state.settings);
+}

@@ -1,0 +1,13 @@
+/** What the app knows about a plan without reading its drawing. */
+
+export interface PlanRecord {
+  id: string;
+  name: string;
+  createdAt: string;
+  modifiedAt: string;
+  floorIds: string[];
+  locked: boolean;
+  /** The stored picture's path; null until one has been drawn. */
+  thumbnail: string | null;
+  schemaVersion: number;
+}
