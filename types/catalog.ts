@@ -1,6 +1,7 @@
 /** The bundled furniture catalog and the drawings that it yields. */
 import type { Point } from './geometry';
 import type { PieceShape } from './plan';
+import type { SymbolRecipe } from './symbols';
 
 export type PackId = 'base' | 'wiring' | 'crimeScene';
 
@@ -38,6 +39,21 @@ export interface CatalogEntry {
   level: PieceLevel;
   /** Width and depth are one diameter. */
   round: boolean;
+}
+
+/** An entry as it is written down, before its category is known and its family has drawn it. */
+export interface PieceDefinition extends Omit<CatalogEntry, 'category' | 'packId' | 'svgPath'> {
+  recipe: SymbolRecipe;
+}
+
+export interface CatalogCategory {
+  key: string;
+  name: string;
+  packId: PackId;
+}
+
+export interface CatalogSection extends CatalogCategory {
+  pieces: readonly PieceDefinition[];
 }
 
 /** An SVG path command in absolute coordinates. Curves are cubic, so that any transform maps them. */

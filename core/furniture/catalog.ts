@@ -1,0 +1,36 @@
+/** The bundled catalog: its categories and its entries. */
+import { SECTIONS } from '@/data/catalog';
+import type { CatalogCategory, CatalogEntry } from '@/types/catalog';
+import type { PieceShape } from '@/types/plan';
+import { pathData } from './path';
+import { symbolOf } from './symbols';
+
+export function defaultShape(entry: CatalogEntry): PieceShape {
+  return {
+    catalogKey: entry.key,
+    width: entry.defaultWidth,
+    depth: entry.defaultDepth,
+    height: entry.defaultHeight,
+    mirrored: false,
+    seats: null,
+    legs: null,
+  };
+}
+
+function defaultPath(this: CatalogEntry): string {
+  const { beneath, body, raised, lines, dashed, inked } = symbolOf(defaultShape(this));
+  return pathData([...beneath, ...body, ...raised, ...lines, ...dashed, ...inked]);
+}
+
+export const CATEGORIES: readonly CatalogCategory[] = SECTIONS.map(({ key, name, packId }) => ({ key, name, packId }));
+
+// `svgPath` is defined afterwards, as a getter, so that starting the app draws nothing.
+export const CATALOG: readonly CatalogEntry[] = SECTIONS.flatMap(({ key: category, packId, pieces }) =>
+  pieces.map((piece) => Object.defineProperty({ ...piece, category, packId, svgPath: '' }, 'svgPath', { get: defaultPath })),
+);
+
+const ENTRIES = new Map(CATALOG.map((entry) => [entry.key, entry]));
+
+export function entryOf(key: string): CatalogEntry | undefined {
+  return ENTRIES.get(key);
+}

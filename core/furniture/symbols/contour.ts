@@ -1,0 +1,99 @@
+/** Single subpaths made of lines and cubic curves, and the few ways that symbols build them. */
+import type { PathStep } from '@/types/catalog';
+import type { Point } from '@/types/geometry';
+
+/** The first run is the start point. Each later run is one point for a line, or three for a curve. */
+export type Contour = Point[][];
+
+/** One radius for all corners, or one for each. */
+export type Rounding = number | readonly number[];
+
+/** As a radius, rounds each corner as far as its edges allow, which turns a polygon into a flowing curve. */
+export const SMOOTH = Infinity;
+
+export function pointsOf(coordinates: readonly number[]): Point[] {
+  return Array.from({ length: coordinates.length / 2 }, (_, i) => ({ x: coordinates[2 * i], y: coordinates[2 * i + 1] }));
+}
+
+/** The point at `degrees` clockwise from three o'clock. */
+export function polar(cx: number, cy: number, radius: number, degrees: number): [number, number] {
+  const radians = (degrees * Math.PI) / 180;
+  return [cx + radius * Math.cos(radians), cy + radius * Math.sin(radians)];
+}
+
+function toward(from: Point, to: Point, share: number): Point {
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
+
+/** A polygon or polyline with rounded corners. It never leaves the convex hull of its corners. */
+export function roundedContour(corners: readonly Point[], rounding: Rounding, closed: boolean): Contour {
+  const total = corners.length;
+  const radiusAt = (i: number): number => {
+    if (!closed && (i === 0 || i === total - 1)) return 0;
+    return typeof rounding === 'number' ? rounding : (rounding[i] ?? 0);
+  };
+  const contour: Contour = [];
+  const lineTo = (point: Point): void => {
+    const last = contour[contour.length - 1]?.slice(-1)[0];
+    if (!last || Math.abs(last.x - point.x) + Math.abs(last.y - point.y) > 1e-6) contour.push([point]);
+  };
+
+  corners.forEach((corner, i) => {
+    const radius = radiusAt(i);
+    if (radius <= 0) return lineTo(corner);
+    const [entry, exit] = [(i + total - 1) % total, (i + 1) % total].map((neighbour) => {
+      const edge = Math.hypot(corners[neighbour].x - corner.x, corners[neighbour].y - corner.y);
+      return toward(corner, corners[neighbour], Math.min(radius / edge, radiusAt(neighbour) > 0 ? 0.5 : 1));
+    });
+    const turn = Math.atan2(exit.y - corner.y, exit.x - corner.x) - Math.atan2(corner.y - entry.y, corner.x - entry.x);
+    // The handle length that makes the curve a circular arc where both cuts are equal.
+    const cosine = Math.abs(Math.cos(turn / 2));
+    const pull = ((4 / 3) * cosine) / (1 + cosine);
+    lineTo(entry);
+    contour.push([toward(entry, corner, pull), toward(exit, corner, pull), exit]);
+  });
+  return contour;
+}
+
+/** A circular arc between two angles in degrees, in either direction. */
+export function arcContour(cx: number, cy: number, radius: number, from: number, to: number): Contour {
+  const pieces = Math.max(1, Math.ceil(Math.abs(to - from) / 90));
+  const step = (to - from) / pieces;
+  const handle = (4 / 3) * Math.tan((step * Math.PI) / 720) * radius;
+  const contour: Contour = [pointsOf(polar(cx, cy, radius, from))];
+  for (let i = 0; i < pieces; i++) {
+    const angle = from + i * step;
+    const start = polar(cx, cy, radius, angle);
+    const end = polar(cx, cy, radius, angle + step);
+    contour.push(pointsOf([...polar(...start, handle, angle + 90), ...polar(...end, handle, angle + step - 90), ...end]));
+  }
+  return contour;
+}
+
+export function isClockwise(points: readonly Point[]): boolean {
+  let twiceArea = 0;
+  points.forEach((point, i) => {
+    const next = points[(i + 1) % points.length];
+    twiceArea += point.x * next.y - next.x * point.y;
+  });
+  return twiceArea >= 0;
+}
+
+/** Closed contours come out clockwise, so that overlapping fills add up under the nonzero rule. */
+export function stepsOf(contour: Contour, closed: boolean): PathStep[] {
+  const points = contour.flat();
+  const runs = contour.slice(1).map((run) => run.length);
+  if (closed && !isClockwise(points)) {
+    points.reverse();
+    runs.reverse();
+  }
+  const steps: PathStep[] = [['M', points[0].x, points[0].y]];
+  let next = 1;
+  for (const run of runs) {
+    const [a, b, c] = points.slice(next, next + run);
+    steps.push(run === 1 ? ['L', a.x, a.y] : ['C', a.x, a.y, b.x, b.y, c.x, c.y]);
+    next += run;
+  }
+  if (closed) steps.push(['Z']);
+  return steps;
+}

@@ -1,0 +1,134 @@
+/** What a family draws with: a frame of w × d millimetres, origin at the back left, that maps onto the piece. */
+import type { PieceSymbol } from '@/types/catalog';
+import type { Point } from '@/types/geometry';
+import type { PieceShape } from '@/types/plan';
+import type { FamilyName, FamilyOptions } from '@/types/symbols';
+import { isClockwise, pointsOf, polar } from './contour';
+import { Ink } from './ink';
+
+export type Family<Name extends FamilyName> = (pen: Pen, options: FamilyOptions<Name>) => void;
+
+/** The side of a box that a part turns its back to. */
+export type Side = 'top' | 'right' | 'bottom' | 'left';
+
+const TURN: Record<Side, number> = { top: 0, right: 90, bottom: 180, left: 270 };
+/** A multiple of four, so that a round outline touches its box on every side. */
+const RIM_POINTS = 48;
+/** The default legs of an L or U leave at least a quarter of the piece to the notch. */
+const LEG_SHARE = 0.75;
+
+export class Pen {
+  readonly beneath: Ink;
+  readonly body: Ink;
+  readonly raised: Ink;
+  readonly lines: Ink;
+  readonly dashed: Ink;
+  readonly inked: Ink;
+
+  constructor(
+    private readonly shape: PieceShape,
+    private readonly symbol: PieceSymbol,
+    public w: number,
+    public d: number,
+    public toPiece: (point: Point) => Point,
+  ) {
+    this.beneath = new Ink(this, symbol.beneath);
+    this.body = new Ink(this, symbol.body);
+    this.raised = new Ink(this, symbol.raised);
+    this.lines = new Ink(this, symbol.lines);
+    this.dashed = new Ink(this, symbol.dashed);
+    this.inked = new Ink(this, symbol.inked);
+  }
+
+  /**
+   * The size to draw at, which is at least the size given. A smaller frame gets the drawing shrunk evenly,
+   * so details keep their true size wherever they fit and their proportions where they don't.
+   */
+  size(leastWidth: number, leastDepth: number): [number, number] {
+    const zoom = Math.max(1, leastWidth / this.w, leastDepth / this.d);
+    return this.grid(this.w * zoom, this.d * zoom);
+  }
+
+  /** Lays a w × d grid over the frame, for sculpted things whose every part grows with the whole. */
+  grid(w: number, d: number): [number, number] {
+    const { toPiece } = this;
+    const [scaleX, scaleY] = [this.w / w, this.d / d];
+    this.toPiece = ({ x, y }) => toPiece({ x: x * scaleX, y: y * scaleY });
+    [this.w, this.d] = [w, d];
+    return [w, d];
+  }
+
+  /** Makes the piece round, and gives the radius to draw at, which is also the centre's x and y. */
+  disc(leastRadius: number): number {
+    const radius = Math.max(leastRadius, Math.min(this.w, this.d) / 2);
+    this.grid(2 * radius, 2 * radius);
+    this.outline(Array.from({ length: RIM_POINTS }, (_, i) => polar(radius, radius, radius, (i * 360) / RIM_POINTS)).flat());
+    return radius;
+  }
+
+  /** A pen for a w × d part centred on a point and turned clockwise. */
+  at(cx: number, cy: number, w: number, d: number, degrees = 0): Pen {
+    const { toPiece } = this;
+    const [cos, sin] = polar(0, 0, 1, degrees);
+    return new Pen(this.shape, this.symbol, w, d, ({ x, y }) =>
+      toPiece({ x: cx + (x - w / 2) * cos - (y - d / 2) * sin, y: cy + (x - w / 2) * sin + (y - d / 2) * cos }),
+    );
+  }
+
+  /** A pen for the part that fills a box. */
+  part(x: number, y: number, w: number, h: number, back: Side = 'top'): Pen {
+    const sideways = back === 'left' || back === 'right';
+    return this.at(x + w / 2, y + h / 2, sideways ? h : w, sideways ? w : h, TURN[back]);
+  }
+
+  /** Draws once as given and once mirrored left to right. */
+  both(draw: (side: Pen) => void): void {
+    const { toPiece, w, d } = this;
+    draw(this.part(0, 0, w, d));
+    draw(new Pen(this.shape, this.symbol, w, d, ({ x, y }) => toPiece({ x: w - x, y })));
+  }
+
+  /** Sets the piece's edge. A concave edge also needs the convex polygons that cover it. */
+  outline(edge: readonly number[], convexParts: readonly (readonly number[])[] = [edge]): void {
+    this.symbol.outline = this.polygon(edge);
+    this.symbol.solids = convexParts.map((part) => this.polygon(part));
+  }
+
+  /** Adds this frame to the floor that the piece takes. Call it after the outline is set. */
+  occupy(): void {
+    this.symbol.solids.push(this.polygon(boxCorners(0, 0, this.w, this.d)));
+  }
+
+  /** Records and returns the seat count: the user's, or else the one that suits the size. */
+  seats(natural: number): number {
+    this.symbol.seats = this.shape.seats ?? natural;
+    return this.symbol.seats;
+  }
+
+  /**
+   * Makes the piece an L with its side leg on the left, or a U. Returns the legs in effect and the edge.
+   * Legs are true millimetres, so the frame must not have been resized.
+   */
+  legs(form: 'l' | 'u', usualBack: number, usualSide: number): { back: number; side: number; edge: number[] } {
+    const { w, d } = this;
+    const room = form === 'u' ? w / 2 : w;
+    const wanted = this.shape.legs ?? { back: Math.min(usualBack, d * LEG_SHARE), side: Math.min(usualSide, room * LEG_SHARE) };
+    const back = Math.max(1, Math.min(Math.round(wanted.back), d - 1));
+    const side = Math.max(1, Math.min(Math.round(wanted.side), Math.ceil(room) - 1));
+    const right = form === 'u' ? [w, d, w - side, d, w - side, back] : [w, back];
+    const edge = [0, 0, w, 0, ...right, side, back, side, d, 0, d];
+    const sideLegs = (form === 'u' ? [0, w - side] : [0]).map((x) => boxCorners(x, back, side, d - back));
+    this.outline(edge, [boxCorners(0, 0, w, back), ...sideLegs]);
+    this.symbol.legs = { back, side };
+    return { back, side, edge };
+  }
+
+  private polygon(coordinates: readonly number[]): Point[] {
+    const points = pointsOf(coordinates).map((point) => this.toPiece(point));
+    return isClockwise(points) ? points : points.reverse();
+  }
+}
+
+export function boxCorners(x: number, y: number, w: number, h: number): number[] {
+  return [x, y, x + w, y, x + w, y + h, x, y + h];
+}

@@ -1,0 +1,19 @@
+/** Counting and spacing the parts that a bigger piece has more of. */
+
+/** Past this many repeats in a run, parts grow instead, which bounds the size of every symbol. */
+const MOST_REPEATS = 40;
+
+/** How many parts of about `pitch` make up `length`: at least one. */
+export function countOf(length: number, pitch: number, most = MOST_REPEATS): number {
+  return Math.max(1, Math.min(most, Math.round(length / pitch)));
+}
+
+/** Splits a run into equal cells and visits each with its start, its size and its index. */
+export function cells(start: number, length: number, count: number, visit: (at: number, size: number, i: number) => void): void {
+  for (let i = 0; i < count; i++) visit(start + (length * i) / count, length / count, i);
+}
+
+/** Visits the middle of each of `count` equal cells. */
+export function spread(start: number, length: number, count: number, visit: (middle: number, i: number) => void): void {
+  cells(start, length, count, (at, size, i) => visit(at + size / 2, i));
+}
