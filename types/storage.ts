@@ -11,3 +11,12 @@ export interface PlanRecord {
   thumbnail: string | null;
   schemaVersion: number;
 }
+
+/** A file on its way out of the app. */
+export interface OutgoingFile {
+  /** Any text: it is made safe as a file name. */
+  title: string;
+  extension: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}

@@ -1,0 +1,19 @@
+/** The plan file's constants and limits, and the pace of saving. */
+
+export const MEGABYTE = 1024 * 1024;
+
+export const SCHEMA_VERSION = 1;
+export const PLAN_FILE = { extension: 'floorplan', mimeType: 'application/octet-stream' } as const;
+
+export const FILE_LIMITS = {
+  /** The zip, and equally all that it unpacks to. */
+  totalBytes: 300 * MEGABYTE,
+  drawingBytes: 64 * MEGABYTE,
+  imageBytes: 50 * MEGABYTE,
+  imagePixels: 100_000_000,
+} as const;
+
+export const SAVE_DELAY_MS = 300;
+export const SAVE_RETRY_MS = 2000;
+/** How long the app waits for one stored item before it carries on without it. */
+export const READ_PATIENCE_MS = 3000;
