@@ -1,0 +1,54 @@
+/** Plain tests run in Node; those under __tests__/native run twice, as iOS and as Android. */
+const ESM_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'uuid',
+  'immer',
+  '@reduxjs',
+  'react-redux',
+  'clipper2-ts',
+  'rbush',
+  'quickselect',
+  'polylabel',
+  'tinyqueue',
+  'robust-predicates',
+  'earcut',
+];
+
+const common = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const device = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/native/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/device.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/native/'],
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }] },
+    },
+    device('ios'),
+    device('android'),
+  ],
+};
