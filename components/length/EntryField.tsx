@@ -1,0 +1,85 @@
+/** The input that length and number fields share, with its message and one-tap corrections. */
+import { useContext, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Input } from '@/components/ui/Input';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/components/ui/theme';
+import { useActiveField } from '@/contexts/ActiveFieldContext';
+import { KEEPS_FOCUS, SELECTS_ON_FOCUS } from '@/services/FocusService';
+
+import { RevealContext } from './FieldScroll';
+import { useFieldEntry, type FieldRules } from './useFieldEntry';
+
+export interface FieldLooks {
+  testID?: string;
+  placeholder?: string;
+  hideLabel?: boolean;
+  /** Pass `{ flex: 1 }` to share a row. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function EntryField({ testID, placeholder, hideLabel, style, ...rules }: FieldRules & FieldLooks): ReactElement {
+  const input = useRef<TextInput>(null);
+  const frame = useRef<View>(null);
+  const tracker = useActiveField();
+  const follow = useContext(RevealContext);
+  const entry = useFieldEntry(rules, input);
+  const { objection, isFocused } = entry;
+
+  useEffect(() => (isFocused && frame.current ? follow(frame.current) : undefined), [follow, isFocused]);
+
+  return (
+    <View ref={frame} collapsable={false} onTouchStart={isFocused ? tracker.claimTouch : undefined} style={[styles.field, style]}>
+      <Input
+        {...SELECTS_ON_FOCUS}
+        ref={input}
+        label={rules.label}
+        hideLabel={hideLabel}
+        testID={testID}
+        placeholder={placeholder}
+        value={entry.text}
+        error={objection?.kind === 'refused' ? objection.message : null}
+        inputMode="none"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        // Enter blurs only when the value is taken. Devices read submitBehavior, and the web blurOnSubmit.
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onFocus={entry.handleFocus}
+        onBlur={entry.handleBlur}
+        onChangeText={entry.handleType}
+        onSubmitEditing={entry.handleEnter}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && entry.handleEscape()}
+      />
+      {objection?.kind === 'question' && (
+        <Text role="alert" variant="caption" tone="warning">
+          {objection.message}
+        </Text>
+      )}
+      {!!objection?.offers.length && (
+        <View {...KEEPS_FOCUS} style={styles.offers}>
+          {objection.offers.map(({ label, value }, index) => (
+            <Button
+              key={label}
+              small
+              label={label}
+              tone={index === 0 ? 'tinted' : 'outlined'}
+              onPress={() => entry.handleOffer(value)}
+              style={styles.offer}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { minWidth: 0, gap: SPACE.xs },
+  offers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  offer: { flexGrow: 1 },
+});

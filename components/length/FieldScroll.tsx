@@ -1,0 +1,62 @@
+/** A scroll view that keeps the focused numeric field, and its message, in view as the keypad takes room. */
+import { createContext, useCallback, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+
+import { SPACE } from '@/components/ui/theme';
+
+/** A field passes its view while it is focused, and gets back the way to stop. */
+export const RevealContext = createContext<(field: View) => () => void>(() => () => undefined);
+
+type FieldScrollProps = Omit<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'>;
+
+export function FieldScroll({ children, style, contentContainerStyle, ...rest }: FieldScrollProps): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const target = useRef<View | null>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+
+  const reveal = useCallback((): void => {
+    if (!content.current) return;
+    target.current?.measureLayout(content.current, (_x, y, _width, height) => {
+      const seen = viewport.current;
+      const top = Math.min(y - SPACE.sm, Math.max(seen.top, y + height + SPACE.sm - seen.height));
+      if (seen.height > 0 && top !== seen.top) scroller.current?.scrollTo({ y: Math.max(0, top), animated: false });
+    });
+  }, []);
+
+  const follow = useCallback(
+    (field: View) => {
+      target.current = field;
+      reveal();
+      return () => {
+        if (target.current === field) target.current = null;
+      };
+    },
+    [reveal],
+  );
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...rest}
+      ref={scroller}
+      style={[styles.scroller, style]}
+      contentContainerStyle={styles.content}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        viewport.current.top = nativeEvent.contentOffset.y;
+      }}
+      onLayout={({ nativeEvent }) => {
+        viewport.current.height = nativeEvent.layout.height;
+        reveal();
+      }}
+      onContentSizeChange={reveal}
+    >
+      <View ref={content} collapsable={false} style={contentContainerStyle}>
+        <RevealContext value={follow}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ scroller: { flexShrink: 1 }, content: { flexGrow: 1 } });

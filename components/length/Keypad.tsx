@@ -1,0 +1,124 @@
+/** The on-screen keys for the active numeric field. */
+import { useContext, useEffect, useId, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
+import { usePalette } from '@/components/ui/usePalette';
+import { DockContext, useActiveField } from '@/contexts/ActiveFieldContext';
+import { KEEPS_FOCUS } from '@/services/FocusService';
+import { haptics } from '@/services/HapticsService';
+
+const HIDE = 'Hide keypad';
+const DIGIT_ROWS = [['7', '8', '9'], ['4', '5', '6'], ['1', '2', '3'], [HIDE, '0', '.']];
+const SIDE_ROWS = {
+  length: [['m', "'", 'Backspace'], ['cm', '"', '/'], ['mm', '½', 'Space'], ['Enter']],
+  number: [['Backspace'], ['-'], ['Enter']],
+};
+const ICONS: Partial<Record<string, IconName>> = { Backspace: 'backspace-outline', [HIDE]: 'chevron-down' };
+const FACES: Partial<Record<string, string>> = { "'": 'ft ′', '"': 'in ″', '-': '+/−', Space: 'space' };
+
+function Key({ name }: { name: string }): ReactElement {
+  const palette = usePalette();
+  const tracker = useActiveField();
+  const isDigit = /^[\d.]$/.test(name);
+  const isEnter = name === 'Enter';
+  const icon = ICONS[name];
+  const backgroundColor = isEnter ? palette.accentFill : isDigit ? palette.inset : palette.accentTint;
+
+  const handlePress = (): void => {
+    haptics.tick();
+    if (name === HIDE) tracker.leaveActiveField();
+    else tracker.press(name);
+  };
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={name}
+      tabIndex={-1}
+      onPress={handlePress}
+      style={({ pressed }) => [styles.key, { backgroundColor }, pressed && styles.pressed]}
+    >
+      {icon ? (
+        <Icon name={icon} color={palette.accentText} />
+      ) : (
+        <Text
+          variant={isDigit ? 'heading' : name === 'Space' ? 'tiny' : 'subtitle'}
+          tone={isEnter ? 'onFill' : isDigit ? 'strong' : 'accent'}
+          allowFontScaling={false}
+          selectable={false}
+        >
+          {FACES[name] ?? name}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+function KeyBlock({ rows, flex }: { rows: string[][]; flex: number }): ReactElement {
+  return (
+    <View style={[styles.block, { flex }]}>
+      {rows.map((row) => (
+        <View key={row[0]} style={styles.row}>
+          {row.map((name) => (
+            <Key key={name} name={name} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface KeypadProps {
+  isDefault?: boolean;
+}
+
+/** Draws nothing unless a field in the same Screen or Sheet is active. */
+export function Keypad({ isDefault = false }: KeypadProps): ReactElement | null {
+  const id = useId();
+  const dock = useContext(DockContext);
+  const tracker = useActiveField();
+  const palette = usePalette();
+  const view = useSyncExternalStore(tracker.subscribe, () => (tracker.keypadView()?.id === id ? tracker.keypadView() : null));
+  useEffect(() => tracker.addKeypad({ id, dock, isDefault }), [tracker, id, dock, isDefault]);
+  if (!view) return null;
+
+  return (
+    <View
+      {...KEEPS_FOCUS}
+      testID="keypad"
+      onTouchStart={tracker.claimTouch}
+      style={[styles.keypad, { backgroundColor: palette.card, borderColor: palette.border }]}
+    >
+      <Text testID="keypad-reading" variant="label" tone="normal" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.reading}>
+        {view.reading}
+      </Text>
+      <View style={styles.keys}>
+        <KeyBlock rows={DIGIT_ROWS} flex={3} />
+        <KeyBlock rows={SIDE_ROWS[view.kind]} flex={view.kind === 'length' ? 3 : 1.5} />
+      </View>
+    </View>
+  );
+}
+
+/** Gives the fields inside it a keypad below them, unless they come with a Keypad of their own. */
+export function KeypadDock({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <DockContext value={useId()}>
+      {children}
+      <Keypad isDefault />
+    </DockContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { alignItems: 'center', paddingHorizontal: 6, paddingBottom: SPACE.sm, borderTopWidth: 1 },
+  reading: { paddingVertical: SPACE.xs },
+  keys: { width: '100%', maxWidth: 480, height: 4 * TOUCH + 3 * SPACE.xs, flexDirection: 'row', gap: SPACE.xs },
+  block: { gap: SPACE.xs },
+  row: { flex: 1, flexDirection: 'row', gap: SPACE.xs },
+  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.sm },
+  pressed: { opacity: 0.6, transform: [{ scale: 0.96 }] },
+});

@@ -1,0 +1,147 @@
+/** The life of a numeric field: focus, typed text, commit, and what stands in the way. */
+import { useContext, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+import type { ActiveField } from '@/contexts/activeField';
+import { DockContext, useActiveField } from '@/contexts/ActiveFieldContext';
+import { refused, textAfterKey, type Objection, type Verdict } from '@/core/units/entry';
+import { MAX_LENGTH_TEXT } from '@/core/units/parse';
+import { selectText, takeFocus } from '@/services/FocusService';
+import { haptics } from '@/services/HapticsService';
+
+export type EntrySource = 'manual' | 'meter';
+
+export interface FieldBasics {
+  label: string;
+  /** A returned string refuses the value: it is shown beside the field, and the old value stays. */
+  onCommit: (value: number, source: EntrySource) => string | null | void;
+  /** After a successful Enter, also on an untouched field. */
+  onDone?: () => void;
+  /** Whenever this changes to something truthy, the field takes the focus with its text selected. */
+  focusKey?: string | number | boolean | null;
+}
+
+export interface FieldRules extends FieldBasics {
+  /** The stored value as text. */
+  shown: string;
+  judge: (text: string) => Verdict;
+  /** Only a length field has this. */
+  judgeReading?: (mm: number) => Verdict;
+  describe: (typed: string | null) => string;
+}
+
+interface FieldEntry {
+  text: string;
+  isFocused: boolean;
+  objection: Objection | null;
+  handleFocus: () => void;
+  handleBlur: () => void;
+  handleType: (text: string) => void;
+  handleEnter: () => void;
+  handleOffer: (value: number) => void;
+  handleEscape: () => void;
+}
+
+export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | null>): FieldEntry {
+  const { label, shown, focusKey, judge, judgeReading, describe, onCommit, onDone } = rules;
+  const tracker = useActiveField();
+  const dock = useContext(DockContext);
+  const [isFocused, setFocused] = useState(false);
+  const [draft, setDraft] = useState<string | null>(null);
+  const [objection, setObjection] = useState<Objection | null>(null);
+  // Enter and the blur that it causes both come before the next render, and must not both commit.
+  const pending = useRef<string | null>(null);
+
+  // Typed text belongs to the value that it was typed over, and must not land on another.
+  const subject = `${shown}|${focusKey || ''}`;
+  const [typedOver, setTypedOver] = useState(subject);
+  if (typedOver !== subject) {
+    setTypedOver(subject);
+    setDraft(null);
+    setObjection(null);
+  }
+  useLayoutEffect(() => {
+    pending.current = null;
+  }, [subject]);
+
+  const handleType = (text: string | null): void => {
+    pending.current = text;
+    setDraft(text);
+    setObjection(null);
+  };
+
+  const apply = (verdict: Verdict, source: EntrySource): boolean => {
+    handleType(null);
+    const refusal = verdict.kind === 'accepted' ? onCommit(verdict.value, source) : null;
+    const obstacle = verdict.kind === 'accepted' ? refusal && refused(refusal) : verdict;
+    if (!obstacle) return true;
+    setObjection(obstacle);
+    haptics.warning();
+    return false;
+  };
+
+  const settle = (): boolean => pending.current === null || apply(judge(pending.current), 'manual');
+
+  const finish = (): void => {
+    setObjection(null);
+    setFocused(false);
+    input.current?.blur();
+    onDone?.();
+  };
+
+  const handleEnter = (): void => {
+    // A second Enter must not pass over an open question as if the typed number had been taken.
+    if (objection?.kind !== 'question' && settle()) finish();
+  };
+
+  const actions: Omit<ActiveField, 'dock' | 'kind'> = {
+    settle,
+    press: (key) => {
+      if (key === 'Enter') handleEnter();
+      else handleType(textAfterKey(pending.current ?? '', key).slice(0, MAX_LENGTH_TEXT));
+    },
+    fill: (mm) => judgeReading && apply(judgeReading(mm), 'meter'),
+    leave: () => {
+      settle();
+      setFocused(false);
+      input.current?.blur();
+    },
+  };
+
+  // Registered afresh on every render, so the keypad always calls this render's props.
+  useLayoutEffect(() => {
+    if (!isFocused) return undefined;
+    const field: ActiveField = { ...actions, dock, kind: judgeReading ? 'length' : 'number' };
+    tracker.activate(field, `${label}: ${describe(draft)}`);
+    return () => tracker.deactivate(field);
+  });
+
+  const isUntouched = draft === null;
+  useLayoutEffect(() => {
+    if (isFocused && isUntouched && input.current) selectText(input.current, shown.length);
+  }, [input, isFocused, isUntouched, shown]);
+
+  useEffect(() => {
+    if (focusKey && input.current) takeFocus(input.current);
+  }, [input, focusKey]);
+
+  return {
+    text: draft ?? shown,
+    isFocused,
+    objection,
+    handleType,
+    handleEnter,
+    handleFocus: () => setFocused(true),
+    handleBlur: () => {
+      settle();
+      setFocused(false);
+    },
+    handleOffer: (value) => {
+      if (apply({ kind: 'accepted', value }, 'manual')) finish();
+    },
+    handleEscape: () => {
+      handleType(null);
+      input.current?.blur();
+    },
+  };
+}

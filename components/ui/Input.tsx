@@ -1,0 +1,80 @@
+/** A text input with an uppercase caption and its error beneath. */
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { FONT, RADIUS, SPACE, TOUCH } from './theme';
+import { usePalette } from './usePalette';
+
+interface InputProps extends Omit<TextInputProps, 'style'> {
+  /** The caption and the accessible name. */
+  label: string;
+  hideLabel?: boolean;
+  icon?: IconName;
+  error?: string | null;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ label, hideLabel, icon, error, style, onFocus, onBlur, ...rest }: InputProps): ReactElement {
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const calmBorder = isFocused ? palette.accent : palette.border;
+
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text variant="overline" tone="muted" numberOfLines={1}>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, { backgroundColor: palette.card, borderColor: error ? palette.danger : calmBorder }]}>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color={palette.muted} size={18} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.muted}
+          maxFontSizeMultiplier={1.4}
+          {...rest}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, { color: palette.strong }]}
+        />
+      </View>
+      {!!error && (
+        <Text role="alert" variant="caption" tone="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
+  box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.md, borderWidth: 1.5 },
+  icon: { paddingLeft: SPACE.md, marginRight: -SPACE.xs },
+  input: {
+    flex: 1,
+    width: '100%',
+    minWidth: 0,
+    minHeight: TOUCH,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    fontFamily: FONT.medium,
+    fontSize: 16,
+    // The box's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,92 @@
+/** What sheets and dialogs share: a bottom sheet on a phone, a centred card on a tablet. */
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Appear } from '@/components/interactive/Appear';
+import { FieldScroll } from '@/components/length/FieldScroll';
+import { KeypadDock } from '@/components/length/Keypad';
+import { useWideLayout } from '@/hooks/useWideLayout';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { RADIUS, SPACE } from './theme';
+import { ToastHost } from './ToastHost';
+import { usePalette } from './usePalette';
+
+export interface FrameContent {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** False gives the content the sheet's full height and width, for a list that scrolls itself. */
+  scroll?: boolean;
+  /** The card's width on a tablet. */
+  width?: number;
+}
+
+interface ModalFrameProps extends FrameContent {
+  layer: string;
+  /** A modal that opens over this one. */
+  above?: ReactNode;
+}
+
+export function ModalFrame(props: ModalFrameProps): ReactElement {
+  const { title, onClose, children, footer, scroll = true, width = 480, layer, above } = props;
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const isWide = useWideLayout();
+  const shape = isWide ? [styles.card, { width }] : [styles.sheet, { paddingBottom: insets.bottom }];
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <Appear style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}>
+          <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={onClose} />
+        </Appear>
+        <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+          <View style={[styles.stage, isWide && styles.centred, { paddingTop: insets.top + SPACE.xl }]}>
+            <View style={[styles.panel, shape, !scroll && styles.fill, { backgroundColor: palette.card }]}>
+              <View style={styles.header}>
+                <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton label="Close" icon="close" onPress={onClose} />
+              </View>
+              <KeypadDock>
+                {scroll ? (
+                  <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
+                ) : (
+                  <View style={styles.fill}>{children}</View>
+                )}
+                {!!footer && <View style={styles.content}>{footer}</View>}
+              </KeypadDock>
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+        <ToastHost layer={layer} />
+        {above}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: { alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
+  panel: { flexShrink: 1, overflow: 'hidden' },
+  card: { maxWidth: '100%', borderRadius: RADIUS.lg },
+  sheet: { borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md, paddingTop: SPACE.lg, paddingLeft: SPACE.xl },
+  content: { gap: SPACE.lg, paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl },
+});

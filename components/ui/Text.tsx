@@ -1,0 +1,29 @@
+/** Text in the app's type scale and tones. */
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TYPE } from './theme';
+import { usePalette } from './usePalette';
+
+export const TONE_COLOURS = {
+  strong: 'strong',
+  normal: 'normal',
+  muted: 'muted',
+  accent: 'accentText',
+  good: 'goodText',
+  warning: 'warningText',
+  danger: 'dangerText',
+  onFill: 'onFill',
+} as const;
+
+export type TextTone = keyof typeof TONE_COLOURS;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPE;
+  tone?: TextTone;
+}
+
+export function Text({ variant = 'body', tone = 'strong', style, ...rest }: TextProps): ReactElement {
+  const color = usePalette()[TONE_COLOURS[tone]];
+  return <NativeText maxFontSizeMultiplier={1.6} {...rest} style={[TYPE[variant], { color }, style]} />;
+}

@@ -1,0 +1,26 @@
+/** Everything that the base components need above them. */
+import type { ReactElement, ReactNode } from 'react';
+
+import { ActiveFieldProvider } from '@/contexts/ActiveFieldContext';
+import { DialogProvider } from '@/contexts/DialogContext';
+import { LayerProvider } from '@/contexts/LayerContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+
+import { DialogHost } from './DialogHost';
+import { ToastHost } from './ToastHost';
+
+export function UiProvider({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <LayerProvider>
+      <ToastProvider>
+        <DialogProvider>
+          <ActiveFieldProvider>
+            {children}
+            <DialogHost />
+            <ToastHost />
+          </ActiveFieldProvider>
+        </DialogProvider>
+      </ToastProvider>
+    </LayerProvider>
+  );
+}

@@ -1,0 +1,101 @@
+/** Tracks the numeric field being typed in, and which keypad serves it. */
+
+/** The keypad outlasts a blur briefly, so the tap that caused it lands before the layout moves. */
+const LINGER_MS = 150;
+
+export interface ActiveField {
+  /** The Screen or Sheet that holds the field. */
+  dock: string | null;
+  kind: 'length' | 'number';
+  press: (key: string) => void;
+  /** Takes a laser meter's reading. */
+  fill: (mm: number) => void;
+  /** Commits what was typed, and stays focused. */
+  settle: () => void;
+  /** Commits what was typed, and blurs. */
+  leave: () => void;
+}
+
+interface KeypadPlace {
+  id: string;
+  dock: string | null;
+  /** A dock's own keypad gives way to one that its content places. */
+  isDefault: boolean;
+}
+
+export interface KeypadView {
+  id: string;
+  kind: ActiveField['kind'];
+  reading: string;
+}
+
+export class FieldTracker {
+  private field: ActiveField | null = null;
+  private reading = '';
+  private places: KeypadPlace[] = [];
+  private view: KeypadView | null = null;
+  private linger: ReturnType<typeof setTimeout> | undefined;
+  private isTouchClaimed = false;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly wantsKeypad: boolean) {}
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  keypadView = (): KeypadView | null => this.view;
+
+  activate(field: ActiveField, reading: string): void {
+    this.field = field;
+    this.reading = reading;
+    this.refresh();
+  }
+
+  deactivate(field: ActiveField): void {
+    if (this.field !== field) return;
+    this.field = null;
+    clearTimeout(this.linger);
+    this.linger = setTimeout(() => this.refresh(), LINGER_MS);
+  }
+
+  addKeypad(place: KeypadPlace): () => void {
+    this.places = place.isDefault ? [...this.places, place] : [place, ...this.places];
+    this.refresh();
+    return () => {
+      this.places = this.places.filter((other) => other !== place);
+      this.refresh();
+    };
+  }
+
+  press = (key: string): void => this.field?.press(key);
+
+  /** Gives a reading to the focused length field. False when there is none. */
+  fillActiveField = (mm: number): boolean => {
+    if (this.field?.kind !== 'length') return false;
+    this.field.fill(mm);
+    return true;
+  };
+
+  /** Commits what was typed and puts the keypad away. */
+  leaveActiveField = (): void => this.field?.leave();
+
+  /** The active field and the keypad call this as a touch bubbles through them. */
+  claimTouch = (): void => {
+    this.isTouchClaimed = true;
+  };
+
+  /** Any other touch commits typed text at once, before it can select something else for the text to land on. */
+  touchReachedRoot = (): void => {
+    if (!this.isTouchClaimed) this.field?.settle();
+    this.isTouchClaimed = false;
+  };
+
+  private refresh(): void {
+    const { field, reading } = this;
+    const place = field && this.wantsKeypad ? this.places.find(({ dock }) => dock === field.dock) : undefined;
+    this.view = field && place ? { id: place.id, kind: field.kind, reading } : null;
+    this.listeners.forEach((listener) => listener());
+  }
+}
