@@ -13,3 +13,6 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultWallMm: 100,
   autoBackup: false,
 };
+
+/** New rooms take these in turn. */
+export const ROOM_HUES = [212, 36, 150, 268, 348, 184] as const;

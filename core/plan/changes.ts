@@ -1,0 +1,47 @@
+/** Compares and rewrites the immutable lists of a floor. */
+
+export interface Changes<Item> {
+  /** In the new list only: new objects, and the new versions of changed ones. */
+  added: Item[];
+  removed: Item[];
+}
+
+export function changesBetween<Item>(before: readonly Item[], after: readonly Item[]): Changes<Item> {
+  if (before === after) return { added: [], removed: [] };
+  // Most edits leave most objects at their index, which saves hashing them.
+  const gone = before.filter((item, i) => item !== after[i]);
+  const come = after.filter((item, i) => item !== before[i]);
+  const [goneSet, comeSet] = [new Set(gone), new Set(come)];
+  return { added: come.filter((item) => !goneSet.has(item)), removed: gone.filter((item) => !comeSet.has(item)) };
+}
+
+/** Deep equality of plain data. */
+export function sameValue(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
+  const entries = Object.entries(a);
+  return entries.length === Object.keys(b).length && entries.every(([key, value]) => sameValue(value, Reflect.get(b, key)));
+}
+
+/** The list with `change` applied to the objects that have one of the ids. */
+export function updateById<Item extends { id: string }>(items: Item[], ids: readonly string[], change: (item: Item) => Item): Item[] {
+  const wanted = new Set(ids);
+  return items.map((item) => (wanted.has(item.id) ? change(item) : item));
+}
+
+export function pickById<Item extends { id: string }>(items: readonly Item[], ids: readonly string[]): Item[] {
+  const wanted = new Set(ids);
+  return items.filter(({ id }) => wanted.has(id));
+}
+
+export function removeById<Item extends { id: string }>(items: Item[], ids: readonly string[]): Item[] {
+  const unwanted = new Set(ids);
+  return items.filter(({ id }) => !unwanted.has(id));
+}
+
+/** Moves objects to a place in the stacking order; 0 is the bottom. */
+export function restack<Item extends { id: string }>(items: Item[], ids: readonly string[], layer: number): Item[] {
+  const others = removeById(items, ids);
+  const at = Math.max(0, layer);
+  return [...others.slice(0, at), ...pickById(items, ids), ...others.slice(at)];
+}

@@ -1,0 +1,133 @@
+/** The one way in for every edit, from canvas, Inspector or meter: round, check, then refresh the rooms. */
+import { MAX_COORDINATE, MAX_OBJECTS, PIECE_SIZE, WALL_LENGTH, WALL_THICKNESS } from '@/config/limits.config';
+import type { Point } from '@/types/geometry';
+import type { Floor, FurnitureItem, Measurement, Note, Opening, Room, Wall } from '@/types/plan';
+import type { Units } from '@/types/settings';
+
+import { joinAll } from '../geometry/box';
+import { curveLength } from '../geometry/curve';
+import { clockwise } from '../geometry/polygon';
+import { distance, roundMm, roundPoint, wrapDegrees } from '../geometry/vector';
+import { lengthLabel } from '../units/format';
+import { changesBetween, sameValue } from './changes';
+import { isRefusal, refuse, type Refusal } from './refusal';
+import { reachOf, refreshRooms } from './rooms';
+import { roomBox } from './roomShape';
+
+export interface GateRules {
+  locked: boolean;
+  /** For the wording of refusals. */
+  units: Units;
+}
+
+export const LOCKED = refuse('Layout locked');
+
+const roundWall = (wall: Wall): Wall => ({
+  ...wall,
+  start: roundPoint(wall.start),
+  end: roundPoint(wall.end),
+  bulge: roundMm(wall.bulge),
+  thickness: roundMm(wall.thickness),
+});
+
+const roundRoom = (room: Room): Room => ({
+  ...room,
+  polygon: clockwise(room.polygon.map((vertex) => ({ ...roundPoint(vertex), bulge: roundMm(vertex.bulge) }))),
+  holes: room.holes.map((hole) => hole.map((vertex) => ({ ...roundPoint(vertex), bulge: vertex.bulge }))),
+});
+
+const roundOpening = (opening: Opening): Opening => ({
+  ...opening,
+  offsetAlongWall: roundMm(opening.offsetAlongWall),
+  width: roundMm(opening.width),
+});
+
+const roundPiece = (piece: FurnitureItem): FurnitureItem => ({
+  ...piece,
+  ...roundPoint(piece),
+  width: roundMm(piece.width),
+  depth: roundMm(piece.depth),
+  height: roundMm(piece.height),
+  rotation: wrapDegrees(Math.round(wrapDegrees(piece.rotation) * 1000) / 1000),
+  legs: piece.legs && { back: roundMm(piece.legs.back), side: roundMm(piece.legs.side) },
+});
+
+const roundMeasurement = (measurement: Measurement): Measurement => ({
+  ...measurement,
+  a: roundPoint(measurement.a),
+  b: roundPoint(measurement.b),
+});
+
+const roundNote = (note: Note): Note => ({ ...note, points: note.points.map(roundPoint) });
+
+/** Rounds what changed. An object or list that ends up as it was keeps its identity, so a no-op is no undo step. */
+function rounded<Item extends { id: string }>(before: Item[], after: Item[], round: (item: Item) => Item): Item[] {
+  if (before === after) return before;
+  const { added, removed } = changesBetween(before, after);
+  const old = new Map(removed.map((item) => [item.id, item]));
+  const fresh = new Map(
+    added.map((item) => {
+      const [was, now] = [old.get(item.id), round(item)];
+      return [item, was && sameValue(was, now) ? was : now];
+    }),
+  );
+  const items = after.map((item, i) => (item === before[i] ? item : (fresh.get(item) ?? item)));
+  return items.length === before.length && items.every((item, i) => item === before[i]) ? before : items;
+}
+
+function rangeRefusal(what: string, values: number[], range: { min: number; max: number }, units: Units): Refusal | null {
+  if (values.every((value) => value >= range.min && value <= range.max)) return null;
+  return refuse(`${what} must be between ${lengthLabel(range.min, units)} and ${lengthLabel(range.max, units)}`);
+}
+
+const objectCount = ({ walls, rooms, openings, furniture, measurements, notes }: Floor): number =>
+  walls.length + rooms.length + openings.length + furniture.length + measurements.length + notes.length;
+
+function limitRefusal(before: Floor, after: Floor, units: Units): Refusal | null {
+  const walls = changesBetween(before.walls, after.walls).added;
+  const pieces = changesBetween(before.furniture, after.furniture).added;
+  const points: Point[] = [
+    ...walls.flatMap(({ start, end }) => [start, end]),
+    ...pieces,
+    ...changesBetween(before.rooms, after.rooms).added.flatMap(({ polygon }) => polygon),
+    ...changesBetween(before.measurements, after.measurements).added.flatMap(({ a, b }) => [a, b]),
+    ...changesBetween(before.notes, after.notes).added.flatMap((note) => note.points),
+  ];
+  if (!points.every(({ x, y }) => Math.abs(x) <= MAX_COORDINATE && Math.abs(y) <= MAX_COORDINATE)) {
+    return refuse('That lies too far from the rest of the plan');
+  }
+  if (objectCount(after) > Math.max(MAX_OBJECTS, objectCount(before))) return refuse(`A plan holds at most ${MAX_OBJECTS} objects`);
+  return (
+    rangeRefusal('Wall length', walls.flatMap((wall) => [distance(wall.start, wall.end), curveLength(wall)]), WALL_LENGTH, units) ??
+    rangeRefusal('Wall thickness', walls.map(({ thickness }) => thickness), WALL_THICKNESS, units) ??
+    rangeRefusal('Furniture size', pieces.flatMap(({ width, depth, height }) => [width, depth, height]), PIECE_SIZE, units)
+  );
+}
+
+/** Whether two versions of a floor differ in anything that Lock protects. */
+export const layoutDiffers = (a: Floor, b: Floor): boolean =>
+  a.walls !== b.walls || a.rooms !== b.rooms || a.openings !== b.openings || a.furniture !== b.furniture || a.underlay !== b.underlay;
+
+function withFreshRooms(before: Floor, after: Floor): Floor {
+  const walls = changesBetween(before.walls, after.walls);
+  const rooms = changesBetween(before.rooms, after.rooms);
+  const touchedRooms = [...rooms.added, ...rooms.removed].filter(({ kind }) => kind === 'enclosed');
+  return refreshRooms(after, joinAll([reachOf([...walls.added, ...walls.removed], after.walls), ...touchedRooms.map(roomBox)]));
+}
+
+/** The floor that a proposed edit leads to. It is `before` itself where the edit changes nothing. */
+export function passGate(before: Floor, proposed: Floor | Refusal, { locked, units }: GateRules): Floor | Refusal {
+  if (isRefusal(proposed)) return locked ? LOCKED : proposed;
+  const after: Floor = {
+    ...proposed,
+    walls: rounded(before.walls, proposed.walls, roundWall),
+    rooms: rounded(before.rooms, proposed.rooms, roundRoom),
+    openings: rounded(before.openings, proposed.openings, roundOpening),
+    furniture: rounded(before.furniture, proposed.furniture, roundPiece),
+    measurements: rounded(before.measurements, proposed.measurements, roundMeasurement),
+    notes: rounded(before.notes, proposed.notes, roundNote),
+  };
+  if (!layoutDiffers(before, after) && sameValue(before, after)) return before;
+  if (locked && layoutDiffers(before, after)) return LOCKED;
+  return limitRefusal(before, after, units) ?? withFreshRooms(before, after);
+}

@@ -1,0 +1,9 @@
+/** Why an edit was not made, in words for the user. */
+
+export interface Refusal {
+  refusal: string;
+}
+
+export const refuse = (refusal: string): Refusal => ({ refusal });
+
+export const isRefusal = (result: object): result is Refusal => 'refusal' in result;

@@ -1,0 +1,114 @@
+/** Traces the free floor between wall bodies, and gives its edges back as exact lines and arcs. */
+import type { Box, Point, Vertex } from '@/types/geometry';
+import type { Wall } from '@/types/plan';
+
+import { boxCorners, boxHolds, boxOf, growBox } from '../geometry/box';
+import { subtract } from '../geometry/clip';
+import { arcOf, bulgeTowards, curveLength, locate, pointAlong } from '../geometry/curve';
+import { dropStraightCorners, encloses, fromTopLeft, growRing, shoelace } from '../geometry/polygon';
+import { lowest, spatialSearch } from '../geometry/spatial';
+import { midpoint, roundMm, roundPoint, samePoint } from '../geometry/vector';
+import { solidNear, wallsNear } from './wallBodies';
+
+/** Bodies grow by this much for the trace, so that gaps of up to 2 mm close. The outline then grows back. */
+const WELD_MM = 1.125;
+const CLIPPER_NOISE_MM = 0.15;
+const ON_ARC_MM = 0.6;
+/** A slanted wall that was split at a whole millimetre kinks by up to this much, and is still one side. */
+const STRAIGHT_MM = 0.75;
+const SHARPEST_TIP = 100;
+/** A longer arc has so short a chord that rounding its ends would move it. */
+const LONGEST_SWEEP = 1.2 * Math.PI;
+
+/** The floor lies to the right of every edge. */
+export interface Space {
+  polygon: Vertex[];
+  holes: Vertex[][];
+  /** It runs to the window's edge, so it may go on beyond. */
+  cut: boolean;
+}
+
+/** The face of a curved wall: `left` of its centre line. */
+interface CurvedFace {
+  wall: Wall;
+  left: number;
+}
+
+function faceUnder(faces: CurvedFace[], a: Point, b: Point): CurvedFace | undefined {
+  const middle = midpoint(a, b);
+  return faces.find(({ wall, left }) => {
+    const at = locate(wall, middle);
+    if (Math.abs(at.left - left) > ON_ARC_MM || at.along < -2 || at.along > curveLength(wall) + 2) return false;
+    return [a, b].every((point) => Math.abs(locate(wall, point).left - left) <= ON_ARC_MM);
+  });
+}
+
+function arcVertices({ wall, left }: CurvedFace, start: Point, end: Point): Vertex[] {
+  const from = locate(wall, start).along;
+  const to = locate(wall, end).along;
+  const middle = pointAlong(wall, (from + to) / 2, left);
+  if (Math.abs(to - from) / arcOf(wall).radius > LONGEST_SWEEP) {
+    return [...arcVertices({ wall, left }, start, middle), ...arcVertices({ wall, left }, middle, end)];
+  }
+  return [{ ...start, bulge: roundMm(bulgeTowards(roundPoint(start), roundPoint(end), middle)) }];
+}
+
+/** Turns each run of chords along a curved wall back into an arc. */
+function restoreArcs(points: Point[], faces: CurvedFace[]): Vertex[] {
+  if (!faces.length) return points.map(({ x, y }) => ({ x, y, bulge: 0 }));
+  const count = points.length;
+  const under = points.map((point, i) => faceUnder(faces, point, points[(i + 1) % count]));
+  const starts = points.map((_, i) => i).filter((i) => !under[i] || under[i] !== under[(i + count - 1) % count]);
+  if (starts.length < 2) return restoreArcs(points, []);
+  return starts.flatMap((index, i) => {
+    const face = under[index];
+    return face ? arcVertices(face, points[index], points[starts[(i + 1) % starts.length]]) : [{ ...points[index], bulge: 0 }];
+  });
+}
+
+function exactRing(traced: Point[], curved: readonly Wall[]): Vertex[] {
+  const corners = dropStraightCorners(fromTopLeft(traced), CLIPPER_NOISE_MM);
+  if (corners.length < 3) return [];
+  const points = growRing(corners, WELD_MM, SHARPEST_TIP);
+  const faces = curved.length
+    ? wallsNear(curved, growBox(boxOf(points), 2)).flatMap((wall) => [-1, 1].map((side) => ({ wall, left: (side * wall.thickness) / 2 })))
+    : [];
+  const ring = dropStraightCorners(restoreArcs(points, faces), STRAIGHT_MM, (before, corner) => !before.bulge && !corner.bulge)
+    .map(({ x, y, bulge }) => ({ x: roundMm(x), y: roundMm(y), bulge }));
+  return fromTopLeft(ring.filter((vertex, i) => !samePoint(vertex, ring[(i + 1) % ring.length])));
+}
+
+interface Outline {
+  points: Point[];
+  box: Box;
+  area: number;
+  islands: Point[][];
+}
+
+const outlinesNear = spatialSearch(({ box }: Outline) => box);
+
+const byTopLeft = ([a]: Vertex[], [b]: Vertex[]): number => a.y - b.y || a.x - b.x;
+
+/** Every connected piece of free floor within a window, in reading order. */
+export function traceSpaces(walls: readonly Wall[], window: Box): Space[] {
+  const rings = subtract([boxCorners(window)], solidNear(walls, window, WELD_MM)).map(
+    (points): Outline => ({ points, box: boxOf(points), area: shoelace(points), islands: [] }),
+  );
+  const outlines = rings.filter(({ area }) => area > 0);
+  for (const island of rings.filter(({ area }) => area < 0)) {
+    const around = outlinesNear(outlines, island.box).filter(
+      ({ box, points }) => boxHolds(box, island.box) && encloses(points, midpoint(island.points[0], island.points[1])),
+    );
+    lowest(around, ({ area }) => area)?.islands.push(island.points);
+  }
+  const curved = wallsNear(walls, window).filter(({ bulge }) => bulge);
+  const inner = growBox(window, -0.5);
+  return outlines
+    .map(({ points, box, islands }) => ({
+      polygon: exactRing(points, curved),
+      holes: islands.map((island) => exactRing(island, curved)).filter((ring) => ring.length > 1).sort(byTopLeft),
+      cut: !boxHolds(inner, box),
+    }))
+    .filter(({ polygon }) => polygon.length > 1)
+    .sort((a, b) => byTopLeft(a.polygon, b.polygon));
+}

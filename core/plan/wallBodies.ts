@@ -1,0 +1,99 @@
+/** The solid that walls take up: a band along each centre line, and a mitre outside each shared corner. */
+import { WALL_THICKNESS } from '@/config/limits.config';
+import type { Box, Point } from '@/types/geometry';
+import type { Wall } from '@/types/plan';
+
+import { boxAround, boxHasPoint, boxOf, growBox } from '../geometry/box';
+import { band, curveLength, tangentAlong } from '../geometry/curve';
+import { memoByIdentity } from '../geometry/memo';
+import { dropStraightCorners, growRing } from '../geometry/polygon';
+import { spatialSearch } from '../geometry/spatial';
+import { advance, cross, distance, dot, intersectLines, leftOf, samePoint, scale, sub } from '../geometry/vector';
+
+/** A mitre tip further from its corner than this many thicknesses of the thicker wall is bevelled. */
+export const MITRE_REACH = 2;
+
+export const wallBody = memoByIdentity((wall: Wall): Point[] => band(wall, 0, curveLength(wall), wall.thickness / 2));
+
+export const wallBox = memoByIdentity((wall: Wall): Box => boxOf(wallBody(wall)));
+
+export const wallsNear = spatialSearch(wallBox);
+
+export const wallsById = memoByIdentity((walls: readonly Wall[]) => new Map(walls.map((wall) => [wall.id, wall])));
+
+/** A wall as seen from a point on it. */
+export interface Arm {
+  wall: Wall;
+  /** Leaving that point. */
+  direction: Point;
+}
+
+export const armAt = (wall: Wall, end: 'start' | 'end'): Arm => ({
+  wall,
+  direction: end === 'start' ? tangentAlong(wall, 0) : scale(tangentAlong(wall, curveLength(wall)), -1),
+});
+
+export const wallsEndingAt = (walls: readonly Wall[], corner: Point): Wall[] =>
+  wallsNear(walls, boxAround(corner, 1)).filter(({ start, end }) => samePoint(start, corner) || samePoint(end, corner));
+
+export interface Mitre {
+  walls: [Wall, Wall];
+  /** Convex and clockwise. */
+  points: Point[];
+}
+
+/** Fills the gap of more than 180° that runs clockwise from one arm to the next. */
+function mitreBetween(corner: Point, from: Arm, to: Arm): Mitre {
+  const first = advance(corner, leftOf(from.direction), -from.wall.thickness / 2);
+  const last = advance(corner, leftOf(to.direction), to.wall.thickness / 2);
+  const tip = intersectLines(first, from.direction, last, to.direction);
+  const walls: [Wall, Wall] = [from.wall, to.wall];
+  if (!tip || distance(tip, corner) > MITRE_REACH * Math.max(from.wall.thickness, to.wall.thickness)) {
+    return { walls, points: [corner, first, last] };
+  }
+  // At unequal thickness the tip can lie back along the thicker wall, on the far side of that wall's square end.
+  if (dot(sub(tip, first), from.direction) > 0) return { walls, points: [corner, tip, first, last] };
+  if (dot(sub(tip, last), to.direction) > 0) return { walls, points: [corner, first, last, tip] };
+  return { walls, points: [corner, first, tip, last] };
+}
+
+function mitreAt(corner: Point, walls: Wall[]): Mitre | undefined {
+  const arms = walls
+    .map((wall) => armAt(wall, samePoint(wall.start, corner) ? 'start' : 'end'))
+    .sort((a, b) => Math.atan2(a.direction.y, a.direction.x) - Math.atan2(b.direction.y, b.direction.x));
+  const wide = arms.findIndex((arm, i) => cross(arm.direction, arms[(i + 1) % arms.length].direction) < -1e-9);
+  return wide < 0 ? undefined : mitreBetween(corner, arms[wide], arms[(wide + 1) % arms.length]);
+}
+
+/** One number for each integer point within the plan's limits. */
+const cornerKey = ({ x, y }: Point): number => x * 2 ** 24 + y;
+
+/** The mitres that can reach into a box. */
+export function mitresNear(walls: readonly Wall[], box: Box): Mitre[] {
+  const reach = growBox(box, MITRE_REACH * WALL_THICKNESS.max);
+  const corners = new Map<number, { corner: Point; walls: Wall[] }>();
+  for (const wall of wallsNear(walls, growBox(reach, 1))) {
+    for (const corner of [wall.start, wall.end]) {
+      if (!boxHasPoint(reach, corner)) continue;
+      const known = corners.get(cornerKey(corner));
+      if (known) known.walls.push(wall);
+      else corners.set(cornerKey(corner), { corner, walls: [wall] });
+    }
+  }
+  const mitres: Mitre[] = [];
+  for (const joint of corners.values()) {
+    const mitre = joint.walls.length > 1 && mitreAt(joint.corner, joint.walls);
+    if (mitre) mitres.push(mitre);
+  }
+  return mitres;
+}
+
+/** All the wall solid that reaches into a box, as overlapping clockwise rings, each grown by `weld`. */
+export function solidNear(walls: readonly Wall[], box: Box, weld = 0): Point[][] {
+  const near = wallsNear(walls, growBox(box, 2 * weld));
+  const mitres = mitresNear(walls, box).map(({ points }) => points);
+  if (!weld) return near.map(wallBody).concat(mitres);
+  return near
+    .map((wall) => band(wall, -weld, curveLength(wall) + weld, wall.thickness / 2 + weld))
+    .concat(mitres.map((points) => growRing(dropStraightCorners(points, 1e-3), weld, 2)));
+}

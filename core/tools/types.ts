@@ -1,0 +1,84 @@
+/** What a tool is. Tools are pure: they turn gestures, in plan millimetres, into outcomes. */
+import type { Draft, Selection, ToolName, ToolOptions } from '@/types/editor';
+import type { Box, Point } from '@/types/geometry';
+import type { Floor } from '@/types/plan';
+import type { Settings } from '@/types/settings';
+
+import type { Refusal } from '../plan/refusal';
+
+export interface ToolContext {
+  floor: Floor;
+  settings: Settings;
+  options: ToolOptions;
+  selection: Selection | null;
+  draft: Draft | null;
+  locked: boolean;
+  mmPerPx: number;
+}
+
+export type MarkTone = 'accent' | 'danger' | 'warning' | 'muted';
+
+/** Drawn over the plan, at a constant screen size, and never exported. */
+export type Mark =
+  | { kind: 'line'; points: readonly Point[]; tone: MarkTone; closed?: boolean; dashed?: boolean; bold?: boolean }
+  | { kind: 'area'; rings: readonly (readonly Point[])[]; tone: MarkTone }
+  /** Text in a pill. `away` is a unit vector along which the pill stands clear of `at`. */
+  | { kind: 'tag'; at: Point; text: string; tone: MarkTone; away?: Point }
+  /** `heading` turns an arrow, in degrees. */
+  | { kind: 'handle'; at: Point; shape: 'corner' | 'bend' | 'edge' | 'turn' | 'arrow'; heading?: number }
+  /** A snap cue. The device ticks when one appears. */
+  | { kind: 'snap'; at: Point };
+
+/** While the finger is down an outcome is the preview, and on release the same outcome is applied. */
+export interface Outcome {
+  /** The proposed floor. It passes the gate, which rounds it and refreshes its rooms. */
+  floor?: Floor | Refusal;
+  selection?: Selection | null;
+  draft?: Draft | null;
+  tool?: ToolName;
+  /** Shown during a drag only. */
+  marks?: Mark[];
+  /** The name of the panel's field that should be ready for typing. */
+  focus?: string;
+  /** Told to the user although the edit was made. */
+  notice?: string;
+}
+
+/** Computed from the floor at touch-down. `trail` is the finger's path so far. */
+export type Drag = (to: Point, trail: readonly Point[]) => Outcome;
+
+export interface Tool {
+  tap(at: Point, context: ToolContext): Outcome;
+  /** Null pans the view instead. */
+  drag(from: Point, context: ToolContext): Drag | null;
+  /** What the tool shows for its draft. */
+  marks?(context: ToolContext): Mark[];
+}
+
+/** Something on the selection to tap or drag. The nearest within a finger's reach takes the gesture. */
+export interface Grip {
+  mark: Extract<Mark, { at: Point }>;
+  drag?: (from: Point) => Drag;
+  tap?: () => Outcome;
+}
+
+export interface Hit {
+  selection: Selection;
+  /** From the finger to the object, in millimetres; 0 inside it. */
+  distance: number;
+}
+
+/** How one kind of object answers to selecting. `marks` and `grips` also run on every frame of a drag, on the preview. */
+export interface Selectable {
+  hit(at: Point, context: ToolContext): Hit | null;
+  /** The ids that a selection box takes, for kinds that can be selected together. */
+  within?(box: Box, floor: Floor): string[];
+  marks(selection: Selection, context: ToolContext): Mark[];
+  grips(selection: Selection, context: ToolContext): Grip[];
+  /** Null pans the view instead. */
+  drag(selection: Selection, from: Point, context: ToolContext): Drag | null;
+  nudge(selection: Selection, by: Point, floor: Floor): Floor | Refusal;
+  remove(selection: Selection, floor: Floor): Floor | Refusal;
+  /** What the view must keep in sight. */
+  bounds(selection: Selection, floor: Floor): Box;
+}
