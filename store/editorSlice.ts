@@ -23,6 +23,8 @@ export interface EditorState {
   selection: Selection | null;
   draft: Draft | null;
   panel: PanelName | null;
+  /** The panel's field that was last asked to be ready for typing. `count` makes each request new. */
+  focus: { field: string | null; count: number };
 }
 
 const CLOSED: EditorState = {
@@ -43,6 +45,7 @@ const CLOSED: EditorState = {
   selection: null,
   draft: null,
   panel: null,
+  focus: { field: null, count: 0 },
 };
 
 interface FloorsEdit extends HistoryStep {
@@ -58,6 +61,8 @@ function plain<Payload = void>(reduce: (state: EditorState, payload: Payload) =>
   };
 }
 
+const unfocused = ({ focus }: EditorState): Partial<EditorState> => ({ focus: { ...focus, field: null } });
+
 function travel(state: EditorState, from: 'past' | 'future', at: string): Partial<EditorState> {
   const step = state[from].at(-1);
   if (!step || !state.plan) return {};
@@ -69,6 +74,7 @@ function travel(state: EditorState, from: 'past' | 'future', at: string): Partia
     [to]: [...state[to], { floors: state.plan.floors, floorId: state.floorId }],
     mergeKey: null,
     draft: null,
+    ...unfocused(state),
   };
 }
 
@@ -101,7 +107,8 @@ export const editorSlice = createSlice({
     }),
     undone: plain<string>((state, at) => travel(state, 'past', at)),
     redone: plain<string>((state, at) => travel(state, 'future', at)),
-    toolChosen: plain<ToolName>((_, tool) => ({
+    toolChosen: plain<ToolName>((state, tool) => ({
+      ...unfocused(state),
       tool,
       draft: null,
       selection: null,
@@ -109,9 +116,15 @@ export const editorSlice = createSlice({
     })),
     optionsChanged: plain<Partial<ToolOptions>>(({ options }, change) => ({ options: { ...options, ...change } })),
     /** Selecting something shows its Inspector in place of any other panel. */
-    selected: plain<Selection | null>(({ panel }, selection) => ({ selection, mergeKey: null, panel: selection ? null : panel })),
+    selected: plain<Selection | null>((state, selection) => ({
+      ...unfocused(state),
+      selection,
+      mergeKey: null,
+      panel: selection ? null : state.panel,
+    })),
+    focusRequested: plain<string>(({ focus }, field) => ({ focus: { field, count: focus.count + 1 } })),
     draftChanged: plain<Draft | null>((_, draft) => ({ draft })),
-    panelShown: plain<PanelName | null>((_, panel) => ({ panel })),
+    panelShown: plain<PanelName | null>((state, panel) => ({ ...unfocused(state), panel })),
   },
 });
 

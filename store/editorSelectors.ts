@@ -1,0 +1,17 @@
+/** Reads the open plan. */
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import { liveSelection } from '@/core/plan/selection';
+import type { Floor } from '@/types/plan';
+
+import type { RootState } from './index';
+
+export const selectFloor = ({ editor }: RootState): Floor | null =>
+  editor.plan?.floors.find(({ id }) => id === editor.floorId) ?? null;
+
+/** The selection, less whatever an edit or Undo has removed. */
+export const selectSelection = createSelector(
+  [selectFloor, ({ editor }: RootState) => editor.selection],
+  (floor, selection) => floor && selection && liveSelection(floor, selection),
+  { memoize: lruMemoize, argsMemoize: lruMemoize },
+);
