@@ -1,0 +1,52 @@
+/** Whether a piece runs into a wall, a piece of its own level or a door's swing. */
+import type { Box } from '@/types/geometry';
+import type { Floor, FurnitureItem } from '@/types/plan';
+
+import { growBox } from '../geometry/box';
+import { changesBetween } from '../plan/changes';
+import { MITRE_REACH, wallBox } from '../plan/wallBodies';
+import { anyOverlap, convexBox } from './convex';
+import { pieceBox, pieceSolids, piecesNear } from './footprint';
+import { allSwings, levelOf, swingsNear, wallSolidsNear } from './obstacles';
+
+export type Collision = 'wall' | 'piece' | 'door';
+
+/** The piece need not be on the floor yet. */
+export function collisionOf(floor: Floor, piece: FurnitureItem): Collision | null {
+  const [box, solids, level] = [pieceBox(piece), pieceSolids(piece), levelOf(piece)];
+  if (anyOverlap(solids, wallSolidsNear(floor.walls, box))) return 'wall';
+  // Rugs are laid over each other on purpose.
+  if (level === 'under') return null;
+  const isHit = (other: FurnitureItem): boolean =>
+    other.id !== piece.id && levelOf(other) === level && anyOverlap(solids, pieceSolids(other));
+  if (piecesNear(floor.furniture, box).some(isHit)) return 'piece';
+  return level === 'floor' && anyOverlap(solids, swingsNear(floor, box)) ? 'door' : null;
+}
+
+/** Past this many changes it is quicker to forget every answer. */
+const MOST_CHANGES = 60;
+
+function changedPlaces(before: Floor, after: Floor): Box[] {
+  const both = <Item>(was: readonly Item[], now: readonly Item[]): Item[] => Object.values(changesBetween(was, now)).flat();
+  return [
+    ...both(before.furniture, after.furniture).map(pieceBox),
+    ...both(before.walls, after.walls).map((wall) => growBox(wallBox(wall), MITRE_REACH * wall.thickness)),
+    ...both(allSwings(before.openings, before.walls), allSwings(after.openings, after.walls)).map(convexBox),
+  ];
+}
+
+let answeredFor: Floor | null = null;
+let answers = new WeakMap<FurnitureItem, boolean>();
+
+/** For a piece of the floor. Answers carry over from the floor last asked about, except near what has changed. */
+export function collides(floor: Floor, piece: FurnitureItem): boolean {
+  if (floor !== answeredFor) {
+    const places = answeredFor ? changedPlaces(answeredFor, floor) : [];
+    if (places.length > MOST_CHANGES) answers = new WeakMap();
+    else for (const place of places) for (const near of piecesNear(floor.furniture, place)) answers.delete(near);
+    answeredFor = floor;
+  }
+  const answer = answers.get(piece) ?? collisionOf(floor, piece) !== null;
+  answers.set(piece, answer);
+  return answer;
+}

@@ -1,0 +1,44 @@
+/** Convex polygons: whether two overlap, and how far one can travel before it meets another. */
+import type { Box, Point } from '@/types/geometry';
+
+import { boxesTouch, boxOf } from '../geometry/box';
+import { memoByIdentity } from '../geometry/memo';
+
+export type Convex = readonly Point[];
+
+/** Centres are whole millimetres, so a flush piece can lie this far to either side of a face. */
+export const FLUSH_MM = 1;
+
+export const convexBox = memoByIdentity((points: Convex): Box => boxOf(points));
+
+/** The least and the greatest distance of the points along a unit vector. */
+export function spanAlong(points: readonly Point[], axis: Point): [number, number] {
+  let [low, high] = [Infinity, -Infinity];
+  for (const { x, y } of points) {
+    const along = x * axis.x + y * axis.y;
+    if (along < low) low = along;
+    if (along > high) high = along;
+  }
+  return [low, high];
+}
+
+const normalsOf = memoByIdentity((points: Convex): Point[] =>
+  points.flatMap((from, i) => {
+    const to = points[(i + 1) % points.length];
+    const length = Math.hypot(to.x - from.x, to.y - from.y);
+    return length < 1e-6 ? [] : [{ x: (to.y - from.y) / length, y: (from.x - to.x) / length }];
+  }),
+);
+
+/** Touching flush is not overlapping. */
+export function overlaps(a: Convex, b: Convex): boolean {
+  if (!boxesTouch(convexBox(a), convexBox(b))) return false;
+  const separates = (axis: Point): boolean => {
+    const [[lowA, highA], [lowB, highB]] = [spanAlong(a, axis), spanAlong(b, axis)];
+    return highA - lowB <= FLUSH_MM || highB - lowA <= FLUSH_MM;
+  };
+  return !normalsOf(a).some(separates) && !normalsOf(b).some(separates);
+}
+
+export const anyOverlap = (some: readonly Convex[], others: readonly Convex[]): boolean =>
+  some.some((a) => others.some((b) => overlaps(a, b)));

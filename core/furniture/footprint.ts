@@ -1,0 +1,34 @@
+/** The floor that a piece takes up, in plan coordinates. */
+import type { PieceSymbol } from '@/types/catalog';
+import type { Box, Point } from '@/types/geometry';
+import type { FurnitureItem, PieceShape } from '@/types/plan';
+
+import { boxCorners, boxOf } from '../geometry/box';
+import { memoByIdentity } from '../geometry/memo';
+import { spatialSearch } from '../geometry/spatial';
+import { fromHeading } from '../geometry/vector';
+import { symbolOf } from './symbols';
+
+/** Takes points from a piece's own frame to the plan. */
+export function toPlan(piece: FurnitureItem, points: readonly Point[]): Point[] {
+  const { x: cos, y: sin } = fromHeading(piece.rotation);
+  return points.map(({ x, y }) => ({ x: piece.x + x * cos - y * sin, y: piece.y + x * sin + y * cos }));
+}
+
+const symbolBox = memoByIdentity(({ outline, solids }: PieceSymbol): Box => boxOf([...outline, ...solids.flat()]));
+
+/** The box round a piece and its chairs, in its own frame. */
+export const ownBox = (shape: PieceShape): Box => symbolBox(symbolOf(shape));
+
+/** The piece's own edge, without chairs. */
+export const pieceOutline = memoByIdentity((piece: FurnitureItem): Point[] => toPlan(piece, symbolOf(piece).outline));
+
+/** Convex polygons that cover the piece and its chairs. */
+export const pieceSolids = memoByIdentity((piece: FurnitureItem): Point[][] =>
+  symbolOf(piece).solids.map((solid) => toPlan(piece, solid)),
+);
+
+/** Holds the piece and its chairs. It has room to spare round a turned piece that is not rectangular. */
+export const pieceBox = memoByIdentity((piece: FurnitureItem): Box => boxOf(toPlan(piece, boxCorners(ownBox(piece)))));
+
+export const piecesNear = spatialSearch(pieceBox);

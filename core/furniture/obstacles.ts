@@ -1,0 +1,43 @@
+/** What a piece can run into, as convex polygons. */
+import type { PieceLevel } from '@/types/catalog';
+import type { Box } from '@/types/geometry';
+import type { Floor, Opening, PieceShape, Wall } from '@/types/plan';
+
+import { boxesTouch } from '../geometry/box';
+import { curveLength, flatten, pointAlong } from '../geometry/curve';
+import { memoByIdentity, memoByPair } from '../geometry/memo';
+import { spatialSearch } from '../geometry/spatial';
+import { swingsOf } from '../plan/openingShape';
+import { mitresNear, wallBody, wallsById, wallsNear } from '../plan/wallBodies';
+import { entryOf } from './catalog';
+import { convexBox, type Convex } from './convex';
+
+export const levelOf = ({ catalogKey }: PieceShape): PieceLevel => entryOf(catalogKey)?.level ?? 'floor';
+
+const wallParts = memoByIdentity((wall: Wall): Convex[] => {
+  if (!wall.bulge) return [wallBody(wall)];
+  // The outer face needs the most chords; the inner face takes the same count so that they pair up.
+  const outward = (Math.sign(wall.bulge) * wall.thickness) / 2;
+  const outer = flatten(wall, 0, curveLength(wall), outward);
+  const step = curveLength(wall) / (outer.length - 1);
+  const inner = outer.map((_, i) => pointAlong(wall, i * step, -outward));
+  return outer.slice(1).map((point, i) => [outer[i], point, inner[i + 1], inner[i]]);
+});
+
+export const wallSolidsNear = (walls: readonly Wall[], box: Box): Convex[] =>
+  [...wallsNear(walls, box).flatMap(wallParts), ...mitresNear(walls, box).map(({ points }) => points)].filter((solid) =>
+    boxesTouch(convexBox(solid), box),
+  );
+
+const swingsOn = memoByPair(swingsOf);
+
+export const allSwings = memoByPair((openings: readonly Opening[], walls: readonly Wall[]): Convex[] =>
+  openings.flatMap((opening) => {
+    const wall = wallsById(walls).get(opening.wallId);
+    return wall ? swingsOn(wall, opening) : [];
+  }),
+);
+
+const solidsNear = spatialSearch(convexBox);
+
+export const swingsNear = ({ openings, walls }: Floor, box: Box): Convex[] => solidsNear(allSwings(openings, walls), box);
