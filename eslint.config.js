@@ -70,5 +70,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['scripts/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   ...layerRules,
 ]);

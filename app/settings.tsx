@@ -1,0 +1,13 @@
+/** The Settings tab. */
+import type { ReactElement } from 'react';
+
+import { DrawingSettings } from '@/components/settings/DrawingSettings';
+import { Screen } from '@/components/ui/Screen';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen title="Settings" scroll>
+      <DrawingSettings />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+/** The navigator. */
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { TabBar, type TabIcon } from '@/components/shell/TabBar';
+import { Screen } from '@/components/ui/Screen';
+import { usePalette } from '@/components/ui/usePalette';
+import type { TabRoutes } from '@/types/navigation';
+
+import { SettingsScreen } from './settings';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_ICONS: Record<keyof TabRoutes, TabIcon> = { Plans: 'albums', Editor: 'create', Settings: 'settings' };
+
+const PlansScreen = (): ReactElement => <Screen title="Plans">{null}</Screen>;
+const EditorScreen = (): ReactElement => <Screen title="Editor">{null}</Screen>;
+
+export function Tabs(): ReactElement {
+  const palette = usePalette();
+  return (
+    <NavigationContainer theme={palette.isDark ? DarkTheme : DefaultTheme} documentTitle={{ enabled: false }}>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: palette.page } }}
+        tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
+      >
+        <Tab.Screen name="Plans" component={PlansScreen} />
+        <Tab.Screen name="Editor" component={EditorScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,81 @@
+/** Units, snapping, grid and the thickness of new walls. */
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LengthField } from '@/components/length/LengthField';
+import { Segmented } from '@/components/ui/Segmented';
+import { SettingRow, SwitchRow } from '@/components/ui/SettingRow';
+import { usePalette } from '@/components/ui/usePalette';
+import { DEFAULT_GRID_MM } from '@/config/plan.config';
+import { MM_PER } from '@/core/units/scale';
+import { useSettings } from '@/hooks/useSettings';
+import { useAppDispatch } from '@/hooks/useStore';
+import { settingsActions } from '@/store/settingsSlice';
+import type { Settings, Units } from '@/types/settings';
+
+import { SettingsGroup } from './SettingsGroup';
+
+const UNIT_OPTIONS = [
+  { value: 'metric', label: 'Metric' },
+  { value: 'imperial', label: 'Imperial' },
+] as const;
+
+const UNIT_DETAILS: Record<Units, string> = { metric: 'Metres and m²', imperial: 'Feet, inches and ft²' };
+
+const OFF = { value: 0, label: 'Off' };
+const GRID_OPTIONS: Record<Units, { value: number; label: string }[]> = {
+  metric: [OFF, { value: 10, label: '1 cm' }, { value: 50, label: '5 cm' }, { value: DEFAULT_GRID_MM.metric, label: '10 cm' }, { value: 500, label: '50 cm' }],
+  imperial: [
+    OFF,
+    { value: MM_PER.in, label: '1 in' },
+    { value: 76.2, label: '3 in' },
+    { value: DEFAULT_GRID_MM.imperial, label: '6 in' },
+    { value: MM_PER.ft, label: '1 ft' },
+  ],
+};
+
+export function DrawingSettings(): ReactElement {
+  const { units, snap45, gridMm, defaultWallMm } = useSettings();
+  const dispatch = useAppDispatch();
+  const palette = usePalette();
+  const change = (changed: Partial<Settings>): void => void dispatch(settingsActions.changed(changed));
+
+  return (
+    <>
+      <SettingsGroup title="Measuring">
+        <SettingRow icon="resize-outline" label="Units" detail={UNIT_DETAILS[units]}>
+          <Segmented label="Units" options={UNIT_OPTIONS} value={units} onChange={(value) => change({ units: value })} style={styles.choices} />
+        </SettingRow>
+      </SettingsGroup>
+      <SettingsGroup title="Drawing">
+        <SwitchRow
+          icon="magnet-outline"
+          iconColor={palette.danger}
+          label="45° snapping"
+          detail="Straightens a wall drawn within 5°"
+          value={snap45}
+          onChange={(value) => change({ snap45: value })}
+        />
+        <SettingRow divided icon="grid-outline" iconColor={palette.good} label="Grid" detail="Rounds what you drag, never what you type">
+          <Segmented label="Grid" options={GRID_OPTIONS[units]} value={gridMm} onChange={(value) => change({ gridMm: value })} style={styles.choices} />
+        </SettingRow>
+        <SettingRow divided icon="square-outline" iconColor={palette.warning} label="Wall thickness" detail="For new walls">
+          <LengthField
+            hideLabel
+            label="Default wall thickness"
+            testID="field-default-thickness"
+            role="thickness"
+            valueMm={defaultWallMm}
+            onCommit={(mm) => change({ defaultWallMm: mm })}
+            style={styles.thickness}
+          />
+        </SettingRow>
+      </SettingsGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexBasis: 300, flexGrow: 0.01, flexShrink: 1 },
+  thickness: { width: 128 },
+});

@@ -1,0 +1,68 @@
+/** The bottom tabs: outline icons, with the active one filled on a tinted patch. */
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Tappable } from '@/components/interactive/Tappable';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
+import { usePalette } from '@/components/ui/usePalette';
+import { useActiveField, useKeypadOpen } from '@/contexts/ActiveFieldContext';
+import { useWideLayout } from '@/hooks/useWideLayout';
+
+const SHORT_WINDOW = 500;
+
+export type TabIcon = 'albums' | 'create' | 'bag-handle' | 'settings';
+
+interface TabBarProps extends BottomTabBarProps {
+  icons: Record<string, TabIcon>;
+}
+
+export function TabBar({ state, navigation, insets, icons }: TabBarProps): ReactElement {
+  const palette = usePalette();
+  const { leaveActiveField } = useActiveField();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const isWide = useWideLayout();
+  const givesWayToKeypad = useKeypadOpen() && (isShort || !isWide);
+  const ground = { backgroundColor: palette.card, borderColor: palette.border, paddingBottom: insets.bottom };
+  if (givesWayToKeypad) return <View style={ground} />;
+
+  const handlePress = (name: string): void => {
+    leaveActiveField();
+    navigation.navigate(name);
+  };
+
+  return (
+    <View role="tablist" style={[styles.bar, ground]}>
+      {state.routes.map(({ key, name }, index) => {
+        const isActive = index === state.index;
+        const color = isActive ? palette.accentText : palette.muted;
+        return (
+          <Tappable
+            key={key}
+            role="tab"
+            aria-label={name}
+            aria-selected={isActive}
+            onPress={() => handlePress(name)}
+            style={[styles.tab, isShort && styles.shortTab]}
+          >
+            <View style={[styles.patch, isActive && { backgroundColor: palette.accentTint }]}>
+              <Icon name={isActive ? icons[name] : `${icons[name]}-outline`} color={color} size={24} />
+            </View>
+            <Text variant="tiny" maxFontSizeMultiplier={1.3} style={{ color }}>
+              {name}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: StyleSheet.hairlineWidth },
+  tab: { flex: 1, maxWidth: 160, height: 64, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  shortTab: { height: TOUCH, flexDirection: 'row', gap: SPACE.xs },
+  patch: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.sm },
+});
