@@ -7,20 +7,16 @@ import { changesBetween } from '../plan/changes';
 import { MITRE_REACH, wallBox } from '../plan/wallBodies';
 import { anyOverlap, convexBox } from './convex';
 import { pieceBox, pieceSolids, piecesNear } from './footprint';
-import { allSwings, levelOf, swingsNear, wallSolidsNear } from './obstacles';
+import { allSwings, levelOf, neighboursOf, swingsNear, wallSolidsNear } from './obstacles';
 
 export type Collision = 'wall' | 'piece' | 'door';
 
 /** The piece need not be on the floor yet. */
 export function collisionOf(floor: Floor, piece: FurnitureItem): Collision | null {
-  const [box, solids, level] = [pieceBox(piece), pieceSolids(piece), levelOf(piece)];
+  const [box, solids] = [pieceBox(piece), pieceSolids(piece)];
   if (anyOverlap(solids, wallSolidsNear(floor.walls, box))) return 'wall';
-  // Rugs are laid over each other on purpose.
-  if (level === 'under') return null;
-  const isHit = (other: FurnitureItem): boolean =>
-    other.id !== piece.id && levelOf(other) === level && anyOverlap(solids, pieceSolids(other));
-  if (piecesNear(floor.furniture, box).some(isHit)) return 'piece';
-  return level === 'floor' && anyOverlap(solids, swingsNear(floor, box)) ? 'door' : null;
+  if (neighboursOf(floor, piece, box).some((other) => anyOverlap(solids, pieceSolids(other)))) return 'piece';
+  return levelOf(piece) === 'floor' && anyOverlap(solids, swingsNear(floor, box)) ? 'door' : null;
 }
 
 /** Past this many changes it is quicker to forget every answer. */

@@ -1,4 +1,4 @@
-/** Convex polygons: whether two overlap, and how far one can travel before it meets another. */
+/** Convex polygons: their extents, and whether two overlap. */
 import type { Box, Point } from '@/types/geometry';
 
 import { boxesTouch, boxOf } from '../geometry/box';
@@ -6,8 +6,10 @@ import { memoByIdentity } from '../geometry/memo';
 
 export type Convex = readonly Point[];
 
-/** Centres are whole millimetres, so a flush piece can lie this far to either side of a face. */
-export const FLUSH_MM = 1;
+/** Centres are whole millimetres, so flush pieces can lie this far into each other: less where they stand upright. */
+export const FLUSH_MM = 1.5;
+
+export const isUpright = ({ x, y }: Point): boolean => Math.abs(x * y) < 1e-9;
 
 export const convexBox = memoByIdentity((points: Convex): Box => boxOf(points));
 
@@ -35,7 +37,7 @@ export function overlaps(a: Convex, b: Convex): boolean {
   if (!boxesTouch(convexBox(a), convexBox(b))) return false;
   const separates = (axis: Point): boolean => {
     const [[lowA, highA], [lowB, highB]] = [spanAlong(a, axis), spanAlong(b, axis)];
-    return highA - lowB <= FLUSH_MM || highB - lowA <= FLUSH_MM;
+    return Math.min(highA - lowB, highB - lowA) <= (isUpright(axis) ? FLUSH_MM / 2 : FLUSH_MM);
   };
   return !normalsOf(a).some(separates) && !normalsOf(b).some(separates);
 }

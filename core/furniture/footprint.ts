@@ -3,8 +3,9 @@ import type { PieceSymbol } from '@/types/catalog';
 import type { Box, Point } from '@/types/geometry';
 import type { FurnitureItem, PieceShape } from '@/types/plan';
 
-import { boxCorners, boxOf } from '../geometry/box';
+import { boxCentre, boxCorners, boxOf } from '../geometry/box';
 import { memoByIdentity } from '../geometry/memo';
+import { encloses } from '../geometry/polygon';
 import { spatialSearch } from '../geometry/spatial';
 import { fromHeading } from '../geometry/vector';
 import { symbolOf } from './symbols';
@@ -27,6 +28,14 @@ export const pieceOutline = memoByIdentity((piece: FurnitureItem): Point[] => to
 export const pieceSolids = memoByIdentity((piece: FurnitureItem): Point[][] =>
   symbolOf(piece).solids.map((solid) => toPlan(piece, solid)),
 );
+
+/** Convex polygons that cover the piece without its chairs. */
+export const pieceBody = memoByIdentity((piece: FurnitureItem): Point[][] => {
+  const { outline, solids } = symbolOf(piece);
+  // A chair's middle lies outside its table; so may the middle of the box round a triangle.
+  const own = solids.filter((solid, i) => i === 0 || encloses(outline, boxCentre(boxOf(solid))));
+  return own.map((solid) => toPlan(piece, solid));
+});
 
 /** Holds the piece and its chairs. It has room to spare round a turned piece that is not rectangular. */
 export const pieceBox = memoByIdentity((piece: FurnitureItem): Box => boxOf(toPlan(piece, boxCorners(ownBox(piece)))));

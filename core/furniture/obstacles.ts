@@ -1,7 +1,7 @@
 /** What a piece can run into, as convex polygons. */
 import type { PieceLevel } from '@/types/catalog';
 import type { Box } from '@/types/geometry';
-import type { Floor, Opening, PieceShape, Wall } from '@/types/plan';
+import type { Floor, FurnitureItem, Opening, PieceShape, Wall } from '@/types/plan';
 
 import { boxesTouch } from '../geometry/box';
 import { curveLength, flatten, pointAlong } from '../geometry/curve';
@@ -11,10 +11,11 @@ import { swingsOf } from '../plan/openingShape';
 import { mitresNear, wallBody, wallsById, wallsNear } from '../plan/wallBodies';
 import { entryOf } from './catalog';
 import { convexBox, type Convex } from './convex';
+import { piecesNear } from './footprint';
 
 export const levelOf = ({ catalogKey }: PieceShape): PieceLevel => entryOf(catalogKey)?.level ?? 'floor';
 
-const wallParts = memoByIdentity((wall: Wall): Convex[] => {
+export const wallParts = memoByIdentity((wall: Wall): Convex[] => {
   if (!wall.bulge) return [wallBody(wall)];
   // The outer face needs the most chords; the inner face takes the same count so that they pair up.
   const outward = (Math.sign(wall.bulge) * wall.thickness) / 2;
@@ -28,6 +29,12 @@ export const wallSolidsNear = (walls: readonly Wall[], box: Box): Convex[] =>
   [...wallsNear(walls, box).flatMap(wallParts), ...mitresNear(walls, box).map(({ points }) => points)].filter((solid) =>
     boxesTouch(convexBox(solid), box),
   );
+
+/** The other pieces of its level. Rugs have none, since they are laid over each other on purpose. */
+export function neighboursOf(floor: Floor, piece: FurnitureItem, box: Box): FurnitureItem[] {
+  const level = levelOf(piece);
+  return level === 'under' ? [] : piecesNear(floor.furniture, box).filter((other) => other.id !== piece.id && levelOf(other) === level);
+}
 
 const swingsOn = memoByPair(swingsOf);
 

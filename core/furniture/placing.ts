@@ -1,0 +1,92 @@
+/** Finds a sensible free spot for a new piece. */
+import type { Box, Point } from '@/types/geometry';
+import type { Floor, FurnitureItem, Room } from '@/types/plan';
+
+import { boxAround, boxCentre, boxHasPoint, boxHeight, boxOf, boxWidth, growBox } from '../geometry/box';
+import { band, curveLength, pointAlong, tangentAlong } from '../geometry/curve';
+import { lowest } from '../geometry/spatial';
+import { distance, leftOf, roundPoint } from '../geometry/vector';
+import { jambsOf, openingsByWall } from '../plan/openingShape';
+import { isPresent, outlineArea, roomBox, roomHolds, roomsNear, sidesOf } from '../plan/roomShape';
+import { wallsNear } from '../plan/wallBodies';
+import { freeSpaceOf } from './clearance';
+import { collisionOf } from './collisions';
+import { anyOverlap } from './convex';
+import { ownBox, pieceBox, pieceSolids } from './footprint';
+import { levelOf } from './obstacles';
+import { backsOntoWalls, backTowards, restingPlace } from './snapping';
+
+const STEPS_ALONG_WALL = 6;
+const RINGS = 7;
+/** Kept free on both sides of a doorway. */
+const DOORWAY_MM = 600;
+/** A piece taller than this would stand in front of a window. */
+const SILL_MM = 1000;
+
+/** The smallest room at the middle of the view, or else the nearest in sight. */
+function centralRoom(floor: Floor, view: Box): Room | null {
+  const middle = boxCentre(view);
+  const rooms = roomsNear(floor.rooms, view).filter(isPresent);
+  const holding = rooms.filter((room) => roomHolds(room, middle));
+  return lowest(holding, outlineArea) ?? lowest(rooms, (room) => distance(boxCentre(roomBox(room)), middle));
+}
+
+function blocksOpening(floor: Floor, piece: FurnitureItem): boolean {
+  return wallsNear(floor.walls, growBox(pieceBox(piece), DOORWAY_MM)).some((wall) =>
+    (openingsByWall(floor.openings).get(wall.id) ?? []).some((opening) => {
+      const isWindow = opening.kind === 'window';
+      if (isWindow && piece.height <= SILL_MM && levelOf(piece) !== 'wall') return false;
+      const way = band(wall, ...jambsOf(opening), wall.thickness / 2 + (isWindow ? 100 : DOORWAY_MM));
+      return anyOverlap(pieceSolids(piece), [way]);
+    }),
+  );
+}
+
+/** Back to each wall, longest first, from its middle outwards. */
+function* alongWalls(floor: Floor, room: Room, piece: FurnitureItem): Generator<FurnitureItem> {
+  const sides = sidesOf(room).filter((side) => curveLength(side) >= piece.width);
+  for (const side of sides.sort((a, b) => Math.round(curveLength(b) - curveLength(a)))) {
+    const step = (curveLength(side) - piece.width) / 2 / STEPS_ALONG_WALL;
+    for (let i = 0; i <= 2 * STEPS_ALONG_WALL; i++) {
+      const along = curveLength(side) / 2 + (i % 2 ? 1 : -1) * Math.ceil(i / 2) * step;
+      const rotation = backTowards(leftOf(tangentAlong(side, along)));
+      const wanted = { ...piece, ...roundPoint(pointAlong(side, along, -piece.depth / 2)), rotation };
+      yield restingPlace(floor, wanted, { reach: i ? Math.max(step, 5) : 5 }).piece;
+    }
+  }
+}
+
+/** Outwards from a point, nearest first. */
+function around(middle: Point, piece: FurnitureItem, area: Box): FurnitureItem[] {
+  const box = ownBox(piece);
+  const step = Math.max(Math.min(boxWidth(box), boxHeight(box)) / 2 + 50, Math.min(boxWidth(area), boxHeight(area)) / (2 * RINGS));
+  const size = 2 * RINGS + 1;
+  return Array.from({ length: size * size }, (_, i) => ({
+    ...piece,
+    ...roundPoint({ x: middle.x + (RINGS - (i % size)) * step, y: middle.y + (RINGS - Math.floor(i / size)) * step }),
+  })).sort((a, b) => Math.round(distance(a, middle) - distance(b, middle)));
+}
+
+/** The piece in sight and in the room, with its free space if it can have it. A full room still takes it, in the middle. */
+export function placedInView(floor: Floor, piece: FurnitureItem, view: Box, chosenRoom?: Room): FurnitureItem {
+  const room = chosenRoom ?? centralRoom(floor, view);
+  const bounds = room ? roomBox(room) : view;
+  const seen = boxOf([
+    { x: Math.max(bounds.minX, view.minX), y: Math.max(bounds.minY, view.minY) },
+    { x: Math.min(bounds.maxX, view.maxX), y: Math.min(bounds.maxY, view.maxY) },
+  ]);
+  const open = around(boxCentre(seen), piece, seen);
+  const inRoom = (spot: FurnitureItem): boolean => !room || roomHolds(room, spot);
+
+  const best = (spots: Iterable<FurnitureItem>, area: Box): FurnitureItem | null => {
+    let cramped: FurnitureItem | null = null;
+    for (const spot of spots) {
+      if (!boxHasPoint(area, spot) || !inRoom(spot) || collisionOf(floor, spot) || blocksOpening(floor, spot)) continue;
+      if (!freeSpaceOf(floor, spot).some(({ isTight }) => isTight)) return spot;
+      cramped ??= spot;
+    }
+    return cramped;
+  };
+  const byWall = room?.kind === 'enclosed' && backsOntoWalls(piece) ? best(alongWalls(floor, room, piece), view) : null;
+  return byWall ?? best(open, view) ?? best(open, room ? bounds : boxAround(open[0], Infinity)) ?? open.find(inRoom) ?? open[0];
+}
