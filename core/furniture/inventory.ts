@@ -1,7 +1,10 @@
 /** What stands on a floor: like pieces counted together, and their seats. */
-import type { FurnitureItem } from '@/types/plan';
+import type { FurnitureItem, PieceShape } from '@/types/plan';
+import type { Units } from '@/types/settings';
 
+import { sizeLabel } from '../units/format';
 import { entryOf } from './catalog';
+import { isRound } from './sides';
 import { symbolOf } from './symbols';
 
 export interface InventoryLine {
@@ -14,6 +17,12 @@ export interface InventoryLine {
 }
 
 export const pieceName = ({ label, catalogKey }: FurnitureItem): string => label || (entryOf(catalogKey)?.name ?? catalogKey);
+
+/** "210 × 95 cm", or "Ø 182.9 cm" for a round piece. */
+export function footprintLabel(shape: PieceShape, units: Units): string {
+  const label = sizeLabel(shape.width, shape.depth, units);
+  return isRound(shape) && shape.width === shape.depth ? `Ø ${label.split(' × ')[1]}` : label;
+}
 
 export const seatCount = (pieces: readonly FurnitureItem[]): number => pieces.reduce((sum, piece) => sum + symbolOf(piece).seats, 0);
 

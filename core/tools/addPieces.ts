@@ -1,0 +1,46 @@
+/** The one way in for new pieces: from the catalog, My furniture, Duplicate and Repeat. */
+import type { Selection } from '@/types/editor';
+import type { Box } from '@/types/geometry';
+import type { FurnitureItem } from '@/types/plan';
+
+import { newPiece, withPiecesAdded, type PieceTemplate } from '../furniture/edits';
+import { placedInView } from '../furniture/placing';
+import { duplicated, repeated, type RepeatGrid } from '../furniture/repeat';
+import { restingPlace } from '../furniture/snapping';
+import { roundPoint } from '../geometry/vector';
+import { pickById } from '../plan/changes';
+import { isRefusal, type Refusal } from '../plan/refusal';
+import { pullOf, restMarks } from './selectables/furnitureDrags';
+import type { Drag, Outcome, ToolContext } from './types';
+
+export const selectionOf = (pieces: readonly FurnitureItem[]): Selection => ({ kind: 'furniture', ids: pieces.map(({ id }) => id) });
+
+/** Adds the pieces and selects them, along with `alongside`. */
+function piecesAdded({ floor }: ToolContext, pieces: FurnitureItem[] | Refusal, alongside: readonly FurnitureItem[] = []): Outcome {
+  if (isRefusal(pieces)) return { floor: pieces };
+  return { floor: withPiecesAdded(floor, pieces), tool: 'select', selection: selectionOf([...alongside, ...pieces]) };
+}
+
+/** Into the selected room, or else the one in the middle of the view. */
+export function placePiece(context: ToolContext, template: PieceTemplate, view: Box): Outcome {
+  const { floor, selection } = context;
+  const room = selection?.kind === 'room' ? pickById(floor.rooms, selection.ids)[0] : undefined;
+  return piecesAdded(context, [placedInView(floor, newPiece(floor, template), view, room)]);
+}
+
+/** A new piece that follows the finger in from the catalog. */
+export function carryPiece(context: ToolContext, template: PieceTemplate): Drag {
+  const piece = newPiece(context.floor, template);
+  return (to) => {
+    const rest = restingPlace(context.floor, { ...piece, ...roundPoint(to) }, { reach: pullOf(context) });
+    return { ...piecesAdded(context, [rest.piece]), marks: restMarks(rest) };
+  };
+}
+
+export const duplicatePieces = (context: ToolContext, ids: readonly string[]): Outcome =>
+  piecesAdded(context, duplicated(context.floor, pickById(context.floor.furniture, ids)));
+
+export function repeatPieces(context: ToolContext, ids: readonly string[], grid: RepeatGrid): Outcome {
+  const pieces = pickById(context.floor.furniture, ids);
+  return piecesAdded(context, repeated(context.floor, pieces, grid), pieces);
+}

@@ -1,0 +1,93 @@
+/** How furniture answers to selecting. */
+import type { Selection } from '@/types/editor';
+import type { Point } from '@/types/geometry';
+import type { Floor, FurnitureItem } from '@/types/plan';
+
+import { groupBox, shifted } from '../../furniture/arranging';
+import { freeSpaceOf } from '../../furniture/clearance';
+import { collisionOf } from '../../furniture/collisions';
+import { withPieces } from '../../furniture/edits';
+import { pieceOutline, pieceSolids, piecesNear } from '../../furniture/footprint';
+import { gapsOf } from '../../furniture/gaps';
+import { levelOf } from '../../furniture/obstacles';
+import { SIDES } from '../../furniture/sides';
+import { boxAround, boxCorners, boxHasPoint, growBox } from '../../geometry/box';
+import { distanceTo, line } from '../../geometry/curve';
+import { memoByPair } from '../../geometry/memo';
+import { encloses } from '../../geometry/polygon';
+import { lowest } from '../../geometry/spatial';
+import { pickById, removeById } from '../../plan/changes';
+import { TOUCH_PX } from '../snap';
+import type { Mark, Selectable, ToolContext } from '../types';
+import { moveDrag } from './furnitureDrags';
+import { gripsOn } from './furnitureGrips';
+
+const GROUP_MARGIN_PX = 6;
+
+const pickOnce = memoByPair((furniture: readonly FurnitureItem[], ids: readonly string[]) => pickById(furniture, ids));
+
+const selectedIn = (floor: Floor, { ids }: Selection): FurnitureItem[] => pickOnce(floor.furniture, ids);
+
+function distanceFrom(piece: FurnitureItem, at: Point): number {
+  const solids = pieceSolids(piece);
+  if (solids.some((solid) => encloses(solid, at))) return 0;
+  return Math.min(...solids.flatMap((solid) => solid.map((corner, i) => distanceTo(line(corner, solid[(i + 1) % solid.length]), at))));
+}
+
+function fitMarks(piece: FurnitureItem, { floor }: ToolContext): Mark[] {
+  const gaps = gapsOf(floor, piece);
+  return [
+    ...freeSpaceOf(floor, piece).map(({ ring, isTight }): Mark => ({ kind: 'area', rings: [ring], tone: isTight ? 'warning' : 'accent' })),
+    ...SIDES.flatMap((side): Mark[] => {
+      const gap = gaps[side];
+      return gap?.mm ? [{ kind: 'line', points: [gap.from, gap.to], tone: gap.mm < 0 ? 'danger' : 'accent' }] : [];
+    }),
+  ];
+}
+
+const outlineMark = (piece: FurnitureItem, isStruck: boolean): Mark => ({
+  kind: 'line',
+  points: pieceOutline(piece),
+  tone: isStruck ? 'danger' : 'accent',
+  closed: true,
+  bold: true,
+});
+
+export const furnitureSelectable: Selectable = {
+  hit(at, { floor, mmPerPx }) {
+    const reach = TOUCH_PX * mmPerPx;
+    const topFirst = piecesNear(floor.furniture, boxAround(at, reach)).reverse();
+    // A near miss of something small means it, not the rug beneath.
+    const piece = lowest(topFirst, (each) => distanceFrom(each, at) + (levelOf(each) === 'under' ? reach / 3 : 0), reach);
+    return piece && { selection: { kind: 'furniture', ids: [piece.id] }, distance: distanceFrom(piece, at) };
+  },
+
+  within: (box, floor) =>
+    piecesNear(floor.furniture, box)
+      .filter((piece) => boxHasPoint(box, piece))
+      .map(({ id }) => id),
+
+  marks(selection, context) {
+    const pieces = selectedIn(context.floor, selection);
+    if (pieces.length === 1) return [...fitMarks(pieces[0], context), outlineMark(pieces[0], collisionOf(context.floor, pieces[0]) !== null)];
+    if (!pieces.length) return [];
+    const frame = boxCorners(growBox(groupBox(pieces), GROUP_MARGIN_PX * context.mmPerPx));
+    return [...pieces.map((piece) => outlineMark(piece, false)), { kind: 'line', points: frame, tone: 'accent', closed: true, dashed: true }];
+  },
+
+  grips(selection, context) {
+    const pieces = selectedIn(context.floor, selection);
+    return pieces.length ? gripsOn(pieces, context) : [];
+  },
+
+  drag(selection, from, context) {
+    const pieces = selectedIn(context.floor, selection);
+    return pieces.length ? moveDrag(pieces, from, context) : null;
+  },
+
+  nudge: (selection, by, floor) => withPieces(floor, shifted(selectedIn(floor, selection), by)),
+
+  remove: ({ ids }, floor) => ({ ...floor, furniture: removeById(floor.furniture, ids) }),
+
+  bounds: (selection, floor) => groupBox(selectedIn(floor, selection)),
+};
