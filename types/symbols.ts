@@ -2,21 +2,74 @@
 
 export type ChairStyle = 'side' | 'carver' | 'banquet' | 'folding' | 'task' | 'cantilever' | 'stool' | 'child';
 
-type TableTop = 'bare' | 'leaves' | 'glass' | 'slats' | 'cloth' | 'flowers' | 'cables' | 'parasol';
+/** What stands on or in a cabinet, and so tells what it is for. */
+export type Contents =
+  | 'hangers' | 'books' | 'boxes' | 'shoes' | 'lamp' | 'screen' | 'vase' | 'plates' | 'bottles' | 'folders'
+  | 'clothes' | 'linen' | 'padlocks' | 'ornaments' | 'mirror' | 'toys' | 'tools' | 'board' | 'dishes' | 'tall';
+
+type TableTop = 'bare' | 'leaves' | 'glass' | 'slats' | 'cloth' | 'flowers' | 'cables' | 'parasol' | 'paper' | 'cake';
 
 interface OptionsByFamily {
   plain: { form: 'rectangle' | 'round' | 'l' };
   sofa: { arms: 'square' | 'rolled' | 'none'; tufted?: boolean };
   sectional: { form: 'chaise' | 'corner' | 'u' };
   chair: { style: ChairStyle };
+  bench: { seat: 'plank' | 'padded' | 'garden' };
   table: { chair: ChairStyle; top: TableTop; sides: 'all' | 'long' | 'back' | 'front'; form?: 'oval' | 'boat' };
   /** `pitch` is the length of edge that one person takes; `sweep` is the seated part of the rim, in degrees. */
   roundTable: { chair: ChairStyle; top: TableTop; pitch: number; sweep?: number };
+  benchTable: { kind: 'dining' | 'picnic' | 'booth' };
+  lowTable: { form: 'rectangle' | 'round' | 'oval'; holds: Contents | 'glass' | 'tray' | 'cake' };
   desk: { kit: 'laptop' | 'monitor' | 'twoMonitors'; chair?: boolean };
+  cornerDesk: { kind: 'home' | 'cubicle' | 'reception' };
+  /** `bay` is the usual width of one door, drawer or compartment. */
+  cabinet: { front: 'doors' | 'drawers' | 'sliding' | 'open' | 'lid'; bay: number; holds?: Contents };
+  cornerCabinet: { kind: 'base' | 'wardrobe' };
+  wallUnit: { corner?: boolean };
+  bed: { frame: 'headboard' | 'boards' | 'padded' | 'posts' | 'sleigh' | 'platform' | 'wall' | 'bunk' | 'guards' | 'care' };
+  cot: { kind: 'crib' | 'playpen' };
+  kitchen: { form: 'straight' | 'l' | 'u' };
+  island: { sink?: boolean };
+  sink: { bowls: 1 | 2; drainer?: boolean; style?: 'apron' | 'utility' };
+  hob: { heat: 'gas' | 'induction' | 'coil'; cooker?: boolean };
+  fridge: { doors: 'one' | 'two' | 'lid' };
+  appliance: { mark: 'dishes' | 'oven' | 'wine' | 'wash' | 'dry' | 'stack' | 'lid' | 'flame' };
+  toilet: { kind: 'cistern' | 'hung' | 'bidet' | 'urinal' | 'accessible' };
+  basin: { kind: 'pedestal' | 'hung' | 'corner' };
+  vanity: { bowl: 'inset' | 'vessel' };
+  bath: { kind: 'inset' | 'freestanding' | 'shower' | 'corner' | 'door' };
+  shower: { kind: 'tray' | 'quadrant' | 'walkIn' | 'rollIn' };
+  rug: { form: 'rectangle' | 'round' | 'runner' };
+  lamp: { kind: 'floor' | 'table' | 'pendant' | 'chandelier' | 'downlight' };
+  plant: { kind: 'leafy' | 'palm' | 'fir' | 'tree' | 'shrub' };
+  car: { body: 'hatchback' | 'saloon' | 'suv' | 'pickup' | 'van' };
+  roof: { kind: 'marquee' | 'gazebo' | 'pergola' | 'shed' };
+  stairs: { form: 'straight' | 'l' | 'u' };
+  column: { section: 'square' | 'round' | 'steel' };
 }
 
 /** Families that draw one kind of thing and need no options. */
-type SimpleFamily = never;
+type SimpleFamily =
+  | 'sofaBed' | 'curvedSofa' | 'chaiseLongue' | 'ottoman' | 'pouf' | 'nook'
+  | 'wingChair' | 'tubChair' | 'recliner' | 'rocker' | 'beanBag' | 'officeChair' | 'chairRow'
+  | 'nestingTables' | 'trolley' | 'uTable' | 'serpentine'
+  | 'benchDesks' | 'printer' | 'whiteboard' | 'serverRack' | 'waterCooler' | 'phoneBooth'
+  | 'clothesRail' | 'coatStand' | 'coatHooks' | 'safe' | 'carton' | 'racking'
+  | 'mattress' | 'daybed' | 'loftBed' | 'bassinet' | 'changingTable' | 'highChair' | 'stroller' | 'playTent' | 'playMat'
+  | 'pedalBin' | 'hood' | 'microwave' | 'coffeeMachine' | 'toaster' | 'kettle'
+  | 'towelRail' | 'sauna' | 'ironingBoard' | 'airer' | 'basket' | 'cylinder'
+  | 'danceFloor' | 'stage' | 'djBooth' | 'bar' | 'lectern' | 'projection' | 'flowerArch' | 'ropeBarrier'
+  | 'grandPiano' | 'uprightPiano' | 'stagePiano' | 'drumKit' | 'guitar' | 'speaker'
+  | 'treadmill' | 'exerciseBike' | 'rower' | 'crossTrainer' | 'weightBench' | 'dumbbells' | 'yogaMat'
+  | 'poolTable' | 'tableTennis' | 'foosball'
+  | 'arcLamp' | 'deskLamp' | 'ceilingFan' | 'trackLights' | 'sconce' | 'television' | 'curtains' | 'standingMirror'
+  | 'aquarium' | 'petBed' | 'foldingScreen'
+  | 'parasol' | 'lounger' | 'hammock' | 'gasGrill' | 'kettleGrill' | 'firePit' | 'hotTub' | 'pool' | 'trampoline'
+  | 'hedge' | 'planter' | 'swingSet'
+  | 'motorcycle' | 'bicycle' | 'mower' | 'wheelieBin'
+  | 'wheelchair' | 'turningCircle' | 'scooter' | 'rollator' | 'grabBar' | 'showerSeat' | 'ramp'
+  | 'spiralStairs' | 'lift' | 'beam' | 'railing' | 'shaft' | 'skylight'
+  | 'fireplace' | 'cornerFireplace' | 'stove' | 'radiator' | 'columnRadiator' | 'airConditioner';
 
 export type FamilyName = keyof OptionsByFamily | SimpleFamily;
 

@@ -1,4 +1,4 @@
-/** Finds pieces by name or synonym, forgiving typos. */
+/** Finds pieces by name or synonym. Words match in any order, as they are being typed, and despite typos. */
 import Fuse from 'fuse.js';
 
 interface Searchable {
@@ -6,8 +6,84 @@ interface Searchable {
   synonyms: readonly string[];
 }
 
-/** Best match first. A blank query keeps every entry. */
+interface SearchIndex {
+  /** For each entry, the words of its name and of each synonym. The name comes first. */
+  phrases: string[][][];
+  vocabulary: string[];
+  fuzzy: Fuse<string>;
+}
+
+/** Costs add up over the words of a query, and the cheapest entry comes first. */
+const COST = { start: 1, inside: 3, typo: 4, synonym: 0.6, otherPhrase: 2, spareWord: 0.05, notWhole: 0.5 } as const;
+const MOST_QUERY_CHARACTERS = 60;
+const FORGIVEN_FROM = 4;
+
+const indexes = new WeakMap<readonly Searchable[], SearchIndex>();
+
+function wordsOf(text: string): string[] {
+  const plain = text.toLowerCase().normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
+  return plain.split(/[\s,.;:!?"“”()/&–—-]+/).filter(Boolean);
+}
+
+function indexOf(entries: readonly Searchable[]): SearchIndex {
+  let index = indexes.get(entries);
+  if (!index) {
+    const phrases = entries.map(({ name, synonyms }) => [name, ...synonyms].map(wordsOf));
+    const vocabulary = [...new Set(phrases.flat(2))];
+    index = { phrases, vocabulary, fuzzy: new Fuse(vocabulary, { threshold: 0.34, distance: 10, includeScore: true }) };
+    indexes.set(entries, index);
+  }
+  return index;
+}
+
+/** The word with each pair of neighbouring letters swapped: a common slip that Fuse counts as two. */
+function swapsOf(word: string): string[] {
+  return Array.from({ length: word.length - 1 }, (_, i) => word.slice(0, i) + word[i + 1] + word[i] + word.slice(i + 2));
+}
+
+/** The known words that a typed word may stand for, with the cost of each. A typo is the last resort. */
+function readingsOf(typed: string, { vocabulary, fuzzy }: SearchIndex): Map<string, number> {
+  const readings = new Map<string, number>();
+  for (const word of vocabulary) {
+    if (word === typed || `${word}s` === typed || `${word}es` === typed) readings.set(word, 0);
+    else if (word.startsWith(typed)) readings.set(word, COST.start);
+    else if (typed.length >= FORGIVEN_FROM && word.includes(typed)) readings.set(word, COST.inside);
+  }
+  if (readings.size > 0 || typed.length < FORGIVEN_FROM - 1) return readings;
+  for (const { item, score = 0 } of fuzzy.search(typed)) {
+    readings.set(item, COST.typo + 10 * score + 0.5 * Math.abs(item.length - typed.length));
+  }
+  for (const word of swapsOf(typed)) if (vocabulary.includes(word)) readings.set(word, COST.typo);
+  return readings;
+}
+
+/** Infinity unless every typed word is found somewhere in the entry. */
+function costOf(phrases: readonly string[][], readings: readonly Map<string, number>[]): number {
+  const costs = readings.map((reading) =>
+    phrases.map((phrase) => Math.min(...phrase.map((word) => reading.get(word) ?? Infinity))),
+  );
+  const anywhere = costs.map((byPhrase) => Math.min(...byPhrase) + COST.otherPhrase);
+  return Math.min(
+    ...phrases.map((phrase, p) => {
+      const spare = Math.abs(phrase.length - readings.length);
+      const base = (p > 0 ? COST.synonym : 0) + (spare > 0 ? COST.notWhole : 0) + spare * COST.spareWord;
+      return costs.reduce((sum, byPhrase, i) => sum + Math.min(byPhrase[p], anywhere[i]), base);
+    }),
+  );
+}
+
+/**
+ * Best match first, and equal matches in the given order. A blank query keeps every entry.
+ * The index is kept for as long as the same array is passed.
+ */
 export function searchCatalog<Entry extends Searchable>(query: string, entries: readonly Entry[]): Entry[] {
-  if (!query.trim()) return [...entries];
-  return new Fuse(entries, { keys: ['name', 'synonyms'], threshold: 0.3 }).search(query.trim()).map(({ item }) => item);
+  const typed = wordsOf(query.slice(0, MOST_QUERY_CHARACTERS));
+  if (typed.length === 0) return [...entries];
+  const index = indexOf(entries);
+  const readings = typed.map((word) => readingsOf(word, index));
+  return entries
+    .map((entry, order) => ({ entry, order, cost: costOf(index.phrases[order], readings) }))
+    .filter(({ cost }) => cost < Infinity)
+    .sort((a, b) => a.cost - b.cost || a.order - b.order)
+    .map(({ entry }) => entry);
 }

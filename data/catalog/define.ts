@@ -3,10 +3,18 @@ import type { Clearance, PieceDefinition, SizePreset } from '@/types/catalog';
 import type { SymbolRecipe } from '@/types/symbols';
 
 type Size = [width: number, depth: number, height: number] | [diameter: number, height: number];
-type Extras = Partial<Pick<PieceDefinition, 'presets' | 'clearance' | 'level'>>;
 
-export const inFront = (front: number): Clearance => ({ front, back: 0, left: 0, right: 0 });
+interface Details extends Partial<Pick<PieceDefinition, 'presets' | 'clearance' | 'level'>> {
+  /** Other names that people search by, separated by commas. */
+  also: string;
+}
+
 export const allRound = (gap: number): Clearance => ({ front: gap, back: gap, left: gap, right: gap });
+export const only = (sides: Partial<Clearance>): Clearance => ({ ...allRound(0), ...sides });
+export const inFront = (front: number): Clearance => only({ front });
+
+/** The working aisle of a kitchen for one cook. */
+export const AISLE = inFront(1067);
 
 /** Presets by name: [width, depth], or one number for a diameter. */
 export function sizes(named: Record<string, number | [number, number]>): SizePreset[] {
@@ -16,22 +24,11 @@ export function sizes(named: Record<string, number | [number, number]>): SizePre
   });
 }
 
-/** A size of two numbers makes the piece round. `synonyms` are separated by commas. */
-export function piece(key: string, name: string, size: Size, recipe: SymbolRecipe, synonyms: string, extras: Extras = {}): PieceDefinition {
+/** A size of two numbers makes the piece round. */
+export function piece(key: string, name: string, size: Size, recipe: SymbolRecipe, details: Details): PieceDefinition {
   const round = size.length === 2;
   const [defaultWidth, defaultDepth, defaultHeight] = round ? [size[0], ...size] : size;
-  return {
-    key,
-    name,
-    defaultWidth,
-    defaultDepth,
-    defaultHeight,
-    round,
-    recipe,
-    synonyms: synonyms.split(', '),
-    presets: [],
-    clearance: allRound(0),
-    level: 'floor',
-    ...extras,
-  };
+  const { also, presets = [], clearance = allRound(0), level = 'floor' } = details;
+  const synonyms = also.split(', ');
+  return { key, name, defaultWidth, defaultDepth, defaultHeight, round, recipe, synonyms, presets, clearance, level };
 }

@@ -1,4 +1,5 @@
 /** Single subpaths made of lines and cubic curves, and the few ways that symbols build them. */
+import { advance, distance, sub, toRadians } from '@/core/geometry/vector';
 import type { PathStep } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
 
@@ -11,19 +12,30 @@ export type Rounding = number | readonly number[];
 /** As a radius, rounds each corner as far as its edges allow, which turns a polygon into a flowing curve. */
 export const SMOOTH = Infinity;
 
+/** Degrees between the corners of a curved outline. It divides 90, so a circle touches its box on every side. */
+export const RIM_STEP = 7.5;
+
 export function pointsOf(coordinates: readonly number[]): Point[] {
   return Array.from({ length: coordinates.length / 2 }, (_, i) => ({ x: coordinates[2 * i], y: coordinates[2 * i + 1] }));
 }
 
 /** The point at `degrees` clockwise from three o'clock. */
 export function polar(cx: number, cy: number, radius: number, degrees: number): [number, number] {
-  const radians = (degrees * Math.PI) / 180;
+  const radians = toRadians(degrees);
   return [cx + radius * Math.cos(radians), cy + radius * Math.sin(radians)];
 }
 
-function toward(from: Point, to: Point, share: number): Point {
-  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+export function rectCorners(x: number, y: number, w: number, h: number): number[] {
+  return [x, y, x + w, y, x + w, y + h, x, y + h];
 }
+
+/** An arc as the corners of a polygon, both ends included. */
+export function arcCorners(cx: number, cy: number, radius: number, from: number, to: number): number[] {
+  const steps = Math.ceil(Math.abs(to - from) / RIM_STEP);
+  return Array.from({ length: steps + 1 }, (_, i) => polar(cx, cy, radius, from + ((to - from) * i) / steps)).flat();
+}
+
+const toward = (from: Point, to: Point, share: number): Point => advance(from, sub(to, from), share);
 
 /** A polygon or polyline with rounded corners. It never leaves the convex hull of its corners. */
 export function roundedContour(corners: readonly Point[], rounding: Rounding, closed: boolean): Contour {
@@ -35,14 +47,14 @@ export function roundedContour(corners: readonly Point[], rounding: Rounding, cl
   const contour: Contour = [];
   const lineTo = (point: Point): void => {
     const last = contour[contour.length - 1]?.slice(-1)[0];
-    if (!last || Math.abs(last.x - point.x) + Math.abs(last.y - point.y) > 1e-6) contour.push([point]);
+    if (!last || distance(last, point) > 1e-6) contour.push([point]);
   };
 
   corners.forEach((corner, i) => {
     const radius = radiusAt(i);
     if (radius <= 0) return lineTo(corner);
     const [entry, exit] = [(i + total - 1) % total, (i + 1) % total].map((neighbour) => {
-      const edge = Math.hypot(corners[neighbour].x - corner.x, corners[neighbour].y - corner.y);
+      const edge = distance(corner, corners[neighbour]);
       return toward(corner, corners[neighbour], Math.min(radius / edge, radiusAt(neighbour) > 0 ? 0.5 : 1));
     });
     const turn = Math.atan2(exit.y - corner.y, exit.x - corner.x) - Math.atan2(corner.y - entry.y, corner.x - entry.x);

@@ -3,8 +3,9 @@ import { DEFINITIONS } from '@/data/catalog';
 import type { PieceSymbol } from '@/types/catalog';
 import type { PieceShape } from '@/types/plan';
 import type { FamilyName, FamilyOptions, SymbolRecipe } from '@/types/symbols';
+import { rectCorners } from './contour';
 import { FAMILIES } from './families';
-import { boxCorners, Pen } from './pen';
+import { Pen } from './pen';
 
 const CACHE_SIZE = 4096;
 const UNKNOWN_PIECE: SymbolRecipe = { family: 'plain', form: 'rectangle' };
@@ -32,7 +33,7 @@ function drawSymbol(shape: PieceShape): PieceSymbol {
     x: shape.mirrored ? width / 2 - x : x - width / 2,
     y: y - depth / 2,
   }));
-  pen.outline(boxCorners(0, 0, width, depth));
+  pen.outline(rectCorners(0, 0, width, depth));
   const recipe = DEFINITIONS.get(shape.catalogKey)?.recipe ?? UNKNOWN_PIECE;
   runFamily(pen, recipe.family, recipe);
   return symbol;

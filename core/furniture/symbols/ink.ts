@@ -1,7 +1,7 @@
 /** The shapes that a family can put on one paint layer. Boxes are x, y, width, height from the top left. */
 import type { PathStep } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
-import { arcContour, type Contour, pointsOf, polar, roundedContour, type Rounding, SMOOTH, stepsOf } from './contour';
+import { arcContour, type Contour, pointsOf, polar, rectCorners, roundedContour, type Rounding, SMOOTH, stepsOf } from './contour';
 
 interface Frame {
   w: number;
@@ -17,7 +17,7 @@ export class Ink {
 
   /** Corners run top left, top right, bottom right, bottom left. */
   rect(x: number, y: number, w: number, h: number, rounding: Rounding = 0): this {
-    return this.poly([x, y, x + w, y, x + w, y + h, x, y + h], rounding);
+    return this.poly(rectCorners(x, y, w, h), rounding);
   }
 
   /** The whole frame, less a margin all round. */
@@ -77,6 +77,15 @@ export class Ink {
   star(cx: number, cy: number, inner: number, outer: number, tips: number, rounding: Rounding = 0): this {
     const corners = Array.from({ length: 2 * tips }, (_, i) => polar(cx, cy, i % 2 ? inner : outer, (i * 180) / tips - 90));
     return this.poly(corners.flat(), rounding);
+  }
+
+  /** A rim of round lobes, like petals or a tree's crown. The notches between them lie at `inner`. */
+  scallops(cx: number, cy: number, inner: number, outer: number, lobes: number): this {
+    const corners = Array.from({ length: lobes }, (_, i) => {
+      const at = (share: number, radius: number): number[] => polar(cx, cy, radius, ((i + share) * 360) / lobes - 90);
+      return [...at(0, inner), ...at(0.08, outer), ...at(0.92, outer)];
+    });
+    return this.poly(corners.flat(), corners.flatMap(() => [0, SMOOTH, SMOOTH]));
   }
 
   spokes(cx: number, cy: number, inner: number, outer: number, count: number, first = -90): this {

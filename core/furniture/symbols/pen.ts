@@ -3,7 +3,7 @@ import type { PieceSymbol } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
 import type { PieceShape } from '@/types/plan';
 import type { FamilyName, FamilyOptions } from '@/types/symbols';
-import { isClockwise, pointsOf, polar } from './contour';
+import { arcCorners, isClockwise, pointsOf, polar, rectCorners, RIM_STEP } from './contour';
 import { Ink } from './ink';
 
 export type Family<Name extends FamilyName> = (pen: Pen, options: FamilyOptions<Name>) => void;
@@ -12,10 +12,8 @@ export type Family<Name extends FamilyName> = (pen: Pen, options: FamilyOptions<
 export type Side = 'top' | 'right' | 'bottom' | 'left';
 
 const TURN: Record<Side, number> = { top: 0, right: 90, bottom: 180, left: 270 };
-/** A multiple of four, so that a round outline touches its box on every side. */
-const RIM_POINTS = 48;
-/** The default legs of an L or U leave at least a quarter of the piece to the notch. */
-const LEG_SHARE = 0.75;
+/** Default legs thin down rather than close the notch. A U's may nearly meet, as a stair's flights do. */
+const LEG_SHARE = { l: 0.75, u: 0.95 } as const;
 
 export class Pen {
   readonly beneath: Ink;
@@ -62,8 +60,16 @@ export class Pen {
   disc(leastRadius: number): number {
     const radius = Math.max(leastRadius, Math.min(this.w, this.d) / 2);
     this.grid(2 * radius, 2 * radius);
-    this.outline(Array.from({ length: RIM_POINTS }, (_, i) => polar(radius, radius, radius, (i * 360) / RIM_POINTS)).flat());
+    this.outline(arcCorners(radius, radius, radius, 0, 360).slice(2));
     return radius;
+  }
+
+  /** A pen with a w × d grid, as large as fits in the middle of the frame without distortion. */
+  fitted(w: number, d: number): Pen {
+    const zoom = Math.min(this.w / w, this.d / d);
+    const pen = this.at(this.w / 2, this.d / 2, w * zoom, d * zoom);
+    pen.grid(w, d);
+    return pen;
   }
 
   /** A pen for a w × d part centred on a point and turned clockwise. */
@@ -94,9 +100,22 @@ export class Pen {
     this.symbol.solids = convexParts.map((part) => this.polygon(part));
   }
 
+  /** Makes the piece the part of a ring that just fills the frame, bulging backwards. Returns the ring's centre. */
+  crescent(inner: number, outer: number, halfSweep: number): [number, number] {
+    const [from, to] = [-90 - halfSweep, -90 + halfSweep];
+    const [w] = this.grid(2 * polar(0, 0, outer, to)[0], polar(0, outer, inner, to)[1]);
+    const slice = (start: number, end: number): number[] => [
+      ...arcCorners(w / 2, outer, outer, start, end),
+      ...arcCorners(w / 2, outer, inner, end, start),
+    ];
+    const slices = Array.from({ length: (to - from) / RIM_STEP }, (_, i) => from + i * RIM_STEP);
+    this.outline(slice(from, to), slices.map((start) => slice(start, start + RIM_STEP)));
+    return [w / 2, outer];
+  }
+
   /** Adds this frame to the floor that the piece takes. Call it after the outline is set. */
   occupy(): void {
-    this.symbol.solids.push(this.polygon(boxCorners(0, 0, this.w, this.d)));
+    this.symbol.solids.push(this.polygon(rectCorners(0, 0, this.w, this.d)));
   }
 
   /** Records and returns the seat count: the user's, or else the one that suits the size. */
@@ -112,13 +131,16 @@ export class Pen {
   legs(form: 'l' | 'u', usualBack: number, usualSide: number): { back: number; side: number; edge: number[] } {
     const { w, d } = this;
     const room = form === 'u' ? w / 2 : w;
-    const wanted = this.shape.legs ?? { back: Math.min(usualBack, d * LEG_SHARE), side: Math.min(usualSide, room * LEG_SHARE) };
+    const wanted = this.shape.legs ?? {
+      back: Math.min(usualBack, d * LEG_SHARE.l),
+      side: Math.min(usualSide, room * LEG_SHARE[form]),
+    };
     const back = Math.max(1, Math.min(Math.round(wanted.back), d - 1));
     const side = Math.max(1, Math.min(Math.round(wanted.side), Math.ceil(room) - 1));
     const right = form === 'u' ? [w, d, w - side, d, w - side, back] : [w, back];
     const edge = [0, 0, w, 0, ...right, side, back, side, d, 0, d];
-    const sideLegs = (form === 'u' ? [0, w - side] : [0]).map((x) => boxCorners(x, back, side, d - back));
-    this.outline(edge, [boxCorners(0, 0, w, back), ...sideLegs]);
+    const sideLegs = (form === 'u' ? [0, w - side] : [0]).map((x) => rectCorners(x, back, side, d - back));
+    this.outline(edge, [rectCorners(0, 0, w, back), ...sideLegs]);
     this.symbol.legs = { back, side };
     return { back, side, edge };
   }
@@ -127,8 +149,4 @@ export class Pen {
     const points = pointsOf(coordinates).map((point) => this.toPiece(point));
     return isClockwise(points) ? points : points.reverse();
   }
-}
-
-export function boxCorners(x: number, y: number, w: number, h: number): number[] {
-  return [x, y, x + w, y, x + w, y + h, x, y + h];
 }

@@ -17,3 +17,13 @@ export function cells(start: number, length: number, count: number, visit: (at: 
 export function spread(start: number, length: number, count: number, visit: (middle: number, i: number) => void): void {
   cells(start, length, count, (at, size, i) => visit(at + size / 2, i));
 }
+
+/** Visits `count` + 1 evenly spaced stations, both ends included. */
+export function posts(start: number, length: number, count: number, visit: (at: number) => void): void {
+  for (let i = 0; i <= count; i++) visit(start + (length * i) / count);
+}
+
+/** A repeatable stand-in for chance, from 0 to 1, that keeps books and leaves from looking machined. */
+export function jitter(i: number): number {
+  return (i * i * 0.37 + i * 0.618 + 0.3) % 1;
+}

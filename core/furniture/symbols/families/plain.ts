@@ -1,5 +1,5 @@
 /** Bare shapes to start a piece of one's own from. */
-import type { Family } from '../pen';
+import type { Family } from '@/core/furniture/symbols/pen';
 
 export const plain: Family<'plain'> = (pen, { form }) => {
   if (form === 'l') pen.body.poly(pen.legs('l', 600, 600).edge);

@@ -1,6 +1,8 @@
 /** Sofas: arms and backs keep their thickness, and the cushions between them multiply. */
-import type { Family, Pen } from '../pen';
-import { cells, countOf, spread } from '../repeat';
+import { drawBedding } from '@/core/furniture/symbols/bedding';
+import { SMOOTH } from '@/core/furniture/symbols/contour';
+import type { Family, Pen } from '@/core/furniture/symbols/pen';
+import { cells, countOf, spread } from '@/core/furniture/symbols/repeat';
 
 const SEAT_WIDTH = 620;
 const ARM = 180;
@@ -62,4 +64,59 @@ export const sectional: Family<'sectional'> = (pen, { form }) => {
     pen.raised.rect(0, frame, arm, back - frame, [0, soft, soft, 0]).rect(arm, frame, side - arm, pad, soft);
     pen.lines.line(side, frame + pad, side, back);
   }
+};
+
+/** Shown opened out, which is the size that has to fit. */
+export const sofaBed: Family<'sofaBed'> = (pen) => {
+  const [w, d] = pen.size(1000, 1500);
+  const inner = w - 2 * ARM;
+  pen.beneath.rect(0, 0, w, 880, 50);
+  pen.both((side) => side.raised.rect(0, FRAME, ARM, 880 - FRAME, 40));
+  cells(ARM, inner, pen.seats(countOf(inner, 700)) || 1, (x, width) => pen.raised.rect(x, FRAME, width, BACK_CUSHION, 60));
+  drawBedding(pen.part(ARM, FRAME + BACK_CUSHION, inner, d - FRAME - BACK_CUSHION));
+};
+
+export const curvedSofa: Family<'curvedSofa'> = (pen) => {
+  const seats = pen.seats(countOf(pen.w, 700));
+  const [x, y] = pen.crescent(1850, 2750, 30);
+  pen.body.band(x, y, 1900, 2750, -120, -60);
+  pen.both((side) => side.raised.band(x, y, 1870, 2660, -120, -116));
+  cells(-116, 52, Math.max(1, seats), (from, sweep) =>
+    pen.raised.band(x, y, 2490, 2660, from, from + sweep).band(x, y, 1855, 2490, from, from + sweep),
+  );
+};
+
+export const chaiseLongue: Family<'chaiseLongue'> = (pen) => {
+  const [w, d] = pen.size(1000, 500);
+  pen.seats(1);
+  pen.body.inset(0, [120, d / 2, d / 2, 60]);
+  pen.raised.poly([0, 0, w * 0.62, 0, w * 0.55, 110, 170, 170, 170, d, 0, d], [120, 60, 200, 120, 60, 60]);
+  pen.raised.pill(185, 200, 150, d - 250);
+};
+
+export const ottoman: Family<'ottoman'> = (pen) => {
+  const [w, d] = pen.size(300, 300);
+  pen.body.inset(0, 80).inset(35, 55);
+  spread(35, w - 70, countOf(w, 230, 8), (x) => spread(35, d - 70, countOf(d, 230, 8), (y) => pen.lines.cross(x - 25, y - 25, 50, 50)));
+};
+
+export const pouf: Family<'pouf'> = (pen) => {
+  const r = pen.disc(0);
+  pen.body.star(r, r, r * 0.9, r * 1.03, 10, SMOOTH);
+  pen.lines.circle(r, r, r * 0.16).spokes(r, r, r * 0.16, r * 0.9, 10, -72);
+};
+
+/** An upholstered corner bench. */
+export const nook: Family<'nook'> = (pen) => {
+  const { w, d } = pen;
+  const { back, side, edge } = pen.legs('l', 550, 550);
+  const rest = Math.min(110, back / 4, side / 4);
+  const [across, down] = [countOf(w - side, SEAT_WIDTH), countOf(d - back, SEAT_WIDTH)];
+  pen.seats(across + down + 1);
+  pen.body.poly(edge);
+  pen.raised.poly([0, 0, w, 0, w, rest, rest, rest, rest, d, 0, d]);
+  const soft = Math.min(rest / 2, (w - side) / 4, (d - back) / 4);
+  pen.raised.rect(rest, rest, side - rest, back - rest, soft);
+  cells(side, w - side, across, (x, width) => pen.raised.rect(x, rest, width, back - rest, soft));
+  cells(back, d - back, down, (y, depth) => pen.raised.rect(rest, y, side - rest, depth, soft));
 };
