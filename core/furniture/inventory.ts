@@ -7,6 +7,8 @@ import { entryOf } from './catalog';
 import { isRound } from './sides';
 import { symbolOf } from './symbols';
 
+export const MAX_PIECE_NAME = 60;
+
 export interface InventoryLine {
   key: string;
   name: string;

@@ -1,0 +1,38 @@
+/** Whether pieces fit where they stand, in words. */
+import type { Floor, FurnitureItem } from '@/types/plan';
+import type { Units } from '@/types/settings';
+
+import { lengthLabel } from '../units/format';
+import { freeSpaceOf } from './clearance';
+import { collides, collisionOf, type Collision } from './collisions';
+import { clearanceOf, type PieceSide } from './sides';
+
+export interface Fit {
+  tone: 'good' | 'warning' | 'danger';
+  text: string;
+}
+
+const STRUCK: Record<Collision, string> = {
+  wall: 'Runs into a wall',
+  piece: 'Runs into another piece',
+  door: 'Stands in a door’s swing',
+};
+
+export const SIDE_WORDS: Record<PieceSide, string> = { front: 'in front', back: 'behind', left: 'at left', right: 'at right' };
+
+function pieceFit(floor: Floor, piece: FurnitureItem, units: Units): Fit {
+  const collision = collisionOf(floor, piece);
+  if (collision) return { tone: 'danger', text: STRUCK[collision] };
+  const tight = [...new Set(freeSpaceOf(floor, piece).flatMap(({ side, isTight }) => (isTight ? side : [])))];
+  if (!tight.length) return { tone: 'good', text: 'Fits here' };
+  const where = tight.map((side) => SIDE_WORDS[side]).join(', ').replace(/, (?!.*,)/, ' and ');
+  const wanted = [...new Set(tight.map((side) => lengthLabel(clearanceOf(piece, side), units)))].join(' and ');
+  return { tone: 'warning', text: `Fits, but tight ${where}: ${wanted} is recommended` };
+}
+
+export function fitOf(floor: Floor, pieces: readonly FurnitureItem[], units: Units): Fit {
+  if (pieces.length === 1) return pieceFit(floor, pieces[0], units);
+  const struck = pieces.filter((piece) => collides(floor, piece)).length;
+  if (!struck) return { tone: 'good', text: 'None runs into anything' };
+  return { tone: 'danger', text: `${struck} of them ${struck === 1 ? 'runs' : 'run'} into something` };
+}
