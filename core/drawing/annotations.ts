@@ -1,0 +1,153 @@
+/** Where a room's name, area and side lengths go, clear of each other and, if they can, of furniture and doors. */
+import polylabel from 'polylabel';
+
+import type { Box, Curve, Point } from '@/types/geometry';
+import type { Floor, Room, Wall } from '@/types/plan';
+
+import { pieceBox, piecesNear } from '../furniture/footprint';
+import { swingsNear } from '../furniture/obstacles';
+import { boxCentre, boxesTouch, boxHeight, boxOf, boxWidth, growBox } from '../geometry/box';
+import { curveLength, curveMiddle, locate, pointAlong, tangentAlong } from '../geometry/curve';
+import { memoByIdentity } from '../geometry/memo';
+import { lowest } from '../geometry/spatial';
+import { add, distance, rotate } from '../geometry/vector';
+import { roomArea } from '../plan/areas';
+import { faceLength, facesOf } from '../plan/faces';
+import { isInvalid, rectangleSides, regionOf, roomBox, roomHolds, roomsNear, sidesOf } from '../plan/roomShape';
+import { areaLabel, lengthLabel } from '../units/format';
+import type { Label } from './displayList';
+import { frameAround, readableAngle, shortened, textWidthPx } from './text';
+import type { PlanView } from './view';
+
+type Scale = Pick<PlanView, 'units' | 'mmPerPx'>;
+
+/** How far a dimension line stands off its face. */
+export const DIMENSION_INSET_PX = 13;
+const DIMENSION_SIZE_PX = 11;
+const SMALLEST_LABELLED_PX = 44;
+const SMALLEST_DIMENSIONED_PX = 64;
+const LINE_HEIGHT_EM = 1.3;
+const SEARCH_STEPS = 9;
+
+export interface Annotation {
+  labels: Omit<Label, 'color'>[];
+  frame: Point[];
+  box: Box;
+  /** It lies over furniture, and needs a plate behind it. */
+  isCrowded: boolean;
+  /** For a length: what it measures, and the stretch along it that the text takes. */
+  dimension?: { side: Curve; gap: [number, number] };
+}
+
+/** The point furthest from the room's walls. */
+export const roomCentre = memoByIdentity((room: Room): Point => {
+  if (isInvalid(room) || (!room.holes.length && rectangleSides(room))) return boxCentre(roomBox(room));
+  const [x, y] = polylabel(regionOf(room).map((ring) => ring.map((point): [number, number] => [point.x, point.y])), 20);
+  return { x, y };
+});
+
+const clutterIn = (floor: Floor, box: Box): Box[] => [...piecesNear(floor.furniture, box).map(pieceBox), ...swingsNear(floor, box).map(boxOf)];
+
+const isClear = (box: Box, others: readonly Box[]): boolean => !others.some((other) => boxesTouch(box, other));
+
+function spotsIn(box: Box): Point[] {
+  const steps = Array.from({ length: SEARCH_STEPS }, (_, i) => (i + 1) / (SEARCH_STEPS + 1));
+  return steps.flatMap((u) => steps.map((v) => ({ x: box.minX + u * boxWidth(box), y: box.minY + v * boxHeight(box) })));
+}
+
+function titleOf(floor: Floor, room: Room, clutter: Box[], { units, mmPerPx }: Scale): Annotation | null {
+  const box = roomBox(room);
+  const area = roomArea(floor, room);
+  const figure = area === null ? 'Invalid shape' : areaLabel(area, units);
+  const zones = roomsNear(floor.rooms, box).filter((other) => other.kind === 'zone' && other !== room);
+  const covering = room.kind === 'zone' ? zones.filter((zone) => floor.rooms.indexOf(zone) > floor.rooms.indexOf(room)) : zones;
+  const avoided = [...clutter, ...covering.map(roomBox)];
+  const centre = roomCentre(room);
+  const forms = [[13, 0, true], [10.5, 0, true], [10.5, -90, true], [10, 0, false], [10, -90, false]] as const;
+
+  for (const [sizePx, angle, isNamed] of forms) {
+    const roomPx = (angle ? boxHeight(box) : boxWidth(box)) / mmPerPx;
+    const name = shortened(room.name, sizePx, Math.max(roomPx - 12, 7 * sizePx));
+    const lines = isNamed && name ? [name, figure] : [figure];
+    const width = (Math.max(...lines.map((text) => textWidthPx(text, sizePx))) + 6) * mmPerPx;
+    const lineHeight = sizePx * LINE_HEIGHT_EM * mmPerPx;
+    const frameAt = (spot: Point): Point[] => frameAround(spot, width, lineHeight * lines.length, angle);
+    const fits = (spot: Point): boolean => area === null || [spot, ...frameAt(spot)].every((point) => roomHolds(room, point));
+    if (!fits(centre)) continue;
+
+    const isFree = (spot: Point): boolean => isClear(boxOf(frameAt(spot)), avoided) && fits(spot);
+    const free = isFree(centre) ? centre : lowest(spotsIn(box).filter(isFree), (spot) => distance(spot, centre));
+    const at = free ?? centre;
+    const labels = lines.map((text, i) => ({
+      text,
+      at: add(at, rotate({ x: 0, y: (i - (lines.length - 1) / 2) * lineHeight }, angle)),
+      angle,
+      sizePx: i === 0 ? sizePx : sizePx - 0.5,
+      bold: i === 0 && lines.length > 1,
+    }));
+    return { labels, frame: frameAt(at), box: boxOf(frameAt(at)), isCrowded: !free };
+  }
+  return null;
+}
+
+function dimensionOf(side: Curve, taken: Box[], clutter: Box[], { units, mmPerPx }: Scale, room?: Room): Annotation | null {
+  const length = curveLength(side);
+  if (length < 30 * mmPerPx) return null;
+  const text = lengthLabel(faceLength(side), units);
+  const width = (textWidthPx(text, DIMENSION_SIZE_PX) + 6) * mmPerPx;
+  let crowded: Annotation | null = null;
+  for (const share of [0.5, 0.35, 0.65, 0.22, 0.78]) {
+    const along = length * share;
+    if (Math.min(along, length - along) < width / 2) break;
+    const at = pointAlong(side, along, -DIMENSION_INSET_PX * mmPerPx);
+    const angle = readableAngle(tangentAlong(side, along));
+    const frame = frameAround(at, width, DIMENSION_SIZE_PX * LINE_HEIGHT_EM * mmPerPx, angle);
+    const box = boxOf(frame);
+    if (!isClear(box, taken) || (room && !frame.every((point) => roomHolds(room, point)))) continue;
+    const annotation: Annotation = {
+      labels: [{ text, at, angle, sizePx: DIMENSION_SIZE_PX, bold: false }],
+      frame,
+      box,
+      isCrowded: !isClear(box, clutter),
+      dimension: { side, gap: [along - width / 2, along + width / 2] },
+    };
+    if (!annotation.isCrowded) return annotation;
+    crowded ??= annotation;
+  }
+  return crowded;
+}
+
+/** The title first, then the side lengths that fit. */
+export function annotateRoom(floor: Floor, room: Room, scale: Scale): Annotation[] {
+  const box = roomBox(room);
+  const [shortPx, longPx] = [boxWidth(box), boxHeight(box)].sort((a, b) => a - b).map((size) => size / scale.mmPerPx);
+  if (longPx < SMALLEST_LABELLED_PX) return [];
+  const clutter = clutterIn(floor, growBox(box, -1));
+  const title = room.labelVisible ? titleOf(floor, room, clutter, scale) : null;
+  const annotations = title ? [title] : [];
+  if (longPx < 1.5 * SMALLEST_DIMENSIONED_PX || shortPx < SMALLEST_DIMENSIONED_PX / 2 || isInvalid(room)) return annotations;
+
+  const sides = [...sidesOf(room)].sort((a, b) => curveLength(b) - curveLength(a));
+  for (const side of sides) {
+    const dimension = dimensionOf(side, annotations.map((placed) => placed.box), clutter, scale, room);
+    // A length that only repeats the opposite side's is not worth covering furniture for.
+    const isRepeat = annotations.some(({ labels }) => labels[0].text === dimension?.labels[0].text && labels[0].angle === dimension.labels[0].angle);
+    if (dimension && !(dimension.isCrowded && isRepeat)) annotations.push(dimension);
+  }
+  return annotations;
+}
+
+/** The lengths on the inside of a wall that bounds no room. */
+export function annotateLooseWall(floor: Floor, wall: Wall, scale: Scale): Annotation[] {
+  const length = curveLength(wall);
+  if (length < SMALLEST_DIMENSIONED_PX * scale.mmPerPx) return [];
+  const beside = [0.2, 0.5, 0.8].flatMap((share) => [-1, 1].map((side) => pointAlong(wall, length * share, side * (wall.thickness / 2 + 5))));
+  const rooms = roomsNear(floor.rooms, boxOf(beside)).filter(({ kind }) => kind === 'enclosed');
+  if (rooms.some((room) => beside.some((point) => roomHolds(room, point)))) return [];
+
+  const faces = facesOf(floor, wall).filter((face) => !face.room);
+  const onRight = faces.filter((face) => locate(wall, curveMiddle(face)).left < 0);
+  const onLeft = faces.filter((face) => !onRight.includes(face));
+  const inside = lowest([onRight, onLeft].filter((side) => side.length), (side) => side.reduce((sum, face) => sum + faceLength(face), 0));
+  return (inside ?? []).map((face) => dimensionOf(face, [], [], scale)).filter((dimension) => dimension !== null);
+}

@@ -1,0 +1,33 @@
+/** Turns a floor into a display list. */
+import type { Box } from '@/types/geometry';
+import type { Floor } from '@/types/plan';
+
+import { pieceBox } from '../furniture/footprint';
+import { boxOf, joinAll } from '../geometry/box';
+import { memoByIdentity } from '../geometry/memo';
+import { isPresent, roomBox } from '../plan/roomShape';
+import { wallBox, wallsById } from '../plan/wallBodies';
+import { Painter, type DisplayList } from './displayList';
+import { drawPieces } from './drawPieces';
+import { annotationsIn, drawAnnotations, drawRooms } from './drawRooms';
+import { drawWalls, openingOutline } from './drawWalls';
+import type { PlanView } from './view';
+
+export function drawFloor(floor: Floor, view: PlanView): DisplayList {
+  const painter = new Painter();
+  const annotations = annotationsIn(floor, view);
+  drawRooms(painter, floor, view);
+  const pieceLabels = drawPieces(painter, floor, view, annotations);
+  drawWalls(painter, floor, view);
+  drawAnnotations(painter, annotations.concat(pieceLabels), view);
+  return painter.finish();
+}
+
+/** The box round all that is drawn; empty for an empty floor. */
+export const floorBounds = memoByIdentity((floor: Floor): Box => {
+  const openings = floor.openings.flatMap((opening) => {
+    const wall = wallsById(floor.walls).get(opening.wallId);
+    return wall ? openingOutline(wall, opening) : [];
+  });
+  return joinAll([...floor.walls.map(wallBox), ...floor.rooms.filter(isPresent).map(roomBox), ...floor.furniture.map(pieceBox), boxOf(openings)]);
+});

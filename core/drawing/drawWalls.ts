@@ -1,0 +1,100 @@
+/** Walls as one solid with real gaps, and the openings' plan symbols. */
+import type { Point } from '@/types/geometry';
+import type { Floor, Opening, Wall } from '@/types/plan';
+
+import { growBox } from '../geometry/box';
+import { band, flatten, pointAlong } from '../geometry/curve';
+import { memoByIdentity } from '../geometry/memo';
+import { advance, directionOf, midpoint } from '../geometry/vector';
+import { jambsOf, openingsByWall, sideSign, swingsOf, threshold } from '../plan/openingShape';
+import { mitresNear, wallBody, wallsNear } from '../plan/wallBodies';
+import { wallPieces } from '../plan/wallPieces';
+import { polygon, polyline, type Painter } from './displayList';
+import type { PieceInks } from './palette';
+import { included, LAYER, type PlanView } from './view';
+
+const LEAF_MM = 40;
+const TREAD_MM = 250;
+const TREADS = 4;
+/** A door can swing into view from a wall this far outside it. */
+const SWING_REACH_MM = 2000;
+
+type Strokes = Partial<Record<keyof PieceInks, string>>;
+
+function doorSymbol(wall: Wall, opening: Opening): Strokes {
+  const [from, to] = jambsOf(opening);
+  if (opening.leaf === 'sliding') {
+    const half = Math.min(LEAF_MM, wall.thickness / 2) / 2;
+    const side = sideSign(opening) * (opening.swing === 'right' ? -half : half);
+    const panel = (start: number, end: number, left: number): string =>
+      polygon([...flatten(wall, start, end, left + half), ...flatten(wall, end, start, left - half)]);
+    return { filled: panel(from, from + opening.width * 0.55, side) + panel(to - opening.width * 0.55, to, -side) };
+  }
+  const swings = swingsOf(wall, opening);
+  if (!swings.length) return { filled: polygon(band(wall, from, to, Math.min(LEAF_MM, wall.thickness) / 2)) };
+  const leaves = swings.map(([hinge, tip, ...arc]) => {
+    const shut = directionOf(hinge, arc[arc.length - 1]);
+    return polygon([hinge, tip, advance(tip, shut, LEAF_MM), advance(hinge, shut, LEAF_MM)]);
+  });
+  return { filled: leaves.join(''), lines: swings.map((swing) => polyline(swing.slice(1))).join('') };
+}
+
+function stairsOutline(wall: Wall, opening: Opening): Point[] {
+  const { first, second, outward } = threshold(wall, opening);
+  return [first, second, advance(second, outward, TREADS * TREAD_MM), advance(first, outward, TREADS * TREAD_MM)];
+}
+
+/** The points of an opening's symbol that stand out from its wall. */
+export const openingOutline = (wall: Wall, opening: Opening): Point[] =>
+  opening.kind === 'stairs' ? stairsOutline(wall, opening) : swingsOf(wall, opening).flat();
+
+function stairsSymbol(wall: Wall, opening: Opening): Strokes {
+  const { first, second, outward } = threshold(wall, opening);
+  const run = TREADS * TREAD_MM;
+  const tread = (i: number): string => polyline([first, second].map((jamb) => advance(jamb, outward, i * TREAD_MM)));
+  const tip = advance(midpoint(first, second), outward, run - TREAD_MM / 2);
+  const barbs = [-1, 1].map((side) => advance(advance(tip, outward, -120), directionOf(first, second), side * 70));
+  const arrow = polyline([pointAlong(wall, opening.offsetAlongWall), tip]) + polyline([barbs[0], tip, barbs[1]]);
+  return {
+    filled: polygon(stairsOutline(wall, opening)),
+    lines: Array.from({ length: TREADS - 1 }, (_, i) => tread(i + 1)).join('') + arrow,
+  };
+}
+
+function openingSymbol(wall: Wall, opening: Opening): Strokes {
+  const [from, to] = jambsOf(opening);
+  const rails = (share: number): string => [-share, share].map((side) => polyline(flatten(wall, from, to, side * wall.thickness))).join('');
+  switch (opening.kind) {
+    case 'door':
+      return doorSymbol(wall, opening);
+    case 'window':
+      return { filled: polygon(band(wall, from, to, wall.thickness / 2)), lines: rails(0.12) };
+    case 'stairs':
+      return stairsSymbol(wall, opening);
+    case 'other':
+      return { dashed: rails(0.5) };
+  }
+}
+
+const wholeWallPath = memoByIdentity((wall: Wall): string => polygon(wallBody(wall)));
+
+/** An opening is drawn with its wall. */
+export function drawWalls(painter: Painter, floor: Floor, view: PlanView): void {
+  const { palette, includes = () => true } = view;
+  const byWall = openingsByWall(floor.openings);
+  for (const wall of included(wallsNear(floor.walls, growBox(view.window, SWING_REACH_MM)), view)) {
+    const openings = byWall.get(wall.id);
+    painter.paint(LAYER.walls, palette.wallInk(wall.hue), openings ? wallPieces(wall, openings).map(polygon).join('') : wholeWallPath(wall));
+    for (const opening of openings ?? []) {
+      const { filled = '', lines = '', dashed = '' } = openingSymbol(wall, opening);
+      painter.paint(LAYER.openings, palette.openingInks.filled, filled);
+      painter.paint(LAYER.openings + 1, palette.openingInks.lines, lines);
+      painter.paint(LAYER.openings + 1, palette.openingInks.dashed, dashed);
+    }
+  }
+  for (const { walls, points } of mitresNear(floor.walls, view.window)) {
+    if (view.isOverlay ? walls.some(({ id }) => includes(id)) : walls.every(({ id }) => includes(id))) {
+      painter.paint(LAYER.walls, palette.wallInk(walls[0].hue), polygon(points));
+    }
+  }
+}
