@@ -2,11 +2,12 @@
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { boxAround, growBox } from '../geometry/box';
+import { boxAround, boxHolds, growBox, joinBoxes } from '../geometry/box';
 import { curveBox, curveLength, curveMiddle, distanceTo, locate, partOf, pointAlong } from '../geometry/curve';
 import { memoByPair } from '../geometry/memo';
 import { lowest } from '../geometry/spatial';
 import { clamp, roundMm } from '../geometry/vector';
+import { hostsOf, nearerEnd } from './edits/contacts';
 import { roomsNear, sidesOf } from './roomShape';
 import { traceSpaces } from './spaces';
 import { reachOf } from './rooms';
@@ -38,32 +39,46 @@ function stretchOn(side: Curve, wall: Wall): [number, number] | null {
 export const wallsBehind = (walls: readonly Wall[], side: Curve): Wall[] =>
   wallsNear(walls, growBox(curveBox(side), ON_FACE_MM)).filter((wall) => stretchOn(side, wall));
 
+export const roomFaces = (room: Room): Face[] => sidesOf(room).map((side) => ({ ...side, room }));
+
 function roomSidesAt(floor: Floor, point: Point, reach: number): Face[] {
   return roomsNear(floor.rooms, boxAround(point, reach))
     .filter(({ kind }) => kind === 'enclosed')
-    .flatMap((room) => sidesOf(room).map((side) => ({ ...side, room })));
+    .flatMap(roomFaces);
 }
 
 /** The whole side of an enclosed room that is nearest to a point. */
 export const sideNear = (floor: Floor, point: Point, reach: number): Face | null =>
   lowest(roomSidesAt(floor, point, reach), (side) => distanceTo(side, point), reach);
 
-/** Every clear stretch of both of a wall's faces. Where a face runs on into another wall, it stops at this wall's end. */
-export const facesOf = memoByPair((floor: Floor, wall: Wall): Face[] => {
-  const window = growBox(reachOf([wall], floor.walls), 50);
-  return traceSpaces(floor.walls, window)
-    .flatMap((space) => sidesOf(space))
-    .flatMap((side) => {
-      const own = stretchOn(side, wall);
-      if (!own) return [];
-      const length = curveLength(side);
-      const others = wallsBehind(floor.walls, side).map((other) => stretchOn(side, other) ?? own);
-      const from = others.some(([start]) => start < own[0] - 1) ? own[0] : 0;
-      const to = others.some(([, end]) => end > own[1] + 1) ? own[1] : length;
-      const curve = from === 0 && to === length ? side : partOf(side, from, to);
-      return [{ ...curve, room: sideNear(floor, curveMiddle(curve), ON_FACE_MM)?.room ?? null }];
-    });
-});
+/** Whether a wall simply runs on into one other at this end, as after a split. */
+function isPlainJoint(walls: readonly Wall[], wall: Wall, near: Point): boolean {
+  return hostsOf(walls, wall, nearerEnd(wall, near)).length === 1;
+}
+
+/** The sides of the free floor that lie along a wall, each to its full length. */
+function sidesAlong(walls: readonly Wall[], wall: Wall): Curve[] {
+  let window = growBox(reachOf([wall], walls), 50);
+  for (;;) {
+    const sides = traceSpaces(walls, window).flatMap((space) => sidesOf(space).filter((side) => stretchOn(side, wall)));
+    if (sides.every((side) => boxHolds(growBox(window, -5), curveBox(side)))) return sides;
+    window = growBox(joinBoxes(window, reachOf(sides.flatMap((side) => wallsBehind(walls, side)), walls)), 50);
+  }
+}
+
+/** Every clear stretch of both of a wall's faces. A stretch runs from corner to corner, or to where the wall was split. */
+export const facesOf = memoByPair((floor: Floor, wall: Wall): Face[] =>
+  sidesAlong(floor.walls, wall).map((side) => {
+    const length = curveLength(side);
+    const own = stretchOn(side, wall) ?? [0, length];
+    const others = wallsBehind(floor.walls, side).map((other) => stretchOn(side, other) ?? own);
+    const stopsAt = (along: number): boolean => isPlainJoint(floor.walls, wall, pointAlong(side, along));
+    const from = others.some(([start]) => start < own[0] - 1) && stopsAt(own[0]) ? own[0] : 0;
+    const to = others.some(([, end]) => end > own[1] + 1) && stopsAt(own[1]) ? own[1] : length;
+    const curve = from === 0 && to === length ? side : partOf(side, from, to);
+    return { ...curve, room: sideNear(floor, curveMiddle(curve), ON_FACE_MM)?.room ?? null };
+  }),
+);
 
 /** The length that a person reads and types. */
 export const faceLength = (face: Curve): number => roundMm(curveLength(face));

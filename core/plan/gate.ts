@@ -108,17 +108,15 @@ function limitRefusal(before: Floor, after: Floor, units: Units): Refusal | null
 export const layoutDiffers = (a: Floor, b: Floor): boolean =>
   a.walls !== b.walls || a.rooms !== b.rooms || a.openings !== b.openings || a.furniture !== b.furniture || a.underlay !== b.underlay;
 
-function withFreshRooms(before: Floor, after: Floor): Floor {
+export function withFreshRooms(before: Floor, after: Floor): Floor {
   const walls = changesBetween(before.walls, after.walls);
   const rooms = changesBetween(before.rooms, after.rooms);
   const touchedRooms = [...rooms.added, ...rooms.removed].filter(({ kind }) => kind === 'enclosed');
   return refreshRooms(after, joinAll([reachOf([...walls.added, ...walls.removed], after.walls), ...touchedRooms.map(roomBox)]));
 }
 
-/** The floor that a proposed edit leads to. It is `before` itself where the edit changes nothing. */
-export function passGate(before: Floor, proposed: Floor | Refusal, { locked, units }: GateRules): Floor | Refusal {
-  if (isRefusal(proposed)) return locked ? LOCKED : proposed;
-  const after: Floor = {
+export function wholeMillimetres(before: Floor, proposed: Floor): Floor {
+  return {
     ...proposed,
     walls: rounded(before.walls, proposed.walls, roundWall),
     rooms: rounded(before.rooms, proposed.rooms, roundRoom),
@@ -127,6 +125,12 @@ export function passGate(before: Floor, proposed: Floor | Refusal, { locked, uni
     measurements: rounded(before.measurements, proposed.measurements, roundMeasurement),
     notes: rounded(before.notes, proposed.notes, roundNote),
   };
+}
+
+/** The floor that a proposed edit leads to. It is `before` itself where the edit changes nothing. */
+export function passGate(before: Floor, proposed: Floor | Refusal, { locked, units }: GateRules): Floor | Refusal {
+  if (isRefusal(proposed)) return locked ? LOCKED : proposed;
+  const after = wholeMillimetres(before, proposed);
   if (!layoutDiffers(before, after) && sameValue(before, after)) return before;
   if (locked && layoutDiffers(before, after)) return LOCKED;
   return limitRefusal(before, after, units) ?? withFreshRooms(before, after);

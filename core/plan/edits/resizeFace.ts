@@ -1,0 +1,127 @@
+/** Gives a face a typed length. The wall at one end slides parallel, and other rooms keep their sizes. */
+import { WALL_LENGTH } from '@/config/limits.config';
+import type { Point } from '@/types/geometry';
+import type { Floor, Room } from '@/types/plan';
+
+import { boxAround } from '../../geometry/box';
+import { curveLength } from '../../geometry/curve';
+import { lowest } from '../../geometry/spatial';
+import { add, directionOf, distance, dot, roundMm, roundPoint, scale } from '../../geometry/vector';
+import { changesBetween } from '../changes';
+import { faceLength, facesOf, roomFaces, type Face } from '../faces';
+import { withFreshRooms, wholeMillimetres } from '../gate';
+import { refuse, type Refusal } from '../refusal';
+import { rectangleSides, sidesOf } from '../roomShape';
+import { wallsNear } from '../wallBodies';
+import { otherEnd, type End } from './contacts';
+import { defaultMovingEnd, faceEnd } from './faceEnds';
+import { moveCorner, moveWalls } from './moveWalls';
+import { shiftContents } from './resize/contents';
+import { relayWalls } from './resize/relay';
+import { whatMoves } from './resize/whatMoves';
+
+export interface Resized {
+  floor: Floor;
+  /** The same face, as it is now. */
+  face: Face;
+  /** Other rooms that could not keep their size, as they are now. */
+  changed: Room[];
+}
+
+type Method = (by: Point) => Floor;
+
+const REFINEMENTS = 6;
+const SAME_SIDE_MM = 3;
+/** The fixed corner of a curved face shifts a little as the arc meets its neighbour at a new angle. */
+const CORNER_DRIFT_MM = 200;
+/** Whole-millimetre corners make a slanted length jump about, so the offsets around the ideal one are tried too. */
+const NUDGES = [-2, -1, 0, 1, 2]
+  .flatMap((x, _, steps) => steps.map((y) => ({ x, y })))
+  .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+
+/** Ways to move the end, best first. Where the other rooms can't be kept whole, they give up space as in a drag. */
+function methodsFor(floor: Floor, face: Face, which: End): Method[] {
+  const at = faceEnd(floor, face, which);
+  if (!at) return [];
+  const byCorner: Method = (by) => moveCorner(floor, at.wall, at.end, add(at.wall[at.end], by));
+  const movement = at.kind === 'free' || at.kind === 'joint' ? null : whatMoves(floor, face, which);
+  if (!movement) return [byCorner];
+  return [
+    (by) => ({ ...relayWalls(floor, movement, by), ...shiftContents(floor, movement, by) }),
+    (by) => moveWalls(floor, movement.endWalls, by),
+  ];
+}
+
+/** The face that starts from the same fixed corner and runs the same way. */
+function sameFace(floor: Floor, face: Face, fixed: End, isWholeSide: boolean): Face | null {
+  const corner = face[fixed];
+  const room = floor.rooms.find(({ id, kind }) => id === face.room?.id && kind === 'enclosed');
+  const faces = isWholeSide && room ? roomFaces(room) : wallsNear(floor.walls, boxAround(corner, CORNER_DRIFT_MM)).flatMap((wall) => facesOf(floor, wall));
+  const heading = directionOf(face.start, face.end);
+  const alike = faces.filter(({ start, end, room: theirs }) => dot(directionOf(start, end), heading) > 0.95 && theirs?.id === face.room?.id);
+  return lowest(alike, (candidate) => distance(candidate[fixed], corner), face.bulge || !face.room ? CORNER_DRIFT_MM : 20);
+}
+
+function keepsSize(was: Room, now: Room): boolean {
+  const [before, after] = [was, now].map((room) => sidesOf(room).map(curveLength).filter((length) => length > SAME_SIDE_MM).sort((a, b) => a - b));
+  return before.length === after.length && before.every((length, i) => Math.abs(length - after[i]) <= SAME_SIDE_MM);
+}
+
+/** The neighbours that changed size; null where a room was lost or cut in two. */
+function changedRooms(before: Floor, after: Floor, own: Room | null): Room[] | null {
+  const { added, removed } = changesBetween(before.rooms, after.rooms);
+  const now = new Map(added.filter(({ kind }) => kind === 'enclosed').map((room) => [room.id, room]));
+  const changed: Room[] = [];
+  for (const was of removed.filter(({ kind }) => kind === 'enclosed')) {
+    const room = now.get(was.id);
+    if (!room) return null;
+    now.delete(was.id);
+    if (was.id !== own?.id && !keepsSize(was, room)) changed.push(room);
+  }
+  return now.size && changed.length ? null : changed;
+}
+
+function solve(floor: Floor, face: Face, length: number, moving: End, method: Method): Resized | null {
+  const fixed = otherEnd(moving);
+  const heading = directionOf(face[fixed], face[moving]);
+  const isWholeSide = face.room !== null && sidesOf(face.room).some((side) => distance(side.start, face.start) + distance(side.end, face.end) < 1);
+  const attempt = (by: Point): Omit<Resized, 'changed'> | null => {
+    const moved = withFreshRooms(floor, wholeMillimetres(floor, method(by)));
+    const found = sameFace(moved, face, fixed, isWholeSide);
+    return found && { floor: moved, face: found };
+  };
+  // An arc keeps its sweep, so its chord grows by less than its length.
+  const rate = distance(face.start, face.end) / curveLength(face);
+  let travel = (length - curveLength(face)) * rate;
+  let best = attempt(roundPoint(scale(heading, travel)));
+  for (let i = 0; best && i < REFINEMENTS && Math.abs(curveLength(best.face) - length) > 1.5; i++) {
+    travel += (length - curveLength(best.face)) * rate;
+    best = attempt(roundPoint(scale(heading, travel)));
+  }
+  if (!best || Math.abs(curveLength(best.face) - length) > SAME_SIDE_MM) return null;
+  for (const nudge of NUDGES.slice(1)) {
+    if (best && faceLength(best.face) === length) break;
+    best = attempt(add(roundPoint(scale(heading, travel)), nudge));
+  }
+  const changed = best && faceLength(best.face) === length && changedRooms(floor, best.floor, face.room);
+  return best && changed ? { ...best, changed } : null;
+}
+
+export function resizeFace(floor: Floor, face: Face, lengthMm: number, movingEnd = defaultMovingEnd(floor, face)): Resized | Refusal {
+  const length = roundMm(lengthMm);
+  if (length === faceLength(face)) return { floor, face, changed: [] };
+  if (!(length >= WALL_LENGTH.min && length <= WALL_LENGTH.max)) return refuse('A wall must be between 10 mm and 100 m long');
+  const methods = methodsFor(floor, face, movingEnd);
+  if (!methods.length) return refuse('This is the end of a wall. Change that wall’s thickness instead');
+  for (const method of methods) {
+    const resized = solve(floor, face, length, movingEnd, method);
+    if (resized) return resized;
+  }
+  return refuse('Other walls are in the way of that length. Try moving the other end');
+}
+
+/** Sets a rectangular room's clear width or depth. */
+export function resizeRoom(floor: Floor, room: Room, dimension: 'width' | 'depth', lengthMm: number): Resized | Refusal {
+  const sides = room.kind === 'enclosed' ? rectangleSides(room) : null;
+  return sides ? resizeFace(floor, { ...sides[dimension], room }, lengthMm) : refuse('Only a rectangular room has a width and a depth');
+}
