@@ -62,5 +62,5 @@ export function reshaped(floor: Floor, piece: FurnitureItem, shape: PieceShape, 
     (at, side, i) => advance(at, directions[i], runBetween(middleOfSide(grown, side), middleOfSide(piece, side), directions[i])),
     piece,
   );
-  return keptAgainstWalls(floor, piece, movedTo(grown, { x: centre.x, y: centre.y }, directions), dragged);
+  return keptAgainstWalls(floor, piece, movedTo(grown, centre), dragged);
 }
