@@ -1,4 +1,4 @@
-/** The one way in for every edit, from canvas, Inspector or meter: round, check, then refresh the rooms. */
+/** The one way in for every edit, from canvas, Inspector or meter: round, check, fit openings, refresh the rooms. */
 import { MAX_COORDINATE, MAX_OBJECTS, PIECE_SIZE, WALL_LENGTH, WALL_THICKNESS } from '@/config/limits.config';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Measurement, Note, Opening, Room, Wall } from '@/types/plan';
@@ -10,6 +10,7 @@ import { clockwise } from '../geometry/polygon';
 import { distance, roundMm, roundPoint, wrapDegrees } from '../geometry/vector';
 import { lengthLabel } from '../units/format';
 import { changesBetween, sameValue } from './changes';
+import { fitOpenings } from './edits/openingFit';
 import { isRefusal, refuse, type Refusal } from './refusal';
 import { reachOf, refreshRooms } from './rooms';
 import { roomBox } from './roomShape';
@@ -100,6 +101,7 @@ function limitRefusal(before: Floor, after: Floor, units: Units): Refusal | null
   return (
     rangeRefusal('Wall length', walls.flatMap((wall) => [distance(wall.start, wall.end), curveLength(wall)]), WALL_LENGTH, units) ??
     rangeRefusal('Wall thickness', walls.map(({ thickness }) => thickness), WALL_THICKNESS, units) ??
+    rangeRefusal('Opening width', changesBetween(before.openings, after.openings).added.map(({ width }) => width), WALL_LENGTH, units) ??
     rangeRefusal('Furniture size', pieces.flatMap(({ width, depth, height }) => [width, depth, height]), PIECE_SIZE, units)
   );
 }
@@ -133,5 +135,6 @@ export function passGate(before: Floor, proposed: Floor | Refusal, { locked, uni
   const after = wholeMillimetres(before, proposed);
   if (!layoutDiffers(before, after) && sameValue(before, after)) return before;
   if (locked && layoutDiffers(before, after)) return LOCKED;
-  return limitRefusal(before, after, units) ?? withFreshRooms(before, after);
+  const fitted = limitRefusal(before, after, units) ?? fitOpenings(before, after);
+  return isRefusal(fitted) ? fitted : withFreshRooms(before, fitted);
 }

@@ -27,18 +27,16 @@ export function alongAfter(before: Wall, after: Wall, along: number): number {
   return (along * now) / was;
 }
 
-/** The same opening on a wall that runs the other way. */
-const turnedRound = (opening: Opening): Opening => ({
-  ...opening,
-  side: opening.side === 'left' ? 'right' : 'left',
-  swing: opening.swing === 'none' ? 'none' : opening.swing === 'left' ? 'right' : 'left',
-});
+export const otherSide = (opening: Opening): Opening => ({ ...opening, side: opening.side === 'left' ? 'right' : 'left' });
+
+export const otherHinge = (opening: Opening): Opening =>
+  opening.swing === 'none' ? opening : { ...opening, swing: opening.swing === 'left' ? 'right' : 'left' };
 
 /** Puts an opening on another wall, at the place level with `centre`, opening the same way as before. */
 export function rehang(opening: Opening, from: Wall, to: Wall, centre = pointAlong(from, opening.offsetAlongWall)): Opening {
   const { along } = locate(to, centre);
   const isReversed = dot(tangentAlong(from, opening.offsetAlongWall), tangentAlong(to, along)) < 0;
-  return { ...(isReversed ? turnedRound(opening) : opening), wallId: to.id, offsetAlongWall: along };
+  return { ...(isReversed ? otherSide(otherHinge(opening)) : opening), wallId: to.id, offsetAlongWall: along };
 }
 
 export function carryOpenings(openings: Opening[], changes: WallChanges): Opening[] {

@@ -19,6 +19,7 @@ import { moveCorner, moveWalls } from './moveWalls';
 import { shiftContents } from './resize/contents';
 import { relayWalls } from './resize/relay';
 import { whatMoves } from './resize/whatMoves';
+import { resizeZone } from './zones';
 
 export interface Resized {
   floor: Floor;
@@ -120,8 +121,10 @@ export function resizeFace(floor: Floor, face: Face, lengthMm: number, movingEnd
   return refuse('Other walls are in the way of that length. Try moving the other end');
 }
 
-/** Sets a rectangular room's clear width or depth. */
+/** Sets a rectangular room's or zone's clear width or depth. */
 export function resizeRoom(floor: Floor, room: Room, dimension: 'width' | 'depth', lengthMm: number): Resized | Refusal {
-  const sides = room.kind === 'enclosed' ? rectangleSides(room) : null;
-  return sides ? resizeFace(floor, { ...sides[dimension], room }, lengthMm) : refuse('Only a rectangular room has a width and a depth');
+  const side = rectangleSides(room)?.[dimension];
+  if (!side) return refuse('Only a rectangular room has a width and a depth');
+  const face = { ...side, room };
+  return room.kind === 'zone' ? { floor: resizeZone(floor, room, side, lengthMm), face, changed: [] } : resizeFace(floor, face, lengthMm);
 }

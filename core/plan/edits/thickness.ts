@@ -1,0 +1,50 @@
+/** Changes how thick walls are. An outer wall keeps its inside face, so the measured room stays as it is. */
+import type { Floor, Wall } from '@/types/plan';
+
+import { curveLength, partOf, tangentAlong } from '../../geometry/curve';
+import { leftOf, roundMm, roundPoint, scale, sub } from '../../geometry/vector';
+import { pickById } from '../changes';
+import { roomBeside } from './contacts';
+import { offsetWalls, shiftWall } from './moveWalls';
+import { gapsLess, type Gap } from './openingFit';
+import { reshapeWalls } from './reshape';
+import { networkOf } from './resize/rails';
+import { cutWall, stretchOf } from './splitJoin';
+
+const PROBE_MM = 250;
+
+/** 1 where a wall has rooms on its left only, −1 on its right only, and 0 for any other wall. */
+export function insideOf(floor: Floor, wall: Wall): number {
+  const length = curveLength(wall);
+  const count = Math.ceil(length / PROBE_MM) + 2;
+  const alongs = Array.from({ length: count }, (_, i) => (length * (i + 0.5)) / count);
+  const [hasLeft, hasRight] = [1, -1].map((side) => alongs.some((along) => roomBeside(floor, wall, along, side)));
+  return Number(hasLeft) - Number(hasRight);
+}
+
+function thickened(floor: Floor, wall: Wall, thickness: number): Wall {
+  const inside = insideOf(floor, wall);
+  if (wall.bulge) return { ...wall, ...partOf(wall, 0, curveLength(wall), (inside * (wall.thickness - thickness)) / 2), thickness };
+  // Faces on half millimetres read rounded, and it is the rounded face that must stay.
+  const [was, now] = [wall.thickness, thickness].map((size) => roundPoint(scale(leftOf(tangentAlong(wall, 0)), (inside * size) / 2)));
+  return { ...shiftWall(wall, sub(was, now)), thickness };
+}
+
+export function setThickness(floor: Floor, ids: readonly string[], thicknessMm: number): Floor {
+  const thickness = roundMm(thicknessMm);
+  const walls = pickById(floor.walls, ids).filter((wall) => wall.thickness !== thickness);
+  return reshapeWalls(floor, offsetWalls(floor, new Map(walls.map((wall) => [wall, thickened(floor, wall, thickness)]))));
+}
+
+/** A wall that is a partition for part of its length is split there, so that only its outer part changes. */
+export function setOuterThickness(floor: Floor, thicknessMm: number): Floor {
+  const pieces = networkOf(floor).rails.flatMap((rail) => rail.pieces);
+  const mixed = new Set(pieces.filter(({ wall, rooms }) => rooms.length === 1 && !insideOf(floor, wall)).map(({ wall }) => wall));
+  const split = [...mixed].reduce((rest, wall) => {
+    const outer = pieces.filter((piece) => piece.wall === wall && piece.rooms.length === 1).map(stretchOf);
+    const inner = gapsLess([[0, curveLength(wall)]], outer).filter(([from, to]) => to - from > wall.thickness);
+    const parts: Gap[] = [...inner, ...gapsLess([[0, curveLength(wall)]], inner)];
+    return wall.thickness === thicknessMm ? rest : cutWall(rest, wall, inner.length ? parts : outer);
+  }, floor);
+  return setThickness(split, split.walls.filter((wall) => insideOf(split, wall)).map(({ id }) => id), thicknessMm);
+}

@@ -1,0 +1,92 @@
+/** What a wall selection means: its walls, the face whose length is shown, and the end that a typed length moves. */
+import type { Selection } from '@/types/editor';
+import type { Curve, Point } from '@/types/geometry';
+import type { Floor, Room, Wall } from '@/types/plan';
+import type { Units } from '@/types/settings';
+
+import { roomCentre } from '../../drawing/annotations';
+import { boxAround } from '../../geometry/box';
+import { curveLength, curveMiddle, distanceTo, pointAlong } from '../../geometry/curve';
+import { memoByPair } from '../../geometry/memo';
+import { lowest } from '../../geometry/spatial';
+import { roomArea } from '../../plan/areas';
+import { pickById } from '../../plan/changes';
+import { otherEnd, type End } from '../../plan/edits/contacts';
+import { defaultMovingEnd } from '../../plan/edits/faceEnds';
+import { resizeFace, resizeRoom, type Resized } from '../../plan/edits/resizeFace';
+import { faceLength, faceNear, sideNear, wallsBehind, type Face } from '../../plan/faces';
+import { isRefusal } from '../../plan/refusal';
+import { rectangleSides, regionOf } from '../../plan/roomShape';
+import { wallsNear } from '../../plan/wallBodies';
+import { areaLabel, lengthLabel } from '../../units/format';
+import type { Mark, Outcome } from '../types';
+
+export interface WallChoice {
+  walls: Wall[];
+  /** Null where several walls are selected, or the wall is buried in others. */
+  face: Face | null;
+  movingEnd: End;
+}
+
+export const wallChoice = memoByPair((floor: Floor, { ids, near, wholeSide, flipped }: Selection): WallChoice => {
+  const walls = pickById(floor.walls, ids);
+  const wall = near ? lowest(walls, (each) => distanceTo(each, near)) : walls[0];
+  if (!wall || (walls.length > 1 && !wholeSide)) return { walls, face: null, movingEnd: 'end' };
+  const own = faceNear(floor, wall, near ?? curveMiddle(wall));
+  const face = (wholeSide && own && sideNear(floor, curveMiddle(own), 2)) || own;
+  const usual = face ? defaultMovingEnd(floor, face) : 'end';
+  return { walls, face, movingEnd: flipped ? otherEnd(usual) : usual };
+});
+
+/** The nearest wall within reach of a finger. Where bodies overlap, the nearer centre line wins. */
+export const wallUnder = (floor: Floor, at: Point, reach: number): Wall | null =>
+  lowest(
+    wallsNear(floor.walls, boxAround(at, reach)).filter((wall) => distanceTo(wall, at) - wall.thickness / 2 <= reach),
+    (wall) => Math.max(0, distanceTo(wall, at) - wall.thickness / 2) + distanceTo(wall, at) / 1000,
+  );
+
+const TAG_INSET_PX = 17;
+
+/** A face's length, over the place where the plan writes it. */
+export const lengthTag = (face: Curve, units: Units, mmPerPx: number, insetPx = TAG_INSET_PX): Extract<Mark, { kind: 'tag' }> => ({
+  kind: 'tag',
+  at: pointAlong(face, curveLength(face) / 2, -insetPx * mmPerPx),
+  text: lengthLabel(faceLength(face), units),
+  tone: 'accent',
+});
+
+function sizeText(floor: Floor, room: Room, units: Units): string {
+  const sides = rectangleSides(room);
+  if (!sides) return areaLabel(roomArea(floor, room) ?? 0, units);
+  return [sides.width, sides.depth].map((side) => lengthLabel(faceLength(side), units)).join(' × ');
+}
+
+/** A neighbour that had to change is highlighted with its new size. */
+function resizedOutcome({ floor, changed }: Resized, units: Units): Outcome {
+  const marks = changed.flatMap((room): Mark[] => [
+    { kind: 'area', rings: regionOf(room), tone: 'warning' },
+    { kind: 'tag', at: roomCentre(room), text: sizeText(floor, room, units), tone: 'warning' },
+  ]);
+  if (!changed.length) return { floor };
+  const notice = changed.length > 1 ? `${changed.length} other rooms changed size` : `${changed[0].name || 'The next room'} is now ${sizeText(floor, changed[0], units)}`;
+  return { floor, marks, notice };
+}
+
+/** A typed length for the selected face. The same face is selected afterwards, also after an Undo. */
+export function typedLength(floor: Floor, selection: Selection, lengthMm: number, units: Units): Outcome {
+  const { face, movingEnd } = wallChoice(floor, selection);
+  if (!face) return {};
+  const resized = resizeFace(floor, face, lengthMm, movingEnd);
+  if (isRefusal(resized)) return { floor: resized };
+  const length = curveLength(resized.face);
+  const fromFixed = Math.min(length, curveLength(face)) / 2;
+  const near = pointAlong(resized.face, movingEnd === 'end' ? fromFixed : length - fromFixed, -5);
+  const behind = wallsBehind(resized.floor.walls, resized.face);
+  const walls = selection.wholeSide ? behind : [lowest(behind, (wall) => distanceTo(wall, near)) ?? []].flat();
+  return { ...resizedOutcome(resized, units), selection: { ...selection, ids: walls.map(({ id }) => id), near } };
+}
+
+export function typedRoomSize(floor: Floor, room: Room, dimension: 'width' | 'depth', lengthMm: number, units: Units): Outcome {
+  const resized = resizeRoom(floor, room, dimension, lengthMm);
+  return isRefusal(resized) ? { floor: resized } : resizedOutcome(resized, units);
+}
