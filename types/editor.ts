@@ -1,6 +1,6 @@
 /** What the Editor is doing: the tool in hand and what is selected. None of it is stored. */
 import type { Point } from './geometry';
-import type { Floor, Opening, PieceShape } from './plan';
+import type { Opening, PieceShape, Wall } from './plan';
 
 export type ToolName = 'select' | 'wall' | 'room' | 'opening' | 'furniture';
 
@@ -43,14 +43,15 @@ export interface ChainLeg {
   typed: boolean;
   /** What `end` snapped to. */
   hold: 'nothing' | 'guide' | 'wall' | 'corner';
-  bulge: number;
+  /** Its bulge as a share of its chord. */
+  bend: number;
 }
 
 /** Walls drawn one after another. They are solved together, since each corner lengthens the wall before it. */
 export interface ChainDraft {
   kind: 'chain';
-  /** The floor without the chain's walls. */
-  base: Floor;
+  /** The floor's walls without the chain's. */
+  base: Wall[];
   start: Point;
   thickness: number;
   legs: ChainLeg[];

@@ -55,3 +55,9 @@ export const boxCorners = ({ minX, minY, maxX, maxY }: Box): Point[] => [
   { x: maxX, y: maxY },
   { x: minX, y: maxY },
 ];
+
+/** The part that two boxes share. */
+export const overlapOf = (a: Box, b: Box): Box =>
+  boxesTouch(a, b)
+    ? { minX: Math.max(a.minX, b.minX), minY: Math.max(a.minY, b.minY), maxX: Math.min(a.maxX, b.maxX), maxY: Math.min(a.maxY, b.maxY) }
+    : EMPTY_BOX;

@@ -42,6 +42,8 @@ export interface Outcome {
   focus?: string;
   /** Told to the user although the edit was made. */
   notice?: string;
+  /** Asked first; the outcome is applied only on a yes. */
+  question?: { title: string; message: string; confirmLabel: string };
 }
 
 /** Computed from the floor at touch-down. `trail` is the finger's path so far. */

@@ -1,0 +1,64 @@
+/** The two pictures of the canvas: the still plan, and over it whatever moves. */
+import { useMemo, useSyncExternalStore, type ReactElement } from 'react';
+
+import { drawFloor } from '@/core/drawing/drawFloor';
+import { drawGrid } from '@/core/drawing/drawGrid';
+import type { PlanPalette } from '@/core/drawing/palette';
+import type { PlanView } from '@/core/drawing/view';
+import { viewedBox } from '@/core/geometry/camera';
+import { drawMarks } from '@/core/tools/marks';
+import { marksWith } from '@/core/tools/registry';
+import { useSettings } from '@/hooks/useSettings';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSelection } from '@/store/editorSelectors';
+import type { Floor } from '@/types/plan';
+import type { Units } from '@/types/settings';
+
+import type { CanvasController } from './canvasController';
+import { DrawingSurface } from './DrawingSurface';
+import type { Surface } from './viewport';
+
+interface LayerProps {
+  controller: CanvasController;
+  floor: Floor;
+  surface: Surface;
+  palette: PlanPalette;
+}
+
+const viewOf = (surface: Surface, palette: PlanPalette, units: Units): PlanView => ({
+  palette,
+  units,
+  mmPerPx: surface.mmPerPx,
+  window: viewedBox(surface, surface),
+  showsClashes: true,
+});
+
+export function StillLayer({ controller, floor, surface, palette }: LayerProps): ReactElement {
+  const { units, gridMm } = useSettings();
+  const lifted = useSyncExternalStore(controller.session.lifted.subscribe, controller.session.lifted.get);
+  const lists = useMemo(() => {
+    const view = viewOf(surface, palette, units);
+    const plan = drawFloor(floor, { ...view, includes: lifted.size ? (id) => !lifted.has(id) : undefined });
+    return [gridMm ? drawGrid(view, gridMm) : { shapes: [], labels: [] }, plan];
+  }, [floor, gridMm, lifted, palette, surface, units]);
+  return <DrawingSurface surface={surface} lists={lists} isStill testID="plan-picture" />;
+}
+
+export function LiveLayer({ controller, floor, surface, palette }: LayerProps): ReactElement {
+  const settings = useSettings();
+  const { tool, options, draft, plan } = useAppSelector(({ editor }) => editor);
+  const selection = useAppSelector(selectSelection);
+  const preview = useSyncExternalStore(controller.session.preview.subscribe, controller.session.preview.get);
+  const flashed = useSyncExternalStore(controller.flashed.subscribe, controller.flashed.get);
+  const { mmPerPx } = surface;
+
+  const marks = preview?.marks ?? [
+    ...marksWith(tool, { floor, settings, options, selection, draft, locked: !!plan?.locked, mmPerPx }),
+    ...(flashed?.floor === floor ? flashed.marks : []),
+  ];
+  const lists = [drawMarks(marks, palette, mmPerPx)];
+  if (preview?.ids.size) {
+    lists.unshift(drawFloor(preview.floor, { ...viewOf(surface, palette, settings.units), includes: (id) => preview.ids.has(id), isOverlay: true }));
+  }
+  return <DrawingSurface surface={surface} lists={lists} testID="plan-overlay" />;
+}

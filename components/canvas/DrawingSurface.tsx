@@ -1,0 +1,81 @@
+/** Shows display lists on one SVG surface. */
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path, Text } from 'react-native-svg';
+
+import { FONT } from '@/components/ui/theme';
+import { BASELINE_EM, type DisplayList, type Label, type Shape } from '@/core/drawing/displayList';
+
+import { OWN_LAYER } from './browserInput';
+import type { Surface } from './viewport';
+
+/** Surfaces are laid out in a world of this fixed zoom, which the camera then moves as a whole. */
+export const WORLD_MM_PER_PX = 10;
+
+const ShapePath = memo(
+  function ShapePath({ shape: { d, paint }, mmPerPx }: { shape: Shape; mmPerPx: number }): ReactElement {
+    return (
+      <Path
+        d={d}
+        fill={paint.fill ?? 'none'}
+        fillOpacity={paint.fillOpacity}
+        stroke={paint.stroke}
+        strokeWidth={paint.widthPx && paint.widthPx * mmPerPx}
+        strokeDasharray={paint.dashPx?.map((px) => px * mmPerPx)}
+        strokeMiterlimit={2}
+      />
+    );
+  },
+  (a, b) => a.shape.paint === b.shape.paint && a.mmPerPx === b.mmPerPx && a.shape.d === b.shape.d,
+);
+
+const LabelText = memo(function LabelText({ text, x, y, angle, sizePx, bold, color }: Omit<Label, 'at'> & { x: number; y: number }): ReactElement {
+  return (
+    <Text
+      transform={`translate(${x} ${y}) rotate(${angle})`}
+      y={sizePx * BASELINE_EM}
+      fontSize={sizePx}
+      fontFamily={bold ? FONT.semibold : FONT.regular}
+      fill={color}
+      textAnchor="middle"
+    >
+      {text}
+    </Text>
+  );
+});
+
+interface DrawingSurfaceProps {
+  surface: Surface;
+  /** Each lies wholly over the one before. */
+  lists: DisplayList[];
+  /** Labels are told apart by their place, so that an edit or a pan keeps most of them mounted. */
+  isStill?: boolean;
+  testID: string;
+}
+
+export function DrawingSurface({ surface, lists, isStill = false, testID }: DrawingSurfaceProps): ReactElement {
+  const { x, y, mmPerPx, width, height } = surface;
+  const transform = [{ translateX: x / WORLD_MM_PER_PX }, { translateY: y / WORLD_MM_PER_PX }, { scale: mmPerPx / WORLD_MM_PER_PX }];
+  return (
+    <View style={[styles.surface, OWN_LAYER, { width, height, transform }]}>
+      <Svg width={width} height={height} testID={testID}>
+        {lists.map(({ shapes, labels }, order) => (
+          <G key={order} transform={`translate(${-x / mmPerPx} ${-y / mmPerPx})`}>
+            <G transform={`scale(${1 / mmPerPx})`}>
+              {shapes.map((shape) => (
+                <ShapePath key={shape.key} shape={shape} mmPerPx={mmPerPx} />
+              ))}
+            </G>
+            {labels.map(({ at, ...label }, i) => (
+              <LabelText key={isStill ? `${at.x} ${at.y}` : i} x={at.x / mmPerPx} y={at.y / mmPerPx} {...label} />
+            ))}
+          </G>
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { position: 'absolute', left: 0, top: 0, transformOrigin: '0px 0px', pointerEvents: 'none' },
+});

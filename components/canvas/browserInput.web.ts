@@ -1,0 +1,31 @@
+/** What only a browser needs of the canvas: the wheel, and layers that move without being repainted. */
+import type { Viewport } from './viewport';
+
+const SETTLE_MS = 120;
+const LINE_PX = 32;
+/** Zoom for each pixel of a wheel, and of a trackpad's pinch, which comes as a wheel with Ctrl. */
+const ZOOM_RATE = { wheel: 0.0015, pinch: 0.01 };
+
+export const OWN_LAYER = { willChange: 'transform' };
+
+export function attachBrowserInput(canvas: HTMLElement, viewport: Viewport): () => void {
+  let settling: ReturnType<typeof setTimeout> | undefined;
+  const handleWheel = (event: WheelEvent): void => {
+    event.preventDefault();
+    const { left, top } = canvas.getBoundingClientRect();
+    const at = { x: event.clientX - left, y: event.clientY - top };
+    const turned = event.deltaY * (event.deltaMode ? LINE_PX : 1);
+    const zoom = Math.exp(Math.max(-0.5, Math.min(0.5, turned * (event.ctrlKey ? ZOOM_RATE.pinch : ZOOM_RATE.wheel))));
+    viewport.hold(viewport.toPlan(at), { x: at.x - event.deltaX, y: at.y }, viewport.camera.get().mmPerPx * zoom);
+    clearTimeout(settling);
+    settling = setTimeout(() => viewport.settle(), SETTLE_MS);
+  };
+  // The mouse events that follow a tap would take the focus from a field that the tap has just made ready.
+  const keepFocus = (event: Event): void => void (event.cancelable && event.preventDefault());
+
+  const listening = new AbortController();
+  const options = { passive: false, signal: listening.signal };
+  canvas.addEventListener('wheel', handleWheel, options);
+  canvas.addEventListener('touchend', keepFocus, options);
+  return () => listening.abort();
+}

@@ -1,0 +1,131 @@
+/** Joins the viewport, the fingers and the tools to the store, and keeps what is being worked on in sight. */
+import type { CanvasHandle, Carry } from '@/contexts/CanvasContext';
+import { floorBounds } from '@/core/drawing/drawFloor';
+import { boxHasPoint, boxHolds, boxOf, EMPTY_BOX, growBox, overlapOf } from '@/core/geometry/box';
+import type { Size } from '@/core/geometry/camera';
+import { sub } from '@/core/geometry/vector';
+import { layOutChain } from '@/core/plan/chain';
+import { SELECTABLES } from '@/core/tools/selectables/kinds';
+import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
+import type { AppStore } from '@/store';
+import { selectFloor, selectSelection } from '@/store/editorSelectors';
+import type { Point } from '@/types/geometry';
+import type { Floor } from '@/types/plan';
+
+import { Fingers } from './fingers';
+import { Signal } from './signal';
+import { ToolSession } from './toolSession';
+import { Viewport } from './viewport';
+
+const FLASH_MS = 3500;
+/** Room beyond a chain's end for the next swipe to begin. */
+const CHAIN_END_PX = 24;
+
+/** Finds the canvas's top left in the window. */
+type Locator = (found: (origin: Point) => void) => void;
+
+export class CanvasController implements CanvasHandle {
+  readonly viewport = new Viewport();
+  readonly session: ToolSession;
+  readonly fingers: Fingers;
+  /** Marks that show until their time is up or the floor changes. */
+  readonly flashed = new Signal<{ marks: Mark[]; floor: Floor } | null>(null);
+  visibleBox = this.viewport.visibleBox;
+  reveal = this.viewport.reveal;
+  frame = this.viewport.frame;
+
+  private floor: Floor;
+  private subject = { key: '', box: EMPTY_BOX };
+  private isApplying = false;
+  private locate: Locator = () => undefined;
+
+  constructor(private readonly store: AppStore, floor: Floor, onOutcome: (outcome: Outcome) => void) {
+    this.floor = floor;
+    const apply = (outcome: Outcome): void => {
+      this.isApplying = true;
+      onOutcome(outcome);
+      this.isApplying = false;
+    };
+    this.session = new ToolSession({ tool: () => store.getState().editor.tool, context: this.toolContext, apply });
+    this.fingers = new Fingers(this.viewport, this.session);
+  }
+
+  toolContext = (): ToolContext => {
+    const state = this.store.getState();
+    const { options, draft, plan } = state.editor;
+    const { mmPerPx } = this.viewport.camera.get();
+    const floor = selectFloor(state) ?? this.floor;
+    return { floor, settings: state.settings, options, selection: selectSelection(state), draft, locked: !!plan?.locked, mmPerPx };
+  };
+
+  mount(locate: Locator): void {
+    this.locate = locate;
+  }
+
+  fit = (): void => this.frame(floorBounds(this.toolContext().floor));
+
+  /** The view stays anchored at its top left, and moves only if a panel would hide the selection. */
+  resize(size: Size): void {
+    const { viewport } = this;
+    if (!size.width || !size.height) return;
+    const isFirst = !viewport.picture.get();
+    const wanted = overlapOf(this.subject.box, viewport.visibleBox());
+    viewport.size = size;
+    if (isFirst) return this.fit();
+    if (!this.fingers.isBusy) viewport.reveal(wanted);
+    viewport.settle();
+  }
+
+  /** Call on every change of the store. */
+  follow = (): void => {
+    const { floor, selection, draft, mmPerPx } = this.toolContext();
+    const isEdited = floor !== this.floor;
+    const isNewFloor = floor.id !== this.floor.id;
+    const before = this.subject;
+    this.floor = floor;
+    this.subject = { key: selection?.ids.join() ?? draft?.kind ?? '', box: EMPTY_BOX };
+    if (selection) this.subject.box = SELECTABLES[selection.kind].bounds(selection, floor);
+    else if (draft?.kind === 'chain') {
+      const { corners } = layOutChain(draft);
+      this.subject.box = growBox(boxOf(corners.slice(-2)), CHAIN_END_PX * mmPerPx);
+    }
+    if (!this.viewport.picture.get()) return;
+    if (isNewFloor) return this.fit();
+    // What a finger has just touched is in sight. A panel's edit may have put it out of sight.
+    if (this.isApplying || this.fingers.isBusy) return;
+    const isNew = before.key !== this.subject.key;
+    const wasWhole = boxHolds(growBox(this.visibleBox(), 2 * CHAIN_END_PX * mmPerPx), before.box);
+    if (isNew || (isEdited && wasWhole)) this.reveal(this.subject.box);
+  };
+
+  flash(marks: Mark[]): void {
+    const flashed = { marks, floor: this.toolContext().floor };
+    this.flashed.set(flashed);
+    setTimeout(() => this.flashed.get() === flashed && this.flashed.set(null), FLASH_MS);
+  }
+
+  carry(drag: Drag): Carry {
+    let origin: Point | null = null;
+    let isOver = false;
+    this.locate((found) => (origin = found));
+    const onCanvas = (at: Point): Point | null => {
+      const point = origin && this.viewport.toPlan(sub(at, origin));
+      const inside = point && boxHasPoint(this.visibleBox(), point) ? point : null;
+      if (inside && !isOver) this.session.run(drag);
+      if (!inside && isOver) this.session.cancel();
+      isOver = !!inside;
+      return inside;
+    };
+    return {
+      move: (at) => {
+        const point = onCanvas(at);
+        if (point) this.session.move(point);
+      },
+      drop: (at) => {
+        const point = onCanvas(at);
+        if (point) this.session.end(point);
+      },
+      cancel: () => this.session.cancel(),
+    };
+  }
+}

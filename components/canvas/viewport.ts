@@ -1,0 +1,77 @@
+/** The live camera, and the picture that was last drawn for it. A gesture moves that picture without redrawing it. */
+import { boxAround, boxHolds, growBox, isEmptyBox } from '@/core/geometry/box';
+import { fitted, holding, planPoint, revealing, viewedBox, type Camera, type Size } from '@/core/geometry/camera';
+import type { Box, Point } from '@/types/geometry';
+
+import { Signal } from './signal';
+
+/** The picture reaches this share of the canvas beyond each edge. */
+const OVERSCAN = 0.25;
+/** It is redrawn during a pinch once it is stretched this much. */
+const MOST_STRETCH = 2;
+const FIT_MARGIN_PX = 48;
+const REVEAL_MARGIN_PX = 44;
+const CLOSEST_FIT_MM_PER_PX = 4;
+/** An empty plan shows room for a flat. */
+const EMPTY_VIEW = boxAround({ x: 0, y: 0 }, 4500);
+
+/** A rectangle of the plan at a zoom: what one drawing surface covers. */
+export interface Surface extends Camera, Size {}
+
+export interface Picture {
+  /** With overscan. */
+  whole: Surface;
+  /** The canvas as it was. */
+  seen: Surface;
+}
+
+export class Viewport {
+  readonly camera = new Signal<Camera>({ x: 0, y: 0, mmPerPx: 10 });
+  readonly picture = new Signal<Picture | null>(null);
+  size: Size = { width: 0, height: 0 };
+
+  toPlan = (onCanvas: Point): Point => planPoint(this.camera.get(), onCanvas);
+
+  visibleBox = (): Box => viewedBox(this.camera.get(), this.size);
+
+  /** Puts a plan point under a finger. */
+  hold(point: Point, onCanvas: Point, mmPerPx: number): void {
+    this.camera.set(holding(point, onCanvas, mmPerPx));
+    if (!this.isCovered()) this.redraw();
+  }
+
+  /** Sharpens the picture when a gesture ends. */
+  settle(): void {
+    const seen = this.picture.get()?.seen;
+    const { x, y, mmPerPx } = this.camera.get();
+    const isCurrent = seen?.x === x && seen.y === y && seen.mmPerPx === mmPerPx;
+    if (!isCurrent || seen.width < this.size.width || seen.height < this.size.height) this.redraw();
+  }
+
+  frame = (box: Box): void => {
+    this.camera.set(fitted(isEmptyBox(box) ? EMPTY_VIEW : box, this.size, FIT_MARGIN_PX, CLOSEST_FIT_MM_PER_PX));
+    this.settle();
+  };
+
+  reveal = (box: Box): void => {
+    const camera = this.camera.get();
+    if (isEmptyBox(box) || boxHolds(growBox(this.visibleBox(), -8 * camera.mmPerPx), box)) return;
+    this.camera.set(revealing(camera, box, this.size, REVEAL_MARGIN_PX));
+    this.settle();
+  };
+
+  private isCovered(): boolean {
+    const whole = this.picture.get()?.whole;
+    return !!whole && whole.mmPerPx < MOST_STRETCH * this.camera.get().mmPerPx && boxHolds(viewedBox(whole, whole), this.visibleBox());
+  }
+
+  private redraw(): void {
+    const camera = this.camera.get();
+    const { width, height } = this.size;
+    const margin = { x: Math.round(width * OVERSCAN), y: Math.round(height * OVERSCAN) };
+    this.picture.set({
+      seen: { ...camera, width, height },
+      whole: { ...planPoint(camera, { x: -margin.x, y: -margin.y }), mmPerPx: camera.mmPerPx, width: width + 2 * margin.x, height: height + 2 * margin.y },
+    });
+  }
+}

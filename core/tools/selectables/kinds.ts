@@ -1,0 +1,18 @@
+/** How each kind of object answers to selecting. Where a tap is equally near two, the earlier kind wins. */
+import type { ObjectKind } from '@/types/editor';
+
+import type { Selectable } from '../types';
+import { furnitureSelectable } from './furniture';
+import { openingSelectable } from './opening';
+import { roomSelectable } from './room';
+import { wallSelectable } from './wall';
+
+export const SELECTABLES: Record<ObjectKind, Selectable> = {
+  opening: openingSelectable,
+  wall: wallSelectable,
+  furniture: furnitureSelectable,
+  room: roomSelectable,
+};
+
+/** The kinds that Lock protects. */
+export const LAYOUT_KINDS: readonly ObjectKind[] = ['opening', 'wall', 'furniture', 'room'];
