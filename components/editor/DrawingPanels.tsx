@@ -1,0 +1,104 @@
+/** The panels of the Room and Wall tools. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LengthField } from '@/components/length/LengthField';
+import { NumberField } from '@/components/length/NumberField';
+import { Button } from '@/components/ui/Button';
+import { Segmented } from '@/components/ui/Segmented';
+import { SwitchRow } from '@/components/ui/SettingRow';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/components/ui/theme';
+import { WALL_LENGTH } from '@/config/limits.config';
+import { useCanvas } from '@/contexts/CanvasContext';
+import { lastWallOf, typeAngle, typeLength } from '@/core/tools/wallTool';
+import { useEdit } from '@/hooks/useEdit';
+import { useFocusKey } from '@/hooks/useFocusRequest';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { editorActions } from '@/store/editorSlice';
+
+const WALL_SHAPES = [
+  { value: false, label: 'Straight' },
+  { value: true, label: 'Arc' },
+] as const;
+
+const Hint = ({ children }: { children: string }): ReactElement => (
+  <Text variant="caption" tone="muted">
+    {children}
+  </Text>
+);
+
+export function RoomToolPanel(): ReactElement {
+  const dispatch = useAppDispatch();
+  const roomWalls = useAppSelector(({ editor }) => editor.options.roomWalls);
+  const isTapping = useAppSelector(({ editor }) => editor.draft !== null);
+  return (
+    <View style={styles.stack}>
+      <Hint>
+        {isTapping
+          ? 'Tap each corner, then the first one again to close the room. Tap the last corner to take it back.'
+          : 'Drag from corner to corner, then type what the tape said. For any other shape, tap its corners.'}
+      </Hint>
+      {isTapping ? (
+        <Button small tone="outlined" label="Start again" onPress={() => dispatch(editorActions.draftChanged(null))} />
+      ) : (
+        <SwitchRow
+          label="Build walls"
+          detail={roomWalls ? 'They go outside what you draw' : 'Draws a zone, like a balcony'}
+          value={roomWalls}
+          onChange={(value) => dispatch(editorActions.optionsChanged({ roomWalls: value }))}
+        />
+      )}
+    </View>
+  );
+}
+
+export function WallToolPanel(): ReactElement {
+  const dispatch = useAppDispatch();
+  const canvas = useCanvas();
+  const { apply } = useEdit();
+  const arc = useAppSelector(({ editor }) => editor.options.arc);
+  const chain = useAppSelector(({ editor: { draft } }) => (draft?.kind === 'chain' ? draft : null));
+  const focusKey = useFocusKey('length');
+  const last = chain && lastWallOf(chain);
+  return (
+    <View style={styles.stack}>
+      {chain && last ? (
+        <View style={styles.row}>
+          <LengthField
+            label={last.isArc ? 'Span' : 'Length'}
+            testID="field-length"
+            valueMm={last.clear}
+            range={WALL_LENGTH}
+            rough
+            focusKey={focusKey}
+            onCommit={(mm) => apply(typeLength(chain, mm, canvas.toolContext()), { quiet: true })}
+            style={styles.grow}
+          />
+          <NumberField
+            label="Angle"
+            testID="field-angle"
+            value={last.heading}
+            suffix="°"
+            min={-360}
+            max={360}
+            onCommit={(degrees) => apply(typeAngle(chain, degrees, canvas.toolContext()), { quiet: true })}
+            style={styles.grow}
+          />
+        </View>
+      ) : (
+        <Hint>Swipe a wall and type its inside length. Swipe on from its end, or tap, for the next.</Hint>
+      )}
+      <View style={styles.row}>
+        <Segmented label="Wall shape" options={WALL_SHAPES} value={arc} onChange={(value) => dispatch(editorActions.optionsChanged({ arc: value }))} style={styles.grow} />
+        {chain && <Button small tone="tinted" label="Finish" onPress={() => dispatch(editorActions.draftChanged(null))} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.md },
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  grow: { flex: 1 },
+});

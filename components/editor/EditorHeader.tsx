@@ -1,0 +1,53 @@
+/** The plan's name and total, and the actions on the whole plan. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/components/ui/theme';
+import { usePalette } from '@/components/ui/usePalette';
+import { netArea } from '@/core/plan/areas';
+import { areaLabel } from '@/core/units/format';
+import { useEditorCommands } from '@/hooks/useEditorCommands';
+import { useSettings } from '@/hooks/useSettings';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWideLayout } from '@/hooks/useWideLayout';
+import { editorActions } from '@/store/editorSlice';
+import { toggleLock } from '@/store/editThunks';
+import type { Floor, Plan } from '@/types/plan';
+
+import { toolIcon } from './ToolIcon';
+
+export function EditorHeader({ plan, floor }: { plan: Plan; floor: Floor }): ReactElement {
+  const { card, border } = usePalette();
+  const { units } = useSettings();
+  const dispatch = useAppDispatch();
+  const { undo, redo } = useEditorCommands();
+  const canUndo = useAppSelector(({ editor }) => editor.past.length > 0);
+  const canRedo = useAppSelector(({ editor }) => editor.future.length > 0);
+  const showsArea = useAppSelector(({ editor }) => editor.panel === 'area');
+  const shared = { caption: true, style: useWideLayout() && styles.wideButton };
+
+  return (
+    <View style={[styles.header, { backgroundColor: card, borderColor: border }]}>
+      <View style={styles.names}>
+        <Text role="heading" variant="subtitle" numberOfLines={1}>
+          {plan.name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {areaLabel(netArea(floor), units)} net
+        </Text>
+      </View>
+      <IconButton {...shared} label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={undo} />
+      <IconButton {...shared} label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={redo} />
+      <IconButton {...shared} label="Lock" icon={plan.locked ? 'lock-closed' : 'lock-open-outline'} active={plan.locked} onPress={() => dispatch(toggleLock())} />
+      <IconButton {...shared} label="Area" icon={toolIcon('area')} active={showsArea} onPress={() => dispatch(editorActions.panelShown(showsArea ? null : 'area'))} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, paddingRight: SPACE.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+  names: { flex: 1 },
+  wideButton: { width: 58 },
+});

@@ -1,0 +1,112 @@
+/** The side panel of a tablet and the bottom sheet of a phone. It takes its room from the canvas, and never covers it. */
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FieldScroll } from '@/components/length/FieldScroll';
+import { Keypad } from '@/components/length/Keypad';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/components/ui/theme';
+import { usePalette } from '@/components/ui/usePalette';
+import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
+import { useEditorCommands } from '@/hooks/useEditorCommands';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWideLayout } from '@/hooks/useWideLayout';
+import { selectSelection } from '@/store/editorSelectors';
+import { editorActions } from '@/store/editorSlice';
+import type { Floor } from '@/types/plan';
+
+import { INSPECTORS, PANELS, TOOL_PANELS } from './panelContent';
+
+const SIDE_WIDTH = 328;
+/** Shares of a phone's height. */
+const SHEET_HEIGHT = { list: 0.46, form: 0.3, typing: 0.19 };
+
+interface FrameProps {
+  title: string;
+  actions?: ReactNode;
+  /** The content is a list that scrolls by itself. */
+  isList?: boolean;
+  children: ReactNode;
+}
+
+function PanelFrame({ title, actions, isList = false, children }: FrameProps): ReactElement {
+  const { card, border } = usePalette();
+  const isWide = useWideLayout();
+  const { height } = useWindowDimensions();
+  const isTyping = useKeypadOpen();
+  const limit = height * SHEET_HEIGHT[isTyping ? 'typing' : isList ? 'list' : 'form'];
+  const size = isWide ? styles.fill : isList ? { height: limit } : { maxHeight: limit };
+  return (
+    <View testID="editor-panel" style={[isWide ? styles.side : styles.sheet, { backgroundColor: card, borderColor: border }]}>
+      <View style={size}>
+        {(isWide || actions) && (
+          <View style={[styles.head, isWide && styles.sideHead]}>
+            <Text role="heading" variant="subtitle" numberOfLines={1} style={styles.fill}>
+              {title}
+            </Text>
+            {actions}
+          </View>
+        )}
+        {isList ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <FieldScroll key={title} contentContainerStyle={[styles.form, !isWide && !actions && styles.bareForm]}>
+            {children}
+          </FieldScroll>
+        )}
+      </View>
+      <Keypad />
+    </View>
+  );
+}
+
+export function EditorPanel({ floor }: { floor: Floor }): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { removeSelection } = useEditorCommands();
+  const panel = useAppSelector(({ editor }) => editor.panel && PANELS[editor.panel]);
+  const tool = useAppSelector(({ editor }) => editor.tool);
+  const selection = useAppSelector(selectSelection);
+
+  if (panel) {
+    const handleClose = (): void => void dispatch(tool === 'furniture' ? editorActions.toolChosen('select') : editorActions.panelShown(null));
+    return (
+      <PanelFrame title={panel.title} isList actions={<IconButton label="Close" icon="close" onPress={handleClose} />}>
+        <panel.Content floor={floor} />
+      </PanelFrame>
+    );
+  }
+
+  const inspector = selection && INSPECTORS[selection.kind];
+  if (selection && inspector) {
+    const actions = (
+      <>
+        <IconButton label="Delete" icon="trash-outline" danger onPress={removeSelection} />
+        <IconButton label="Close" icon="close" onPress={() => dispatch(editorActions.selected(null))} />
+      </>
+    );
+    return (
+      <PanelFrame title={selection.ids.length > 1 ? `${selection.ids.length} ${inspector.plural}` : inspector.title} actions={actions}>
+        <inspector.Content key={selection.ids[0]} floor={floor} selection={selection} />
+      </PanelFrame>
+    );
+  }
+
+  const own = TOOL_PANELS[tool];
+  if (!own) return null;
+  return (
+    <PanelFrame title={own.title}>
+      <own.Content floor={floor} />
+    </PanelFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  side: { width: SIDE_WIDTH, borderLeftWidth: StyleSheet.hairlineWidth },
+  sheet: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg, boxShadow: '0px -2px 10px rgba(0, 0, 0, 0.1)' },
+  head: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  sideHead: { minHeight: 56 },
+  form: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  bareForm: { paddingTop: SPACE.md },
+});

@@ -1,0 +1,83 @@
+/** The Editor's layout for an open plan. */
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CanvasController } from '@/components/canvas/canvasController';
+import { PlanCanvas } from '@/components/canvas/PlanCanvas';
+import { usePlanPalette } from '@/components/canvas/usePlanPalette';
+import { useActiveField } from '@/contexts/ActiveFieldContext';
+import { CanvasContext } from '@/contexts/CanvasContext';
+import { useDialogs } from '@/contexts/DialogContext';
+import { useToast } from '@/contexts/ToastContext';
+import type { Outcome } from '@/core/tools/types';
+import { useShortcuts } from '@/hooks/useShortcuts';
+import { useAppStore } from '@/hooks/useStore';
+import { useWideLayout } from '@/hooks/useWideLayout';
+import { haptics } from '@/services/HapticsService';
+import { applyOutcome } from '@/store/editThunks';
+import type { Floor, Plan } from '@/types/plan';
+
+import { CanvasButtons } from './CanvasButtons';
+import { EditorHeader } from './EditorHeader';
+import { EditorPanel } from './EditorPanel';
+import { Toolbar } from './Toolbar';
+
+interface WorkspaceProps {
+  plan: Plan;
+  floor: Floor;
+}
+
+function useCanvasController(floor: Floor): CanvasController {
+  const store = useAppStore();
+  const toast = useToast();
+  const dialogs = useDialogs();
+  const { leaveActiveField } = useActiveField();
+  const [controller] = useState(() => {
+    const apply = (outcome: Outcome): void => {
+      const refusal = store.dispatch(applyOutcome(outcome));
+      const message = refusal ?? outcome.notice;
+      if (message) toast.show(message);
+      if (refusal) haptics.warning();
+      else if (outcome.floor && outcome.focus) haptics.success();
+    };
+    return new CanvasController(store, floor, (outcome) => {
+      if (!outcome.focus) leaveActiveField();
+      if (outcome.question) void dialogs.confirm(outcome.question).then((isYes) => isYes && apply(outcome));
+      else apply(outcome);
+    });
+  });
+  useEffect(() => store.subscribe(controller.follow), [controller, store]);
+  return controller;
+}
+
+function Shortcuts(): null {
+  useShortcuts();
+  return null;
+}
+
+export function Workspace({ plan, floor }: WorkspaceProps): ReactElement {
+  const controller = useCanvasController(floor);
+  const { paper } = usePlanPalette();
+  const isWide = useWideLayout();
+  const { width, height } = useWindowDimensions();
+  const hasRail = isWide && width > height;
+  return (
+    <CanvasContext value={controller}>
+      <Shortcuts />
+      <EditorHeader plan={plan} floor={floor} />
+      <View style={[styles.body, isWide && styles.beside, { backgroundColor: paper }]}>
+        {hasRail && <Toolbar isRail />}
+        <PlanCanvas controller={controller} floor={floor}>
+          <CanvasButtons onFit={controller.fit} />
+        </PlanCanvas>
+        <EditorPanel floor={floor} />
+      </View>
+      {!hasRail && <Toolbar isRail={false} />}
+    </CanvasContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  beside: { flexDirection: 'row' },
+});

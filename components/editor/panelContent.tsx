@@ -1,0 +1,27 @@
+/** What the Editor's panel shows: a named panel, else the selection's Inspector, else the tool's own panel. */
+import type { ComponentType } from 'react';
+
+import { AreaPanel } from '@/components/area/AreaPanel';
+import type { ObjectKind, PanelName, Selection, ToolName } from '@/types/editor';
+import type { Floor } from '@/types/plan';
+
+import { RoomToolPanel, WallToolPanel } from './DrawingPanels';
+
+export interface PanelEntry<Props> {
+  title: string;
+  Content: ComponentType<Props>;
+}
+
+/** These fill the panel and scroll by themselves. */
+export const PANELS: Partial<Record<PanelName, PanelEntry<{ floor: Floor }>>> = {
+  area: { title: 'Areas', Content: AreaPanel },
+};
+
+/** `plural` titles a selection of several. */
+export const INSPECTORS: Partial<Record<ObjectKind, PanelEntry<{ floor: Floor; selection: Selection }> & { plural: string }>> = {
+};
+
+export const TOOL_PANELS: Partial<Record<ToolName, PanelEntry<{ floor: Floor }>>> = {
+  room: { title: 'Draw a room', Content: RoomToolPanel },
+  wall: { title: 'Draw walls', Content: WallToolPanel },
+};

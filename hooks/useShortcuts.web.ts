@@ -1,0 +1,46 @@
+/** The Editor's hardware keys: undo, redo, delete, escape and arrow nudging. */
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useTopLayers } from '@/contexts/LayerContext';
+import { scale } from '@/core/geometry/vector';
+import type { Point } from '@/types/geometry';
+
+import { useEditorCommands, type EditorCommands } from './useEditorCommands';
+
+const NUDGE_MM = { fine: 10, coarse: 100 };
+const ARROWS: Partial<Record<string, Point>> = {
+  ArrowLeft: { x: -1, y: 0 },
+  ArrowRight: { x: 1, y: 0 },
+  ArrowUp: { x: 0, y: -1 },
+  ArrowDown: { x: 0, y: 1 },
+};
+
+function commandFor({ key, ctrlKey, metaKey, shiftKey, target }: KeyboardEvent, commands: EditorCommands): (() => void) | undefined {
+  // A numeric field takes the focus unasked after a swipe, so Undo must get past it. Other inputs keep their keys.
+  const input = target instanceof HTMLElement && target.closest('input, textarea, [role="slider"]');
+  if (input && input.getAttribute('inputmode') !== 'none') return undefined;
+  if (ctrlKey || metaKey) return { z: shiftKey ? commands.redo : commands.undo, y: commands.redo }[key.toLowerCase()];
+  if (input) return undefined;
+  const arrow = ARROWS[key];
+  if (arrow) return () => commands.nudge(scale(arrow, shiftKey ? NUDGE_MM.coarse : NUDGE_MM.fine));
+  return { Delete: commands.removeSelection, Backspace: commands.removeSelection, Escape: commands.escape }[key];
+}
+
+export function useShortcuts(): void {
+  const commands = useEditorCommands();
+  const isCovered = useTopLayers().top !== undefined;
+  const isListening = useIsFocused() && !isCovered;
+  useEffect(() => {
+    if (!isListening) return undefined;
+    const handleKey = (event: KeyboardEvent): void => {
+      const command = commandFor(event, commands);
+      if (!command) return;
+      event.preventDefault();
+      command();
+    };
+    // Inputs stop their key events from bubbling.
+    window.addEventListener('keydown', handleKey, true);
+    return () => window.removeEventListener('keydown', handleKey, true);
+  }, [commands, isListening]);
+}
