@@ -13,6 +13,8 @@ interface HistoryStep {
 
 export interface EditorState {
   plan: Plan | null;
+  /** Each opening starts with a fresh, fitted view. */
+  timesOpened: number;
   floorId: string;
   past: HistoryStep[];
   future: HistoryStep[];
@@ -29,6 +31,7 @@ export interface EditorState {
 
 const CLOSED: EditorState = {
   plan: null,
+  timesOpened: 0,
   floorId: '',
   past: [],
   future: [],
@@ -82,9 +85,9 @@ export const editorSlice = createSlice({
   name: 'editor',
   initialState: CLOSED,
   reducers: {
-    planOpened: plain<Plan>((_, plan) => {
+    planOpened: plain<Plan>(({ timesOpened }, plan) => {
       const isEmpty = plan.floors.every((floor) => floor.walls.length + floor.rooms.length + floor.furniture.length === 0 && !floor.underlay);
-      return { ...CLOSED, plan, floorId: plan.floors[0].id, tool: isEmpty && !plan.locked ? 'room' : 'select' };
+      return { ...CLOSED, plan, timesOpened: timesOpened + 1, floorId: plan.floors[0].id, tool: isEmpty && !plan.locked ? 'room' : 'select' };
     }),
     planClosed: plain(() => CLOSED),
     /** Changes that Undo leaves alone. */
