@@ -42,7 +42,6 @@ const CLOSED: EditorState = {
     arc: false,
     selectMany: false,
     opening: { kind: 'door', leaf: 'single' },
-    piece: null,
     keepProportions: false,
   },
   selection: null,

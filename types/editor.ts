@@ -26,8 +26,6 @@ export interface ToolOptions {
   /** Taps add to the selection, and a drag over empty space selects by box. */
   selectMany: boolean;
   opening: Pick<Opening, 'kind' | 'leaf'>;
-  /** The piece that the Furniture tool is carrying to the plan. */
-  piece: (PieceShape & { label: string }) | null;
   keepProportions: boolean;
 }
 

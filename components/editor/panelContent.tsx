@@ -2,6 +2,9 @@
 import type { ComponentType } from 'react';
 
 import { AreaPanel } from '@/components/area/AreaPanel';
+import { CatalogPanel } from '@/components/catalog/CatalogPanel';
+import { FurnitureInspector } from '@/components/furniture/FurnitureInspector';
+import { PieceList } from '@/components/furniture/PieceList';
 import type { ObjectKind, PanelName, Selection, ToolName } from '@/types/editor';
 import type { Floor } from '@/types/plan';
 
@@ -15,10 +18,13 @@ export interface PanelEntry<Props> {
 /** These fill the panel and scroll by themselves. */
 export const PANELS: Partial<Record<PanelName, PanelEntry<{ floor: Floor }>>> = {
   area: { title: 'Areas', Content: AreaPanel },
+  catalog: { title: 'Furniture', Content: CatalogPanel },
+  pieces: { title: 'Piece list', Content: PieceList },
 };
 
 /** `plural` titles a selection of several. */
 export const INSPECTORS: Partial<Record<ObjectKind, PanelEntry<{ floor: Floor; selection: Selection }> & { plural: string }>> = {
+  furniture: { title: 'Piece', plural: 'pieces', Content: FurnitureInspector },
 };
 
 export const TOOL_PANELS: Partial<Record<ToolName, PanelEntry<{ floor: Floor }>>> = {

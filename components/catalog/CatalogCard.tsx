@@ -1,0 +1,97 @@
+/** A piece in the catalog: its symbol, name and size. */
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { PiecePicture } from '@/components/furniture/PiecePicture';
+import { Icon } from '@/components/ui/Icon';
+import { selectedState } from '@/components/ui/selectedState';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
+import { usePalette } from '@/components/ui/usePalette';
+import { footprintLabel } from '@/core/furniture/inventory';
+import type { Listing } from '@/core/furniture/listing';
+import { useSettings } from '@/hooks/useSettings';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { libraryActions } from '@/store/librarySlice';
+
+interface CatalogCardProps {
+  listing: Listing;
+  pictureWidth: number;
+  isCarried: boolean;
+  onPlace: (listing: Listing) => void;
+  onTouch: (listing: Listing) => void;
+  onEdit: (id: string) => void;
+}
+
+/** Plain pressables, because a search swaps a screenful of cards on every key. */
+export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): ReactElement {
+  const { listing, pictureWidth, isCarried, onPlace, onTouch, onEdit } = props;
+  const { key, name, template, presets, presetName } = listing;
+  const palette = usePalette();
+  const { units } = useSettings();
+  const dispatch = useAppDispatch();
+  const isFavourite = useAppSelector(({ library }) => library.favourites.includes(key));
+  const size = footprintLabel(template, units);
+  const ground = isCarried ? { backgroundColor: palette.accentTint, borderColor: palette.accent } : { backgroundColor: palette.inset };
+
+  return (
+    <View style={styles.cell} onTouchStart={() => onTouch(listing)} onPointerDown={() => onTouch(listing)}>
+      <Pressable
+        role="button"
+        aria-label={name}
+        accessibilityHint={size}
+        testID="catalog-card"
+        onPress={() => onPlace(listing)}
+        style={({ pressed }) => [styles.card, ground, pressed && styles.pressed]}
+      >
+        <PiecePicture shape={template} width={pictureWidth} height={60} />
+        <Text variant="caption" numberOfLines={2} style={styles.words}>
+          {presetName ? `${name}, ${presetName}` : name}
+        </Text>
+        <Text variant="tiny" tone="muted" style={styles.words}>
+          {presets.length > 1 && !presetName ? `${size}\n${presets.length} sizes` : size}
+        </Text>
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={`Favourite ${name}`}
+        {...selectedState(isFavourite)}
+        onPress={() => dispatch(libraryActions.favouriteToggled(key))}
+        style={({ pressed }) => [styles.corner, styles.right, pressed && styles.dimmed]}
+      >
+        <Icon name={isFavourite ? 'heart' : 'heart-outline'} color={isFavourite ? palette.danger : palette.muted} size={16} />
+      </Pressable>
+      {listing.shelf === 'mine' && (
+        <Pressable
+          role="button"
+          aria-label={`Edit ${name}`}
+          onPress={() => onEdit(key)}
+          style={({ pressed }) => [styles.corner, styles.left, pressed && styles.dimmed]}
+        >
+          <Icon name="pencil" color={palette.accentText} size={16} />
+        </Pressable>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, padding: SPACE.xs },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    padding: SPACE.xs,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+    borderRadius: RADIUS.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  pressed: { transform: [{ scale: 0.96 }] },
+  dimmed: { opacity: 0.4 },
+  words: { textAlign: 'center', userSelect: 'none' },
+  corner: { position: 'absolute', top: 0, width: TOUCH, height: TOUCH, padding: SPACE.md },
+  left: { left: 0 },
+  right: { right: 0, alignItems: 'flex-end' },
+});

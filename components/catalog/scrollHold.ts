@@ -1,0 +1,2 @@
+/** On a device, an active gesture already stops the list beneath it from scrolling. */
+export const holdScrollWhile = (_isHeld: () => boolean): (() => void) => () => undefined;

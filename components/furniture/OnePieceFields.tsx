@@ -1,0 +1,89 @@
+/** The Inspector's fields for a single piece. */
+import type { ReactElement } from 'react';
+
+import { NumberField } from '@/components/length/NumberField';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Input } from '@/components/ui/Input';
+import { SwitchRow } from '@/components/ui/SettingRow';
+import { turnedInPlace } from '@/core/furniture/arranging';
+import { defaultShape, entryOf } from '@/core/furniture/catalog';
+import { MAX_PIECE_NAME, pieceName } from '@/core/furniture/inventory';
+import { withPreset } from '@/core/furniture/listing';
+import { reshaped, shapeOf } from '@/core/furniture/sizing';
+import { sameValue } from '@/core/plan/changes';
+import { isRefusal } from '@/core/plan/refusal';
+import { useFocusKey } from '@/hooks/useFocusRequest';
+import type { ChangePieces } from '@/hooks/usePieceEdits';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { editorActions } from '@/store/editorSlice';
+import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
+
+import { FieldRow } from './FieldRow';
+import { FitSummary } from './FitSummary';
+import { GapFields } from './GapFields';
+import { PieceActions } from './PieceActions';
+import { FootprintFields, PartFields, SizeField, type Reshape } from './ShapeFields';
+
+interface OnePieceFieldsProps {
+  floor: Floor;
+  piece: FurnitureItem;
+  onChange: ChangePieces;
+}
+
+export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const keepProportions = useAppSelector(({ editor }) => editor.options.keepProportions);
+  const angleFocusKey = useFocusKey('angle');
+  const entry = entryOf(piece.catalogKey);
+  const usual = entry && { ...defaultShape(entry), mirrored: piece.mirrored };
+
+  const handleReshape: Reshape = (change) =>
+    onChange(
+      ([current], now) => {
+        const shape = change(current);
+        return isRefusal(shape) ? shape : reshaped(now, current, shape);
+      },
+      { quiet: true },
+    );
+  const handleShape = (shape: PieceShape): void => void onChange(([current], now) => reshaped(now, current, shape));
+  const handleAngle = (degrees: number): string | null =>
+    onChange((pieces, now) => turnedInPlace(now, pieces, degrees - pieces[0].rotation), { quiet: true });
+  const handleLabel = (label: string): void => void onChange(([current]) => ({ ...current, label }), { mergeKey: `label-${piece.id}` });
+  const fields = { shape: piece, onReshape: handleReshape, keepProportions, rough: entry?.category === 'plain' };
+
+  return (
+    <>
+      <FootprintFields {...fields} />
+      <FitSummary floor={floor} pieces={[piece]} />
+      {!!entry?.presets.length && (
+        <ChipRow wrap={entry.presets.length <= 4}>
+          {entry.presets.map((preset) => (
+            <Chip
+              key={preset.name}
+              label={preset.name}
+              selected={preset.width === piece.width && preset.depth === piece.depth}
+              onPress={() => handleShape(withPreset(piece, preset))}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <PieceActions pieces={[piece]} onChange={onChange} />
+      <GapFields floor={floor} piece={piece} onChange={onChange} />
+      <FieldRow>
+        <SizeField {...fields} dimension="height" label="Height" />
+        <NumberField label="Angle" testID="field-angle" suffix="°" value={piece.rotation} focusKey={angleFocusKey} onCommit={handleAngle} />
+      </FieldRow>
+      <PartFields {...fields} />
+      <SwitchRow
+        label="Keep proportions"
+        value={keepProportions}
+        onChange={(value) => dispatch(editorActions.optionsChanged({ keepProportions: value }))}
+      />
+      {usual && !sameValue(usual, shapeOf(piece)) && (
+        <Button small tone="outlined" icon="arrow-undo-outline" label="Reset size" onPress={() => handleShape(usual)} />
+      )}
+      <Input label="Label" value={piece.label} placeholder={pieceName(piece)} maxLength={MAX_PIECE_NAME} onChangeText={handleLabel} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+/** Takes a card from the catalog to the plan, by a tap or under a finger. */
+import { useCanvas, type Carry } from '@/contexts/CanvasContext';
+import type { Listing } from '@/core/furniture/listing';
+import { carryPiece, placePiece } from '@/core/tools/addPieces';
+import { haptics } from '@/services/HapticsService';
+import { selectFloor } from '@/store/editorSelectors';
+import { libraryActions } from '@/store/librarySlice';
+
+import { useEdit } from './useEdit';
+import { useAppStore } from './useStore';
+
+interface Placing {
+  place: (listing: Listing) => void;
+  pickUp: (listing: Listing) => Carry;
+}
+
+export function usePlacing(): Placing {
+  const canvas = useCanvas();
+  const store = useAppStore();
+  const { apply } = useEdit();
+
+  /** A drop beside the canvas, or on a locked plan, uses nothing. */
+  const noteUse = (listing: Listing, attempt: () => void): void => {
+    const before = selectFloor(store.getState());
+    attempt();
+    if (selectFloor(store.getState()) === before) return;
+    store.dispatch(libraryActions.pieceUsed(listing.key));
+    haptics.success();
+  };
+
+  return {
+    place: (listing) => noteUse(listing, () => apply(placePiece(canvas.toolContext(), listing.template, canvas.visibleBox()))),
+    pickUp: (listing) => {
+      const carried = canvas.carry(carryPiece(canvas.toolContext(), listing.template));
+      return { move: (at) => carried.move(at), cancel: () => carried.cancel(), drop: (at) => noteUse(listing, () => carried.drop(at)) };
+    },
+  };
+}
