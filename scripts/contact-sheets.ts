@@ -46,7 +46,10 @@ async function renderSheets(folder: string, keys: readonly string[]): Promise<vo
   mkdirSync(folder, { recursive: true });
   const browser = await chromium.launch({ executablePath: existsSync(SYSTEM_CHROMIUM) ? SYSTEM_CHROMIUM : undefined });
   const page = await browser.newPage({ viewport: { width: COLUMNS * CELL.width, height: CELL.height } });
-  for (const [name, widening] of [['default', 1], ['double', 2]] as const) {
+  for (const [name, widening] of [
+    ['default', 1],
+    ['double', 2],
+  ] as const) {
     for (let first = 0; first < entries.length; first += PER_SHEET) {
       await page.setContent(sheet(entries.slice(first, first + PER_SHEET), widening));
       await page.screenshot({ path: join(folder, `${name}-${first / PER_SHEET + 1}.png`), fullPage: true });

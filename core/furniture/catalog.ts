@@ -26,7 +26,9 @@ export const CATEGORIES: readonly CatalogCategory[] = SECTIONS.map(({ key, name,
 
 // `svgPath` is defined afterwards, as a getter, so that starting the app draws nothing.
 export const CATALOG: readonly CatalogEntry[] = SECTIONS.flatMap(({ key: category, packId, pieces }) =>
-  pieces.map((piece) => Object.defineProperty({ ...piece, category, packId, svgPath: '' }, 'svgPath', { get: defaultPath })),
+  pieces.map((piece) =>
+    Object.defineProperty({ ...piece, category, packId, svgPath: '' }, 'svgPath', { get: defaultPath }),
+  ),
 );
 
 const ENTRIES = new Map(CATALOG.map((entry) => [entry.key, entry]));

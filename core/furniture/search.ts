@@ -14,14 +14,30 @@ interface SearchIndex {
 }
 
 /** Costs add up over the words of a query, and the cheapest entry comes first. */
-const COST = { start: 1, inside: 3, typo: 4, synonym: 0.6, otherPhrase: 2, spareWord: 0.05, notWhole: 0.5 } as const;
+const COST = {
+  start: 1,
+  untyped: 0.01,
+  inside: 3,
+  typo: 4,
+  synonym: 0.5,
+  otherPhrase: 2,
+  spareWord: 0.05,
+  notWhole: 0.5,
+} as const;
 const MOST_QUERY_CHARACTERS = 60;
-const FORGIVEN_FROM = 4;
+/** Shorter words match only at the start of a word, so that "loo" doesn't find every floor lamp. */
+const INSIDE_FROM = 4;
+const TYPOS_FROM = 3;
+/** Guesses at a typo that cost this much more than the best guess are dropped. */
+const GUESS_SPREAD = 1;
 
 const indexes = new WeakMap<readonly Searchable[], SearchIndex>();
 
 function wordsOf(text: string): string[] {
-  const plain = text.toLowerCase().normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
+  const plain = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '');
   return plain.split(/[\s,.;:!?"“”()/&–—-]+/).filter(Boolean);
 }
 
@@ -30,7 +46,7 @@ function indexOf(entries: readonly Searchable[]): SearchIndex {
   if (!index) {
     const phrases = entries.map(({ name, synonyms }) => [name, ...synonyms].map(wordsOf));
     const vocabulary = [...new Set(phrases.flat(2))];
-    index = { phrases, vocabulary, fuzzy: new Fuse(vocabulary, { threshold: 0.34, distance: 10, includeScore: true }) };
+    index = { phrases, vocabulary, fuzzy: new Fuse(vocabulary, { threshold: 0.4, distance: 10, includeScore: true }) };
     indexes.set(entries, index);
   }
   return index;
@@ -38,7 +54,10 @@ function indexOf(entries: readonly Searchable[]): SearchIndex {
 
 /** The word with each pair of neighbouring letters swapped: a common slip that Fuse counts as two. */
 function swapsOf(word: string): string[] {
-  return Array.from({ length: word.length - 1 }, (_, i) => word.slice(0, i) + word[i + 1] + word[i] + word.slice(i + 2));
+  return Array.from(
+    { length: word.length - 1 },
+    (_, i) => word.slice(0, i) + word[i + 1] + word[i] + word.slice(i + 2),
+  );
 }
 
 /** The known words that a typed word may stand for, with the cost of each. A typo is the last resort. */
@@ -46,25 +65,28 @@ function readingsOf(typed: string, { vocabulary, fuzzy }: SearchIndex): Map<stri
   const readings = new Map<string, number>();
   for (const word of vocabulary) {
     if (word === typed || `${word}s` === typed || `${word}es` === typed) readings.set(word, 0);
-    else if (word.startsWith(typed)) readings.set(word, COST.start);
-    else if (typed.length >= FORGIVEN_FROM && word.includes(typed)) readings.set(word, COST.inside);
+    else if (word.startsWith(typed)) readings.set(word, COST.start + (word.length - typed.length) * COST.untyped);
+    else if (typed.length >= INSIDE_FROM && word.includes(typed)) readings.set(word, COST.inside);
   }
-  if (readings.size > 0 || typed.length < FORGIVEN_FROM - 1) return readings;
+  if (readings.size > 0 || typed.length < TYPOS_FROM) return readings;
   for (const { item, score = 0 } of fuzzy.search(typed)) {
     readings.set(item, COST.typo + 10 * score + 0.5 * Math.abs(item.length - typed.length));
   }
   for (const word of swapsOf(typed)) if (vocabulary.includes(word)) readings.set(word, COST.typo);
-  return readings;
+  const best = Math.min(...readings.values());
+  return new Map([...readings].filter(([, cost]) => cost <= best + GUESS_SPREAD));
 }
 
 /** Infinity unless every typed word is found somewhere in the entry. */
-function costOf(phrases: readonly string[][], readings: readonly Map<string, number>[]): number {
+function costOf(phrases: readonly string[][], unspaced: string, readings: readonly Map<string, number>[]): number {
   const costs = readings.map((reading) =>
     phrases.map((phrase) => Math.min(...phrase.map((word) => reading.get(word) ?? Infinity))),
   );
   const anywhere = costs.map((byPhrase) => Math.min(...byPhrase) + COST.otherPhrase);
   return Math.min(
     ...phrases.map((phrase, p) => {
+      // "sofabed" and "arm chair" are the same names, spaced differently.
+      if (phrase.join('') === unspaced) return p > 0 ? COST.synonym : 0;
       const spare = Math.abs(phrase.length - readings.length);
       const base = (p > 0 ? COST.synonym : 0) + (spare > 0 ? COST.notWhole : 0) + spare * COST.spareWord;
       return costs.reduce((sum, byPhrase, i) => sum + Math.min(byPhrase[p], anywhere[i]), base);
@@ -82,7 +104,7 @@ export function searchCatalog<Entry extends Searchable>(query: string, entries: 
   const index = indexOf(entries);
   const readings = typed.map((word) => readingsOf(word, index));
   return entries
-    .map((entry, order) => ({ entry, order, cost: costOf(index.phrases[order], readings) }))
+    .map((entry, order) => ({ entry, order, cost: costOf(index.phrases[order], typed.join(''), readings) }))
     .filter(({ cost }) => cost < Infinity)
     .sort((a, b) => a.cost - b.cost || a.order - b.order)
     .map(({ entry }) => entry);

@@ -7,7 +7,7 @@ const BEDSIDE: Clearance = { front: 610, back: 0, left: 610, right: 610 };
 
 export const BEDROOM: readonly PieceDefinition[] = [
   piece('double-bed', 'Double bed', [1680, 2120, 1000], { family: 'bed', frame: 'headboard' }, {
-    also: 'queen bed, king bed, full bed', clearance: BEDSIDE, presets: framed(DOUBLES, 80, 120),
+    also: 'bed, queen size, king size, full size', clearance: BEDSIDE, presets: framed(DOUBLES, 80, 120),
   }),
   piece('single-bed', 'Single bed', [970, 2110, 900], { family: 'bed', frame: 'boards' }, {
     also: 'twin bed', clearance: only({ right: 610 }), presets: framed(SINGLES, 70, 110),
@@ -31,7 +31,7 @@ export const BEDROOM: readonly PieceDefinition[] = [
     also: 'guest bed, trundle', clearance: inFront(610),
   }),
   piece('mattress', 'Mattress', [1600, 2000, 250], { family: 'mattress' }, {
-    also: 'air bed, bed', presets: sizes({ ...SINGLES, ...DOUBLES }),
+    also: 'air bed', presets: sizes({ ...SINGLES, ...DOUBLES }),
   }),
   piece('nightstand', 'Bedside table', [480, 420, 550],
     { family: 'cabinet', front: 'drawers', bay: 600, holds: 'lamp' }, {

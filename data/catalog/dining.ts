@@ -6,7 +6,7 @@ const CHAIR_ROOM = allRound(813);
 
 export const DINING: readonly PieceDefinition[] = [
   piece('dining-table', 'Dining table', [1830, 910, 750], { family: 'table', chair: 'side', top: 'bare', sides: 'all' }, {
-    also: 'kitchen table, dinner table',
+    also: 'table, kitchen table, dinner table',
     clearance: CHAIR_ROOM,
     presets: sizes({ '4 seats': [1220, 910], '6 seats': [1830, 910], '8 seats': [2440, 1100], '10 seats': [3050, 1200] }),
   }),
@@ -37,7 +37,7 @@ export const DINING: readonly PieceDefinition[] = [
   }),
   piece('bistro-table', 'Bistro table', [700, 740],
     { family: 'roundTable', chair: 'folding', top: 'glass', pitch: 700 }, {
-    also: 'cafe table, table for two', clearance: CHAIR_ROOM,
+    also: 'café table, table for two', clearance: CHAIR_ROOM,
   }),
   piece('bar-table', 'Bar table', [1200, 600, 1050], { family: 'table', chair: 'stool', top: 'bare', sides: 'long' }, {
     also: 'high table, pub table, counter table', clearance: CHAIR_ROOM,
@@ -47,7 +47,7 @@ export const DINING: readonly PieceDefinition[] = [
   }),
   piece('corner-bench', 'Corner bench', [1800, 1400, 850], { family: 'nook' }, { also: 'breakfast nook, banquette' }),
   piece('dining-chair', 'Dining chair', [450, 500, 850], { family: 'chair', style: 'side' }, {
-    also: 'kitchen chair, side chair, seat',
+    also: 'chair, kitchen chair, side chair, seat',
   }),
   piece('carver-chair', 'Dining armchair', [550, 540, 850], { family: 'chair', style: 'carver' }, {
     also: 'carver chair, seat',

@@ -7,7 +7,7 @@ const BANQUET = allRound(1524);
 export const EVENT: readonly PieceDefinition[] = [
   piece('banquet-round', 'Round banquet table', [1524, 760],
     { family: 'roundTable', chair: 'banquet', top: 'cloth', pitch: 570 }, {
-    also: 'wedding table, party table, gala',
+    also: 'banquet, banquet table, wedding table, party table',
     clearance: BANQUET,
     presets: sizes({ '6 seats': 1219, '8 seats': 1524, '10 seats': 1829 }),
   }),

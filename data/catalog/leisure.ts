@@ -39,7 +39,7 @@ export const LEISURE: readonly PieceDefinition[] = [
   piece('dumbbell-rack', 'Dumbbell rack', [1200, 500, 800], { family: 'dumbbells' }, {
     also: 'free weights, gym', clearance: inFront(914),
   }),
-  piece('yoga-mat', 'Yoga mat', [610, 1830, 5], { family: 'yogaMat' }, {
+  piece('yoga-mat', 'Yoga mat', [610, 1830, 10], { family: 'yogaMat' }, {
     also: 'exercise mat, pilates', level: 'under',
   }),
   piece('pool-table', 'Pool table', [2540, 1420, 800], { family: 'poolTable' }, {

@@ -32,7 +32,7 @@ export const LIVING: readonly PieceDefinition[] = [
     also: 'crescent couch', clearance: inFront(457),
   }),
   piece('sofa-bed', 'Sofa bed, open', [1800, 2250, 850], { family: 'sofaBed' }, {
-    also: 'sleeper, pull-out couch, guest bed', clearance: inFront(610),
+    also: 'sofa bed, sleeper, pull-out couch, guest bed', clearance: inFront(610),
   }),
   piece('chaise-longue', 'Chaise longue', [1700, 700, 800], { family: 'chaiseLongue' }, {
     also: 'chaise lounge, fainting couch, divan',

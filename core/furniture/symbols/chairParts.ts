@@ -1,7 +1,6 @@
 /** Chairs, alone or set around a table. */
 import type { ChairStyle } from '@/types/symbols';
 import { SMOOTH } from './contour';
-import type { Ink } from './ink';
 import type { Pen, Side } from './pen';
 import { cells } from './repeat';
 
@@ -21,36 +20,39 @@ const TUCKED = 0.3;
 
 /** Fills the pen's frame. No two of its shapes overlap, so one layer is enough. */
 export function drawChair(pen: Pen, layer: 'beneath' | 'body', style: ChairStyle): void {
-  pen.grid(100, 100);
-  const ink: Ink = pen[layer];
-  const arms = (x: number, y: number, w: number, h: number): void => pen.both((side) => side[layer].rect(x, y, w, h, 5));
+  // Parts are sized in hundredths of the shorter side, so a wider chair keeps its arms and back.
+  const unit = Math.min(pen.w, pen.d) / 100;
+  const [w, d] = pen.grid(pen.w / unit, pen.d / unit);
+  const ink = pen[layer];
+  const arms = (y: number, width: number, length: number): void =>
+    pen.both((side) => side[layer].rect(0, y, width, length, 5));
   switch (style) {
     case 'side':
-      ink.symmetric([7, 14, 0, 100], [0, 14]).rect(3, 0, 94, 14, 6);
+      ink.symmetric([7, 15, 0, d], [0, 14]).rect(3, 0, w - 6, 15, 6);
       break;
     case 'carver':
-      ink.symmetric([12, 14, 10, 100], [0, 12]).rect(0, 0, 100, 14, [12, 12, 0, 0]);
-      arms(0, 14, 10, 66);
+      ink.symmetric([12, 14, 10, d], [0, 12]).rect(0, 0, w, 14, [12, 12, 0, 0]);
+      arms(14, 10, d - 34);
       break;
     case 'banquet':
-      ink.rect(2, 18, 96, 82, [8, 8, 26, 26]).symmetric([0, 0, 0, 18], [SMOOTH, 0]);
+      ink.rect(2, 20, w - 4, d - 20, [8, 8, 26, 26]).symmetric([0, 0, 0, 20], [SMOOTH, 0]);
       break;
     case 'folding':
-      ink.rect(7, 24, 86, 76, 10).symmetric([0, 0, 0, 88, 7, 88, 7, 13], [10, 0, 0, 0]);
+      ink.rect(7, 24, w - 14, d - 24, 10).symmetric([0, 0, 0, d - 12, 7, d - 12, 7, 13], [10, 0, 0, 0]);
       break;
     case 'task':
-      ink.rect(12, 19, 76, 81, [14, 14, 26, 26]).symmetric([30, 0, 8, 8, 12, 22, 32, 16], SMOOTH);
-      arms(0, 32, 11, 46);
+      ink.rect(12, 19, w - 24, d - 19, [14, 14, 26, 26]).symmetric([30, 0, 8, 8, 12, 22, 32, 16], SMOOTH);
+      arms(32, 11, d - 54);
       break;
     case 'cantilever':
-      ink.rect(9, 18, 82, 82, 8).rect(9, 0, 82, 18, 5);
-      arms(0, 4, 9, 90);
+      ink.rect(9, 18, w - 18, d - 18, 8).rect(9, 0, w - 18, 18, 5);
+      arms(4, 9, d - 10);
       break;
     case 'stool':
-      ink.rings(50, 50, 50, 38);
+      ink.inset(0, SMOOTH).inset(12, SMOOTH);
       break;
     case 'child':
-      ink.circle(50, 58, 42).band(50, 58, 44, 58, 212, 328);
+      ink.pill(8, 16, w - 16, d - 16).symmetric([0, 0, 0, 34, 10, 34, 10, 12], [34, 5, 5, 22]);
       break;
   }
 }

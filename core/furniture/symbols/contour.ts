@@ -1,4 +1,5 @@
 /** Single subpaths made of lines and cubic curves, and the few ways that symbols build them. */
+import { shoelace } from '@/core/geometry/polygon';
 import { advance, distance, sub, toRadians } from '@/core/geometry/vector';
 import type { PathStep } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
@@ -16,7 +17,10 @@ export const SMOOTH = Infinity;
 export const RIM_STEP = 7.5;
 
 export function pointsOf(coordinates: readonly number[]): Point[] {
-  return Array.from({ length: coordinates.length / 2 }, (_, i) => ({ x: coordinates[2 * i], y: coordinates[2 * i + 1] }));
+  return Array.from({ length: coordinates.length / 2 }, (_, i) => ({
+    x: coordinates[2 * i],
+    y: coordinates[2 * i + 1],
+  }));
 }
 
 /** The point at `degrees` clockwise from three o'clock. */
@@ -77,25 +81,18 @@ export function arcContour(cx: number, cy: number, radius: number, from: number,
     const angle = from + i * step;
     const start = polar(cx, cy, radius, angle);
     const end = polar(cx, cy, radius, angle + step);
-    contour.push(pointsOf([...polar(...start, handle, angle + 90), ...polar(...end, handle, angle + step - 90), ...end]));
+    contour.push(
+      pointsOf([...polar(...start, handle, angle + 90), ...polar(...end, handle, angle + step - 90), ...end]),
+    );
   }
   return contour;
-}
-
-export function isClockwise(points: readonly Point[]): boolean {
-  let twiceArea = 0;
-  points.forEach((point, i) => {
-    const next = points[(i + 1) % points.length];
-    twiceArea += point.x * next.y - next.x * point.y;
-  });
-  return twiceArea >= 0;
 }
 
 /** Closed contours come out clockwise, so that overlapping fills add up under the nonzero rule. */
 export function stepsOf(contour: Contour, closed: boolean): PathStep[] {
   const points = contour.flat();
   const runs = contour.slice(1).map((run) => run.length);
-  if (closed && !isClockwise(points)) {
+  if (closed && shoelace(points) < 0) {
     points.reverse();
     runs.reverse();
   }

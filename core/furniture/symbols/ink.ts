@@ -1,7 +1,17 @@
 /** The shapes that a family can put on one paint layer. Boxes are x, y, width, height from the top left. */
 import type { PathStep } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
-import { arcContour, type Contour, pointsOf, polar, rectCorners, roundedContour, type Rounding, SMOOTH, stepsOf } from './contour';
+import {
+  arcContour,
+  type Contour,
+  pointsOf,
+  polar,
+  rectCorners,
+  roundedContour,
+  type Rounding,
+  SMOOTH,
+  stepsOf,
+} from './contour';
 
 interface Frame {
   w: number;
@@ -75,7 +85,9 @@ export class Ink {
 
   /** A closed rim of points at alternating radii: a star, or with rounding a scalloped edge. */
   star(cx: number, cy: number, inner: number, outer: number, tips: number, rounding: Rounding = 0): this {
-    const corners = Array.from({ length: 2 * tips }, (_, i) => polar(cx, cy, i % 2 ? inner : outer, (i * 180) / tips - 90));
+    const corners = Array.from({ length: 2 * tips }, (_, i) =>
+      polar(cx, cy, i % 2 ? inner : outer, (i * 180) / tips - 90),
+    );
     return this.poly(corners.flat(), rounding);
   }
 
@@ -85,7 +97,10 @@ export class Ink {
       const at = (share: number, radius: number): number[] => polar(cx, cy, radius, ((i + share) * 360) / lobes - 90);
       return [...at(0, inner), ...at(0.08, outer), ...at(0.92, outer)];
     });
-    return this.poly(corners.flat(), corners.flatMap(() => [0, SMOOTH, SMOOTH]));
+    return this.poly(
+      corners.flat(),
+      corners.flatMap(() => [0, SMOOTH, SMOOTH]),
+    );
   }
 
   spokes(cx: number, cy: number, inner: number, outer: number, count: number, first = -90): this {

@@ -36,7 +36,10 @@ export function tap(pen: Pen, x: number, y: number, reach: number): void {
 
 export function flame(frame: Pen): void {
   const { lines } = frame.fitted(70, 100);
-  lines.poly([38, 0, 42, 25, 74, 55, 62, 100, 8, 100, -4, 65, 14, 38, 22, 52, 22, 22], [0, 99, 99, 99, 99, 99, 0, 0, 99]);
+  lines.poly(
+    [38, 0, 42, 25, 74, 55, 62, 100, 8, 100, -4, 65, 14, 38, 22, 52, 22, 22],
+    [0, 99, 99, 99, 99, 99, 0, 0, 99],
+  );
   lines.poly([36, 55, 54, 82, 35, 98, 18, 82], [0, 99, 99, 99]);
 }
 
@@ -90,7 +93,9 @@ const CONTENTS: Record<Contents, (pen: Pen) => void> = {
   boxes: (pen) => row(pen, 360, 100, 100, ({ lines }) => lines.inset(8, 8).pill(34, 68, 32, 11)),
   shoes: (pen) =>
     row(pen, 260, 250, 290, (pair) =>
-      pair.both(({ lines }) => lines.poly([45, 10, 110, 10, 120, 200, 105, 295, 15, 240], SMOOTH).oval(53, 35, 50, 110)),
+      pair.both(({ lines }) =>
+        lines.poly([45, 10, 110, 10, 120, 200, 105, 295, 15, 240], SMOOTH).oval(53, 35, 50, 110),
+      ),
     ),
   lamp: (pen) => lampShade(centred(pen, 260, 260), 130, 130, 120),
   screen(pen) {
@@ -98,7 +103,16 @@ const CONTENTS: Record<Contents, (pen: Pen) => void> = {
     const span = Math.min(w * 0.85, 1900);
     pen.inked.rect((w - span) / 2, d / 2 - 20, span, 35);
     pen.lines.curve([w / 2 - 170, d / 2, w / 2 - 150, d / 2 + 100, w / 2 + 150, d / 2 + 100, w / 2 + 170, d / 2], 40);
-    pen.lines.line(w / 2 - span * 0.3, d / 2, w / 2 - span * 0.22, d / 2 - 70, w / 2 + span * 0.22, d / 2 - 70, w / 2 + span * 0.3, d / 2);
+    pen.lines.line(
+      w / 2 - span * 0.3,
+      d / 2,
+      w / 2 - span * 0.22,
+      d / 2 - 70,
+      w / 2 + span * 0.22,
+      d / 2 - 70,
+      w / 2 + span * 0.3,
+      d / 2,
+    );
   },
   vase: (pen) => flower(centred(pen, 260, 260).lines, 130, 130, 115),
   plates: (pen) => row(pen, 330, 100, 100, ({ lines }) => lines.rings(50, 50, 40, 25)),
@@ -115,25 +129,32 @@ const CONTENTS: Record<Contents, (pen: Pen) => void> = {
     ),
   clothes: (pen) => row(pen, 520, 140, 110, (one) => shirt(one.part(20, 13, 100, 84))),
   linen: (pen) =>
-    row(pen, 480, 440, 340, ({ lines }) => {
-      lines.poly([30, 30, 320, 30, 410, 120, 410, 300, 30, 300], [25, 0, 0, 25, 25]).curve([320, 30, 320, 120, 410, 120], 20);
-      lines.columns(55, 30, 75, 270, 3).columns(30, 300, 380, 30, 12);
-    }),
+    row(pen, 480, 440, 320, ({ lines }) =>
+      [25, 115, 205].forEach((y) => lines.rect(30, y, 380, 90, [45, 12, 12, 45]).line(90, y + 45, 410, y + 45)),
+    ),
   padlocks: (pen) =>
-    row(pen, 300, 100, 100, ({ lines }) => lines.rect(26, 46, 48, 38, 6).curve([35, 46, 35, 18, 65, 18, 65, 46], 15).line(50, 58, 50, 72)),
+    row(pen, 300, 100, 100, ({ lines }) =>
+      lines.rect(26, 46, 48, 38, 6).curve([35, 46, 35, 18, 65, 18, 65, 46], 15).line(50, 58, 50, 72),
+    ),
   ornaments: (pen) =>
-    cells(0, pen.w, countOf(pen.w, 300, 12), (x, width, i) => fill(pen.part(x, 0, width, pen.d), i % 2 ? 'vase' : 'books')),
+    cells(0, pen.w, countOf(pen.w, 300, 6), (x, width, i) =>
+      fill(pen.part(x, 0, width, pen.d).fitted(300, 200), i % 2 ? 'vase' : 'books'),
+    ),
   mirror(pen) {
     const top = centred(pen, 760, 320);
     top.inked.poly([0, 110, 190, 0, 570, 0, 760, 110, 748, 130, 564, 24, 196, 24, 12, 130]);
     top.lines.rings(560, 190, 45, 18).circle(650, 235, 28).oval(160, 170, 130, 85).pill(290, 200, 120, 26);
   },
   toys: (pen) =>
-    row(pen, 300, 100, 100, ({ lines }, i) => (i % 2 ? lines.circle(50, 50, 36).oval(34, 14, 32, 72) : lines.star(50, 53, 19, 44, 5))),
+    row(pen, 300, 100, 100, ({ lines }, i) =>
+      i % 2 ? lines.circle(50, 50, 36).oval(34, 14, 32, 72) : lines.star(50, 53, 19, 44, 5),
+    ),
   tools: (pen) =>
     row(pen, 1100, 520, 460, (bench) => {
       bench.at(160, 230, 150, 320, 15).lines.rect(0, 0, 150, 55, 10).rect(57, 55, 36, 265, [0, 0, 15, 15]);
-      bench.at(370, 230, 100, 300, -10).lines.symmetric([32, 45, 32, 0, 0, 20, 0, 75, 32, 105, 32, 300], [0, 0, 20, 20, 0, 15]);
+      bench
+        .at(370, 230, 100, 300, -10)
+        .lines.symmetric([32, 45, 32, 0, 0, 20, 0, 75, 32, 105, 32, 300], [0, 0, 20, 20, 0, 15]);
     }),
   board(pen) {
     const board = centred(pen, 520, 340);
@@ -142,8 +163,7 @@ const CONTENTS: Record<Contents, (pen: Pen) => void> = {
     knife.lines.poly([0, 0, 220, 0, 220, 65, 30, 65], [0, 0, 0, SMOOTH]);
     knife.inked.rect(220, 0, 120, 32, [0, 14, 14, 0]);
   },
-  dishes: (pen) =>
-    row(pen, 600, 600, 460, ({ lines }) => lines.inset(50, 40).inset(90, 25).pill(240, 212, 120, 36)),
+  dishes: (pen) => row(pen, 600, 600, 460, ({ lines }) => lines.inset(50, 40).inset(90, 25).pill(240, 212, 120, 36)),
   tall: (pen) => pen.lines.cross(0, 0, pen.w, pen.d),
 };
 

@@ -1,9 +1,11 @@
 /** What a family draws with: a frame of w × d millimetres, origin at the back left, that maps onto the piece. */
+import { shoelace } from '@/core/geometry/polygon';
+import { clamp } from '@/core/geometry/vector';
 import type { PieceSymbol } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
 import type { PieceShape } from '@/types/plan';
 import type { FamilyName, FamilyOptions } from '@/types/symbols';
-import { arcCorners, isClockwise, pointsOf, polar, rectCorners, RIM_STEP } from './contour';
+import { arcCorners, pointsOf, polar, rectCorners, RIM_STEP } from './contour';
 import { Ink } from './ink';
 
 export type Family<Name extends FamilyName> = (pen: Pen, options: FamilyOptions<Name>) => void;
@@ -15,6 +17,8 @@ const TURN: Record<Side, number> = { top: 0, right: 90, bottom: 180, left: 270 }
 /** Default legs thin down rather than close the notch. A U's may nearly meet, as a stair's flights do. */
 const LEG_SHARE = { l: 0.75, u: 0.95 } as const;
 
+const MOST_SEATS_DRAWN = 200;
+
 export class Pen {
   readonly beneath: Ink;
   readonly body: Ink;
@@ -22,6 +26,8 @@ export class Pen {
   readonly lines: Ink;
   readonly dashed: Ink;
   readonly inked: Ink;
+  /** True millimetres for each one drawn, which `size` may lower. Seats are counted from true lengths. */
+  shrink = 1;
 
   constructor(
     private readonly shape: PieceShape,
@@ -44,6 +50,7 @@ export class Pen {
    */
   size(leastWidth: number, leastDepth: number): [number, number] {
     const zoom = Math.max(1, leastWidth / this.w, leastDepth / this.d);
+    this.shrink /= zoom;
     return this.grid(this.w * zoom, this.d * zoom);
   }
 
@@ -109,7 +116,10 @@ export class Pen {
       ...arcCorners(w / 2, outer, inner, end, start),
     ];
     const slices = Array.from({ length: (to - from) / RIM_STEP }, (_, i) => from + i * RIM_STEP);
-    this.outline(slice(from, to), slices.map((start) => slice(start, start + RIM_STEP)));
+    this.outline(
+      slice(from, to),
+      slices.map((start) => slice(start, start + RIM_STEP)),
+    );
     return [w / 2, outer];
   }
 
@@ -118,10 +128,10 @@ export class Pen {
     this.symbol.solids.push(this.polygon(rectCorners(0, 0, this.w, this.d)));
   }
 
-  /** Records and returns the seat count: the user's, or else the one that suits the size. */
+  /** Records the seat count, the user's or else the one that suits the size, and returns how many to draw. */
   seats(natural: number): number {
     this.symbol.seats = this.shape.seats ?? natural;
-    return this.symbol.seats;
+    return Math.min(this.symbol.seats, MOST_SEATS_DRAWN);
   }
 
   /**
@@ -135,8 +145,8 @@ export class Pen {
       back: Math.min(usualBack, d * LEG_SHARE.l),
       side: Math.min(usualSide, room * LEG_SHARE[form]),
     };
-    const back = Math.max(1, Math.min(Math.round(wanted.back), d - 1));
-    const side = Math.max(1, Math.min(Math.round(wanted.side), Math.ceil(room) - 1));
+    const back = clamp(Math.round(wanted.back), 1, d - 1);
+    const side = clamp(Math.round(wanted.side), 1, Math.ceil(room) - 1);
     const right = form === 'u' ? [w, d, w - side, d, w - side, back] : [w, back];
     const edge = [0, 0, w, 0, ...right, side, back, side, d, 0, d];
     const sideLegs = (form === 'u' ? [0, w - side] : [0]).map((x) => rectCorners(x, back, side, d - back));
@@ -147,6 +157,6 @@ export class Pen {
 
   private polygon(coordinates: readonly number[]): Point[] {
     const points = pointsOf(coordinates).map((point) => this.toPiece(point));
-    return isClockwise(points) ? points : points.reverse();
+    return shoelace(points) < 0 ? points.reverse() : points;
   }
 }

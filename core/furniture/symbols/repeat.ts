@@ -1,15 +1,26 @@
 /** Counting and spacing the parts that a bigger piece has more of. */
+import { clamp } from '@/core/geometry/vector';
 
 /** Past this many repeats in a run, parts grow instead, which bounds the size of every symbol. */
 const MOST_REPEATS = 40;
 
 /** How many parts of about `pitch` make up `length`: at least one. */
 export function countOf(length: number, pitch: number, most = MOST_REPEATS): number {
-  return Math.max(1, Math.min(most, Math.round(length / pitch)));
+  return clamp(Math.round(length / pitch), 1, most);
+}
+
+/** How many people or things fit when each needs a whole `pitch`: at least one. */
+export function roomFor(length: number, pitch: number): number {
+  return clamp(Math.floor(length / pitch), 1, MOST_REPEATS);
 }
 
 /** Splits a run into equal cells and visits each with its start, its size and its index. */
-export function cells(start: number, length: number, count: number, visit: (at: number, size: number, i: number) => void): void {
+export function cells(
+  start: number,
+  length: number,
+  count: number,
+  visit: (at: number, size: number, i: number) => void,
+): void {
   for (let i = 0; i < count; i++) visit(start + (length * i) / count, length / count, i);
 }
 

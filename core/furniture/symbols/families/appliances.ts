@@ -1,9 +1,9 @@
 /** Kitchen and laundry machines. Being boxes from above, they carry the mark of what they do. */
-import type { FamilyOptions } from '@/types/symbols';
 import { SMOOTH } from '@/core/furniture/symbols/contour';
 import { flame, placeSetting, shirt, snowflake } from '@/core/furniture/symbols/motifs';
 import type { Family, Pen } from '@/core/furniture/symbols/pen';
 import { cells, countOf, spread } from '@/core/furniture/symbols/repeat';
+import type { FamilyOptions } from '@/types/symbols';
 
 const DOOR = 60;
 
@@ -41,7 +41,10 @@ export const appliance: Family<'appliance'> = (pen, { mark }) => {
   const laundry = mark === 'wash' || mark === 'dry' || mark === 'stack' || mark === 'lid';
   pen.body.inset(0, laundry ? 30 : 0);
   if (laundry) {
-    pen.lines.line(0, DOOR + 20, w, DOOR + 20).circle(w - 70, 42, 22).rect(40, 25, w * 0.3, 34);
+    pen.lines
+      .line(0, DOOR + 20, w, DOOR + 20)
+      .circle(w - 70, 42, 22)
+      .rect(40, 25, w * 0.3, 34);
   } else {
     pen.lines.line(0, d - DOOR, w, d - DOOR);
     pen.inked.pill(w * 0.15, d - DOOR * 0.65, w * 0.7, DOOR * 0.3);
@@ -70,14 +73,20 @@ export const fridge: Family<'fridge'> = (pen, { doors }) => {
 
 export const hood: Family<'hood'> = (pen) => {
   const [w, d] = pen.size(400, 350);
-  pen.dashed.inset(0).rect(w / 2 - 130, 0, 260, 240).circle(w / 2, 120, 75);
+  pen.dashed
+    .inset(0)
+    .rect(w / 2 - 130, 0, 260, 240)
+    .circle(w / 2, 120, 75);
   pen.both((side) => side.dashed.line(0, d, w / 2 - 130, 240));
 };
 
 export const microwave: Family<'microwave'> = (pen) => {
   const [w, d] = pen.size(400, 300);
   pen.body.inset(0, 18);
-  pen.lines.rect(30, 30, w - 170, d - 60, 25).line(w - 110, 0, w - 110, d).circle(w - 55, d - 65, 28);
+  pen.lines
+    .rect(30, 30, w - 170, d - 60, 25)
+    .line(w - 110, 0, w - 110, d)
+    .circle(w - 55, d - 65, 28);
   pen.inked.rect(w - 92, 35, 74, 36);
   pen.lines.rows(w - 90, 80, 70, d - 180, 4);
   [36, 50, 64].forEach((y) => wave(pen.part(30, 30, w - 170, d - 60).fitted(100, 100), y));
@@ -99,11 +108,12 @@ export const toaster: Family<'toaster'> = (pen) => {
   cells(20, d - 40, countOf(d, 80, 8), (y, depth) => pen.inked.pill(40, y + depth * 0.3, w - 105, depth * 0.4));
 };
 
-export const kettle: Family<'kettle'> = (frame) => {
-  const pen = frame.fitted(230, 160);
-  pen.beneath.poly([0, 80, 45, 50, 45, 110], [8, 0, 0]);
-  pen.body.rings(108, 80, 80, 48);
-  pen.raised.pill(130, 66, 100, 28).circle(100, 80, 12);
+export const kettle: Family<'kettle'> = (pen) => {
+  const [w, d] = pen.size(200, 130);
+  const [x, y] = [w / 2 - 7, d / 2];
+  pen.beneath.poly([0, y, 45, y - 30, 45, y + 30], [8, 0, 0]);
+  pen.body.pill(28, 0, w - 70, d).rings(x, y, 48, 12);
+  pen.raised.pill(x + 25, y - 14, w - x - 25, 28);
 };
 
 export const cylinder: Family<'cylinder'> = (pen) => {
@@ -117,7 +127,10 @@ export const ironingBoard: Family<'ironingBoard'> = (pen) => {
   const [w, d] = pen.size(900, 280);
   pen.body.poly([0, d / 2, w * 0.12, 0, w - 220, 0, w - 220, d, w * 0.12, d], [d, w * 0.3, 30, 30, w * 0.3]);
   pen.lines.rect(w - 220, 30, 220, d - 60, 25).columns(w - 220, 30, 220, d - 60, 4);
-  pen.lines.poly([w - 560, d / 2, w - 470, d / 2 - 65, w - 310, d / 2 - 65, w - 310, d / 2 + 65, w - 470, d / 2 + 65], [0, 90, 10, 10, 90]);
+  pen.lines.poly(
+    [w - 560, d / 2, w - 470, d / 2 - 65, w - 310, d / 2 - 65, w - 310, d / 2 + 65, w - 470, d / 2 + 65],
+    [0, 90, 10, 10, 90],
+  );
   pen.inked.pill(w - 470, d / 2 - 14, 135, 28);
 };
 

@@ -1,8 +1,8 @@
 /** Beds. The frame keeps its thickness and the mattress takes the rest. */
-import type { FamilyOptions } from '@/types/symbols';
 import { drawBedding } from '@/core/furniture/symbols/bedding';
 import type { Family, Pen } from '@/core/furniture/symbols/pen';
 import { cells, countOf, spread } from '@/core/furniture/symbols/repeat';
+import type { FamilyOptions } from '@/types/symbols';
 
 interface BedFrame {
   /** What the frame takes at the head, on each side and at the foot. */
@@ -20,10 +20,17 @@ function cornerPosts(pen: Pen, w: number, d: number, radius: number): void {
 }
 
 const FRAMES: Record<FamilyOptions<'bed'>['frame'], BedFrame> = {
-  headboard: { margins: [80, 40, 40], draw: (pen, w, d) => pen.beneath.rect(0, 0, w, 80).rect(0, 80, w, d - 80, [0, 0, 60, 60]) },
+  headboard: {
+    margins: [80, 40, 40],
+    draw: (pen, w, d) => pen.beneath.rect(0, 0, w, 80).rect(0, 80, w, d - 80, [0, 0, 60, 60]),
+  },
   boards: {
     margins: [55, 35, 55],
-    draw: (pen, w, d) => pen.beneath.rect(0, 0, w, 55, 25).rect(0, d - 55, w, 55, 25).rect(15, 55, w - 30, d - 110),
+    draw: (pen, w, d) =>
+      pen.beneath
+        .rect(0, 0, w, 55, 25)
+        .rect(0, d - 55, w, 55, 25)
+        .rect(15, 55, w - 30, d - 110),
   },
   padded: {
     margins: [160, 80, 80],
@@ -43,7 +50,10 @@ const FRAMES: Record<FamilyOptions<'bed'>['frame'], BedFrame> = {
   sleigh: {
     margins: [210, 50, 170],
     draw(pen, w, d) {
-      pen.beneath.rect(0, 0, w, 110, 50).rect(25, 110, w - 50, d - 200).rect(0, d - 90, w, 90, 45);
+      pen.beneath
+        .rect(0, 0, w, 110, 50)
+        .rect(25, 110, w - 50, d - 200)
+        .rect(0, d - 90, w, 90, 45);
       pen.lines.line(25, 165, w - 25, 165).line(25, d - 135, w - 25, d - 135);
     },
   },
@@ -108,7 +118,7 @@ export const mattress: Family<'mattress'> = (pen) => {
 
 export const daybed: Family<'daybed'> = (pen) => {
   const [w, d] = pen.size(1200, 600);
-  const seats = pen.seats(countOf(w, 680));
+  const seats = pen.seats(countOf(w * pen.shrink, 680));
   pen.body.rect(60, 60, w - 120, d - 60, [0, 0, 50, 50]);
   pen.raised.symmetric([0, 0, 0, d, 60, d, 60, 60], [30, 25, 25, 0]);
   cells(270, w - 540, Math.max(1, seats), (x, width) => pen.raised.rect(x, 70, width, 200, 80));

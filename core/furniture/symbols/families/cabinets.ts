@@ -1,9 +1,9 @@
 /** Cupboards, drawers and shelves, which gain a door or a bay as they widen, and other storage. */
-import type { FamilyOptions } from '@/types/symbols';
 import { polar } from '@/core/furniture/symbols/contour';
 import { fill } from '@/core/furniture/symbols/motifs';
 import type { Family, Pen } from '@/core/furniture/symbols/pen';
 import { cells, countOf, posts, spread } from '@/core/furniture/symbols/repeat';
+import type { FamilyOptions } from '@/types/symbols';
 
 const PANEL = 20;
 const FRONT = 65;

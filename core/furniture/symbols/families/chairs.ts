@@ -2,7 +2,7 @@
 import { drawChair } from '@/core/furniture/symbols/chairParts';
 import { polar, SMOOTH } from '@/core/furniture/symbols/contour';
 import type { Family } from '@/core/furniture/symbols/pen';
-import { cells, countOf, spread } from '@/core/furniture/symbols/repeat';
+import { cells, countOf, roomFor, spread } from '@/core/furniture/symbols/repeat';
 
 export const chair: Family<'chair'> = (pen, { style }) => {
   pen.seats(1);
@@ -73,7 +73,7 @@ export const beanBag: Family<'beanBag'> = (pen) => {
 
 export const bench: Family<'bench'> = (pen, { seat }) => {
   const [w, d] = pen.size(500, 300);
-  const seats = pen.seats(Math.max(1, Math.floor(w / 500)));
+  const seats = pen.seats(roomFor(w * pen.shrink, 500));
   if (seat === 'plank') {
     pen.body.inset(0, 25);
     pen.lines.rows(0, 0, w, d, 2);
@@ -85,12 +85,17 @@ export const bench: Family<'bench'> = (pen, { seat }) => {
   } else {
     pen.body.rect(60, 0, w - 120, d - 20);
     pen.both((side) => side.raised.rect(0, 0, 60, d, 25));
-    pen.lines.line(60, 40, w - 60, 40).line(60, 130, w - 60, 130).columns(60, 40, w - 120, 90, countOf(w, 110));
+    pen.lines
+      .line(60, 40, w - 60, 40)
+      .line(60, 130, w - 60, 130)
+      .columns(60, 40, w - 120, 90, countOf(w, 110));
     pen.lines.rows(60, 130, w - 120, d - 150, countOf(d - 150, 100, 10));
   }
 };
 
 export const chairRow: Family<'chairRow'> = (pen) => {
-  const seats = pen.seats(Math.max(1, Math.floor(pen.w / 500)));
-  cells(0, pen.w, Math.max(1, seats), (x, room) => drawChair(pen.part(x + room * 0.04, 0, room * 0.92, pen.d), 'body', 'folding'));
+  const seats = pen.seats(roomFor(pen.w, 500));
+  cells(0, pen.w, Math.max(1, seats), (x, room) =>
+    drawChair(pen.part(x + room * 0.04, 0, room * 0.92, pen.d), 'body', 'folding'),
+  );
 };

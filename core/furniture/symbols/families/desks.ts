@@ -1,16 +1,21 @@
 /** Desks, with the screens and keyboards that tell them from tables. */
-import type { FamilyOptions } from '@/types/symbols';
 import { drawChair, seatSide } from '@/core/furniture/symbols/chairParts';
 import { openBook } from '@/core/furniture/symbols/motifs';
 import type { Family, Pen } from '@/core/furniture/symbols/pen';
-import { cells, countOf, spread } from '@/core/furniture/symbols/repeat';
+import { cells, countOf, roomFor, spread } from '@/core/furniture/symbols/repeat';
+import type { FamilyOptions } from '@/types/symbols';
 
 function equip(pen: Pen, kit: FamilyOptions<'desk'>['kit']): void {
   const [w, d] = pen.size(kit === 'twoMonitors' ? 1200 : 800, 540);
   const x = w / 2;
   if (kit === 'laptop') {
-    pen.raised.rect(x - 170, d - 320, 340, 240, 15).poly([x - 190, d - 400, x + 190, d - 400, x + 170, d - 320, x - 170, d - 320]);
-    pen.lines.rect(x - 140, d - 295, 280, 110).rect(x - 50, d - 160, 100, 55).rings(w - 120, 130, 45, 30);
+    pen.raised
+      .rect(x - 170, d - 320, 340, 240, 15)
+      .poly([x - 190, d - 400, x + 190, d - 400, x + 170, d - 320, x - 170, d - 320]);
+    pen.lines
+      .rect(x - 140, d - 295, 280, 110)
+      .rect(x - 50, d - 160, 100, 55)
+      .rings(w - 120, 130, 45, 30);
     return;
   }
   const screens = kit === 'monitor' ? 1 : 2;
@@ -24,7 +29,7 @@ function equip(pen: Pen, kit: FamilyOptions<'desk'>['kit']): void {
 
 export const desk: Family<'desk'> = (pen, { kit, chair }) => {
   const { w, d } = pen;
-  const seats = chair ? pen.seats(Math.max(1, Math.floor(w / 1200))) : 1;
+  const seats = chair ? pen.seats(roomFor(w, 1200)) : 1;
   pen.body.inset(0, Math.min(15, w / 4, d / 4));
   cells(0, w, Math.max(1, seats), (x, width) => equip(pen.part(x, 0, width, d), kit));
   if (chair) seatSide(pen, 'task', 'bottom', seats);
@@ -35,17 +40,26 @@ export const cornerDesk: Family<'cornerDesk'> = (pen, { kind }) => {
   const { back, side, edge } = pen.legs('l', kind === 'reception' ? 850 : 700, 600);
   const rim = Math.min({ home: 0, cubicle: 50, reception: 260 }[kind], back / 3, side / 2);
   pen.body.poly(edge);
-  equip(pen.part(side * 0.8, rim, w - side * 0.8, back - rim), kind === 'home' ? 'laptop' : 'monitor');
+  const seats = pen.seats(kind === 'reception' ? roomFor(w - side, 1200) : 1);
+  cells(side, w - side, Math.max(1, seats), (x, width) =>
+    equip(pen.part(x, rim, width, back - rim), kind === 'home' ? 'laptop' : 'monitor'),
+  );
   if (kind === 'home') pen.dashed.rect(side * 0.1, back + (d - back) * 0.45, side * 0.8, (d - back) * 0.5);
   else pen[kind === 'cubicle' ? 'inked' : 'raised'].poly([0, 0, w, 0, w, rim, rim, rim, rim, d, 0, d]);
-  if (kind === 'cubicle') openBook(pen.part(rim, back, side - rim, d - back, 'left').fitted(900, 500).at(450, 250, 340, 240));
-  seatSide(pen.part(side, 0, w - side, back), 'task', 'bottom', pen.seats(Math.max(1, Math.floor((w - side) / 1100))));
+  if (kind === 'cubicle')
+    openBook(
+      pen
+        .part(rim, back, side - rim, d - back, 'left')
+        .fitted(900, 500)
+        .at(450, 250, 340, 240),
+    );
+  seatSide(pen.part(side, 0, w - side, back), 'task', 'bottom', seats);
 };
 
 /** Two facing rows of desks with a screen between them. */
 export const benchDesks: Family<'benchDesks'> = (pen) => {
   const { w, d } = pen;
-  const seats = pen.seats(2 * Math.max(1, Math.floor(w / 1200)));
+  const seats = pen.seats(2 * roomFor(w, 1200));
   const screen = Math.min(30, d / 10);
   pen.inked.rect(0, (d - screen) / 2, w, screen);
   [Math.ceil(seats / 2), Math.floor(seats / 2)].forEach((count, i) => {
@@ -62,7 +76,10 @@ export const printer: Family<'printer'> = (pen) => {
   const [w, d] = pen.size(700, 500);
   pen.body.rect(170, 0, w - 170, d, 30).rect(0, d * 0.2, 170, d * 0.5, [20, 0, 0, 20]);
   pen.raised.rect(200, 30, w - 230, d - 180, 20);
-  pen.lines.rect(270, 90, (w - 230) * 0.55, d - 300).rows(300, 90, (w - 230) * 0.55 - 60, d - 300, 5).circle(w - 70, d - 75, 25);
+  pen.lines
+    .rect(270, 90, (w - 230) * 0.55, d - 300)
+    .rows(300, 90, (w - 230) * 0.55 - 60, d - 300, 5)
+    .circle(w - 70, d - 75, 25);
   pen.inked.rect(w - 320, d - 115, 190, 80, 10);
 };
 
@@ -81,7 +98,9 @@ export const serverRack: Family<'serverRack'> = (pen) => {
   cells(0, w, countOf(w, 650, 12), (x, width) => {
     pen.body.rect(x, 0, width, d).rect(x + 40, 40, width - 80, d - 110);
     const r = Math.min(width * 0.25, d * 0.15);
-    spread(60, d - 150, 2, (y) => pen.lines.rings(x + width / 2, y, r, r * 0.25).spokes(x + width / 2, y, r * 0.25, r, 8));
+    spread(60, d - 150, 2, (y) =>
+      pen.lines.rings(x + width / 2, y, r, r * 0.25).spokes(x + width / 2, y, r * 0.25, r, 8),
+    );
     pen.lines.columns(x, d - 70, width, 70, 10);
   });
 };

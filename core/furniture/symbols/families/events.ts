@@ -10,14 +10,19 @@ export const danceFloor: Family<'danceFloor'> = (pen) => {
   pen.body.inset(0).inset(80);
   pen.lines.columns(80, 80, w - 160, d - 160, across).rows(80, 80, w - 160, d - 160, down);
   cells(80, w - 160, across, (x, width, column) =>
-    cells(80, d - 160, down, (y, depth, line) => pen.lines[(column + line) % 2 ? 'rows' : 'columns'](x, y, width, depth, 4)),
+    cells(80, d - 160, down, (y, depth, line) =>
+      pen.lines[(column + line) % 2 ? 'rows' : 'columns'](x, y, width, depth, 4),
+    ),
   );
 };
 
 export const stage: Family<'stage'> = (pen) => {
   const [w, d] = pen.size(1500, 1500);
   const deck = d - 500;
-  pen.body.rect(0, 0, w, deck).rect(60, 60, w - 120, deck - 120).rect(w / 2 - 600, deck, 1200, 500);
+  pen.body
+    .rect(0, 0, w, deck)
+    .rect(60, 60, w - 120, deck - 120)
+    .rect(w / 2 - 600, deck, 1200, 500);
   pen.dashed.columns(0, 60, w, deck - 120, countOf(w, 2000)).rows(60, 0, w - 120, deck, countOf(deck, 1000));
   pen.lines.rows(w / 2 - 600, deck, 1200, 500, 2).arrow([w / 2, d - 60, w / 2, deck + 50], 140);
 };
@@ -54,7 +59,10 @@ export const lectern: Family<'lectern'> = (pen) => {
 /** A screen, a projector and the beam that has to stay clear. */
 export const projection: Family<'projection'> = (pen) => {
   const [w, d] = pen.size(800, 900);
-  pen.body.rect(0, 0, w, 90, 30).rect(w / 2 - 180, d - 280, 360, 280, 35).rect(w / 2 - 55, d - 330, 110, 50);
+  pen.body
+    .rect(0, 0, w, 90, 30)
+    .rect(w / 2 - 180, d - 280, 360, 280, 35)
+    .rect(w / 2 - 55, d - 330, 110, 50);
   pen.both((side) => side.dashed.line(60, 90, w / 2 - 55, d - 330));
   pen.lines.rows(w / 2 - 120, d - 250, 240, 220, 4);
 };

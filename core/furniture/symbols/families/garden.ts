@@ -2,15 +2,28 @@
 import { polar, SMOOTH } from '@/core/furniture/symbols/contour';
 import { flame } from '@/core/furniture/symbols/motifs';
 import type { Family, Pen } from '@/core/furniture/symbols/pen';
-import { cells, countOf, jitter, posts, spread } from '@/core/furniture/symbols/repeat';
+import { cells, countOf, posts, roomFor, spread } from '@/core/furniture/symbols/repeat';
 
 function ripple(pen: Pen, x: number, y: number, reach: number): void {
-  pen.lines.curve([-1, -0.6, -0.2, 0.2, 0.6, 1].flatMap((step, i) => [x + step * reach, y + (i % 5 ? (i % 2 ? -0.2 : 0.2) : 0) * reach]));
+  pen.lines.curve(
+    [-1, -0.6, -0.2, 0.2, 0.6, 1].flatMap((step, i) => [
+      x + step * reach,
+      y + (i % 5 ? (i % 2 ? -0.2 : 0.2) : 0) * reach,
+    ]),
+  );
 }
 
+/** Unfilled, so that the table under it shows. */
 export const parasol: Family<'parasol'> = (pen) => {
   const r = pen.disc(0);
-  pen.body.star(r, r, r * 0.88, r, 8, Array.from({ length: 16 }, (_, i) => (i % 2 ? SMOOTH : 0)));
+  pen.lines.star(
+    r,
+    r,
+    r * 0.88,
+    r,
+    8,
+    Array.from({ length: 16 }, (_, i) => (i % 2 ? SMOOTH : 0)),
+  );
   pen.lines.spokes(r, r, r * 0.04, r, 8).star(r, r, r * 0.22, r * 0.24, 8);
   pen.inked.circle(r, r, r * 0.04);
 };
@@ -31,7 +44,10 @@ export const hammock: Family<'hammock'> = (pen) => {
     end.inked.circle(35, d / 2, 35).pill(w * 0.2 - 30, d * 0.14, 30, d * 0.72);
     posts(d * 0.16, d * 0.68, 4, (y) => end.lines.line(35, d / 2, w * 0.2 - 30, y));
   });
-  pen.body.poly([w * 0.2, d * 0.15, w / 2, 0, w * 0.8, d * 0.15, w * 0.8, d * 0.85, w / 2, d, w * 0.2, d * 0.85], [0, SMOOTH, 0, 0, SMOOTH, 0]);
+  pen.body.poly(
+    [w * 0.2, d * 0.15, w / 2, 0, w * 0.8, d * 0.15, w * 0.8, d * 0.85, w / 2, d, w * 0.2, d * 0.85],
+    [0, SMOOTH, 0, 0, SMOOTH, 0],
+  );
   spread(d * 0.2, d * 0.6, 4, (y) => pen.lines.curve([w * 0.2, y, w / 2, d / 2 + (y - d / 2) * 1.4, w * 0.8, y]));
 };
 
@@ -64,12 +80,17 @@ export const firePit: Family<'firePit'> = (pen) => {
 export const hotTub: Family<'hotTub'> = (pen) => {
   const [w, d] = pen.size(1300, 1300);
   pen.body.inset(0, 260);
-  pen.lines.poly([150, 150, w / 2, 290, w - 150, 150, w - 290, d / 2, w - 150, d - 150, w / 2, d - 290, 150, d - 150, 290, d / 2], 420);
+  pen.lines.poly(
+    [150, 150, w / 2, 290, w - 150, 150, w - 290, d / 2, w - 150, d - 150, w / 2, d - 290, 150, d - 150, 290, d / 2],
+    420,
+  );
   [-1, 0, 1].forEach((step) => ripple(pen, w / 2, d / 2 + step * 150, 300));
   pen.both((side) => {
     side.at(215, 215, 300, 100, -45).inked.inset(0, 50);
     side.at(215, d - 215, 300, 100, 45).inked.inset(0, 50);
-    [0.3, 0.7].forEach((share) => side.lines.circle(w * 0.27, d * share, 40).circle(w * 0.27 + 100, d * share - 50, 24));
+    [0.3, 0.7].forEach((share) =>
+      side.lines.circle(w * 0.27, d * share, 40).circle(w * 0.27 + 100, d * share - 50, 24),
+    );
   });
 };
 
@@ -79,7 +100,9 @@ export const pool: Family<'pool'> = (pen) => {
   [500, 800, 1100].forEach((radius) => pen.lines.arc(300, 300, radius, 0, 90));
   pen.lines.columns(300, 0, w - 600, 300, countOf(w, 600)).columns(300, d - 300, w - 600, 300, countOf(w, 600));
   for (const x of [0, w - 300]) pen.lines.rows(x, 0, 300, d, countOf(d, 600));
-  spread(1400, w - 1900, countOf(w, 2200), (x, i) => [0, 200].forEach((dy) => ripple(pen, x, d * (i % 2 ? 0.4 : 0.58) + dy, 420)));
+  spread(1400, w - 1900, countOf(w, 2200), (x, i) =>
+    [0, 200].forEach((dy) => ripple(pen, x, d * (i % 2 ? 0.4 : 0.58) + dy, 420)),
+  );
 };
 
 export const trampoline: Family<'trampoline'> = (pen) => {
@@ -89,25 +112,9 @@ export const trampoline: Family<'trampoline'> = (pen) => {
   spread(0, 360, 6, (angle) => pen.inked.circle(...polar(r, r, r - 40, angle), 38));
 };
 
-export const hedge: Family<'hedge'> = (pen) => {
-  const [w, d] = pen.size(400, 400);
-  const corners: number[] = [];
-  const sides = [[80, 80, 1, 0], [w - 80, 80, 0, 1], [w - 80, d - 80, -1, 0], [80, d - 80, 0, -1]];
-  for (const [x, y, dx, dy] of sides) {
-    const length = dx ? w - 160 : d - 160;
-    cells(0, length, countOf(length, 260, 30), (at, size, i) => {
-      const out = 80 - jitter(i) * 25;
-      corners.push(x + dx * at, y + dy * at);
-      for (const along of [at, at + size]) corners.push(x + dx * along + dy * out, y + dy * along - dx * out);
-    });
-  }
-  pen.body.poly(corners, Array.from({ length: corners.length / 2 }, (_, i) => (i % 3 ? SMOOTH : 0)));
-  spread(120, w - 240, countOf(w, 330, 30), (x, i) => pen.lines.arc(x, d / 2 + (jitter(i) - 0.5) * d * 0.3, 55, i * 130, i * 130 + 170));
-};
-
 export const swingSet: Family<'swingSet'> = (pen) => {
   const [w, d] = pen.size(1400, 900);
-  const seats = Math.max(1, Math.min(12, Math.floor((w - 500) / 850)));
+  const seats = roomFor(w - 500, 850);
   pen.both((side) => side.body.poly([0, 0, 80, 0, 290, d / 2, 80, d, 0, d, 210, d / 2]));
   spread(300, w - 600, seats, (x) => {
     pen.body.rect(x - 220, d * 0.72, 440, 170, 30);

@@ -1,6 +1,6 @@
 /** Every family by name. The type makes a missing or mistyped one a compile error. */
-import type { FamilyName } from '@/types/symbols';
 import type { Family } from '@/core/furniture/symbols/pen';
+import type { FamilyName } from '@/types/symbols';
 import * as appliances from './appliances';
 import * as bathrooms from './bathrooms';
 import * as beds from './beds';
@@ -11,9 +11,11 @@ import * as desks from './desks';
 import * as events from './events';
 import * as garden from './garden';
 import * as kitchens from './kitchens';
+import * as lights from './lights';
 import * as music from './music';
 import * as nursery from './nursery';
 import * as plain from './plain';
+import * as plants from './plants';
 import * as sofas from './sofas';
 import * as sports from './sports';
 import * as structure from './structure';
@@ -31,9 +33,11 @@ export const FAMILIES: { [Name in FamilyName]: Family<Name> } = {
   ...events,
   ...garden,
   ...kitchens,
+  ...lights,
   ...music,
   ...nursery,
   ...plain,
+  ...plants,
   ...sofas,
   ...sports,
   ...structure,

@@ -1,9 +1,9 @@
 /** Worktops, sinks and hobs. Bowls and rings keep their shape and the worktop takes the rest. */
-import type { FamilyOptions } from '@/types/symbols';
 import { seatSide } from '@/core/furniture/symbols/chairParts';
 import { tap } from '@/core/furniture/symbols/motifs';
 import type { Family, Pen } from '@/core/furniture/symbols/pen';
-import { cells, countOf, spread } from '@/core/furniture/symbols/repeat';
+import { cells, countOf, roomFor, spread } from '@/core/furniture/symbols/repeat';
+import type { FamilyOptions } from '@/types/symbols';
 
 const MODULE = 600;
 const OVERHANG = 35;
@@ -13,7 +13,9 @@ function drawSink(pen: Pen, bowls: number, drainer?: boolean): void {
   const wet = Math.min(drainer ? w * 0.55 : w, bowls * 650);
   const start = drainer ? 0 : (w - wet) / 2;
   pen.raised.rect(start, 0, drainer ? w : wet, d, 30);
-  cells(start + 15, wet - 30, bowls, (x, width) => pen.lines.rect(x + 15, 90, width - 30, d - 120, 60).circle(x + width / 2, d / 2 + 45, 30));
+  cells(start + 15, wet - 30, bowls, (x, width) =>
+    pen.lines.rect(x + 15, 90, width - 30, d - 120, 60).circle(x + width / 2, d / 2 + 45, 30),
+  );
   tap(pen, start + wet / 2, 45, 130);
   if (drainer) pen.lines.rows(wet + 15, 70, w - wet - 60, d - 80, 7);
 }
@@ -58,7 +60,7 @@ export const kitchen: Family<'kitchen'> = (pen, { form }) => {
     pen.body.inset(0);
     return drawRun(pen, ['sink', 'hob']);
   }
-  const { back, side, edge } = pen.legs(form, MODULE, MODULE);
+  const { back, side, edge } = pen.legs(form, MODULE, Math.min(MODULE, w * 0.4));
   pen.body.poly(edge);
   drawRun(pen.part(side, 0, w - (form === 'u' ? 2 : 1) * side, back), ['sink']);
   drawRun(pen.part(0, back, side, d - back, 'left'), ['hob']);
@@ -71,7 +73,7 @@ export const island: Family<'island'> = (pen, { sink: withSink }) => {
   pen.body.inset(0, Math.min(30, w / 4, d / 4));
   if (withSink) drawRun(pen.part(0, 0, w, units, 'bottom'), ['sink']);
   pen.dashed.line(0, units, w, units);
-  seatSide(pen, 'stool', 'bottom', pen.seats(Math.max(1, Math.floor(w / MODULE))));
+  seatSide(pen, 'stool', 'bottom', pen.seats(roomFor(w, MODULE)));
 };
 
 export const sink: Family<'sink'> = (pen, { bowls, drainer, style }) => {
@@ -97,12 +99,16 @@ export const hob: Family<'hob'> = (pen, { heat, cooker }) => {
   const [w, d] = pen.size(450, 580);
   pen.body.rect(0, 0, w, d - 45);
   drawHob(pen.part(0, 55, w, d - 100), heat);
-  cells(0, w, countOf(w, 650), (x, width) => pen.lines.curve([x + 60, d - 45, x + 60, d, x + width - 60, d, x + width - 60, d - 45], 25));
+  cells(0, w, countOf(w, 650), (x, width) =>
+    pen.lines.curve([x + 60, d - 45, x + 60, d, x + width - 60, d, x + width - 60, d - 45], 25),
+  );
 };
 
 export const pedalBin: Family<'pedalBin'> = (pen) => {
   const [w, d] = pen.size(200, 220);
   const corner = Math.min(w, d - 45) * 0.45;
-  pen.body.rect(0, 0, w, d - 45, [30, 30, corner, corner]).rect(22, 22, w - 44, d - 89, [15, 15, corner - 22, corner - 22]);
+  pen.body
+    .rect(0, 0, w, d - 45, [30, 30, corner, corner])
+    .rect(22, 22, w - 44, d - 89, [15, 15, corner - 22, corner - 22]);
   pen.inked.rect(w / 2 - 45, d - 45, 90, 45, [0, 0, 18, 18]).rect(w / 2 - 60, 0, 120, 22);
 };

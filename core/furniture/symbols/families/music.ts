@@ -20,11 +20,32 @@ function keys(pen: Pen): void {
 export const grandPiano: Family<'grandPiano'> = (pen) => {
   const [w, d] = pen.size(900, 1000);
   const cheek = d - 420;
-  const rim = (m: number, foot: number): number[] => [m, m, w * 0.6 - m, m, w * 0.66 - m, cheek * 0.62 + m, w - m, cheek * 0.75 + m, w - m, foot, m, foot];
+  const rim = (m: number, foot: number): number[] => [
+    m,
+    m,
+    w * 0.6 - m,
+    m,
+    w * 0.66 - m,
+    cheek * 0.62 + m,
+    w - m,
+    cheek * 0.75 + m,
+    w - m,
+    foot,
+    m,
+    foot,
+  ];
   const rounding = [SMOOTH, SMOOTH, SMOOTH, 220, 0, 0];
-  const tail = [0, 0, w * 0.6, 0, w * 0.68, cheek * 0.55, w * 0.68, d, 0, d];
-  const treble = [w * 0.68, cheek * 0.55, w, cheek * 0.75, w, d, w * 0.68, d];
-  pen.outline([...tail.slice(0, 6), w, cheek * 0.75, w, d, 0, d], [tail, treble]);
+  // The outline cuts across the hollow of the bentside, and so falls into two convex parts.
+  const waist = [w * 0.68, cheek * 0.5];
+  const tail = [0, 0, w * 0.6, 0, ...waist];
+  const treble = [w, cheek * 0.75, w, d];
+  pen.outline(
+    [...tail, ...treble, 0, d],
+    [
+      [...tail, waist[0], d, 0, d],
+      [...waist, ...treble, waist[0], d],
+    ],
+  );
   pen.body.poly(rim(0, d), rounding);
   pen.lines.poly(rim(45, d - 330), rounding).rect(w * 0.28, d - 285, w * 0.44, 50);
   keys(pen.part(70, d - 180, w - 140, 160));
@@ -55,7 +76,11 @@ export const drumKit: Family<'drumKit'> = (mat) => {
   drum(1055, 480, 160);
   drum(1320, 900, 215);
   drum(610, 870, 180);
-  for (const [x, y, r] of [[345, 370, 225], [1490, 400, 255], [235, 900, 175]]) {
+  for (const [x, y, r] of [
+    [345, 370, 225],
+    [1490, 400, 255],
+    [235, 900, 175],
+  ]) {
     pen.raised.circle(x, y, r).circle(x, y, 45);
     pen.lines.arc(x, y, r * 0.65, 200, 290).arc(x, y, r * 0.65, 20, 110);
   }
@@ -74,5 +99,8 @@ export const guitar: Family<'guitar'> = (pen) => {
 export const speaker: Family<'speaker'> = (pen) => {
   const [w, d] = pen.size(200, 200);
   pen.body.symmetric([w * 0.15, 0, 0, d], 18);
-  pen.lines.line(5, d - 30, w - 5, d - 30).symmetric([w * 0.4, d * 0.42, w * 0.14, d - 30]).rect(w * 0.35, d * 0.42 - 55, w * 0.3, 55);
+  pen.lines
+    .line(5, d - 30, w - 5, d - 30)
+    .symmetric([w * 0.4, d * 0.42, w * 0.14, d - 30])
+    .rect(w * 0.35, d * 0.42 - 55, w * 0.3, 55);
 };

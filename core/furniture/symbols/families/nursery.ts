@@ -31,16 +31,21 @@ export const changingTable: Family<'changingTable'> = (pen) => {
   const nappy = pen.part(90, 110, w - 380, d - 220).fitted(100, 76);
   nappy.lines.symmetric([0, 0, 3, 34, 30, 42, 36, 76], [3, 0, SMOOTH, 14]).line(1, 13, 99, 13);
   nappy.both((side) => side.inked.rect(6, 18, 16, 8, 3));
-  pen.lines.rect(w - 195, 50, 160, d * 0.42, 25).oval(w - 150, 50 + d * 0.11, 70, d * 0.2).rings(w - 115, d - 110, 50, 20);
+  pen.lines
+    .rect(w - 195, 50, 160, d * 0.42, 25)
+    .oval(w - 150, 50 + d * 0.11, 70, d * 0.2)
+    .rings(w - 115, d - 110, 50, 20);
 };
 
 export const highChair: Family<'highChair'> = (pen) => {
   pen.seats(1);
-  pen.grid(560, 620);
-  pen.both((side) => side.beneath.poly([0, 20, 30, 0, 180, 170, 150, 190], 15).poly([0, 600, 30, 620, 170, 450, 140, 430], 15));
-  pen.body.rect(110, 90, 340, 330, [130, 130, 0, 0]).rect(150, 135, 260, 285, [95, 95, 0, 0]);
-  pen.raised.rect(70, 350, 420, 210, [30, 30, 110, 110]);
-  pen.lines.rings(280, 452, 68, 42);
+  const [w, d] = pen.size(500, 600);
+  pen.both((side) =>
+    side.beneath.poly([0, 20, 30, 0, 180, 170, 150, 190], 15).poly([0, d - 20, 30, d, 170, d - 170, 140, d - 190], 15),
+  );
+  pen.body.rect(110, 90, w - 220, d - 290, [130, 130, 0, 0]).rect(150, 135, w - 300, d - 335, [95, 95, 0, 0]);
+  pen.raised.rect(70, d - 270, w - 140, 210, [30, 30, 110, 110]);
+  pen.lines.rings(w / 2, d - 168, 68, 42);
 };
 
 export const stroller: Family<'stroller'> = (pen) => {
@@ -72,7 +77,8 @@ export const playMat: Family<'playMat'> = (pen) => {
       const { lines } = pen.part(x, y, width, depth).fitted(100, 100);
       const motif = (column + line) % 3;
       if (motif === 0) lines.star(50, 52, 13, 30, 5);
-      else lines.poly(motif === 1 ? [50, 24, 78, 72, 22, 72] : [25, 25, 75, 25, 75, 75, 25, 75], motif === 1 ? 0 : SMOOTH);
+      else
+        lines.poly(motif === 1 ? [50, 24, 78, 72, 22, 72] : [25, 25, 75, 25, 75, 75, 25, 75], motif === 1 ? 0 : SMOOTH);
     }),
   );
 };

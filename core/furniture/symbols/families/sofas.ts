@@ -21,7 +21,7 @@ export const sofa: Family<'sofa'> = (pen, { arms, tufted }) => {
   const [w, d] = pen.size(700, 600);
   const arm = { none: 0, square: ARM, rolled: ARM + 20 }[arms];
   const inner = w - 2 * arm;
-  const seats = pen.seats(countOf(inner, SEAT_WIDTH));
+  const seats = pen.seats(countOf(inner * pen.shrink, SEAT_WIDTH));
   if (tufted) {
     pen.body.rect(arm, 240, inner, d - 240, [0, 0, 50, 50]);
     pen.raised.symmetric([0, 0, 0, d - 30, arm, d - 30, arm, 240], [220, 100, 100, 0]);
@@ -32,13 +32,18 @@ export const sofa: Family<'sofa'> = (pen, { arms, tufted }) => {
   }
   pen.body.rect(arms === 'rolled' ? 50 : 0, 0, arms === 'rolled' ? w - 100 : w, d - 70, [50, 50, 0, 0]);
   if (arms === 'square') pen.both((side) => side.raised.rect(0, FRAME, arm, d - FRAME - 20, 40));
-  if (arms === 'rolled') pen.both((side) => side.raised.poly([30, FRAME, arm, FRAME, arm, d - 20, 0, d - 20], [70, 0, 100, 100]));
+  if (arms === 'rolled')
+    pen.both((side) => side.raised.poly([30, FRAME, arm, FRAME, arm, d - 20, 0, d - 20], [70, 0, 100, 100]));
   cushions(pen.part(arm, FRAME, inner, d - FRAME), seats);
 };
 
 export const sectional: Family<'sectional'> = (pen, { form }) => {
   const { w, d } = pen;
-  const { back, side, edge } = pen.legs(form === 'u' ? 'u' : 'l', 920, form === 'chaise' ? 880 : 920);
+  const { back, side, edge } = pen.legs(
+    form === 'u' ? 'u' : 'l',
+    920,
+    { chaise: 880, corner: 920, u: Math.min(920, w / 3) }[form],
+  );
   const span = w - (form === 'u' ? 2 : 1) * side;
   const scale = Math.min(1, back / 600, side / 600, span / 400, (d - back) / 400);
   const [arm, frame, pad, soft] = [ARM, FRAME, BACK_CUSHION, 60].map((length) => length * scale);
@@ -54,7 +59,10 @@ export const sectional: Family<'sectional'> = (pen, { form }) => {
   if (form !== 'u') pen.raised.rect(w - arm, frame, arm, back - frame, [soft, 0, soft, 0]);
 
   const corner = (leg: Pen): void => {
-    leg.raised.poly([frame, frame, side, frame, side, frame + pad, frame + pad, frame + pad, frame + pad, back, frame, back], soft);
+    leg.raised.poly(
+      [frame, frame, side, frame, side, frame + pad, frame + pad, frame + pad, frame + pad, back, frame, back],
+      soft,
+    );
     leg.raised.rect(frame, d - arm, side - frame, arm, [0, 0, soft, soft]);
     cushions(leg.part(frame, back, side - frame, d - back - arm, 'left'), down, scale);
   };
@@ -72,7 +80,9 @@ export const sofaBed: Family<'sofaBed'> = (pen) => {
   const inner = w - 2 * ARM;
   pen.beneath.rect(0, 0, w, 880, 50);
   pen.both((side) => side.raised.rect(0, FRAME, ARM, 880 - FRAME, 40));
-  cells(ARM, inner, pen.seats(countOf(inner, 700)) || 1, (x, width) => pen.raised.rect(x, FRAME, width, BACK_CUSHION, 60));
+  cells(ARM, inner, pen.seats(countOf(inner * pen.shrink, 700)) || 1, (x, width) =>
+    pen.raised.rect(x, FRAME, width, BACK_CUSHION, 60),
+  );
   drawBedding(pen.part(ARM, FRAME + BACK_CUSHION, inner, d - FRAME - BACK_CUSHION));
 };
 
@@ -97,7 +107,9 @@ export const chaiseLongue: Family<'chaiseLongue'> = (pen) => {
 export const ottoman: Family<'ottoman'> = (pen) => {
   const [w, d] = pen.size(300, 300);
   pen.body.inset(0, 80).inset(35, 55);
-  spread(35, w - 70, countOf(w, 230, 8), (x) => spread(35, d - 70, countOf(d, 230, 8), (y) => pen.lines.cross(x - 25, y - 25, 50, 50)));
+  spread(35, w - 70, countOf(w, 230, 8), (x) =>
+    spread(35, d - 70, countOf(d, 230, 8), (y) => pen.lines.cross(x - 25, y - 25, 50, 50)),
+  );
 };
 
 export const pouf: Family<'pouf'> = (pen) => {

@@ -16,7 +16,9 @@ export const exerciseBike: Family<'exerciseBike'> = (pen) => {
   pen.grid(560, 1200);
   pen.beneath.pill(30, 0, 500, 70).pill(0, 1130, 560, 70).rect(250, 70, 60, 1060).rect(130, 590, 300, 25);
   pen.body.pill(215, 110, 130, 600).rect(50, 510, 95, 130, 20).rect(415, 570, 95, 130, 20);
-  pen.raised.symmetric([100, 340, 100, 130, 60, 130, 60, 385], [50, 20, 20, 80]).symmetric([255, 730, 240, 880, 150, 940, 165, 1030], SMOOTH);
+  pen.raised
+    .symmetric([100, 340, 100, 130, 60, 130, 60, 385], [50, 20, 20, 80])
+    .symmetric([255, 730, 240, 880, 150, 940, 165, 1030], SMOOTH);
   pen.inked.rect(205, 240, 150, 90, 12);
 };
 
@@ -37,7 +39,9 @@ export const crossTrainer: Family<'crossTrainer'> = (pen) => {
   pen.body.pill(260, 1250, 180, 470).rect(210, 0, 280, 260, 40);
   pen.inked.rect(260, 55, 180, 120, 12);
   pen.both((side) => {
-    side.body.rect(140, 330, 45, 1200, 20).poly([320, 300, 0, 300, 0, 700, 40, 700, 40, 340, 320, 340], [0, 90, 20, 20, 55, 0]);
+    side.body
+      .rect(140, 330, 45, 1200, 20)
+      .poly([320, 300, 0, 300, 0, 700, 40, 700, 40, 340, 320, 340], [0, 90, 20, 20, 55, 0]);
     side.raised.rect(80, 820, 165, 390, 60);
     side.lines.rows(110, 850, 105, 330, 5);
   });
@@ -87,7 +91,11 @@ export const tableTennis: Family<'tableTennis'> = (pen) => {
   pen.lines.line(35, d / 2, w - 35, d / 2);
   pen.inked.rect(w / 2 - 15, 0, 30, d);
   for (const back of ['top', 'bottom'] as const) {
-    pen.part(0, 0, w, d, back).at(w * 0.16, d * 0.27, 160, 270, 50).lines.oval(0, 0, 160, 170).rect(62, 170, 36, 100, 10);
+    pen
+      .part(0, 0, w, d, back)
+      .at(w * 0.16, d * 0.27, 160, 270, 50)
+      .lines.oval(0, 0, 160, 170)
+      .rect(62, 170, 36, 100, 10);
   }
 };
 

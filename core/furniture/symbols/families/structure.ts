@@ -70,7 +70,11 @@ export const column: Family<'column'> = (pen, { section }) => {
     return void pen.inked.circle(r, r, r * 0.86);
   }
   const [w, d] = pen.size(100, 100);
-  if (section === 'steel') return void pen.inked.symmetric([0, 0, 0, 20, w / 2 - 8, 20, w / 2 - 8, d - 20, 0, d - 20, 0, d], [0, 0, 12, 12, 0, 0]);
+  if (section === 'steel')
+    return void pen.inked.symmetric(
+      [0, 0, 0, 20, w / 2 - 8, 20, w / 2 - 8, d - 20, 0, d - 20, 0, d],
+      [0, 0, 12, 12, 0, 0],
+    );
   pen.body.inset(0);
   pen.inked.inset(20);
 };
@@ -123,13 +127,14 @@ export const fireplace: Family<'fireplace'> = (pen) => {
 };
 
 export const cornerFireplace: Family<'cornerFireplace'> = (pen) => {
-  pen.grid(1100, 1100);
-  const edge = [0, 0, 1100, 0, 1100, 330, 330, 1100, 0, 1100];
+  const [w, d] = pen.size(700, 700);
+  const shares = (...numbers: number[]): number[] => numbers.map((share, i) => share * (i % 2 ? d : w));
+  const edge = shares(0, 0, 1, 0, 1, 0.3, 0.3, 1, 0, 1);
   pen.outline(edge);
   pen.body.poly(edge);
-  pen.inked.poly([0, 0, 1050, 0, 790, 260, 420, 130, 130, 420, 260, 790, 0, 1050]);
-  pen.lines.line(790, 260, 260, 790);
-  flame(pen.at(405, 405, 260, 270, -45));
+  pen.inked.poly(shares(0, 0, 0.95, 0, 0.72, 0.23, 0.38, 0.12, 0.12, 0.38, 0.23, 0.72, 0, 0.95));
+  pen.lines.line(...shares(0.72, 0.23, 0.23, 0.72));
+  flame(pen.at(w * 0.36, d * 0.36, Math.min(w, d) * 0.25, Math.min(w, d) * 0.25, -45));
 };
 
 export const stove: Family<'stove'> = (pen) => {

@@ -1,10 +1,10 @@
 /** Tables that gain chairs as they grow. Their outline is the top alone. */
-import type { ChairStyle, FamilyOptions } from '@/types/symbols';
 import { seatSide, tuckChair } from '@/core/furniture/symbols/chairParts';
 import { arcCorners, polar } from '@/core/furniture/symbols/contour';
 import { cake, fill, flower, glint, openBook, placeSetting } from '@/core/furniture/symbols/motifs';
 import type { Family, Pen } from '@/core/furniture/symbols/pen';
-import { cells, countOf, spread } from '@/core/furniture/symbols/repeat';
+import { cells, countOf, roomFor, spread } from '@/core/furniture/symbols/repeat';
+import type { ChairStyle, FamilyOptions } from '@/types/symbols';
 
 const DINER_EDGE = 600;
 const END_DINER_EDGE = 700;
@@ -19,20 +19,23 @@ function dress(pen: Pen, top: TableOptions['top']): void {
   if (top === 'leaves') pen.dashed.columns(x - w * 0.3, 0, w * 0.6, d, 3);
   if (top === 'glass') glint(pen, x, y, 130);
   if (top === 'cake') cake(pen, x, y, Math.min(x, y) * 0.6);
-  if (top === 'paper') spread(0, w, countOf(w, 620), (at) => openBook(pen.at(at, y, 340, 240)));
+  if (top === 'paper') spread(0, w, roomFor(w * pen.shrink, DINER_EDGE), (at) => openBook(pen.at(at, y, 340, 240)));
   if (top === 'slats') pen.lines.rows(0, 0, w, d, countOf(d, 130, 15));
   if (top === 'parasol') pen.lines.circle(x, y, 35).spokes(x, y, 35, Math.min(x, y), 16);
   if (top === 'cloth') pen.lines.inset(50);
-  if (top === 'flowers') spread(0, w, countOf(w, 1.6 * Math.max(d, 700), 12), (at) => flower(pen.lines, at, y, Math.min(w, d, 1200) * 0.17));
-  if (top === 'cables') spread(w * 0.1, w * 0.8, countOf(w, 1400), (at) => pen.lines.rect(at - 150, y - 55, 300, 110, 20));
+  if (top === 'flowers')
+    spread(0, w, countOf(w, 1.6 * Math.max(d, 700), 12), (at) => flower(pen.lines, at, y, Math.min(w, d, 1200) * 0.17));
+  if (top === 'cables')
+    spread(w * 0.1, w * 0.8, countOf(w, 1400), (at) => pen.lines.rect(at - 150, y - 55, 300, 110, 20));
 }
 
 function usualSeats(long: number, short: number, { sides, chair }: TableOptions): number {
   const pitch = EDGE_BY_CHAIR[chair] ?? DINER_EDGE;
-  const along = Math.max(1, Math.floor(long / pitch));
+  const along = roomFor(long, pitch);
   if (sides !== 'all') return sides === 'long' ? 2 * along : along;
-  const extraAtEnds = Math.max(0, Math.floor(short / END_DINER_EDGE) - (chair === 'task' ? 0 : 1));
-  return Math.max(2 * (along + extraAtEnds), short >= 1.25 * pitch ? 4 : 2);
+  // Seating all four sides takes more edge for each person, because knees meet at the corners.
+  const cornered = Math.max(pitch, END_DINER_EDGE);
+  return 2 * Math.max(along, Math.floor(long / cornered) + Math.floor(short / cornered));
 }
 
 /** Hands out seats one by one to the side that leaves its people the most room: top, bottom, left, right. */
@@ -70,7 +73,9 @@ export const table: Family<'table'> = (piece, options) => {
   const [back, front, left, right] = shareSeats(seats, [w, w, endsSeated ? d : 0, endsSeated ? d : 0]);
   [back, front].forEach((count, i) => {
     const edge = pen.part(0, 0, w, d, i ? 'bottom' : 'top');
-    cells(margin, w - 2 * margin, count, (x, room) => tuckChair(edge, chair, x + room / 2, taper(x + room / 2), 0, room));
+    cells(margin, w - 2 * margin, count, (x, room) =>
+      tuckChair(edge, chair, x + room / 2, taper(x + room / 2), 0, room),
+    );
   });
   const ends = pen.part(0, taper(0), w, d - 2 * taper(0));
   seatSide(ends, chair, 'left', left);
@@ -91,13 +96,15 @@ export const roundTable: Family<'roundTable'> = (pen, { chair, top, pitch, sweep
 
 export const benchTable: Family<'benchTable'> = (pen, { kind }) => {
   const { w, d } = pen;
-  pen.seats(2 * Math.max(1, Math.floor(w / DINER_EDGE)));
+  pen.seats(2 * roomFor(w, DINER_EDGE));
   pen.body.inset(0, Math.min(25, w / 4, d / 4));
   if (kind === 'picnic') dress(pen.part(0, 0, w, d), 'slats');
   else if (d > 500) {
     for (const side of ['top', 'bottom'] as const) {
       const edge = pen.part(0, 0, w, d, side);
-      cells(0, w, countOf(w, DINER_EDGE), (x, room) => placeSetting(edge.part(x + room * 0.15, d - 270, room * 0.7, 230)));
+      cells(0, w, countOf(w, DINER_EDGE), (x, room) =>
+        placeSetting(edge.part(x + room * 0.15, d - 270, room * 0.7, 230)),
+      );
     }
   }
   const reach = { dining: 320, picnic: 380, booth: 560 }[kind];
@@ -119,7 +126,7 @@ export const benchTable: Family<'benchTable'> = (pen, { kind }) => {
 /** Tables joined in a U, with people along the outside. */
 export const uTable: Family<'uTable'> = (pen) => {
   const { w, d } = pen;
-  const { back, side, edge } = pen.legs('u', 700, 700);
+  const { back, side, edge } = pen.legs('u', 700, Math.min(700, w / 3));
   const seats = pen.seats(Math.floor(w / END_DINER_EDGE) + 2 * Math.floor(d / END_DINER_EDGE));
   pen.body.poly(edge);
   pen.both((half) => half.lines.line(0, back, side, back).rows(0, back, side, d - back, countOf(d - back, 1400)));
