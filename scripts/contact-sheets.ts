@@ -2,7 +2,7 @@
  * Renders the catalog as PNG contact sheets, at default and at double width, to judge the symbols by eye.
  * Usage: tsx scripts/contact-sheets.ts <folder> [key ...]. With keys, it renders only those pieces.
  */
-import { existsSync, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { CATALOG, defaultShape } from '@/core/furniture/catalog';
@@ -10,11 +10,11 @@ import { pathData } from '@/core/furniture/path';
 import { symbolOf } from '@/core/furniture/symbols';
 import { boxHeight, boxOf, boxWidth } from '@/core/geometry/box';
 import type { CatalogEntry } from '@/types/catalog';
+import { launchOptions } from './chromium';
 
 const COLUMNS = 8;
 const PER_SHEET = 48;
 const CELL = { width: 200, height: 190, caption: 40, margin: 12 };
-const SYSTEM_CHROMIUM = '/usr/bin/chromium';
 
 function cell(entry: CatalogEntry, widening: number): string {
   const width = entry.defaultWidth * widening;
@@ -44,7 +44,7 @@ function sheet(entries: readonly CatalogEntry[], widening: number): string {
 async function renderSheets(folder: string, keys: readonly string[]): Promise<void> {
   const entries = CATALOG.filter(({ key }) => keys.length === 0 || keys.includes(key));
   mkdirSync(folder, { recursive: true });
-  const browser = await chromium.launch({ executablePath: existsSync(SYSTEM_CHROMIUM) ? SYSTEM_CHROMIUM : undefined });
+  const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage({ viewport: { width: COLUMNS * CELL.width, height: CELL.height } });
   for (const [name, widening] of [
     ['default', 1],

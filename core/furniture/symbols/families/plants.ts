@@ -1,8 +1,20 @@
 /** Plants, indoors and out. */
 import { polar, SMOOTH } from '@/core/furniture/symbols/contour';
 import { flower, leaf } from '@/core/furniture/symbols/motifs';
-import type { Family } from '@/core/furniture/symbols/pen';
+import type { Family, Pen } from '@/core/furniture/symbols/pen';
 import { cells, countOf, jitter, spread } from '@/core/furniture/symbols/repeat';
+
+/** A feathered leaf that arches to the right, with its stalk at the front of the frame. */
+function frond(pen: Pen): void {
+  pen.grid(100, 160);
+  const rib = (along: number, across: number): number[] => [50 + 30 * along ** 2 + across, 160 - 150 * along];
+  const edge = (side: number): number[][] =>
+    [0.2, 0.32, 0.44, 0.56, 0.68, 0.8].flatMap((along) => [
+      rib(along, side * 6),
+      rib(along + 0.18, side * 50 * Math.sin(Math.PI * (along + 0.14))),
+    ]);
+  pen.raised.poly([rib(0, 0), ...edge(-1), rib(1, 0), ...edge(1).reverse()].flat());
+}
 
 export const plant: Family<'plant'> = (pen, { kind }) => {
   const r = pen.disc(0);
@@ -30,16 +42,12 @@ export const plant: Family<'plant'> = (pen, { kind }) => {
     );
   }
   pen.beneath.rings(r, r, r * 0.48, r * 0.4);
-  spread(0, 360, kind === 'palm' ? 6 : 7, (angle, i) => {
+  spread(0, 360, kind === 'palm' ? 5 : 7, (angle, i) => {
     const length = r * (0.99 - 0.12 * (i % 2));
-    const breadth = r * 0.58;
-    const frond = pen.at(r, r, 0, 0, angle).part(-breadth / 2, -length, breadth, length - r * 0.06);
-    frond.lines.line(breadth / 2, length * 0.15, breadth / 2, frond.d);
-    if (kind === 'leafy') return leaf(frond.raised, frond.w, frond.d);
-    frond.grid(100, 100);
-    frond.raised.symmetric([
-      49, 0, 34, 8, 42, 22, 14, 14, 38, 36, 4, 30, 38, 51, 8, 47, 42, 66, 24, 64, 48, 82, 49, 100,
-    ]);
+    const blade = pen.at(r, r, 0, 0, angle).part(-r * 0.29, -length, r * 0.58, length - r * 0.06);
+    if (kind === 'palm') return frond(blade);
+    leaf(blade.raised, blade.w, blade.d);
+    blade.lines.line(blade.w / 2, length * 0.15, blade.w / 2, blade.d);
   });
 };
 
