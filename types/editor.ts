@@ -1,6 +1,6 @@
 /** What the Editor is doing: the tool in hand and what is selected. None of it is stored. */
 import type { Point } from './geometry';
-import type { Opening, PieceShape, Wall } from './plan';
+import type { Opening, Wall } from './plan';
 
 export type ToolName = 'select' | 'wall' | 'room' | 'opening' | 'furniture';
 

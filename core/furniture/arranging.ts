@@ -2,8 +2,8 @@
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-import { boxCentre, boxOf, joinAll } from '../geometry/box';
-import { add, rotate, roundMm, roundPoint, wrapDegrees } from '../geometry/vector';
+import { boxCentre, boxOf, joinAll } from '@/core/geometry/box';
+import { add, rotate, roundMm, roundPoint, wrapDegrees } from '@/core/geometry/vector';
 import { keptAgainstWalls } from './contacts';
 import { pieceBox, pieceOutline } from './footprint';
 

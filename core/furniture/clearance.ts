@@ -2,9 +2,9 @@
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-import { boxCorners, boxOf } from '../geometry/box';
-import { memoByPair } from '../geometry/memo';
-import { advance, directionOf, dot, fromHeading, headingOf, leftOf, ORIGIN } from '../geometry/vector';
+import { boxCorners, boxOf } from '@/core/geometry/box';
+import { memoByPair } from '@/core/geometry/memo';
+import { advance, directionOf, dot, fromHeading, headingOf, leftOf, ORIGIN } from '@/core/geometry/vector';
 import { anyOverlap } from './convex';
 import { pieceBody, toPlan } from './footprint';
 import { neighboursOf, wallSolidsNear } from './obstacles';

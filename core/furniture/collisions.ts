@@ -2,9 +2,9 @@
 import type { Box } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-import { growBox } from '../geometry/box';
-import { changesBetween } from '../plan/changes';
-import { MITRE_REACH, wallBox } from '../plan/wallBodies';
+import { growBox } from '@/core/geometry/box';
+import { changesBetween } from '@/core/plan/changes';
+import { MITRE_REACH, wallBox } from '@/core/plan/wallBodies';
 import { anyOverlap, convexBox } from './convex';
 import { pieceBox, pieceSolids, piecesNear } from './footprint';
 import { allSwings, levelOf, neighboursOf, swingsNear, wallSolidsNear } from './obstacles';

@@ -2,9 +2,9 @@
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Wall } from '@/types/plan';
 
-import { growBox } from '../geometry/box';
-import { memoByPair } from '../geometry/memo';
-import { wallsNear } from '../plan/wallBodies';
+import { growBox } from '@/core/geometry/box';
+import { memoByPair } from '@/core/geometry/memo';
+import { wallsNear } from '@/core/plan/wallBodies';
 import { FLUSH_MM, spanAlong, type Convex } from './convex';
 import { pieceBox, pieceSolids } from './footprint';
 import { neighboursOf, wallParts } from './obstacles';

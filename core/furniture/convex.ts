@@ -1,8 +1,8 @@
 /** Convex polygons: their extents, and whether two overlap. */
 import type { Box, Point } from '@/types/geometry';
 
-import { boxesTouch, boxOf } from '../geometry/box';
-import { memoByIdentity } from '../geometry/memo';
+import { boxesTouch, boxOf } from '@/core/geometry/box';
+import { memoByIdentity } from '@/core/geometry/memo';
 
 export type Convex = readonly Point[];
 

@@ -3,8 +3,8 @@ import { DEFAULT_HUE } from '@/config/plan.config';
 import type { PieceLevel } from '@/types/catalog';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
-import { newId } from '../plan/ids';
-import { isRefusal, type Refusal } from '../plan/refusal';
+import { newId } from '@/core/plan/ids';
+import { isRefusal, type Refusal } from '@/core/plan/refusal';
 import { levelOf } from './obstacles';
 import { shapeOf } from './sizing';
 

@@ -2,7 +2,7 @@
 import type { Floor, FurnitureItem } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { lengthLabel } from '../units/format';
+import { lengthLabel } from '@/core/units/format';
 import { freeSpaceOf } from './clearance';
 import { collides, collisionOf, type Collision } from './collisions';
 import { clearanceOf, type PieceSide } from './sides';

@@ -2,11 +2,11 @@
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-import { boxCorners, boxOf, joinBoxes } from '../geometry/box';
-import { memoByPair } from '../geometry/memo';
-import { lowest } from '../geometry/spatial';
-import { advance, dot, leftOf } from '../geometry/vector';
-import { refuse, type Refusal } from '../plan/refusal';
+import { boxCorners, boxOf, joinBoxes } from '@/core/geometry/box';
+import { memoByPair } from '@/core/geometry/memo';
+import { lowest } from '@/core/geometry/spatial';
+import { advance, dot, leftOf } from '@/core/geometry/vector';
+import { refuse, type Refusal } from '@/core/plan/refusal';
 import { anyOverlap, spanAlong, type Convex } from './convex';
 import { pieceBody, pieceBox, pieceOutline } from './footprint';
 import { neighboursOf, wallSolidsNear } from './obstacles';

@@ -2,7 +2,7 @@
 import type { FurnitureItem, PieceShape } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { sizeLabel } from '../units/format';
+import { sizeLabel } from '@/core/units/format';
 import { entryOf } from './catalog';
 import { isRound } from './sides';
 import { symbolOf } from './symbols';

@@ -2,7 +2,7 @@
 import type { CatalogEntry, SavedPiece, SizePreset } from '@/types/catalog';
 import type { PieceShape } from '@/types/plan';
 
-import { lowest } from '../geometry/spatial';
+import { lowest } from '@/core/geometry/spatial';
 import { CATALOG, defaultShape, entryOf } from './catalog';
 import type { PieceTemplate } from './edits';
 import { searchCatalog } from './search';

@@ -3,12 +3,12 @@ import type { PieceLevel } from '@/types/catalog';
 import type { Box } from '@/types/geometry';
 import type { Floor, FurnitureItem, Opening, PieceShape, Wall } from '@/types/plan';
 
-import { boxesTouch } from '../geometry/box';
-import { curveLength, flatten, pointAlong } from '../geometry/curve';
-import { memoByIdentity, memoByPair } from '../geometry/memo';
-import { spatialSearch } from '../geometry/spatial';
-import { swingsOf } from '../plan/openingShape';
-import { mitresNear, wallBody, wallsById, wallsNear } from '../plan/wallBodies';
+import { boxesTouch } from '@/core/geometry/box';
+import { curveLength, flatten, pointAlong } from '@/core/geometry/curve';
+import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
+import { spatialSearch } from '@/core/geometry/spatial';
+import { swingsOf } from '@/core/plan/openingShape';
+import { mitresNear, wallBody, wallsById, wallsNear } from '@/core/plan/wallBodies';
 import { entryOf } from './catalog';
 import { convexBox, type Convex } from './convex';
 import { piecesNear } from './footprint';

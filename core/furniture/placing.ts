@@ -2,13 +2,13 @@
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Room } from '@/types/plan';
 
-import { boxAround, boxCentre, boxHasPoint, boxHeight, boxOf, boxWidth, growBox } from '../geometry/box';
-import { band, curveLength, pointAlong, tangentAlong } from '../geometry/curve';
-import { lowest } from '../geometry/spatial';
-import { distance, leftOf, roundPoint } from '../geometry/vector';
-import { jambsOf, openingsByWall } from '../plan/openingShape';
-import { isPresent, outlineArea, roomBox, roomHolds, roomsNear, sidesOf } from '../plan/roomShape';
-import { wallsNear } from '../plan/wallBodies';
+import { boxAround, boxCentre, boxHasPoint, boxHeight, boxOf, boxWidth, growBox } from '@/core/geometry/box';
+import { band, curveLength, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { distance, leftOf, roundPoint } from '@/core/geometry/vector';
+import { jambsOf, openingsByWall } from '@/core/plan/openingShape';
+import { isPresent, outlineArea, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/roomShape';
+import { wallsNear } from '@/core/plan/wallBodies';
 import { freeSpaceOf } from './clearance';
 import { collisionOf } from './collisions';
 import { anyOverlap } from './convex';

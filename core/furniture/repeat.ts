@@ -2,11 +2,11 @@
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-import { lowest } from '../geometry/spatial';
-import { advance, scale } from '../geometry/vector';
-import { newId } from '../plan/ids';
-import { refuse, type Refusal } from '../plan/refusal';
-import { roomHolds, roomsNear } from '../plan/roomShape';
+import { lowest } from '@/core/geometry/spatial';
+import { advance, scale } from '@/core/geometry/vector';
+import { newId } from '@/core/plan/ids';
+import { refuse, type Refusal } from '@/core/plan/refusal';
+import { roomHolds, roomsNear } from '@/core/plan/roomShape';
 import { groupBox } from './arranging';
 import { collisionOf } from './collisions';
 import { spanAlong } from './convex';

@@ -3,7 +3,7 @@ import type { Clearance } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
 import type { FurnitureItem, PieceShape } from '@/types/plan';
 
-import { advance, rotate } from '../geometry/vector';
+import { advance, rotate } from '@/core/geometry/vector';
 import { entryOf } from './catalog';
 
 export type PieceSide = keyof Clearance;

@@ -3,8 +3,8 @@ import { PIECE_SIZE } from '@/config/limits.config';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
-import { advance, clamp } from '../geometry/vector';
-import { refuse, type Refusal } from '../plan/refusal';
+import { advance, clamp } from '@/core/geometry/vector';
+import { refuse, type Refusal } from '@/core/plan/refusal';
 import { isAgainstPiece, isAgainstWall, keptAgainstWalls } from './contacts';
 import { gapsOf } from './gaps';
 import { dimensionOf, isRound, middleOfSide, OPPOSITE, outwardOf, type Dimension, type PieceSide } from './sides';

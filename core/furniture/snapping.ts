@@ -2,11 +2,11 @@
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, PieceShape, Wall } from '@/types/plan';
 
-import { boxAround, boxCorners, boxOf, growBox } from '../geometry/box';
-import { curveLength, locate, tangentAlong } from '../geometry/curve';
-import { lowest } from '../geometry/spatial';
-import { advance, dot, headingOf, leftOf, magnitude, rotate, scale, wrapDegrees } from '../geometry/vector';
-import { wallsNear } from '../plan/wallBodies';
+import { boxAround, boxCorners, boxOf, growBox } from '@/core/geometry/box';
+import { curveLength, locate, tangentAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { advance, dot, headingOf, leftOf, magnitude, rotate, scale, wrapDegrees } from '@/core/geometry/vector';
+import { wallsNear } from '@/core/plan/wallBodies';
 import { flushWith } from './contacts';
 import { spanAlong, type Convex } from './convex';
 import { ownBox, pieceBox, pieceOutline, pieceSolids } from './footprint';

@@ -2,9 +2,9 @@
 import type { Box, Point } from '@/types/geometry';
 import type { FurnitureItem } from '@/types/plan';
 
-import { boxOf, joinAll } from '../geometry/box';
-import { lowest } from '../geometry/spatial';
-import { advance, distance, dot, leftOf, roundMm, scale, sub } from '../geometry/vector';
+import { boxOf, joinAll } from '@/core/geometry/box';
+import { lowest } from '@/core/geometry/spatial';
+import { advance, distance, dot, leftOf, roundMm, scale, sub } from '@/core/geometry/vector';
 import { FLUSH_MM, isUpright, type Convex } from './convex';
 
 /** Shapes that only graze each other sideways pass. */

@@ -3,13 +3,13 @@ import type { Selection } from '@/types/editor';
 import type { Box } from '@/types/geometry';
 import type { FurnitureItem } from '@/types/plan';
 
-import { newPiece, withPiecesAdded, type PieceTemplate } from '../furniture/edits';
-import { placedInView } from '../furniture/placing';
-import { duplicated, repeated, type RepeatGrid } from '../furniture/repeat';
-import { restingPlace } from '../furniture/snapping';
-import { roundPoint } from '../geometry/vector';
-import { pickById } from '../plan/changes';
-import { isRefusal, type Refusal } from '../plan/refusal';
+import { newPiece, withPiecesAdded, type PieceTemplate } from '@/core/furniture/edits';
+import { placedInView } from '@/core/furniture/placing';
+import { duplicated, repeated, type RepeatGrid } from '@/core/furniture/repeat';
+import { restingPlace } from '@/core/furniture/snapping';
+import { roundPoint } from '@/core/geometry/vector';
+import { pickById } from '@/core/plan/changes';
+import { isRefusal, type Refusal } from '@/core/plan/refusal';
 import { pullOf, restMarks } from './selectables/furnitureDrags';
 import type { Drag, Outcome, ToolContext } from './types';
 

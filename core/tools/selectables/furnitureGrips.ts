@@ -2,16 +2,16 @@
 import type { Point } from '@/types/geometry';
 import type { FurnitureItem } from '@/types/plan';
 
-import { groupBox } from '../../furniture/arranging';
-import { isAgainstWall } from '../../furniture/contacts';
-import { toPlan } from '../../furniture/footprint';
-import { gapsOf } from '../../furniture/gaps';
-import { dimensionOf, OPPOSITE, outwardOf, SIDES, type PieceSide } from '../../furniture/sides';
-import { symbolOf } from '../../furniture/symbols';
-import { advance, distance, dot, headingOf, sub } from '../../geometry/vector';
-import { lengthLabel } from '../../units/format';
-import { TOUCH_PX } from '../snap';
-import type { Grip, ToolContext } from '../types';
+import { groupBox } from '@/core/furniture/arranging';
+import { isAgainstWall } from '@/core/furniture/contacts';
+import { toPlan } from '@/core/furniture/footprint';
+import { gapsOf } from '@/core/furniture/gaps';
+import { dimensionOf, OPPOSITE, outwardOf, SIDES, type PieceSide } from '@/core/furniture/sides';
+import { symbolOf } from '@/core/furniture/symbols';
+import { advance, distance, dot, headingOf, sub } from '@/core/geometry/vector';
+import { lengthLabel } from '@/core/units/format';
+import { TOUCH_PX } from '@/core/tools/snap';
+import type { Grip, ToolContext } from '@/core/tools/types';
 import { legsDrag, sizeDrag, turnDrag } from './furnitureDrags';
 
 /** Handles keep this far from the centre, which leaves the middle of the smallest piece free to drag. */
