@@ -3,7 +3,7 @@ import type { Selection } from '@/types/editor';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { bulgeTowards, curveLength, curveMiddle, distanceTo, locate, pointAlong } from '../../geometry/curve';
+import { bulgeTowards, curveLength, curveMiddle, distanceTo, pointAlong } from '../../geometry/curve';
 import { lowest } from '../../geometry/spatial';
 import { add, advance, directionOf, distance, dot, leftOf, roundPoint, scale, sub } from '../../geometry/vector';
 import { pickById } from '../../plan/changes';
@@ -13,7 +13,7 @@ import { moveCorner, moveWalls, wallsAtCorner } from '../../plan/edits/moveWalls
 import { faceNear, type Face } from '../../plan/faces';
 import { centreLineTargets, gridStep, roundLength, roundToStep, snapPoint, snapRay, withCorners, type SnapTargets } from '../snap';
 import type { Drag, Mark, ToolContext } from '../types';
-import { lengthTag, wallChoice } from './wallSelection';
+import { followingFace, lengthTag, wallChoice } from './wallSelection';
 
 const GUIDE_PX = 8;
 const GUIDE_RANGE_PX = 600;
@@ -87,15 +87,6 @@ export function sidewaysDrag(selection: Selection, from: Point, context: ToolCon
     }
     return { floor: moved, marks, selection: { ...selection, near: add(selection.near ?? from, by) } };
   };
-}
-
-/** The selection's point, kept on the same face of a wall that has turned or bent. */
-export function followingFace(selection: Selection, wall: Wall, floor: Floor): Selection {
-  const [now] = pickById(floor.walls, [wall.id]);
-  if (!selection.near || !now) return selection;
-  const { along, left } = locate(wall, selection.near);
-  const share = Math.min(1, Math.max(0, along / curveLength(wall)));
-  return { ...selection, near: pointAlong(now, share * curveLength(now), (left * now.thickness) / wall.thickness) };
 }
 
 export function cornerDrag(selection: Selection, wall: Wall, end: End, from: Point, context: ToolContext): Drag {

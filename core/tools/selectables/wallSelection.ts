@@ -6,14 +6,16 @@ import type { Units } from '@/types/settings';
 
 import { roomCentre } from '../../drawing/annotations';
 import { boxAround } from '../../geometry/box';
-import { curveLength, curveMiddle, distanceTo, pointAlong } from '../../geometry/curve';
+import { curveLength, curveMiddle, distanceTo, locate, pointAlong } from '../../geometry/curve';
 import { memoByPair } from '../../geometry/memo';
 import { lowest } from '../../geometry/spatial';
+import { clamp } from '../../geometry/vector';
 import { roomArea } from '../../plan/areas';
 import { pickById } from '../../plan/changes';
 import { otherEnd, type End } from '../../plan/edits/contacts';
 import { defaultMovingEnd } from '../../plan/edits/faceEnds';
 import { resizeFace, resizeRoom, type Resized } from '../../plan/edits/resizeFace';
+import { splitWall } from '../../plan/edits/splitJoin';
 import { faceLength, faceNear, sideNear, wallsBehind, type Face } from '../../plan/faces';
 import { isRefusal } from '../../plan/refusal';
 import { rectangleSides, regionOf } from '../../plan/roomShape';
@@ -89,4 +91,21 @@ export function typedLength(floor: Floor, selection: Selection, lengthMm: number
 export function typedRoomSize(floor: Floor, room: Room, dimension: 'width' | 'depth', lengthMm: number, units: Units): Outcome {
   const resized = resizeRoom(floor, room, dimension, lengthMm);
   return isRefusal(resized) ? { floor: resized } : resizedOutcome(resized, units);
+}
+
+/** The selection's point, kept on the same face of a wall that has turned or bent. */
+export function followingFace(selection: Selection, wall: Wall, floor: Floor): Selection {
+  const [now] = pickById(floor.walls, [wall.id]);
+  if (!selection.near || !now) return selection;
+  const { along, left } = locate(wall, selection.near);
+  const share = clamp(along / curveLength(wall), 0, 1);
+  return { ...selection, near: pointAlong(now, share * curveLength(now), (left * now.thickness) / wall.thickness) };
+}
+
+/** Splits a wall where it was tapped, and selects the part before the cut on the same face. */
+export function splitSelected(floor: Floor, wall: Wall, near: Point): Outcome {
+  const split = splitWall(floor, wall, near);
+  if (isRefusal(split)) return { floor: split };
+  const [part] = pickById(split.walls, [wall.id]);
+  return { floor: split, selection: { kind: 'wall', ids: [part.id], near: pointAlong(part, curveLength(part) / 2, locate(wall, near).left) } };
 }

@@ -1,0 +1,104 @@
+/** The Inspector for one wall or several. */
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FieldRow } from '@/components/furniture/FieldRow';
+import { LengthField } from '@/components/length/LengthField';
+import { Button } from '@/components/ui/Button';
+import { HueSlider } from '@/components/ui/HueSlider';
+import { Text } from '@/components/ui/Text';
+import { WALL_LENGTH } from '@/config/limits.config';
+import { curveMiddle } from '@/core/geometry/curve';
+import { updateById } from '@/core/plan/changes';
+import { joinWalls, nextToJoin } from '@/core/plan/edits/splitJoin';
+import { insideOf, setOuterThickness, setThickness } from '@/core/plan/edits/thickness';
+import { faceLength } from '@/core/plan/faces';
+import { splitSelected, typedLength, wallChoice } from '@/core/tools/selectables/wallSelection';
+import { useEdit } from '@/hooks/useEdit';
+import { useFocusKey } from '@/hooks/useFocusRequest';
+import { useSettings } from '@/hooks/useSettings';
+
+import { inspectorStyles, type InspectorProps } from './inspectorParts';
+import { WallShapeFields } from './WallShapeFields';
+
+export function WallInspector({ floor, selection }: InspectorProps): ReactElement | null {
+  const { edit, apply } = useEdit();
+  const { units } = useSettings();
+  const lengthFocusKey = useFocusKey('length');
+  const { walls, face, movingEnd } = wallChoice(floor, selection);
+  const [wall] = walls;
+  if (!wall) return null;
+
+  const { ids } = selection;
+  const thickness = walls.every((each) => each.thickness === wall.thickness) ? wall.thickness : null;
+  const isOuter = walls.some((each) => insideOf(floor, each));
+  const among = walls.length > 1 ? ids : undefined;
+  const joinable = walls.find((each) => nextToJoin(floor, each, among));
+
+  const handleLength = (mm: number): string | null => apply(typedLength(floor, selection, mm, units), { quiet: true });
+  const handleHue = (hue: number): void =>
+    void edit((now) => ({ ...now, walls: updateById(now.walls, ids, (each) => ({ ...each, hue })) }));
+
+  return (
+    <View style={inspectorStyles.fields}>
+      <FieldRow>
+        {face && (
+          <LengthField
+            label="Length"
+            testID="field-length"
+            valueMm={faceLength(face)}
+            range={WALL_LENGTH}
+            focusKey={lengthFocusKey}
+            onCommit={handleLength}
+          />
+        )}
+        <LengthField
+          label="Thickness"
+          testID="field-thickness"
+          role="thickness"
+          valueMm={thickness}
+          placeholder="Mixed"
+          onCommit={(mm) => edit((now) => setThickness(now, ids, mm), { quiet: true })}
+        />
+      </FieldRow>
+      {face && (
+        <Text variant="caption" tone="muted">
+          Length is clear, along the blue face. The arrow shows which end moves; tap it to swap.
+        </Text>
+      )}
+      {isOuter && thickness !== null && (
+        <Button
+          small
+          tone="tinted"
+          label="Use for all outer walls"
+          icon="scan-outline"
+          onPress={() => apply({ floor: setOuterThickness(floor, thickness), notice: 'All outer walls have this thickness' })}
+        />
+      )}
+      {face && walls.length === 1 && (
+        <WallShapeFields floor={floor} selection={selection} wall={wall} face={face} movingEnd={movingEnd} />
+      )}
+      <FieldRow>
+        {walls.length === 1 && (
+          <Button
+            small
+            tone="outlined"
+            label="Split"
+            icon="cut-outline"
+            onPress={() => apply(splitSelected(floor, wall, selection.near ?? curveMiddle(wall)))}
+          />
+        )}
+        {joinable && (
+          <Button
+            small
+            tone="outlined"
+            label="Join"
+            icon="link-outline"
+            onPress={() => apply({ floor: joinWalls(floor, joinable, among) })}
+          />
+        )}
+      </FieldRow>
+      <HueSlider value={wall.hue} onChange={handleHue} />
+    </View>
+  );
+}
