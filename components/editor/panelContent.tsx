@@ -5,6 +5,10 @@ import { AreaPanel } from '@/components/area/AreaPanel';
 import { CatalogPanel } from '@/components/catalog/CatalogPanel';
 import { FurnitureInspector } from '@/components/furniture/FurnitureInspector';
 import { PieceList } from '@/components/furniture/PieceList';
+import { OpeningInspector } from '@/components/inspector/OpeningInspector';
+import { OpeningPanel } from '@/components/inspector/OpeningPanel';
+import { RoomInspector } from '@/components/inspector/RoomInspector';
+import { WallInspector } from '@/components/inspector/WallInspector';
 import type { ObjectKind, PanelName, Selection, ToolName } from '@/types/editor';
 import type { Floor } from '@/types/plan';
 
@@ -24,10 +28,14 @@ export const PANELS: Partial<Record<PanelName, PanelEntry<{ floor: Floor }>>> = 
 
 /** `plural` titles a selection of several. */
 export const INSPECTORS: Partial<Record<ObjectKind, PanelEntry<{ floor: Floor; selection: Selection }> & { plural: string }>> = {
+  wall: { title: 'Wall', plural: 'walls', Content: WallInspector },
+  room: { title: 'Room', plural: 'rooms', Content: RoomInspector },
+  opening: { title: 'Opening', plural: 'openings', Content: OpeningInspector },
   furniture: { title: 'Piece', plural: 'pieces', Content: FurnitureInspector },
 };
 
 export const TOOL_PANELS: Partial<Record<ToolName, PanelEntry<{ floor: Floor }>>> = {
   room: { title: 'Draw a room', Content: RoomToolPanel },
   wall: { title: 'Draw walls', Content: WallToolPanel },
+  opening: { title: 'Opening', Content: OpeningPanel },
 };

@@ -16,7 +16,7 @@ import type { Opening, Wall } from '@/types/plan';
 
 import { inspectorStyles, type InspectorProps } from './inspectorParts';
 import { OpeningPanel } from './OpeningPanel';
-import { OpeningTypeChips } from './OpeningTypeChips';
+import { OpeningTypeChooser } from './OpeningTypeChooser';
 
 /** The wall's two corners as they lie on the screen: left or top first. `corner` is 0 at the wall's start. */
 function cornersOf({ start, end }: Wall): { label: string; corner: number }[] {
@@ -74,7 +74,7 @@ export function OpeningInspector({ floor, selection }: InspectorProps): ReactEle
           <Button small tone="outlined" icon="swap-vertical" label="Flip side" onPress={() => change(otherSide(opening))} />
         </FieldRow>
       )}
-      {!isPlacing && <OpeningTypeChips type={opening} onChange={(type) => change(asType(opening, type))} />}
+      {!isPlacing && <OpeningTypeChooser type={opening} onChange={(type) => change(asType(opening, type))} />}
     </View>
   );
 }

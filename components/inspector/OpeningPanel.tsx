@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { editorActions } from '@/store/editorSlice';
 
 import { inspectorStyles } from './inspectorParts';
-import { OpeningTypeChips } from './OpeningTypeChips';
+import { OpeningTypeChooser } from './OpeningTypeChooser';
 
 export function OpeningPanel(): ReactElement {
   const dispatch = useAppDispatch();
@@ -17,7 +17,7 @@ export function OpeningPanel(): ReactElement {
       <Text variant="caption" tone="muted">
         Choose what to place next, then tap a wall.
       </Text>
-      <OpeningTypeChips type={type} onChange={(opening) => dispatch(editorActions.optionsChanged({ opening }))} />
+      <OpeningTypeChooser type={type} onChange={(opening) => dispatch(editorActions.optionsChanged({ opening }))} />
     </View>
   );
 }

@@ -17,12 +17,12 @@ const LEAVES = [
   { value: 'sliding', label: 'Sliding' },
 ] as const;
 
-interface OpeningTypeChipsProps {
+interface OpeningTypeChooserProps {
   type: OpeningType;
   onChange: (type: OpeningType) => void;
 }
 
-export function OpeningTypeChips({ type: { kind, leaf }, onChange }: OpeningTypeChipsProps): ReactElement {
+export function OpeningTypeChooser({ type: { kind, leaf }, onChange }: OpeningTypeChooserProps): ReactElement {
   return (
     <>
       <Segmented label="Kind of opening" options={KINDS} value={kind} onChange={(chosen) => onChange({ kind: chosen, leaf })} />
