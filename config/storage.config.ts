@@ -11,6 +11,8 @@ export const FILE_LIMITS = {
   drawingBytes: 64 * MEGABYTE,
   imageBytes: 50 * MEGABYTE,
   imagePixels: 100_000_000,
+  floors: 1000,
+  seats: 1000,
 } as const;
 
 export const SAVE_DELAY_MS = 300;

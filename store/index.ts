@@ -1,30 +1,36 @@
 /** The app's one Redux store. */
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
 
 import { editorSlice } from './editorSlice';
 import { librarySlice } from './librarySlice';
-import { persisted } from './persistence';
+import { persistence } from './persistence';
+import { PlanSaver } from './PlanSaver';
 import { plansSlice } from './plansSlice';
+import { savingSlice } from './savingSlice';
 import { settingsSlice } from './settingsSlice';
+import { LIBRARY_SHAPE, PLANS_SHAPE, SETTINGS_SHAPE } from './storedShapes';
 
-function rootReducer() {
+function rootReducer(persisted: ReturnType<typeof persistence>) {
   return combineReducers({
     editor: editorSlice.reducer,
-    settings: persisted(settingsSlice),
-    plans: persisted(plansSlice),
-    library: persisted(librarySlice),
+    saving: savingSlice.reducer,
+    settings: persisted(settingsSlice, SETTINGS_SHAPE),
+    plans: persisted(plansSlice, PLANS_SHAPE),
+    library: persisted(librarySlice, LIBRARY_SHAPE),
   });
 }
 
-/** A store that has not read storage yet. */
+/** A store that neither reads nor writes storage until `startStorage`. */
 export function makeStore() {
-  return configureStore({
-    reducer: rootReducer(),
-    // Both checks walk the whole plan on every action.
-    middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
+  const dispatch = (action: UnknownAction): void => void made.dispatch(action);
+  const made = configureStore({
+    reducer: rootReducer(persistence(dispatch)),
+    middleware: (defaults) =>
+      // Both checks walk the whole plan on every action.
+      defaults({ serializableCheck: false, immutableCheck: false, thunk: { extraArgument: new PlanSaver(dispatch) } }),
     devTools: false,
   });
+  return made;
 }
 
 export const store = makeStore();
@@ -32,8 +38,4 @@ export const store = makeStore();
 export type AppStore = ReturnType<typeof makeStore>;
 export type RootState = ReturnType<ReturnType<typeof rootReducer>>;
 export type AppDispatch = AppStore['dispatch'];
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, undefined, UnknownAction>;
-
-export function startStorage(target: AppStore): Promise<void> {
-  return new Promise((resolve) => persistStore(target, null, () => resolve()));
-}
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, PlanSaver, UnknownAction>;

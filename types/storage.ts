@@ -10,6 +10,8 @@ export interface PlanRecord {
   /** The stored picture's path; null until one has been drawn. */
   thumbnail: string | null;
   schemaVersion: number;
+  /** The saved drawing that this record describes; 0 if there is none. */
+  revision: number;
 }
 
 /** A file on its way out of the app. */

@@ -1,0 +1,112 @@
+/** What the Plan List's buttons do, with their questions and error messages. */
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
+
+import { useDialogs } from '@/contexts/DialogContext';
+import { checkPlanFileSize } from '@/core/formats/zipReader';
+import { PlanFileError } from '@/core/formats/PlanFileError';
+import { useAppDispatch } from '@/hooks/useStore';
+import { haptics } from '@/services/HapticsService';
+import { pickFile } from '@/services/PickerService';
+import { DamagedPlanError } from '@/services/PlanStorageService';
+import { addPlanFromFile, createPlan, deletePlan, duplicatePlan, openPlan, recoverPlan, renamePlan } from '@/store/planThunks';
+import type { Plan } from '@/types/plan';
+import type { PlanRecord } from '@/types/storage';
+
+import { dateLabel } from './dateLabel';
+
+const MENU = [
+  { value: 'rename', label: 'Rename', icon: 'pencil-outline' },
+  { value: 'duplicate', label: 'Duplicate', icon: 'copy-outline' },
+  { value: 'delete', label: 'Delete', icon: 'trash-outline', danger: true },
+] as const;
+
+const STORAGE_FAULT = "The device's storage is full or not available. Free some space and try again.";
+
+/** What `busyId` holds while a picked file is being read. */
+export const PICKED_FILE = 'picked-file';
+
+export interface PlanActions {
+  create: () => void;
+  open: (record: PlanRecord) => void;
+  openFile: () => void;
+  showMenu: (record: PlanRecord) => void;
+}
+
+export function usePlanActions(): { actions: PlanActions; busyId: string | null } {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const [busyId, setBusyId] = useState<string | null>(null);
+  const latestRequest = useRef(0);
+
+  const actions = useMemo((): PlanActions => {
+    /** Shows a spinner while the work runs, and explains a failure. */
+    async function attempt(id: string, failure: string, work: () => Promise<unknown>): Promise<void> {
+      setBusyId(id);
+      const error = await work().then(() => null, (thrown: unknown) => thrown ?? new Error());
+      setBusyId((current) => (current === id ? null : current));
+      if (!error) return;
+      if (error instanceof DamagedPlanError && error.previous) return offerRecovery(id, error, error.previous);
+      const { title, message } = error instanceof PlanFileError ? error : { title: failure, message: STORAGE_FAULT };
+      await dialogs.choose({ title, message, options: [{ value: true, label: 'OK' }] });
+    }
+
+    async function offerRecovery(id: string, { title, message }: PlanFileError, previous: Plan): Promise<void> {
+      const offer = `${message} The copy before it (${dateLabel(previous.modifiedAt)}) can be opened as a new plan.`;
+      if (await dialogs.confirm({ title, message: offer, confirmLabel: 'Open previous copy' })) {
+        await attempt(id, "Couldn't recover the plan", () => show(() => dispatch(recoverPlan(previous))));
+      }
+    }
+
+    /** A slow plan doesn't push aside whatever the user has turned to since. */
+    async function show(find: () => Promise<Plan> | string): Promise<void> {
+      const request = ++latestRequest.current;
+      const isWanted = (): boolean => request === latestRequest.current && navigation.isFocused();
+      await dispatch(openPlan(await find(), isWanted));
+      if (isWanted()) navigation.navigate('Editor');
+    }
+
+    async function openFile(): Promise<void> {
+      const picking = pickFile();
+      if ((await picking.catch(() => undefined)) === null) return;
+      await attempt(PICKED_FILE, "Couldn't add the plan", async () => {
+        const unreadable = (): never => {
+          throw new PlanFileError('It could not be read. If it is kept online, download it first.');
+        };
+        const file = (await picking.catch(unreadable)) ?? unreadable();
+        checkPlanFileSize(file.size);
+        await show(async () => dispatch(addPlanFromFile(await file.read().catch(unreadable))));
+      });
+    }
+
+    async function showMenu({ id, name }: PlanRecord): Promise<void> {
+      const choice = await dialogs.choose({ title: name, options: MENU });
+      if (choice === 'duplicate') await attempt(id, "Couldn't duplicate the plan", () => dispatch(duplicatePlan(id)));
+      if (choice === 'rename') {
+        const newName = await dialogs.prompt({ title: 'Rename plan', value: name });
+        if (newName && newName !== name) await attempt(id, "Couldn't rename the plan", () => dispatch(renamePlan(id, newName)));
+      }
+      if (choice === 'delete') {
+        const message = "Its floors and underlay images are removed from this device. This can't be undone.";
+        if (!(await dialogs.confirm({ title: `Delete “${name}”?`, message, confirmLabel: 'Delete', danger: true }))) return;
+        haptics.warning();
+        await attempt(id, "Couldn't delete the plan", () => dispatch(deletePlan(id)));
+      }
+    }
+
+    return {
+      create: () => {
+        latestRequest.current += 1;
+        dispatch(createPlan());
+        haptics.success();
+        navigation.navigate('Editor');
+      },
+      open: ({ id }) => void attempt(id, "Can't open this plan", () => show(() => id)),
+      openFile: () => void openFile(),
+      showMenu: (record) => void showMenu(record),
+    };
+  }, [dialogs, dispatch, navigation]);
+
+  return { actions, busyId };
+}

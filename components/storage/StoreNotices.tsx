@@ -1,0 +1,32 @@
+/** Says so when settings or other small stored data could not be read or written. */
+import type { ReactElement } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { savingActions, type StoreTrouble } from '@/store/savingSlice';
+
+import { Notice } from './Notice';
+
+const SLICE_NAMES: Record<string, string> = { settings: 'Settings', library: 'My furniture' };
+
+const WORDING: Record<StoreTrouble, { title: string; message: string }> = {
+  unread: { title: 'could not be read', message: 'Nothing has been overwritten, but changes there are not kept. Restart the app to try again.' },
+  unwritten: { title: 'could not be saved', message: 'Storage may be full. Free some space: saving resumes by itself.' },
+  restored: { title: 'had to be restored', message: 'The stored copy was damaged, so the one before it is in use. Check your latest change.' },
+  reset: { title: 'had to be reset', message: 'The stored copy was damaged and there was no earlier one. Your plans are not affected.' },
+};
+
+export function StoreNotices(): ReactElement[] {
+  const dispatch = useAppDispatch();
+  const troubles = useAppSelector((state) => state.saving.troubles);
+  // Plan records are rebuilt from the plans' files, so their troubles cost the user nothing.
+  return Object.entries(troubles)
+    .filter(([slice]) => slice !== 'plans')
+    .map(([slice, trouble]) => (
+      <Notice
+        key={slice}
+        title={`${SLICE_NAMES[slice] ?? `Stored data (${slice})`} ${WORDING[trouble].title}`}
+        message={WORDING[trouble].message}
+        action={{ label: 'OK', onPress: () => dispatch(savingActions.troubled({ slice, trouble: null })) }}
+      />
+    ));
+}

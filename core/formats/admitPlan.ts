@@ -1,0 +1,58 @@
+/** Holds a plan from outside to the same rules as an edit, and finds its rooms. */
+import { MAX_COORDINATE } from '@/config/limits.config';
+import { FILE_LIMITS } from '@/config/storage.config';
+import { roundMm } from '@/core/geometry/vector';
+import { blankFloor } from '@/core/plan/blank';
+import { passGate } from '@/core/plan/gate';
+import { isRefusal } from '@/core/plan/refusal';
+import { isPresent } from '@/core/plan/roomShape';
+import type { Point } from '@/types/geometry';
+import type { Floor, Plan } from '@/types/plan';
+
+import { PlanFileError } from './PlanFileError';
+import type { ParsedPlan } from './planJson';
+
+const PX_PER_MM = { min: 1e-6, max: 1e6 };
+
+const isInRange = (length: number): boolean => Math.abs(length) <= MAX_COORDINATE;
+const isNear = ({ x, y }: Point): boolean => isInRange(x) && isInRange(y);
+
+/** Includes numbers that the gate doesn't look at, because no tool can push them out of range. */
+function hasSaneNumbers({ walls, rooms, openings, furniture, measurements, notes, underlay }: Floor): boolean {
+  const pxPerMm = underlay?.pxPerMm ?? 1;
+  return (
+    walls.every(({ start, end }) => isNear(start) && isNear(end)) &&
+    rooms.every(({ polygon, holes }) => [polygon, ...holes].every((ring) => ring.every((at) => isNear(at) && isInRange(at.bulge)))) &&
+    openings.every(({ offsetAlongWall, width }) => isInRange(offsetAlongWall) && isInRange(width)) &&
+    furniture.every((piece) => isNear(piece) && (!piece.legs || (isInRange(piece.legs.back) && isInRange(piece.legs.side)))) &&
+    measurements.every(({ a, b }) => isNear(a) && isNear(b)) &&
+    notes.every(({ points }) => points.every(isNear)) &&
+    (!underlay || (isNear(underlay.offset) && pxPerMm >= PX_PER_MM.min && pxPerMm <= PX_PER_MM.max))
+  );
+}
+
+function admitFloor(floor: Floor, assumedRoomIds: Set<string>): Floor {
+  if (!hasSaneNumbers(floor)) throw new PlanFileError(`Something in it reaches further than ${MAX_COORDINATE / 1e6} km.`);
+  if (floor.furniture.some(({ seats }) => (seats ?? 0) > FILE_LIMITS.seats)) {
+    throw new PlanFileError(`A piece of furniture has more than ${FILE_LIMITS.seats} seats.`);
+  }
+  // Openings go round the gate: one that doesn't fit its wall is no reason to refuse a whole plan.
+  const before = blankFloor(floor.planId, floor.name, floor.order);
+  const passed = passGate(before, { ...floor, openings: [] }, { locked: false, units: 'metric' });
+  if (isRefusal(passed)) throw new PlanFileError(`${passed.refusal}.`);
+  return {
+    ...passed,
+    openings: floor.openings.map((opening) => ({
+      ...opening,
+      offsetAlongWall: roundMm(opening.offsetAlongWall),
+      width: Math.max(1, roundMm(opening.width)),
+    })),
+    rooms: passed.rooms.map((room) => (assumedRoomIds.has(room.id) && !isPresent(room) ? { ...room, kind: 'zone' } : room)),
+  };
+}
+
+/** Throws a PlanFileError. */
+export function admitPlan({ plan, assumedRoomIds }: ParsedPlan): Plan {
+  if (plan.floors.length > FILE_LIMITS.floors) throw new PlanFileError(`It has more than ${FILE_LIMITS.floors} floors.`);
+  return { ...plan, floors: plan.floors.map((floor) => admitFloor(floor, assumedRoomIds)) };
+}

@@ -1,0 +1,120 @@
+/** The shape of plan.json. A field that is added later needs a default here, so that older files still open. */
+import { z } from 'zod';
+
+import { DEFAULT_HUE } from '@/config/plan.config';
+import { entryOf } from '@/core/furniture/catalog';
+
+const UNKNOWN_PIECE_HEIGHT = 750;
+
+const id = z.string();
+const number = z.number();
+const hue = number.min(0).max(360).default(DEFAULT_HUE);
+const date = z
+  .string()
+  .refine((text) => !Number.isNaN(Date.parse(text)))
+  .transform((text) => new Date(text).toISOString());
+const point = z.object({ x: number, y: number });
+const ring = z.array(point.extend({ bulge: number.default(0) }));
+const rows = z.array(z.unknown()).default([]);
+
+export const headerSchema = z.object({
+  schemaVersion: z.int().min(1),
+  id,
+  name: z.string(),
+  createdAt: date,
+  modifiedAt: date,
+  locked: z.boolean().default(false),
+  floorIds: rows,
+  floors: rows,
+  underlays: rows,
+  walls: rows,
+  rooms: rows,
+  openings: rows,
+  furniture: rows,
+  measurements: rows,
+  notes: rows,
+});
+
+export const floorSchema = z.object({ id, name: z.string(), order: number, underlayId: id.nullable().default(null) });
+
+export const underlaySchema = z.object({
+  id,
+  floorId: id,
+  filePath: z.string(),
+  sourceType: z.enum(['pdf', 'image']),
+  pageIndex: z.int().min(0).default(0),
+  pxPerMm: number.positive().nullable().default(null),
+  opacity: number.min(0).max(1),
+  offset: point,
+  rotation: number.default(0),
+  /** 0 until the image itself has been measured. */
+  widthPx: number.min(0).default(0),
+  heightPx: number.min(0).default(0),
+});
+
+export const wallSchema = z.object({
+  id,
+  floorId: id,
+  start: point,
+  end: point,
+  bulge: number.default(0),
+  thickness: number,
+  hue,
+});
+
+export const roomSchema = z.object({
+  id,
+  floorId: id,
+  name: z.string(),
+  polygon: ring.min(2),
+  holes: z.array(ring.min(2)).default([]),
+  hue,
+  labelVisible: z.boolean().default(true),
+  kind: z.enum(['enclosed', 'zone', 'open', 'merged']).optional(),
+  excluded: z.boolean().default(false),
+});
+
+export const openingSchema = z.object({
+  id,
+  wallId: id,
+  kind: z.enum(['door', 'window', 'stairs', 'other']),
+  offsetAlongWall: number,
+  width: number.positive(),
+  swing: z.enum(['left', 'right', 'none']).default('none'),
+  side: z.enum(['left', 'right']).default('right'),
+  leaf: z.enum(['single', 'double', 'sliding']).default('single'),
+});
+
+const pieceShapeSchema = z.object({
+  catalogKey: z.string(),
+  width: number,
+  depth: number,
+  height: number.min(0).optional(),
+  mirrored: z.boolean().default(false),
+  seats: z.int().min(0).nullable().default(null),
+  legs: z.object({ back: number.min(0), side: number.min(0) }).nullable().default(null),
+});
+
+export const furnitureSchema = pieceShapeSchema
+  .extend({ id, floorId: id, x: number, y: number, rotation: number.default(0), hue, label: z.string().default('') })
+  .transform((piece) => ({
+    ...piece,
+    height: piece.height ?? entryOf(piece.catalogKey)?.defaultHeight ?? UNKNOWN_PIECE_HEIGHT,
+  }));
+
+export const measurementSchema = z.object({
+  id,
+  floorId: id,
+  a: point,
+  b: point,
+  source: z.enum(['manual', 'meter']).default('manual'),
+});
+
+export const noteSchema = z.object({
+  id,
+  floorId: id,
+  kind: z.enum(['text', 'freehand']),
+  points: z.array(point).min(1),
+  text: z.string().default(''),
+  hue,
+});

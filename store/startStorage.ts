@@ -1,0 +1,31 @@
+/** Connects a store to storage: reads what is there, then saves what changes. */
+import { persistStore } from 'redux-persist';
+
+import { askBeforeClosing } from '@/services/TabService';
+
+import type { AppStore } from './index';
+import { indexPlans, patiently } from './planIndex';
+
+const started = new WeakMap<AppStore, Promise<void>>();
+
+async function start(store: AppStore): Promise<void> {
+  const saver = store.dispatch((_dispatch, _getState, extra) => extra);
+  store.subscribe(() => saver.follow(store.getState().editor.plan));
+  askBeforeClosing(() => {
+    void saver.flush();
+    return saver.hasUnsavedWork;
+  });
+
+  const loading = new Promise<boolean>((resolve) => persistStore(store, null, () => resolve(true)));
+  const isLoaded = await patiently(loading);
+  void store.dispatch(indexPlans());
+  // Records that arrive late replace the rebuilt ones, and may be older.
+  if (!isLoaded) void loading.then(() => store.dispatch(indexPlans()));
+}
+
+/** Resolves once the persisted slices have loaded, or have taken too long. The plans' files are checked after that. */
+export function startStorage(store: AppStore): Promise<void> {
+  const starting = started.get(store) ?? start(store);
+  started.set(store, starting);
+  return starting;
+}
