@@ -8,7 +8,7 @@ import { shoelace } from './polygon';
 export type Region = readonly (readonly Point[])[];
 
 /** Clipper works in integers. */
-const STEPS_PER_MM = 16;
+const STEPS_PER_MM = 128;
 const MITRE_LIMIT = 20;
 
 const toSteps = (region: Region): Point[][] =>
