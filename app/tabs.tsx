@@ -4,18 +4,16 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import type { ReactElement } from 'react';
 
 import { TabBar, type TabIcon } from '@/components/shell/TabBar';
-import { Screen } from '@/components/ui/Screen';
 import { usePalette } from '@/components/ui/usePalette';
 import type { TabRoutes } from '@/types/navigation';
 
+import { EditorScreen } from './editor';
+import { PlansScreen } from './plans';
 import { SettingsScreen } from './settings';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TAB_ICONS: Record<keyof TabRoutes, TabIcon> = { Plans: 'albums', Editor: 'create', Settings: 'settings' };
-
-const PlansScreen = (): ReactElement => <Screen title="Plans">{null}</Screen>;
-const EditorScreen = (): ReactElement => <Screen title="Editor">{null}</Screen>;
 
 export function Tabs(): ReactElement {
   const palette = usePalette();
