@@ -1,0 +1,214 @@
+import fc from 'fast-check';
+
+import { FILE_LIMITS } from '@/config/storage.config';
+import { safeFileName } from '@/core/formats/fileName';
+import { readPlanFile, writePlanFile } from '@/core/formats/planFile';
+import { PlanFileError } from '@/core/formats/PlanFileError';
+import { writePlanJson } from '@/core/formats/planJson';
+import { withNewIds } from '@/core/formats/withNewIds';
+import { entryOf } from '@/core/furniture/catalog';
+import { netArea } from '@/core/plan/areas';
+
+import { gridFloor, minimalDocument, wallLoop } from '../support/planDocuments';
+import { drawingOf, fixture, unzip, zipOf } from '../support/plans';
+
+const SAMPLE = fixture('version-1.floorplan');
+const ROOM = wallLoop([[-50, -50], [4050, -50], [4050, 3050], [-50, 3050]]);
+const box = (x, y, width, depth) => [{ x, y }, { x: x + width, y }, { x: x + width, y: y + depth }, { x, y: y + depth }];
+const idsOf = (plan) => [...writePlanJson(plan).matchAll(/"id":"([^"]*)"/g)].map(([, id]) => id);
+const openFloor = async (floor) => (await readPlanFile(await zipOf({ 'plan.json': JSON.stringify(minimalDocument(floor)) }))).plan.floors[0];
+
+async function changedSample(change) {
+  const files = await unzip(SAMPLE);
+  const json = JSON.parse(Buffer.from(files['plan.json']).toString());
+  change(json, files);
+  return zipOf({ ...files, 'plan.json': JSON.stringify(json) });
+}
+
+async function refusalOf(bytes) {
+  const error = await readPlanFile(bytes).then(() => null, (thrown) => thrown);
+  expect(error).toBeInstanceOf(PlanFileError);
+  return `${error.title}: ${error.message}`;
+}
+
+/** Rewrites the unpacked size that a one-entry zip states. */
+function stating(zip: Uint8Array, size: number) {
+  const bytes = Buffer.from(zip);
+  bytes.writeUInt32LE(size, bytes.lastIndexOf('PK\x01\x02') + 24);
+  return bytes;
+}
+
+describe('opening', () => {
+  test('a version 1 file opens with every kind of object', async () => {
+    const { plan, images } = await readPlanFile(SAMPLE);
+    const [ground, attic] = plan.floors;
+    expect([plan.name, ground.name, attic.name]).toEqual(['Küche & Co', 'Ground', 'Attic']);
+    expect(netArea(ground)).toBe(12e6);
+    expect(ground.rooms.map(({ name, kind }) => `${name} ${kind}`)).toEqual(['Living room enclosed', 'Balcony zone', 'Shed open']);
+    expect(ground.openings.map(({ kind }) => kind)).toEqual(['door', 'window', 'stairs', 'other']);
+    expect(ground.openings.map(({ wallId }) => wallId)).toEqual(ground.walls.map(({ id }) => id));
+    expect(ground.furniture[1]).toMatchObject({ catalogKey: 'not-in-the-catalog', rotation: 22.5, legs: { back: 500, side: 400 } });
+    expect(ground.measurements).toMatchObject([{ b: { x: 4000, y: 1500 }, source: 'meter' }]);
+    expect(ground.notes).toMatchObject([{ text: 'Damp <here> 湿気' }, { kind: 'freehand' }]);
+    expect(attic.walls[0]).toMatchObject({ bulge: 800, thickness: 241 });
+    expect(attic.rooms[0].holes).toHaveLength(1);
+    expect(attic.underlay).toMatchObject({ pageIndex: 2, pxPerMm: 0.01, widthPx: 40, heightPx: 30 });
+    expect([...images.keys()]).toEqual([attic.underlay.filePath]);
+  });
+
+  test('writing and opening again gives the same drawing and images under new ids', async () => {
+    const first = await readPlanFile(SAMPLE);
+    const second = await readPlanFile(await writePlanFile(first));
+    expect(drawingOf(second.plan)).toEqual(drawingOf(first.plan));
+    expect([...second.images.values()]).toEqual([...first.images.values()]);
+    expect(new Set([...idsOf(first.plan), ...idsOf(second.plan)]).size).toBe(2 * idsOf(first.plan).length);
+  });
+
+  test('a copied floor stays in its plan and its openings follow the copied walls', async () => {
+    const [floor] = (await readPlanFile(SAMPLE)).plan.floors;
+    const copy = withNewIds(floor);
+    expect(copy.planId).toBe(floor.planId);
+    expect(drawingOf({ floors: [copy] })).toEqual(drawingOf({ floors: [floor] }));
+    expect(copy.openings[0].wallId).not.toBe(floor.openings[0].wallId);
+  });
+
+  test('a file with only the required fields gets rooms and heights', async () => {
+    const floor = await openFloor(gridFloor(3));
+    expect(floor.rooms).toHaveLength(9);
+    expect(netArea(floor)).toBe(9 * 8.41e6);
+    expect(floor.furniture[0].height).toBe(entryOf('sofa').defaultHeight);
+  });
+
+  test('a room without a kind keeps its name, and is a zone unless walls enclose it', async () => {
+    const rooms = [
+      { name: 'Lounge', polygon: box(0, 0, 4000, 3000) },
+      { name: 'Kitchen', polygon: box(0, 0, 1000, 3000) },
+      { name: 'Terrace', polygon: box(6000, 0, 2000, 2000) },
+    ];
+    const floor = await openFloor({ name: 'Flat', walls: ROOM, rooms });
+    expect(floor.rooms.map(({ name, kind }) => `${name} ${kind}`)).toEqual(['Lounge enclosed', 'Kitchen zone', 'Terrace zone']);
+    expect(netArea(floor)).toBe(16e6);
+  });
+
+  test('values at the limits, and an opening that does not fit, are accepted', async () => {
+    const walls = [
+      { start: { x: 0, y: 0 }, end: { x: 10, y: 0 }, thickness: 1000 },
+      { start: { x: 1_900_000, y: 2_000_000 }, end: { x: 2_000_000, y: 2_000_000 }, thickness: 20 },
+    ];
+    const openings = [{ wallId: 'walls-0', kind: 'door', offsetAlongWall: 500, width: 900 }];
+    const furniture = [{ catalogKey: 'sofa', x: 0, y: 0, width: 10, depth: 20_000 }];
+    expect(await openFloor({ name: 'Limits', walls, openings, furniture })).toMatchObject({ walls, openings: [{ width: 900 }] });
+  });
+
+  test('50,000 objects open', async () => {
+    const furniture = Array.from({ length: 50_000 }, (_, i) => ({ catalogKey: 'desk', x: i * 10, y: 0, width: 500, depth: 500 }));
+    expect((await openFloor({ name: 'Many', furniture })).furniture).toHaveLength(50_000);
+  });
+
+  test.each([
+    ['macOS', (name, bytes) => [[`__MACOSX/Küche/${name}`, 'junk'], [`Küche/${name}`.normalize('NFD'), bytes], ['Küche/.DS_Store', 'junk']]],
+    ['Windows', (name, bytes) => [[`Flat\\${name.replace('/', '\\').toUpperCase()}`, bytes], ['Flat\\Thumbs.db', '']]],
+    ['an editor that adds a byte-order mark', (name, bytes) => [[name, name === 'plan.json' ? `\ufeff${Buffer.from(bytes)}` : bytes]]],
+  ])('a file that went through %s opens', async (_, entriesFor) => {
+    const files = Object.entries(await unzip(SAMPLE)).flatMap(([name, bytes]) => entriesFor(name, bytes));
+    const { plan, images } = await readPlanFile(await zipOf(Object.fromEntries(files)));
+    expect(drawingOf(plan)).toEqual(drawingOf((await readPlanFile(SAMPLE)).plan));
+    expect(images.size).toBe(1);
+  });
+});
+
+describe('refusing', () => {
+  test.each([
+    ['Made with a newer version', (json) => Object.assign(json, { schemaVersion: 2, walls: 'anything' })],
+    ['not a floor plan', (json) => delete json.schemaVersion],
+    ['wrong value at walls.1.start.x', (json) => (json.walls[1].start.x = '12')],
+    ['no floors', (json) => (json.floors = [])],
+    ['Two of its walls have the same id', (json) => json.walls.push(json.walls[0])],
+    ['refers to a floor', (json) => (json.notes[0].floorId = '__proto__')],
+    ['refers to a wall', (json) => json.walls.shift()],
+    ['refers to an underlay', (json) => json.underlays.pop()],
+    ['Wall length must be between', (json) => (json.walls[0].end = json.walls[0].start)],
+    ['Wall length must be between', (json) => (json.walls[0].bulge = 1e300)],
+    ['Wall thickness must be between', (json) => (json.walls[0].thickness = 1001)],
+    ['Furniture size must be between', (json) => (json.furniture[0].width = 20_001)],
+    ['seats', (json) => (json.furniture[0].seats = 1e9)],
+    ['further than 2 km', (json) => (json.rooms[1].polygon[0].bulge = 1e15)],
+    ['more than 100,000 objects', (json) => (json.walls = Array(200_001).fill(0))],
+    ['points outside', (json) => (json.underlays[0].filePath = 'underlays/../../other/drawing-1.json')],
+    ['image is missing', (json, files) => delete files[json.underlays[0].filePath]],
+    ['not a PNG or JPG', (json, files) => (files[json.underlays[0].filePath] = '<svg xmlns="http://www.w3.org/2000/svg"/>')],
+    ['megapixels', (json, files) => files[json.underlays[0].filePath].fill(1, 16, 24)],
+  ])('says "%s"', async (words, change) => {
+    expect(await refusalOf(await changedSample(change))).toContain(words);
+  });
+
+  test('what is not a plan file is named for what it is', async () => {
+    expect(await refusalOf(new Uint8Array())).toBe("Can't open this file: It is empty.");
+    expect(await refusalOf(Buffer.from('%PDF-1.7'))).toContain('not a .floorplan file');
+    expect(await refusalOf(SAMPLE.subarray(0, 900))).toContain('incomplete');
+    expect(await refusalOf(await zipOf({ 'letter.txt': 'Dear' }))).toContain('holds no floor plan');
+    expect(await refusalOf(await zipOf({ 'a/plan.json': '{}', 'b/plan.json': '{}' }))).toContain('several plans');
+  });
+
+  test('sizes are judged before unpacking, and a false size is caught', async () => {
+    const zip = await zipOf({ 'plan.json': JSON.stringify(minimalDocument(gridFloor(4))) });
+    expect(await refusalOf(stating(zip, FILE_LIMITS.drawingBytes + 1))).toContain('larger than 64 MB');
+    expect(await refusalOf(stating(zip, 4e9))).toContain('larger than 300 MB');
+    expect(await refusalOf(stating(zip, 100))).toContain('incomplete or damaged');
+  });
+});
+
+describe('fuzzing', () => {
+  const outcomeOf = (bytes) =>
+    readPlanFile(bytes).catch((error) => {
+      expect(error).toBeInstanceOf(PlanFileError);
+      return null;
+    });
+
+  test('a cut or a changed byte gives the very same plan or a message', async () => {
+    const original = await readPlanFile(SAMPLE);
+    const damage = fc.tuple(fc.nat(SAMPLE.length - 1), fc.option(fc.integer({ min: 1, max: 255 })));
+    const property = fc.asyncProperty(damage, async ([at, flip]) => {
+      const bytes = flip === null ? SAMPLE.subarray(0, at) : Uint8Array.from(SAMPLE, (byte, i) => (i === at ? byte ^ flip : byte));
+      const opened = await outcomeOf(bytes);
+      if (!opened) return;
+      expect(drawingOf(opened.plan)).toEqual(drawingOf(original.plan));
+      expect([...opened.images.values()]).toEqual([...original.images.values()]);
+    });
+    await fc.assert(property, { seed: 7, numRuns: 600 });
+  });
+
+  test('any changed value gives a message, or a plan that can be saved and opened again', async () => {
+    const placesIn = (parent) =>
+      Object.entries(parent).flatMap(([key, value]) => [[parent, key], ...(value && typeof value === 'object' ? placesIn(value) : [])]);
+    const oddValue = fc.constantFrom(undefined, null, true, '', '../x', '__proto__', [], {}, [[]], 0, -1, 0.4, 99_999, -2e6, 1e21, -1e308);
+    // A number stands for the value found at that other place, which makes for repeated and misplaced ids.
+    const change = fc.tuple(fc.nat(), fc.oneof(fc.record({ odd: oddValue }), fc.nat()));
+    const property = fc.asyncProperty(fc.array(change, { minLength: 1, maxLength: 2 }), async (changes) => {
+      const bytes = await changedSample((json) => {
+        const places = placesIn(json);
+        for (const [at, value] of changes) {
+          const [parent, key] = places[at % places.length];
+          const [source, sourceKey] = places[(typeof value === 'number' ? value : 0) % places.length];
+          parent[key] = typeof value === 'number' ? JSON.parse(JSON.stringify(source[sourceKey] ?? null)) : value.odd;
+        }
+      });
+      const opened = await outcomeOf(bytes);
+      if (!opened) return;
+      const again = await readPlanFile(await writePlanFile(opened));
+      expect(opened.plan.floors.map(netArea).every(Number.isFinite)).toBe(true);
+      expect(again.plan.floors.map(netArea)).toEqual(opened.plan.floors.map(netArea));
+    });
+    await fc.assert(property, { seed: 11, numRuns: 800 });
+  });
+});
+
+test.each([
+  ['Küche 2/3: "neu"?', 'Küche 2 3 neu.pdf'],
+  ['../../etc', 'etc.pdf'],
+  [' . ', 'Plan.pdf'],
+  ['con', 'con_.pdf'],
+  ['湿'.repeat(200), `${'湿'.repeat(60)}.pdf`],
+])('the title %j makes a safe file name', (title, name) => {
+  expect(safeFileName(title, 'pdf')).toBe(name);
+});

@@ -1,0 +1,99 @@
+import { failWith, healStorage, keyStore, openedPlan, pass, recordsOf, restartApp, startApp } from '../support/storedApp';
+import { readPlanFile } from '@/core/formats/planFile';
+import { writeFile } from '@/services/FileService';
+import { libraryActions } from '@/store/librarySlice';
+import { createPlan, openPlan, packPlan } from '@/store/planThunks';
+import { settingsActions } from '@/store/settingsSlice';
+
+import { drawingOf, fixture } from '../support/plans';
+
+const KEY = 'persist:library';
+const piece = (id, width = 2000) => ({ id, name: id, catalogKey: 'sofa', width, depth: 900, height: 800, mirrored: false, seats: null, legs: null });
+const savedIds = (store) => store.getState().library.saved.map(({ id }) => id);
+const troubleOf = (store) => store.getState().saving.troubles.library;
+
+async function save(store, ...ids) {
+  for (const id of ids) {
+    store.dispatch(libraryActions.pieceSaved(piece(id)));
+    await pass(1000);
+  }
+  return store;
+}
+
+test('switching units moves a default grid and leaves a chosen one', async () => {
+  const store = await startApp();
+  store.dispatch(settingsActions.changed({ units: 'imperial' }));
+  expect(store.getState().settings.gridMm).toBe(152.4);
+  store.dispatch(settingsActions.changed({ gridMm: 50 }));
+  store.dispatch(settingsActions.changed({ units: 'metric' }));
+  await pass(1000);
+  expect((await restartApp()).getState().settings).toMatchObject({ units: 'metric', gridMm: 50 });
+});
+
+test('a saved piece is replaced by id, and removing it clears favourites and recents', async () => {
+  const store = await save(await startApp(), 'a', 'b');
+  const { pieceSaved, pieceUsed, favouriteToggled, pieceRemoved } = libraryActions;
+  [pieceSaved(piece('a', 1500)), pieceUsed('a'), pieceUsed('b'), pieceUsed('a'), favouriteToggled('b'), pieceRemoved('b')].forEach(store.dispatch);
+  expect(store.getState().library).toMatchObject({ saved: [piece('a', 1500)], favourites: [], recents: ['a'] });
+});
+
+test.each(['', '{"saved":[{"id"', 'null', '{"saved":5}', '{"saved":[null]}'])(
+  'the damaged text %j is set aside and the copy before it is used',
+  async (text) => {
+    await save(await startApp(), 'a', 'b');
+    keyStore.items.set(KEY, text);
+    const store = await restartApp();
+    expect([troubleOf(store), ...savedIds(store)]).toEqual(['restored', 'a']);
+    expect(keyStore.items.get(`${KEY}:damaged`)).toBe(text);
+    await save(store, 'c');
+    expect(savedIds(await restartApp())).toEqual(['c', 'a']);
+  },
+);
+
+test.each([
+  ['unreadable', failWith('Database is locked')],
+  ['slow', () => new Promise<void>((resolve) => setTimeout(resolve, 60_000))],
+])('a store that is %s is not overwritten, and the plans still open', async (_, beforeRead) => {
+  const first = await save(await startApp(), 'a');
+  const { id } = first.dispatch(createPlan());
+  await pass(1000);
+  const before = new Map(keyStore.items);
+
+  keyStore.beforeRead = beforeRead;
+  const store = await save(await restartApp(), 'b');
+  await store.dispatch(openPlan(id));
+  expect(troubleOf(store)).toBe('unread');
+  expect(recordsOf(store)).toMatchObject([{ id }]);
+  expect(keyStore.items).toEqual(before);
+
+  await pass(60_000);
+  healStorage();
+  expect(savedIds(await restartApp())).toEqual(['a']);
+});
+
+test('a failed write is reported and tried again', async () => {
+  const store = await startApp();
+  keyStore.beforeWrite = failWith('No space left');
+  await save(store, 'a');
+  expect(troubleOf(store)).toBe('unwritten');
+  healStorage();
+  await pass(3000);
+  expect(troubleOf(store)).toBeUndefined();
+  expect(savedIds(await restartApp())).toEqual(['a']);
+});
+
+test('what version 1 stored is read whole', async () => {
+  const { asyncStorage, drawings, images } = JSON.parse(fixture('version-1-storage.json').toString());
+  for (const [key, value] of Object.entries(asyncStorage)) keyStore.items.set(key, JSON.stringify(value));
+  for (const [path, drawing] of Object.entries(drawings)) await writeFile(path, JSON.stringify(drawing));
+  for (const [path, base64] of Object.entries<string>(images)) await writeFile(path, Buffer.from(base64, 'base64'));
+
+  const store = await startApp();
+  expect(store.getState().saving.troubles).toEqual({});
+  expect(store.getState().settings).toMatchObject({ units: 'imperial', snap45: false, defaultWallMm: 114 });
+  expect(store.getState().library).toMatchObject({ saved: [{ name: 'Our sofa' }], favourites: ['desk'] });
+  const [{ id }] = recordsOf(store);
+  await store.dispatch(openPlan(id));
+  expect(drawingOf(openedPlan(store))).toEqual(drawingOf((await readPlanFile(fixture('version-1.floorplan'))).plan));
+  expect((await readPlanFile(await store.dispatch(packPlan(id)))).images.size).toBe(1);
+});
