@@ -1,4 +1,6 @@
 /** Takes a card from the catalog to the plan, by a tap or under a finger. */
+import { useMemo } from 'react';
+
 import { useCanvas, type Carry } from '@/contexts/CanvasContext';
 import type { Listing } from '@/core/furniture/listing';
 import { carryPiece, placePiece } from '@/core/tools/addPieces';
@@ -19,20 +21,26 @@ export function usePlacing(): Placing {
   const store = useAppStore();
   const { apply } = useEdit();
 
-  /** A drop beside the canvas, or on a locked plan, uses nothing. */
-  const noteUse = (listing: Listing, attempt: () => void): void => {
-    const before = selectFloor(store.getState());
-    attempt();
-    if (selectFloor(store.getState()) === before) return;
-    store.dispatch(libraryActions.pieceUsed(listing.key));
-    haptics.success();
-  };
+  return useMemo(() => {
+    /** A drop beside the canvas, or on a locked plan, uses nothing. */
+    const noteUse = (listing: Listing, attempt: () => void): void => {
+      const before = selectFloor(store.getState());
+      attempt();
+      if (selectFloor(store.getState()) === before) return;
+      store.dispatch(libraryActions.pieceUsed(listing.key));
+      haptics.success();
+    };
 
-  return {
-    place: (listing) => noteUse(listing, () => apply(placePiece(canvas.toolContext(), listing.template, canvas.visibleBox()))),
-    pickUp: (listing) => {
-      const carried = canvas.carry(carryPiece(canvas.toolContext(), listing.template));
-      return { move: (at) => carried.move(at), cancel: () => carried.cancel(), drop: (at) => noteUse(listing, () => carried.drop(at)) };
-    },
-  };
+    return {
+      place: (listing) => noteUse(listing, () => apply(placePiece(canvas.toolContext(), listing.template, canvas.visibleBox()))),
+      pickUp: (listing) => {
+        const carried = canvas.carry(carryPiece(canvas.toolContext(), listing.template));
+        return {
+          move: (at) => carried.move(at),
+          drop: (at) => noteUse(listing, () => carried.drop(at)),
+          cancel: () => carried.cancel(),
+        };
+      },
+    };
+  }, [apply, canvas, store]);
 }

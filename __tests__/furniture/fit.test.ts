@@ -130,8 +130,8 @@ describe('free space', () => {
   const desk = piece('desk', { x: 1500, y: 300 });
 
   test('is tight just under the recommendation', () => {
-    expect(verdict(furnished(room(3000, 1514), desk))).toEqual({ tone: 'good', text: 'Fits here' });
-    expect(verdict(furnished(room(3000, 1513), desk))).toEqual({ tone: 'warning', text: 'Fits, but tight in front: 91.4 cm is recommended' });
+    expect(verdict(furnished(room(3000, 1514), desk))).toEqual({ tone: 'good', text: 'Desk fits here' });
+    expect(verdict(furnished(room(3000, 1513), desk))).toEqual({ tone: 'warning', text: 'Desk fits, but is tight in front: 91.4 cm is recommended' });
   });
 
   test('has room for a desk’s chair and a bed’s table', () => {

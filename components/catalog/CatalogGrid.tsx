@@ -10,6 +10,7 @@ import { usePlacing } from '@/hooks/usePlacing';
 
 import { CatalogCard } from './CatalogCard';
 import { useCardDrag } from './useCardDrag';
+import { useRoomsKeptInSight } from './useRoomsKeptInSight';
 
 const LEAST_CARD_WIDTH = 118;
 /** Keeps the picture clear of the buttons in the card's corners. */
@@ -31,6 +32,7 @@ export function CatalogGrid({ listings, subject, header, empty, onEdit }: Catalo
   const [width, setWidth] = useState(0);
   const columns = Math.max(2, Math.floor(width / LEAST_CARD_WIDTH));
 
+  useRoomsKeptInSight(width > 0);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 
   return (

@@ -9,10 +9,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
+import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { CATALOG } from '@/core/furniture/catalog';
 import { counted } from '@/core/furniture/inventory';
 import { allListings, filterListings, type ListingFilter } from '@/core/furniture/listing';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
 
 import { CatalogGrid } from './CatalogGrid';
@@ -39,8 +41,11 @@ export function CatalogPanel(): ReactElement {
   const [filter, setFilter] = useState<ListingFilter>({ query: '', shelf: lastShelf, ...ANY_SIZE });
   const [isSizing, setSizing] = useState(false);
   const [editedId, setEditedId] = useState<string | null>(null);
-  const everything = useMemo(() => allListings(library.saved), [library.saved]);
+  const everything = allListings(library.saved);
   const listings = useMemo(() => filterListings(everything, filter, library), [everything, filter, library]);
+  const isWide = useWideLayout();
+  // Over a phone's keypad there is room for the size fields alone.
+  const isCramped = useKeypadOpen() && isSizing && !isWide;
   const isSearching = filter.query.trim() !== '';
 
   useEffect(() => {
@@ -72,7 +77,7 @@ export function CatalogPanel(): ReactElement {
 
   return (
     <View style={styles.panel}>
-      <View style={styles.bar}>
+      <View style={[styles.bar, isCramped && styles.hidden]}>
         <Input
           hideLabel
           label="Search furniture"
@@ -114,6 +119,7 @@ const styles = StyleSheet.create({
   panel: { flex: 1, gap: SPACE.sm, overflow: 'hidden' },
   gutter: { paddingHorizontal: SPACE.lg },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+  hidden: { display: 'none' },
   search: { flex: 1 },
   counts: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.md, paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
   hint: { flexShrink: 1 },

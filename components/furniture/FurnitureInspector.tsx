@@ -8,7 +8,7 @@ import { HueSlider } from '@/components/ui/HueSlider';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { turned } from '@/core/furniture/arranging';
-import { seatCount, tally } from '@/core/furniture/inventory';
+import { counted, seatCount } from '@/core/furniture/inventory';
 import { pickById, restack } from '@/core/plan/changes';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
@@ -36,6 +36,7 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
   const angleFocusKey = useFocusKey('angle');
   const pieces = pickById(floor.furniture, ids);
   if (!pieces.length) return null;
+  const seats = seatCount(pieces);
 
   const handleLayer = (layer: number): string | null => edit((now) => ({ ...now, furniture: restack(now.furniture, ids, layer) }));
 
@@ -45,7 +46,7 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
         <OnePieceFields key={pieces[0].id} floor={floor} piece={pieces[0]} onChange={change} />
       ) : (
         <>
-          <Text variant="subtitle">{tally(pieces.length, seatCount(pieces))}</Text>
+          {seats > 0 && <Text variant="label">{counted(seats, 'seat')}</Text>}
           <FitSummary floor={floor} pieces={pieces} />
           <PieceActions pieces={pieces} onChange={change} />
           <AlignButtons count={pieces.length} onChange={change} />

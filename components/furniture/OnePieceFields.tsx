@@ -16,6 +16,7 @@ import { isRefusal } from '@/core/plan/refusal';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import type { ChangePieces } from '@/hooks/usePieceEdits';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
@@ -24,6 +25,9 @@ import { FitSummary } from './FitSummary';
 import { GapFields } from './GapFields';
 import { PieceActions } from './PieceActions';
 import { FootprintFields, PartFields, SizeField, type Reshape } from './ShapeFields';
+
+/** More standard sizes than this scroll sideways. */
+const MOST_WRAPPED = 6;
 
 interface OnePieceFieldsProps {
   floor: Floor;
@@ -34,6 +38,7 @@ interface OnePieceFieldsProps {
 export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps): ReactElement {
   const dispatch = useAppDispatch();
   const keepProportions = useAppSelector(({ editor }) => editor.options.keepProportions);
+  const isWide = useWideLayout();
   const angleFocusKey = useFocusKey('angle');
   const entry = entryOf(piece.catalogKey);
   const usual = entry && { ...defaultShape(entry), mirrored: piece.mirrored };
@@ -57,7 +62,7 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
       <FootprintFields {...fields} />
       <FitSummary floor={floor} pieces={[piece]} />
       {!!entry?.presets.length && (
-        <ChipRow wrap={entry.presets.length <= 4}>
+        <ChipRow wrap={isWide && entry.presets.length <= MOST_WRAPPED}>
           {entry.presets.map((preset) => (
             <Chip
               key={preset.name}

@@ -32,7 +32,7 @@ export const pieceSolids = memoByIdentity((piece: FurnitureItem): Point[][] =>
 /** Convex polygons that cover the piece without its chairs. */
 export const pieceBody = memoByIdentity((piece: FurnitureItem): Point[][] => {
   const { outline, solids } = symbolOf(piece);
-  // A chair's middle lies outside its table; so may the middle of the box round a triangle.
+  // The first solid is always the piece's own. A chair's middle lies outside its table.
   const own = solids.filter((solid, i) => i === 0 || encloses(outline, boxCentre(boxOf(solid))));
   return own.map((solid) => toPlan(piece, solid));
 });

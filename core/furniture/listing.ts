@@ -2,6 +2,7 @@
 import type { CatalogEntry, SavedPiece, SizePreset } from '@/types/catalog';
 import type { PieceShape } from '@/types/plan';
 
+import { memoByIdentity } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
 import { CATALOG, defaultShape, entryOf } from './catalog';
 import type { PieceTemplate } from './edits';
@@ -29,7 +30,7 @@ export interface ListingFilter {
   mostDepth: number | null;
 }
 
-export interface Library {
+interface Library {
   saved: readonly SavedPiece[];
   favourites: readonly string[];
   recents: readonly string[];
@@ -47,14 +48,14 @@ function listingOf(entry: CatalogEntry): Listing {
 const BUNDLED = CATALOG.map(listingOf);
 
 /** Saved pieces come first, and are also found by what they were made from. */
-export function allListings(saved: readonly SavedPiece[]): Listing[] {
+export const allListings = memoByIdentity((saved: readonly SavedPiece[]): Listing[] => {
   const own = saved.map((piece): Listing => {
     const entry = entryOf(piece.catalogKey);
     const synonyms = entry ? [entry.name, ...entry.synonyms] : [];
     return { key: piece.id, name: piece.name, synonyms, shelf: 'mine', presets: [], template: { ...shapeOf(piece), label: piece.name } };
   });
   return [...own, ...BUNDLED];
-}
+});
 
 function onShelf(listings: Listing[], shelf: string, { favourites, recents }: Library): Listing[] {
   if (shelf === 'all') return listings;

@@ -1,8 +1,8 @@
 /** Finds a sensible free spot for a new piece. */
-import type { Box, Point } from '@/types/geometry';
+import type { Box } from '@/types/geometry';
 import type { Floor, FurnitureItem, Room } from '@/types/plan';
 
-import { boxAround, boxCentre, boxHasPoint, boxHeight, boxOf, boxWidth, growBox } from '@/core/geometry/box';
+import { boxCentre, boxHasPoint, boxHeight, boxOf, boxWidth, growBox } from '@/core/geometry/box';
 import { band, curveLength, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { distance, leftOf, roundPoint } from '@/core/geometry/vector';
@@ -12,7 +12,7 @@ import { wallsNear } from '@/core/plan/wallBodies';
 import { freeSpaceOf } from './clearance';
 import { collisionOf } from './collisions';
 import { anyOverlap } from './convex';
-import { ownBox, pieceBox, pieceSolids } from './footprint';
+import { pieceBox, pieceSolids } from './footprint';
 import { levelOf } from './obstacles';
 import { backsOntoWalls, backTowards, restingPlace } from './snapping';
 
@@ -56,14 +56,14 @@ function* alongWalls(floor: Floor, room: Room, piece: FurnitureItem): Generator<
   }
 }
 
-/** Outwards from a point, nearest first. */
-function around(middle: Point, piece: FurnitureItem, area: Box): FurnitureItem[] {
-  const box = ownBox(piece);
-  const step = Math.max(Math.min(boxWidth(box), boxHeight(box)) / 2 + 50, Math.min(boxWidth(area), boxHeight(area)) / (2 * RINGS));
+/** Spots all over an area, from its middle outwards. */
+function around(piece: FurnitureItem, area: Box): FurnitureItem[] {
+  const middle = boxCentre(area);
+  const [across, down] = [boxWidth(area) / (2 * RINGS), boxHeight(area) / (2 * RINGS)];
   const size = 2 * RINGS + 1;
   return Array.from({ length: size * size }, (_, i) => ({
     ...piece,
-    ...roundPoint({ x: middle.x + (RINGS - (i % size)) * step, y: middle.y + (RINGS - Math.floor(i / size)) * step }),
+    ...roundPoint({ x: middle.x + (RINGS - (i % size)) * across, y: middle.y + (RINGS - Math.floor(i / size)) * down }),
   })).sort((a, b) => Math.round(distance(a, middle) - distance(b, middle)));
 }
 
@@ -75,7 +75,8 @@ export function placedInView(floor: Floor, piece: FurnitureItem, view: Box, chos
     { x: Math.max(bounds.minX, view.minX), y: Math.max(bounds.minY, view.minY) },
     { x: Math.min(bounds.maxX, view.maxX), y: Math.min(bounds.maxY, view.maxY) },
   ]);
-  const open = around(boxCentre(seen), piece, seen);
+  const open = around(piece, seen);
+  const whole = around(piece, bounds);
   const inRoom = (spot: FurnitureItem): boolean => !room || roomHolds(room, spot);
 
   const best = (spots: Iterable<FurnitureItem>, area: Box): FurnitureItem | null => {
@@ -88,5 +89,5 @@ export function placedInView(floor: Floor, piece: FurnitureItem, view: Box, chos
     return cramped;
   };
   const byWall = room?.kind === 'enclosed' && backsOntoWalls(piece) ? best(alongWalls(floor, room, piece), view) : null;
-  return byWall ?? best(open, view) ?? best(open, room ? bounds : boxAround(open[0], Infinity)) ?? open.find(inRoom) ?? open[0];
+  return byWall ?? best(open, view) ?? best(whole, bounds) ?? whole.find(inRoom) ?? open[0];
 }

@@ -14,7 +14,7 @@ import { pieceOutline, pieceSolids } from './footprint';
 import { clearanceOf, OPPOSITE, outwardOf, type PieceSide } from './sides';
 import { movedTo } from './travel';
 
-export const MOST_COPIES = 2500;
+const MOST_COPIES = 2500;
 /** How many pieces of a large group are tried when looking for the free side. */
 const SAMPLE = 12;
 

@@ -10,7 +10,7 @@ import { FLUSH_MM, isUpright, type Convex } from './convex';
 /** Shapes that only graze each other sideways pass. */
 const GRAZE_MM = FLUSH_MM + 0.5;
 /** A shape flush against a slanted face can measure this far into it. */
-export const TOUCHING_MM = -8;
+const TOUCHING_MM = -8;
 /** Edges this close to parallel meet along their whole overlap. */
 const LEVEL_MM = 0.5;
 

@@ -13,7 +13,7 @@ import { isRefusal, type Refusal } from '@/core/plan/refusal';
 import { pullOf, restMarks } from './selectables/furnitureDrags';
 import type { Drag, Outcome, ToolContext } from './types';
 
-export const selectionOf = (pieces: readonly FurnitureItem[]): Selection => ({ kind: 'furniture', ids: pieces.map(({ id }) => id) });
+const selectionOf = (pieces: readonly FurnitureItem[]): Selection => ({ kind: 'furniture', ids: pieces.map(({ id }) => id) });
 
 /** Adds the pieces and selects them, along with `alongside`. */
 function piecesAdded({ floor }: ToolContext, pieces: FurnitureItem[] | Refusal, alongside: readonly FurnitureItem[] = []): Outcome {

@@ -23,6 +23,8 @@ import { moveDrag } from './furnitureDrags';
 import { gripsOn } from './furnitureGrips';
 
 const GROUP_MARGIN_PX = 6;
+/** Each outline is a path of its own, so a larger group is only tinted. */
+const MOST_OUTLINED = 40;
 
 const pickOnce = memoByPair((furniture: readonly FurnitureItem[], ids: readonly string[]) => pickById(furniture, ids));
 
@@ -37,7 +39,11 @@ function distanceFrom(piece: FurnitureItem, at: Point): number {
 function fitMarks(piece: FurnitureItem, { floor }: ToolContext): Mark[] {
   const gaps = gapsOf(floor, piece);
   return [
-    ...freeSpaceOf(floor, piece).map(({ ring, isTight }): Mark => ({ kind: 'area', rings: [ring], tone: isTight ? 'warning' : 'accent' })),
+    ...freeSpaceOf(floor, piece).flatMap(({ ring, isTight }): Mark[] =>
+      isTight
+        ? [{ kind: 'area', rings: [ring], tone: 'warning' }, { kind: 'line', points: ring, tone: 'warning', closed: true, dashed: true }]
+        : [{ kind: 'area', rings: [ring], tone: 'accent' }],
+    ),
     ...SIDES.flatMap((side): Mark[] => {
       const gap = gaps[side];
       return gap?.mm ? [{ kind: 'line', points: [gap.from, gap.to], tone: gap.mm < 0 ? 'danger' : 'accent' }] : [];
@@ -72,7 +78,11 @@ export const furnitureSelectable: Selectable = {
     if (pieces.length === 1) return [...fitMarks(pieces[0], context), outlineMark(pieces[0], collisionOf(context.floor, pieces[0]) !== null)];
     if (!pieces.length) return [];
     const frame = boxCorners(growBox(groupBox(pieces), GROUP_MARGIN_PX * context.mmPerPx));
-    return [...pieces.map((piece) => outlineMark(piece, false)), { kind: 'line', points: frame, tone: 'accent', closed: true, dashed: true }];
+    return [
+      { kind: 'area', rings: pieces.map(pieceOutline), tone: 'accent' },
+      ...(pieces.length > MOST_OUTLINED ? [] : pieces.map((piece) => outlineMark(piece, false))),
+      { kind: 'line', points: frame, tone: 'accent', closed: true, dashed: true },
+    ];
   },
 
   grips(selection, context) {

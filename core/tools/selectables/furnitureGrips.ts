@@ -1,6 +1,6 @@
 /** The handles and gap tags round selected pieces. */
 import type { Point } from '@/types/geometry';
-import type { FurnitureItem } from '@/types/plan';
+import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { groupBox } from '@/core/furniture/arranging';
 import { isAgainstWall } from '@/core/furniture/contacts';
@@ -25,12 +25,14 @@ const TAG_PX = { nearest: 16, half: 34, furthest: 130 } as const;
 const handleReach = (piece: FurnitureItem, side: PieceSide, mmPerPx: number): number =>
   Math.max(piece[dimensionOf(side)] / 2, CLEAR_PX * mmPerPx);
 
+/** The side on a wall has none, so no resize takes a piece off its wall. */
+const hasHandle = (floor: Floor, piece: FurnitureItem, side: PieceSide): boolean =>
+  !isAgainstWall(floor, piece, side) || isAgainstWall(floor, piece, OPPOSITE[side]);
+
 function sizeGrips(piece: FurnitureItem, context: ToolContext): Grip[] {
   const { floor, mmPerPx } = context;
   if (Math.max(piece.width, piece.depth) < SIZEABLE_PX * mmPerPx) return [];
-  // The side on a wall has no handle, so no resize takes a piece off its wall.
-  const free = SIDES.filter((side) => !isAgainstWall(floor, piece, side) || isAgainstWall(floor, piece, OPPOSITE[side]));
-  return free.map((side) => {
+  return SIDES.filter((side) => hasHandle(floor, piece, side)).map((side) => {
     const outward = outwardOf(piece, side);
     return {
       mark: { kind: 'handle', shape: 'edge', at: advance(piece, outward, handleReach(piece, side, mmPerPx)), heading: headingOf(outward) },
@@ -55,7 +57,8 @@ function gapGrips(piece: FurnitureItem, { floor, mmPerPx, settings }: ToolContex
     const gap = gaps[side];
     if (!gap) return [];
     const outward = outwardOf(piece, side);
-    const nearest = handleReach(piece, side, mmPerPx) - dot(sub(gap.from, piece), outward) + TAG_PX.nearest * mmPerPx;
+    const handle = hasHandle(floor, piece, side) ? handleReach(piece, side, mmPerPx) - dot(sub(gap.from, piece), outward) : 0;
+    const nearest = handle + TAG_PX.nearest * mmPerPx;
     const middle = Math.min(gap.run / 2, TAG_PX.furthest * mmPerPx);
     const place =
       middle >= nearest + TAG_PX.half * mmPerPx
