@@ -20,12 +20,13 @@ export function attachBrowserInput(canvas: HTMLElement, viewport: Viewport): () 
     clearTimeout(settling);
     settling = setTimeout(() => viewport.settle(), SETTLE_MS);
   };
-  // The mouse events that follow a tap would take the focus from a field that the tap has just made ready.
-  const keepFocus = (event: Event): void => void (event.cancelable && event.preventDefault());
+  // Left to the browser, a tap is followed by mouse events that take the focus from a field just made ready, and a
+  // quick swipe starts an unseen fling that swallows the next tap.
+  const claimTouch = (event: Event): void => void (event.cancelable && event.preventDefault());
 
   const listening = new AbortController();
   const options = { passive: false, signal: listening.signal };
   canvas.addEventListener('wheel', handleWheel, options);
-  canvas.addEventListener('touchend', keepFocus, options);
+  canvas.addEventListener('touchstart', claimTouch, options);
   return () => listening.abort();
 }

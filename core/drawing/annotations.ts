@@ -26,6 +26,7 @@ export const DIMENSION_INSET_PX = 13;
 const DIMENSION_SIZE_PX = 11;
 const SMALLEST_LABELLED_PX = 44;
 const SMALLEST_DIMENSIONED_PX = 64;
+const LARGE_TITLE_FROM_PX = 100;
 const LINE_HEIGHT_EM = 1.3;
 const SEARCH_STEPS = 9;
 
@@ -66,6 +67,8 @@ function titleOf(floor: Floor, room: Room, clutter: Box[], { units, mmPerPx }: S
   const forms = [[13, 0, true], [10.5, 0, true], [10.5, -90, true], [10, 0, false], [10, -90, false]] as const;
 
   for (const [sizePx, angle, isNamed] of forms) {
+    // A small room needs the space for its lengths.
+    if (sizePx > DIMENSION_SIZE_PX && Math.min(boxWidth(box), boxHeight(box)) < LARGE_TITLE_FROM_PX * mmPerPx) continue;
     const roomPx = (angle ? boxHeight(box) : boxWidth(box)) / mmPerPx;
     const name = shortened(room.name, sizePx, Math.max(roomPx - 12, 7 * sizePx));
     const lines = isNamed && name ? [name, figure] : [figure];
