@@ -8,7 +8,7 @@ import { passGate } from '@/core/plan/gate';
 import { findRooms } from '@/core/plan/rooms';
 import { distanceTo } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { enclosedRoomAt } from '@/core/plan/edits/contacts';
+import { enclosedRoomAt, ENDS, hostsOf } from '@/core/plan/edits/contacts';
 
 import { wallLoop } from '../support/planDocuments';
 import { hasShared, readSharedJson, sharedPath } from '../support/shared';
@@ -51,3 +51,6 @@ export const door = (wallId, offsetAlongWall, width = 900, id = `door-${wallId}-
 
 export const referenceFloors = () =>
   hasShared ? readdirSync(sharedPath('floors')).map((file) => [file, floorOf(readSharedJson('floors', file).walls)]) : [];
+
+/** Wall ends that touch no other wall. */
+export const strayEnds = (floor) => floor.walls.flatMap((w) => ENDS.filter((end) => !hostsOf(floor.walls, w, end).length).map((end) => w[end]));

@@ -24,12 +24,15 @@ function trimmedEnd(floor: Floor, wall: Wall, end: End, offsets: WallChanges): P
   const isDragged = now.thickness === wall.thickness;
   const guides = hosts.filter((host) => !inLineAt(wall, host, point) && !(isDragged && host.bulge && endsAt(host, point) && !offsets.has(host)));
   const guide = lowest(guides, (host) => (offsets.has(host) ? 0 : 2) + (endsAt(host, point) ? 0 : 1));
-  if (guide) {
-    const guideNow = offsets.get(guide) ?? guide;
-    const met = meetingNear(now, guideNow, now[end], depthIn(point, guide, guideNow));
-    const moved = distance(point, now[end]) + Math.abs(locate(guideNow, point).left) + wall.thickness;
-    if (met && distance(met, now[end]) <= LONGEST_SLIDE * moved) return met;
-  }
+  const meetings = guides.flatMap((host) => {
+    const hostNow = offsets.get(host) ?? host;
+    const met = guide && inLineAt(guide, host, point) && meetingNear(now, hostNow, now[end], depthIn(point, host, hostNow));
+    const moved = distance(point, now[end]) + Math.abs(locate(hostNow, point).left) + wall.thickness;
+    return met && distance(met, now[end]) <= LONGEST_SLIDE * moved ? met : [];
+  });
+  // Where a straight run has come apart at this junction, the wall reaches the further part.
+  const furthest = lowest(meetings, (met) => (end === 'start' ? 1 : -1) * locate(now, met).along);
+  if (furthest) return furthest;
   const partner = hosts.find((host) => offsets.has(host) && endsAt(host, point));
   const partnerNow = partner && offsets.get(partner);
   if (!partner || partnerNow?.thickness !== now.thickness) return now[end];

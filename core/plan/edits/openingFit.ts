@@ -75,10 +75,11 @@ function slide(gaps: Gap[], openings: Opening[]): Map<Opening, number> | Opening
   const filled = new Map<Gap, Opening[]>(gaps.map((gap) => [gap, []]));
   const room = (gap: Gap): number => gap[1] - gap[0] - (filled.get(gap) ?? []).reduce((sum, { width }) => sum + width, 0);
   for (const opening of openings) {
-    const distanceOf = (gap: Gap): number => apart(gap, jambsOf(opening));
-    // It never jumps past a wall into another room.
-    const nearest = Math.max(0, Math.min(...gaps.map(distanceOf)));
-    const gap = lowest(gaps.filter((choice) => room(choice) >= opening.width - SLACK_MM), distanceOf, nearest);
+    const distanceOf = (gap: Gap): number => apart(gap, [opening.offsetAlongWall, opening.offsetAlongWall]);
+    const nearest = Math.min(...gaps.map(distanceOf));
+    // It never jumps past a wall into another room, but a wall across its middle leaves it either side.
+    const reach = nearest > 0 ? Math.max(nearest, opening.width / 2) : 0;
+    const gap = lowest(gaps.filter((choice) => room(choice) >= opening.width - SLACK_MM), distanceOf, reach);
     if (!gap) return opening;
     filled.get(gap)?.push(opening);
   }

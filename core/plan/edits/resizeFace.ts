@@ -1,19 +1,19 @@
 /** Gives a face a typed length. The wall at one end slides parallel, and other rooms keep their sizes. */
 import { WALL_LENGTH } from '@/config/limits.config';
 import type { Point } from '@/types/geometry';
-import type { Floor, Room } from '@/types/plan';
+import type { Floor, Room, Wall } from '@/types/plan';
 
 import { boxAround } from '../../geometry/box';
 import { curveLength } from '../../geometry/curve';
 import { lowest } from '../../geometry/spatial';
-import { add, directionOf, distance, dot, roundMm, roundPoint, scale } from '../../geometry/vector';
+import { add, advance, directionOf, distance, dot, roundMm, roundPoint, scale } from '../../geometry/vector';
 import { changesBetween } from '../changes';
 import { faceLength, facesOf, roomFaces, type Face } from '../faces';
 import { withFreshRooms, wholeMillimetres } from '../gate';
 import { refuse, type Refusal } from '../refusal';
 import { rectangleSides, sidesOf } from '../roomShape';
 import { wallsNear } from '../wallBodies';
-import { otherEnd, type End } from './contacts';
+import { nearerEnd, otherEnd, type End } from './contacts';
 import { defaultMovingEnd, faceEnd } from './faceEnds';
 import { moveCorner, moveWalls } from './moveWalls';
 import { shiftContents } from './resize/contents';
@@ -35,10 +35,8 @@ const REFINEMENTS = 6;
 const SAME_SIDE_MM = 3;
 /** The fixed corner of a curved face shifts a little as the arc meets its neighbour at a new angle. */
 const CORNER_DRIFT_MM = 200;
-/** Whole-millimetre corners make a slanted length jump about, so the offsets around the ideal one are tried too. */
-const NUDGES = [-2, -1, 0, 1, 2]
-  .flatMap((x, _, steps) => steps.map((y) => ({ x, y })))
-  .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+/** Whole-millimetre corners make a slanted length jump about, so the places around the ideal one are tried too. */
+const NUDGES = [[1, 0], [-1, 0], [0, 1], [0, -1], [1, 1], [-1, -1], [1, -1], [-1, 1]].map(([x, y]) => ({ x, y }));
 
 /** Ways to move the end, best first. Where the other rooms can't be kept whole, they give up space as in a drag. */
 function methodsFor(floor: Floor, face: Face, which: End): Method[] {
@@ -82,30 +80,49 @@ function changedRooms(before: Floor, after: Floor, own: Room | null): Room[] | n
   return now.size && changed.length ? null : changed;
 }
 
+/** Moves the wall end that is nearest to a corner of a face. */
+function nudgeCorner(floor: Floor, corner: Point, by: Point): Floor {
+  const endOf = (wall: Wall): Point => wall[nearerEnd(wall, corner)];
+  const wall = lowest(wallsNear(floor.walls, boxAround(corner, SAME_SIDE_MM)), (each) => distance(endOf(each), corner));
+  return wall ? moveCorner(floor, wall, nearerEnd(wall, corner), add(endOf(wall), by)) : floor;
+}
+
 function solve(floor: Floor, face: Face, length: number, moving: End, method: Method): Resized | null {
   const fixed = otherEnd(moving);
   const heading = directionOf(face[fixed], face[moving]);
   const isWholeSide = face.room !== null && sidesOf(face.room).some((side) => distance(side.start, face.start) + distance(side.end, face.end) < 1);
-  const attempt = (by: Point): Omit<Resized, 'changed'> | null => {
-    const moved = withFreshRooms(floor, wholeMillimetres(floor, method(by)));
+  const measure = (proposed: Floor): Omit<Resized, 'changed'> | null => {
+    const moved = withFreshRooms(floor, wholeMillimetres(floor, proposed));
     const found = sameFace(moved, face, fixed, isWholeSide);
     return found && { floor: moved, face: found };
   };
+  const missOf = (attempt: { face: Face }): number => length - curveLength(attempt.face);
+
   // An arc keeps its sweep, so its chord grows by less than its length.
   const rate = distance(face.start, face.end) / curveLength(face);
-  let travel = (length - curveLength(face)) * rate;
-  let best = attempt(roundPoint(scale(heading, travel)));
-  for (let i = 0; best && i < REFINEMENTS && Math.abs(curveLength(best.face) - length) > 1.5; i++) {
-    travel += (length - curveLength(best.face)) * rate;
-    best = attempt(roundPoint(scale(heading, travel)));
+  let by = roundPoint(scale(heading, missOf({ face }) * rate));
+  let near = measure(method(by));
+  for (let i = 0; near && i < REFINEMENTS && Math.abs(missOf(near)) > 1.5; i++) {
+    const miss = missOf(near);
+    by = roundPoint(advance(by, heading, miss * rate));
+    near = measure(method(by));
+    if (near && Math.abs(missOf(near)) >= Math.abs(miss)) break;
   }
-  if (!best || Math.abs(curveLength(best.face) - length) > SAME_SIDE_MM) return null;
-  for (const nudge of NUDGES.slice(1)) {
-    if (best && faceLength(best.face) === length) break;
-    best = attempt(add(roundPoint(scale(heading, travel)), nudge));
+  if (!near || Math.abs(missOf(near)) > SAME_SIDE_MM || !changedRooms(floor, near.floor, face.room)) return null;
+
+  const { floor: rough, face: roughFace } = near;
+  const tries = [
+    () => near,
+    ...NUDGES.map((nudge) => () => measure(method(add(by, nudge)))),
+    ...NUDGES.map((nudge) => () => measure(nudgeCorner(rough, roughFace[moving], nudge))),
+    ...NUDGES.map((nudge) => () => measure(nudgeCorner(rough, roughFace[moving], scale(nudge, 2)))),
+  ];
+  for (const next of tries) {
+    const attempt = next();
+    const others = attempt && faceLength(attempt.face) === length && changedRooms(floor, attempt.floor, face.room);
+    if (attempt && others) return { ...attempt, changed: others };
   }
-  const changed = best && faceLength(best.face) === length && changedRooms(floor, best.floor, face.room);
-  return best && changed ? { ...best, changed } : null;
+  return null;
 }
 
 export function resizeFace(floor: Floor, face: Face, lengthMm: number, movingEnd = defaultMovingEnd(floor, face)): Resized | Refusal {

@@ -1,10 +1,13 @@
 /** Changes how thick walls are. An outer wall keeps its inside face, so the measured room stays as it is. */
 import type { Floor, Wall } from '@/types/plan';
 
-import { curveLength, partOf, tangentAlong } from '../../geometry/curve';
+import { boxAround } from '../../geometry/box';
+import { curveLength, partOf, pointAlong, tangentAlong } from '../../geometry/curve';
 import { leftOf, roundMm, roundPoint, scale, sub } from '../../geometry/vector';
 import { pickById } from '../changes';
-import { roomBeside } from './contacts';
+import { claimSpace } from '../rooms';
+import { wallsNear } from '../wallBodies';
+import { isWithin, roomBeside, TOUCH_MM } from './contacts';
 import { offsetWalls, shiftWall } from './moveWalls';
 import { gapsLess, type Gap } from './openingFit';
 import { reshapeWalls } from './reshape';
@@ -13,13 +16,24 @@ import { cutWall, stretchOf } from './splitJoin';
 
 const PROBE_MM = 250;
 
-/** 1 where a wall has rooms on its left only, −1 on its right only, and 0 for any other wall. */
-export function insideOf(floor: Floor, wall: Wall): number {
+function probesAlong(wall: Wall): number[] {
   const length = curveLength(wall);
   const count = Math.ceil(length / PROBE_MM) + 2;
-  const alongs = Array.from({ length: count }, (_, i) => (length * (i + 0.5)) / count);
-  const [hasLeft, hasRight] = [1, -1].map((side) => alongs.some((along) => roomBeside(floor, wall, along, side)));
+  return Array.from({ length: count }, (_, i) => (length * (i + 0.5)) / count);
+}
+
+/** 1 where a wall has rooms on its left only, −1 on its right only, and 0 for any other wall. */
+export function insideOf(floor: Floor, wall: Wall): number {
+  const [hasLeft, hasRight] = [1, -1].map((side) => probesAlong(wall).some((along) => roomBeside(floor, wall, along, side)));
   return Number(hasLeft) - Number(hasRight);
+}
+
+/** A wall that backs onto another wall or a shaft also has rooms on one side only. */
+function facesOutdoors(floor: Floor, wall: Wall): boolean {
+  const inside = insideOf(floor, wall);
+  const behind = probesAlong(wall).map((along) => pointAlong(wall, along, -inside * (wall.thickness / 2 + 2 * TOUCH_MM)));
+  const open = behind.filter((point) => !wallsNear(floor.walls, boxAround(point, TOUCH_MM)).some((other) => isWithin(other, point)));
+  return inside !== 0 && open.length > behind.length / 4 && claimSpace(floor, open[Math.floor(open.length / 2)]) === null;
 }
 
 function thickened(floor: Floor, wall: Wall, thickness: number): Wall {
@@ -46,5 +60,5 @@ export function setOuterThickness(floor: Floor, thicknessMm: number): Floor {
     const parts: Gap[] = [...inner, ...gapsLess([[0, curveLength(wall)]], inner)];
     return wall.thickness === thicknessMm ? rest : cutWall(rest, wall, inner.length ? parts : outer);
   }, floor);
-  return setThickness(split, split.walls.filter((wall) => insideOf(split, wall)).map(({ id }) => id), thicknessMm);
+  return setThickness(split, split.walls.filter((wall) => facesOutdoors(split, wall)).map(({ id }) => id), thicknessMm);
 }

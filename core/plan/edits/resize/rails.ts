@@ -181,10 +181,10 @@ export const networkOf = memoByIdentity((floor: Floor): Network => {
 
 /** The branches that close one end of a face, preferring those on the face's own side. */
 export function branchesClosing(rail: Rail, corner: Point): Branch[] {
-  const miss = ({ branches, point }: Junction): number =>
-    Math.min(...branches.map(({ piece }) => Math.abs(Math.abs(locate(piece.body, corner).left) - piece.wall.thickness / 2))) +
-    distance(point, corner) / (10 * TOUCH_MM);
-  const branches = lowest(rail.junctions, miss)?.branches ?? [];
-  const facing = branches.filter(({ side }) => side === Math.sign(locate(rail.curve, corner).left));
-  return facing.length ? facing : branches;
+  const own = Math.sign(locate(rail.curve, corner).left);
+  const missOf = ({ piece: { body }, side }: Branch): number =>
+    Math.abs(Math.abs(locate(body, corner).left) - body.thickness / 2) + (side === own ? 0 : 2 * TOUCH_MM);
+  const closing = lowest(rail.junctions, ({ branches, point }) => Math.min(...branches.map(missOf)) + distance(point, corner) / 25);
+  const facing = closing?.branches.filter(({ side }) => side === own) ?? [];
+  return facing.length ? facing : (closing?.branches ?? []);
 }

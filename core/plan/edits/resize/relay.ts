@@ -5,7 +5,7 @@ import type { Floor, Opening, Wall } from '@/types/plan';
 
 import { distanceTo, locate, pointAlong } from '../../../geometry/curve';
 import { lowest } from '../../../geometry/spatial';
-import { add, directionOf, distance, dot, ORIGIN, roundPoint, sub } from '../../../geometry/vector';
+import { add, advance, clamp, directionOf, distance, dot, ORIGIN, roundPoint, sub } from '../../../geometry/vector';
 import { newId } from '../../ids';
 import { openingsByWall } from '../../openingShape';
 import { alongAfter, rehang } from '../carry';
@@ -73,6 +73,13 @@ function reachAt(move: Move, piece: Piece, junction: Junction, side?: number): P
   return (facing.length ? facing : reaches).map((reach) => reach.point);
 }
 
+function stretchFor(move: Move, pieces: Piece[], side?: number): Stretch {
+  const [first, last] = [pieces[0], pieces[pieces.length - 1]];
+  const along = (point: Point): number => locate(first.rail.curve, point).along;
+  const [starts, ends] = [reachAt(move, first, first.from, side), reachAt(move, last, last.to, side)];
+  return [lowest(starts, along) ?? starts[0], lowest(ends, (point) => -along(point)) ?? ends[0]];
+}
+
 /** The stretches of its line that a run must cover, in order and apart. */
 function neededStretches(move: Move, run: Piece[]): Stretch[] {
   const { curve, spans } = run[0].rail;
@@ -82,11 +89,7 @@ function neededStretches(move: Move, run: Piece[]): Stretch[] {
     ...run.filter(({ rooms }) => !rooms.length).map((piece) => ({ pieces: [piece], side: undefined })),
   ]
     .filter(({ pieces }) => pieces.length)
-    .map(({ pieces, side }): Stretch => {
-      const [first, last] = [pieces[0], pieces[pieces.length - 1]];
-      const [starts, ends] = [reachAt(move, first, first.from, side), reachAt(move, last, last.to, side)];
-      return [lowest(starts, along) ?? starts[0], lowest(ends, (point) => -along(point)) ?? ends[0]];
-    })
+    .map(({ pieces, side }) => stretchFor(move, pieces, side))
     .filter(([from, to]) => along(to) > along(from))
     .sort(([a], [b]) => along(a) - along(b));
   const stretches: Stretch[] = [];
@@ -98,17 +101,21 @@ function neededStretches(move: Move, run: Piece[]): Stretch[] {
   return stretches;
 }
 
+/** Where two walls of a run meet. It stays if it can, but a change of thickness must not show in the resized room. */
+function jointAfter(move: Move, piece: Piece, next: Wall): Point {
+  const { point, branches } = piece.to;
+  const own = branches.filter((branch) => next.thickness !== piece.wall.thickness && branch.piece.rooms.some((room) => room === move.room));
+  const slides = (own.length ? own : branches).map((branch) => slideOf(move, piece, branch));
+  const slide = lowest(slides, (choice) => distance(choice, shiftOf(move, piece)));
+  return slide ? add(point, slide) : reachAt(move, piece, piece.to)[0];
+}
+
 /** Shares the stretches out among the run's walls. Each result still has the id of the wall that it came from. */
 function relaidRun(move: Move, run: Piece[]): Wall[] {
   const { curve } = run[0].rail;
   const along = (point: Point): number => locate(curve, point).along;
   const lasts = run.filter((piece, i) => piece.wall !== run[i + 1]?.wall);
-  const joints = lasts.slice(0, -1).map((piece) => {
-    const reaches = reachAt(move, piece, piece.to);
-    const slides = piece.to.branches.map(({ at }, i) => sub(reaches[i], at));
-    const slide = lowest(slides, (candidate) => distance(candidate, shiftOf(move, piece)));
-    return slide ? add(piece.to.point, slide) : reaches[0];
-  });
+  const joints = lasts.slice(0, -1).map((piece, i) => jointAfter(move, piece, lasts[i + 1].wall));
   const walls: Wall[] = [];
   for (const [from, to] of neededStretches(move, run)) {
     let tip = from;
@@ -125,6 +132,17 @@ function relaidRun(move: Move, run: Piece[]): Wall[] {
     }
   }
   return walls;
+}
+
+/** An opening stays with the rooms that it looks into, however far they shrink. */
+function keptInRooms(move: Move, piece: Piece, centre: Point, width: number): Point {
+  const { curve, spans } = piece.rail;
+  const along = (point: Point): number => locate(curve, point).along;
+  const stretches = spans.filter(({ pieces }) => pieces.includes(piece)).map(({ pieces, side }) => stretchFor(move, pieces, side));
+  if (!stretches.length) return centre;
+  const [from, to] = [Math.max(...stretches.map(([start]) => along(start))), Math.min(...stretches.map(([, end]) => along(end)))];
+  const half = Math.min(width, to - from) / 2;
+  return advance(centre, directionOf(curve.start, curve.end), clamp(along(centre), from + half, to - half) - along(centre));
 }
 
 function runsOf(move: Move, rail: Rail): Piece[][] {
@@ -166,7 +184,7 @@ export function relayWalls(floor: Floor, movement: Movement, by: Point): Floor {
       for (const opening of openingsOf(wall)) {
         const was = pointAlong(wall, opening.offsetAlongWall);
         const piece = lowest(rail.pieces, ({ body }) => distanceTo(body, was)) ?? rail.pieces[0];
-        const centre = add(was, carryOf(move, piece));
+        const centre = keptInRooms(move, piece, add(was, carryOf(move, piece)), opening.width);
         const home = lowest(laid.find(({ run }) => run.includes(piece))?.walls ?? [], (part) => distanceTo(part, centre));
         if (home) rehung.set(opening, rehang(opening, wall, home, centre));
       }

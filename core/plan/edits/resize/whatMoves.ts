@@ -11,6 +11,8 @@ import { branchesClosing, networkOf, type Piece, type Rail } from './rails';
 
 export interface Movement {
   rails: Rail[];
+  /** The room that is being resized. */
+  room: Room | null;
   /** The walls that close the moving end. */
   endWalls: Wall[];
   pieces: Set<Piece>;
@@ -156,7 +158,8 @@ export function whatMoves(floor: Floor, face: Face, end: End): Movement | null {
   const all = rails.flatMap((rail) => rail.pieces);
   for (const piece of all) if (!isCrosswise(piece) && piece.rooms.length && piece.rooms.every((room) => rooms.has(room))) pieces.add(piece);
 
-  const movement = { rails, endWalls: [...new Set(seeds.flatMap((group) => [...group].map(({ wall }) => wall)))], pieces, rooms, lengthwise };
+  const endWalls = [...new Set(seeds.flatMap((group) => [...group].map(({ wall }) => wall)))];
+  const movement = { rails, room: face.room, endWalls, pieces, rooms, lengthwise };
   const isFree = (piece: Piece): boolean =>
     isLoose(piece) &&
     !pieces.has(piece) &&

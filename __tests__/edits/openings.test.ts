@@ -1,0 +1,72 @@
+import { pointAlong } from '@/core/geometry/curve';
+import { moveWalls } from '@/core/plan/edits/moveWalls';
+import { atClearance, atWidth, clearancesOf, newOpening, withOpening } from '@/core/plan/edits/openings';
+import { joinWalls, splitWall } from '@/core/plan/edits/splitJoin';
+import { swingsOf } from '@/core/plan/openingShape';
+
+import { box, door, floorOf, gated, tryGate, twoRooms, wall } from './floors';
+
+const DOOR = { kind: 'door', leaf: 'single' };
+const clear = (floor, opening) => clearancesOf(floor, floor.walls[0], opening).map(({ length }) => length);
+
+test('a door opens into the room, or to the tapped side between two', () => {
+  const floor = floorOf(twoRooms());
+  const tip = (host, at) => swingsOf(host, newOpening(floor, host, at, DOOR, 'metric'))[0][1];
+  expect(tip(floor.walls[0], { x: 1000, y: -120 }).y).toBe(900);
+  expect([4030, 4070].map((x) => tip(floor.walls[4], { x, y: 1500 }).x)).toEqual([3100, 5000]);
+});
+
+test('a tap near a corner places it as near as it fits, and a short wall refuses it', () => {
+  const floor = floorOf(twoRooms());
+  expect(clear(floor, newOpening(floor, floor.walls[0], { x: 3900, y: 0 }, DOOR, 'metric'))).toEqual([3100, 0]);
+  const short = floorOf([wall(0, 0, 990, 0)]);
+  expect(newOpening(short, short.walls[0], { x: 500, y: 0 }, DOOR, 'metric').refusal).toMatch(/doesn’t fit/);
+});
+
+test.each([0, 700])('typed distances and widths read back, on a wall with a rise of %i', (bulge) => {
+  for (const width of [800, 813]) {
+    const floor = floorOf(box(4000, 3000, 115).map((side, i) => (i ? side : { ...side, bulge })), { openings: [door('w0', 2000, width)] });
+    const [[top], [opening]] = [floor.walls, floor.openings];
+    for (const corner of [0, 1]) {
+      const moved = atClearance(floor, top, opening, corner, 333);
+      expect(clear(floor, moved)[corner]).toBe(333);
+      expect(clear(floor, atWidth(floor, top, moved, 1001))[corner]).toBe(333);
+    }
+  }
+});
+
+test('an opening that doesn’t fit is refused with the cause', () => {
+  const floor = floorOf(twoRooms(), { openings: [door('w0', 1000), door('w0', 2500)] });
+  const refusalAt = (offsetAlongWall) => tryGate(floor, withOpening(floor, { ...floor.openings[0], offsetAlongWall })).refusal;
+  expect(refusalAt(500)).toBeUndefined();
+  expect(refusalAt(499)).toMatch(/50 mm of wall at each end/);
+  expect(refusalAt(1600)).toBeUndefined();
+  expect(refusalAt(1602)).toMatch(/overlap the door/);
+  expect(refusalAt(3700)).toMatch(/another wall is in the way/);
+});
+
+test('a wall edit pushes openings along in order, until they have no place', () => {
+  const floor = floorOf(box(4000, 3000), { openings: [door('w0', 2000), door('w0', 3400)] });
+  const pushed = (x) => tryGate(floor, moveWalls(floor, [floor.walls[1]], { x, y: 0 }));
+  expect(pushed(-2000).openings.map(({ offsetAlongWall }) => offsetAlongWall)).toEqual([700, 1600]);
+  expect(pushed(-2300).refusal).toMatch(/no room for the door/);
+});
+
+test('a new wall slides a door out of its way', () => {
+  const floor = floorOf(box(6600, 3000), { openings: [door('w0', 3800)] });
+  const after = gated(floor, { ...floor, walls: [...floor.walls, { ...floor.walls[0], ...wall(4050, -50, 4050, 3050), id: 'p' }] });
+  expect(clear(after, after.openings[0])).toEqual([3100, 0]);
+});
+
+test('a split goes beside an opening, and a join with a reversed wall keeps its swing', () => {
+  const floor = floorOf([wall(0, 0, 3000, 0), wall(6000, 0, 3000, 0)], { openings: [door('w1', 1500)] });
+  const swing = ({ walls, openings: [opening] }) => swingsOf(walls.find(({ id }) => id === opening.wallId), opening)[0].slice(0, 2);
+  expect(swing(gated(floor, splitWall(floor, floor.walls[1], pointAlong(floor.walls[1], 1400))))).toEqual(swing(floor));
+  expect(swing(gated(floor, joinWalls(floor, floor.walls[0])))).toEqual(swing(floor));
+});
+
+test('an opening that came in misfitting blocks nothing', () => {
+  const floor = floorOf(twoRooms(), { openings: [door('w0', 3000, 5000)] });
+  expect(gated(floor, moveWalls(floor, [floor.walls[1]], { x: 300, y: 0 })).openings).toEqual(floor.openings);
+  expect(gated(floor, withOpening(floor, { ...floor.openings[0], side: 'left' })).openings[0].side).toBe('left');
+});
