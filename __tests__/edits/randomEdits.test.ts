@@ -71,7 +71,7 @@ test('1,000 random edits keep the plan sound, and 200 Undos and Redos restore it
   const { store, context } = opened(floorOf(twoRooms()));
   const step = fc.tuple(fc.nat(14), fc.nat(1000), fc.integer({ min: 1, max: 99 }), fc.integer({ min: -1500, max: 1500 }), fc.integer({ min: -1500, max: 1500 }));
   const history = [context().floor];
-  for (const choice of fc.sample(step, { seed: Number(process.env.SEED ?? 3), numRuns: 1000, unbiased: true })) {
+  for (const choice of fc.sample(step, { seed: 3, numRuns: 1000, unbiased: true })) {
     store.dispatch(applyOutcome(randomOutcome(context(), choice)));
     const { floor } = context();
     expect(marksWith('select', context()).every((mark) => !mark.at || Number.isFinite(mark.at.x + mark.at.y))).toBe(true);
