@@ -113,6 +113,18 @@ test('a dragged sofa turns to a wall, shows its gaps on the way, and is marked i
   await expect(page.getByTestId('fit-summary')).toContainText('Sofa runs into another piece');
 });
 
+test('a card pulled sideways follows the finger, and is dropped only on the plan', async ({ page }) => {
+  await openFurnished(page, LOUNGE);
+  await tapButton(page, 'Furniture');
+  const card = await middleOf(button(page, 'Sofa'));
+  const aside = { x: card.x - 60, y: card.y };
+  await drag(page, [card, aside, await onScreen(page, 2000, 1500), card]);
+  await expect(button(page, 'Undo')).toBeDisabled();
+
+  await drag(page, [card, aside, await onScreen(page, 400, 1500)]);
+  await expect(field(page, 'angle')).toHaveValue('270°');
+});
+
 test('a card is dragged from the catalog to a wall, in one undo step @phone', async ({ page }) => {
   await openFurnished(page, LOUNGE);
   await tapButton(page, 'Furniture');

@@ -99,6 +99,10 @@ describe('adding', () => {
     expect(outcome).toMatchObject({ tool: 'select', selection: selected(after.furniture[0]) });
   });
 
+  test('an L goes into the corner that suits it', () => {
+    expect(gapsIn(tapped(room(4000, 3000), 'l-kitchen'))).toMatchObject({ back: 0, left: 0 });
+  });
+
   test('a table, or anything on an empty plan, goes in the middle', () => {
     expect(tapped(room(4000, 3000), 'dining-table').furniture[0]).toMatchObject({ x: 2000, y: 1500 });
     expect(tapped(EMPTY, 'sofa').furniture[0]).toMatchObject({ x: 2000, y: 1500, rotation: 0 });

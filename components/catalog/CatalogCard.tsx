@@ -1,6 +1,6 @@
 /** A piece in the catalog: its symbol, name and size. */
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PiecePicture } from '@/components/furniture/PiecePicture';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +14,11 @@ import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { libraryActions } from '@/store/librarySlice';
 
+const PICTURE_HEIGHT = 60;
+const FRAME_HEIGHT = 28;
+/** Two lines of name and one of size. */
+const WORDS_HEIGHT = 50;
+
 interface CatalogCardProps {
   listing: Listing;
   pictureWidth: number;
@@ -26,16 +31,18 @@ interface CatalogCardProps {
 /** Plain pressables, because a search swaps a screenful of cards on every key. */
 export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): ReactElement {
   const { listing, pictureWidth, isCarried, onPlace, onTouch, onEdit } = props;
-  const { key, name, template, presets, presetName } = listing;
+  const { key, name, template, presetName } = listing;
   const palette = usePalette();
   const { units } = useSettings();
   const dispatch = useAppDispatch();
   const isFavourite = useAppSelector(({ library }) => library.favourites.includes(key));
+  // One height for all: the list keeps a recycled row's old height, and rows would overlap after a search.
+  const height = PICTURE_HEIGHT + FRAME_HEIGHT + WORDS_HEIGHT * Math.min(useWindowDimensions().fontScale, 1.6);
   const size = footprintLabel(template, units);
   const ground = isCarried ? { backgroundColor: palette.accentTint, borderColor: palette.accent } : { backgroundColor: palette.inset };
 
   return (
-    <View style={styles.cell} onTouchStart={() => onTouch(listing)} onPointerDown={() => onTouch(listing)}>
+    <View style={[styles.cell, { height }]} onTouchStart={() => onTouch(listing)} onPointerDown={() => onTouch(listing)}>
       <Pressable
         role="button"
         aria-label={name}
@@ -44,12 +51,12 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
         onPress={() => onPlace(listing)}
         style={({ pressed }) => [styles.card, ground, pressed && styles.pressed]}
       >
-        <PiecePicture shape={template} width={pictureWidth} height={60} />
+        <PiecePicture shape={template} width={pictureWidth} height={PICTURE_HEIGHT} />
         <Text variant="caption" numberOfLines={2} style={styles.words}>
           {presetName ? `${name}, ${presetName}` : name}
         </Text>
-        <Text variant="tiny" tone="muted" style={styles.words}>
-          {presets.length > 1 && !presetName ? `${size}\n${presets.length} sizes` : size}
+        <Text variant="tiny" tone="muted" numberOfLines={1} style={styles.words}>
+          {size}
         </Text>
       </Pressable>
       <Pressable
@@ -80,10 +87,9 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
     padding: SPACE.xs,
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.sm,
     borderRadius: RADIUS.md,
     borderWidth: 2,
     borderColor: 'transparent',

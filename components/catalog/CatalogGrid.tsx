@@ -43,7 +43,7 @@ export function CatalogGrid({ listings, subject, header, empty, onEdit }: Catalo
             ref={list}
             data={listings}
             numColumns={columns}
-            drawDistance={120}
+            drawDistance={80}
             keyExtractor={({ key }) => key}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

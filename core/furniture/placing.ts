@@ -12,9 +12,10 @@ import { wallsNear } from '@/core/plan/wallBodies';
 import { freeSpaceOf } from './clearance';
 import { collisionOf } from './collisions';
 import { anyOverlap } from './convex';
-import { pieceBox, pieceSolids } from './footprint';
+import { pieceBody, pieceBox, pieceSolids } from './footprint';
 import { levelOf } from './obstacles';
 import { backsOntoWalls, backTowards, restingPlace } from './snapping';
+import { symbolOf } from './symbols';
 
 const STEPS_ALONG_WALL = 6;
 const RINGS = 7;
@@ -42,16 +43,18 @@ function blocksOpening(floor: Floor, piece: FurnitureItem): boolean {
   );
 }
 
-/** Back to each wall, longest first, from its middle outwards. */
+/** Back to each wall, longest first, from its middle outwards. An L starts in the corner that it suits. */
 function* alongWalls(floor: Floor, room: Room, piece: FurnitureItem): Generator<FurnitureItem> {
   const sides = sidesOf(room).filter((side) => curveLength(side) >= piece.width);
+  const order = Array.from({ length: 2 * STEPS_ALONG_WALL + 1 }, (_, i) => (i % 2 ? 1 : -1) * Math.ceil(i / 2));
+  if (symbolOf(piece).legs) order.unshift(piece.mirrored ? STEPS_ALONG_WALL : -STEPS_ALONG_WALL);
   for (const side of sides.sort((a, b) => Math.round(curveLength(b) - curveLength(a)))) {
     const step = (curveLength(side) - piece.width) / 2 / STEPS_ALONG_WALL;
-    for (let i = 0; i <= 2 * STEPS_ALONG_WALL; i++) {
-      const along = curveLength(side) / 2 + (i % 2 ? 1 : -1) * Math.ceil(i / 2) * step;
+    for (const steps of order) {
+      const along = curveLength(side) / 2 + steps * step;
       const rotation = backTowards(leftOf(tangentAlong(side, along)));
       const wanted = { ...piece, ...roundPoint(pointAlong(side, along, -piece.depth / 2)), rotation };
-      yield restingPlace(floor, wanted, { reach: i ? Math.max(step, 5) : 5 }).piece;
+      yield restingPlace(floor, wanted, { reach: steps ? Math.max(step, 5) : 5 }).piece;
     }
   }
 }
@@ -77,7 +80,9 @@ export function placedInView(floor: Floor, piece: FurnitureItem, view: Box, chos
   ]);
   const open = around(piece, seen);
   const whole = around(piece, bounds);
-  const inRoom = (spot: FurnitureItem): boolean => !room || roomHolds(room, spot);
+  // The middle of an L can be in the room while its legs wrap round the outside.
+  const inRoom = (spot: FurnitureItem): boolean =>
+    !room || (roomHolds(room, spot) && pieceBody(spot).every((part) => roomHolds(room, boxCentre(boxOf(part)))));
 
   const best = (spots: Iterable<FurnitureItem>, area: Box): FurnitureItem | null => {
     let cramped: FurnitureItem | null = null;
