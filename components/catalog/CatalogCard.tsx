@@ -83,7 +83,7 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, padding: SPACE.xs },
+  cell: { padding: SPACE.xs },
   card: {
     flexGrow: 1,
     alignItems: 'center',

@@ -13,6 +13,7 @@ import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { CATALOG } from '@/core/furniture/catalog';
 import { counted } from '@/core/furniture/inventory';
 import { allListings, filterListings, type ListingFilter } from '@/core/furniture/listing';
+import { searchCatalog } from '@/core/furniture/search';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
@@ -24,6 +25,7 @@ import { ShelfChips } from './ShelfChips';
 const FREE_COUNT = CATALOG.filter(({ packId }) => packId === 'base').length;
 const ANY_SIZE = { mostWidth: null, mostDepth: null } as const;
 const NEW_PIECE = 'new';
+const WARM_UP_MS = 100;
 
 /** Placing a piece closes the panel, and someone fitting a kitchen wants the same shelf next time. */
 let lastShelf = 'all';
@@ -51,6 +53,12 @@ export function CatalogPanel(): ReactElement {
   useEffect(() => {
     lastShelf = filter.shelf;
   }, [filter.shelf]);
+
+  // A first search builds the index, which would otherwise hold up the first key.
+  useEffect(() => {
+    const timer = setTimeout(() => searchCatalog('a', everything), WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, [everything]);
 
   const narrow = useCallback((change: Partial<ListingFilter>): void => setFilter((old) => ({ ...old, ...change })), []);
   const handleShelf = useCallback((shelf: string): void => narrow({ shelf, query: '' }), [narrow]);
