@@ -32,7 +32,6 @@ function cornersOf({ start, end }: Wall): { label: string; corner: number }[] {
 export function OpeningInspector({ floor, selection }: InspectorProps): ReactElement | null {
   const { edit } = useEdit();
   const isPlacing = useAppSelector(({ editor }) => editor.tool === 'opening');
-  const widthFocusKey = useFocusKey('width');
   const cornerFocusKeys = [useFocusKey(CLEARANCE_FIELDS[0]), useFocusKey(CLEARANCE_FIELDS[1])];
   const hung = openingIn(floor, selection);
   if (!hung) return null;
@@ -50,7 +49,6 @@ export function OpeningInspector({ floor, selection }: InspectorProps): ReactEle
         testID="field-width"
         valueMm={opening.width}
         range={WALL_LENGTH}
-        focusKey={widthFocusKey}
         onCommit={(mm) => change(atWidth(floor, wall, opening, mm), true)}
       />
       <FieldRow>

@@ -17,6 +17,7 @@ import { splitSelected, typedLength, wallChoice } from '@/core/tools/selectables
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useSettings } from '@/hooks/useSettings';
+import { useTypeToFocus } from '@/hooks/useTypeToFocus';
 
 import { inspectorStyles, type InspectorProps } from './inspectorParts';
 import { WallShapeFields } from './WallShapeFields';
@@ -25,6 +26,7 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
   const { edit, apply } = useEdit();
   const { units } = useSettings();
   const lengthFocusKey = useFocusKey('length');
+  useTypeToFocus('length');
   const { walls, face, movingEnd } = wallChoice(floor, selection);
   const [wall] = walls;
   if (!wall) return null;

@@ -5,16 +5,15 @@ import type { Floor, Opening, Wall } from '@/types/plan';
 
 import { openingOutline } from '../../drawing/drawWalls';
 import { boxAround, boxOf, EMPTY_BOX } from '../../geometry/box';
-import { band, curveLength, distanceTo, flatten, locate, pointAlong, tangentAlong } from '../../geometry/curve';
+import { band, curveLength, distanceTo, flatten, locate, tangentAlong } from '../../geometry/curve';
 import { encloses } from '../../geometry/polygon';
 import { lowest } from '../../geometry/spatial';
 import { dot } from '../../geometry/vector';
 import { pickById, removeById } from '../../plan/changes';
 import { rehang } from '../../plan/edits/carry';
 import { clearancesOf, settled, withOpening } from '../../plan/edits/openings';
-import { jambsOf, openingsByWall, sideSign } from '../../plan/openingShape';
+import { jambsOf, openingsByWall } from '../../plan/openingShape';
 import { wallsById, wallsNear } from '../../plan/wallBodies';
-import { lengthLabel } from '../../units/format';
 import { gridStep, roundToStep, TOUCH_PX } from '../snap';
 import type { Grip, Mark, Selectable, ToolContext } from '../types';
 import { lengthTag, wallUnder } from './wallSelection';
@@ -25,7 +24,7 @@ export const CLEARANCE_FIELDS = ['from-start', 'from-end'] as const;
 const SYMBOL_REACH_MM = 2000;
 const CENTRE_SNAP_PX = 8;
 /** Far enough off the wall that a tap on the wall still places the next opening. */
-const TAG_OFFSET_PX = 36;
+const TAG_OFFSET_PX = 16;
 
 interface Hung {
   wall: Wall;
@@ -88,17 +87,9 @@ export const openingSelectable: Selectable = {
   grips(selection, { floor, settings, mmPerPx }) {
     const hung = openingIn(floor, selection);
     if (!hung) return [];
-    const { wall, opening } = hung;
-    const behind = -sideSign(opening) * (wall.thickness / 2 + TAG_OFFSET_PX * mmPerPx);
-    const distances = clearancesOf(floor, wall, opening).map(({ stretch, length }, i): Grip => ({
-      mark: { ...lengthTag(stretch, settings.units, mmPerPx, TAG_OFFSET_PX), text: lengthLabel(length, settings.units) },
-      tap: () => ({ focus: CLEARANCE_FIELDS[i] }),
-    }));
-    const width: Grip = {
-      mark: { kind: 'tag', at: pointAlong(wall, opening.offsetAlongWall, behind), text: lengthLabel(opening.width, settings.units), tone: 'accent' },
-      tap: () => ({ focus: 'width' }),
-    };
-    return [width, ...distances];
+    return clearancesOf(floor, hung.wall, hung.opening).flatMap(({ stretch, length }, i): Grip[] =>
+      length > 0 ? [{ mark: lengthTag(stretch, settings.units, TAG_OFFSET_PX * mmPerPx), tap: () => ({ focus: CLEARANCE_FIELDS[i] }) }] : [],
+    );
   },
 
   drag(selection, from, context) {

@@ -4,7 +4,7 @@ import type { Wall } from '@/types/plan';
 
 import { boxHasPoint, joinAll } from '../../geometry/box';
 import { curveBox, curveLength, distanceTo, flatten, pointAlong, tangentAlong } from '../../geometry/curve';
-import { headingOf, scale } from '../../geometry/vector';
+import { distance, headingOf, scale } from '../../geometry/vector';
 import { pickById } from '../../plan/changes';
 import { sideOfFace } from '../../plan/edits/bendWall';
 import { ENDS, type End } from '../../plan/edits/contacts';
@@ -12,6 +12,7 @@ import { moveWalls } from '../../plan/edits/moveWalls';
 import { deleteWalls } from '../../plan/edits/splitJoin';
 import type { Face } from '../../plan/faces';
 import { wallBody, wallBox, wallsNear } from '../../plan/wallBodies';
+import { markFrame } from '../marks';
 import { TOUCH_PX } from '../snap';
 import type { Grip, Mark, Selectable, ToolContext } from '../types';
 import { bendDrag, cornerDrag, sidewaysDrag } from './wallDrags';
@@ -19,24 +20,23 @@ import { lengthTag, wallChoice, wallUnder } from './wallSelection';
 
 /** On a shorter wall, handles would leave nothing to drag it by. They come back on zooming in. */
 const SHORTEST_WITH_HANDLES_PX = 4 * TOUCH_PX;
-/** A shorter face has no room for the arrow beside its length, so both stand further out. */
-const SHORTEST_WITH_ARROW_PX = 220;
+/** A shorter face has no room for the arrow beside its length, so the arrow stands behind it. */
+const SHORTEST_WITH_ARROW_PX = 130;
 /** The bend handle stands off the wall, so that the wall can still be dragged by its middle. */
 const BEND_OFFSET_PX = 34;
 
 function faceGrips(selection: Selection, face: Face, movingEnd: End, { settings, mmPerPx }: ToolContext): Grip[] {
   const length = curveLength(face);
   const isShort = length < SHORTEST_WITH_ARROW_PX * mmPerPx;
-  const fromEnd = isShort ? length / 2 : 44 * mmPerPx;
+  const fromEnd = isShort ? length / 2 : Math.min(44 * mmPerPx, length / 6);
   const along = movingEnd === 'end' ? length - fromEnd : fromEnd;
   const heading = headingOf(scale(tangentAlong(face, along), movingEnd === 'end' ? 1 : -1));
+  const tag = lengthTag(face, settings.units);
+  const behindTag = 2 * distance(tag.at, markFrame(tag, mmPerPx).centre) + 14 * mmPerPx;
   return [
+    { mark: tag, tap: () => ({ focus: 'length' }) },
     {
-      mark: lengthTag(face, settings.units, mmPerPx, length < SHORTEST_WITH_HANDLES_PX * mmPerPx ? 40 : undefined),
-      tap: () => ({ focus: 'length' }),
-    },
-    {
-      mark: { kind: 'handle', shape: 'arrow', heading, at: pointAlong(face, along, -(isShort ? 88 : 26) * mmPerPx) },
+      mark: { kind: 'handle', shape: 'arrow', heading, at: pointAlong(face, along, isShort ? -behindTag : -26 * mmPerPx) },
       tap: () => ({ selection: { ...selection, flipped: !selection.flipped } }),
     },
   ];

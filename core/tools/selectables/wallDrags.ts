@@ -3,7 +3,7 @@ import type { Selection } from '@/types/editor';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { bulgeTowards, curveLength, curveMiddle, distanceTo, pointAlong } from '../../geometry/curve';
+import { bulgeTowards, curveLength, curveMiddle, distanceTo, partOf, pointAlong } from '../../geometry/curve';
 import { lowest } from '../../geometry/spatial';
 import { add, advance, directionOf, distance, dot, leftOf, roundPoint, scale, sub } from '../../geometry/vector';
 import { pickById } from '../../plan/changes';
@@ -41,15 +41,28 @@ export function draggedBulge(curve: Curve, from: Point, to: Point, context: Tool
   return curve.bulge + unlessBack((caught ?? roundToStep(free, gridStep(context) / 2)) - curve.bulge, free - curve.bulge);
 }
 
-/** The faces that meet a wall's face at its two ends: the lengths that a sideways drag changes. */
-function facesAcross(floor: Floor, wall: Wall, side: number): Face[] {
+/** A face that meets the dragged wall, and so changes length. */
+interface Neighbour {
+  face: Face;
+  /** Its end at the dragged wall. */
+  end: End;
+  /** Its growth for each millimetre that the wall moves to its left. */
+  rate: number;
+}
+
+function neighboursOf(floor: Floor, wall: Wall, side: number): Neighbour[] {
   const length = curveLength(wall);
-  return ENDS.flatMap((end) => {
-    const hosts = hostsOf(floor.walls, wall, end).filter((host) => !inLineAt(wall, host, wall[end]));
+  const normal = leftOf(directionOf(wall.start, wall.end));
+  return ENDS.flatMap((corner) => {
+    const hosts = hostsOf(floor.walls, wall, corner).filter((host) => !host.bulge && !inLineAt(wall, host, wall[corner]));
     const inset = Math.min(length / 2, Math.max(0, ...hosts.map(({ thickness }) => thickness)) / 2 + 20);
-    const inCorner = pointAlong(wall, end === 'start' ? inset : length - inset, side * (wall.thickness / 2 + 20));
+    const inCorner = pointAlong(wall, corner === 'start' ? inset : length - inset, side * (wall.thickness / 2 + 20));
     const host = lowest(hosts, (each) => distanceTo(each, inCorner));
-    return (host && faceNear(floor, host, inCorner)) ?? [];
+    const face = host && faceNear(floor, host, inCorner);
+    if (!face) return [];
+    const end = nearerEnd(face, inCorner);
+    const lean = dot(directionOf(face[otherEnd(end)], face[end]), normal);
+    return distance(face[end], inCorner) < 2 * (wall.thickness + inset) && Math.abs(lean) > 0.1 ? { face, end, rate: 1 / lean } : [];
   });
 }
 
@@ -64,11 +77,9 @@ export function sidewaysDrag(selection: Selection, from: Point, context: ToolCon
     return (to) => ({ floor: moveWalls(floor, walls, roundPoint(sub(snapCorner(from, to, NO_TARGETS, context).point, from))) });
   }
 
-  const side = face ? sideOfFace(wall, face) : 1;
-  const [across] = facesAcross(floor, wall, side);
-  // How the first neighbour's clear length answers to a move, so that the grid can round that length.
-  const clear = across ? curveLength(across) : 0;
-  const rate = across ? -1 / dot(directionOf(across[nearerEnd(across, wall.start)], across[otherEnd(nearerEnd(across, wall.start))]), normal) : 1;
+  const neighbours = neighboursOf(floor, wall, face ? sideOfFace(wall, face) : 1);
+  // The grid rounds the first neighbour's clear length.
+  const [clear, rate] = neighbours.length ? [curveLength(neighbours[0].face), neighbours[0].rate] : [0, 1];
   const corners = centreLineTargets(floor, (other) => walls.includes(other))
     .corners(from, GUIDE_RANGE_PX * mmPerPx)
     .map((corner) => ({ corner, offset: dot(sub(corner, wall.start), normal) }))
@@ -79,18 +90,19 @@ export function sidewaysDrag(selection: Selection, from: Point, context: ToolCon
     const near = corners.filter(({ offset }) => Math.abs(offset - free) <= GUIDE_PX * mmPerPx);
     const guide = lowest(near, ({ offset, corner }) => Math.abs(offset - free) + distance(corner, from) / 1e4);
     const by = roundPoint(scale(normal, guide?.offset ?? unlessBack((roundToStep(clear + rate * free, step) - clear) / rate, free)));
-    const moved = moveWalls(floor, walls, by);
-    const [now] = pickById(moved.walls, [wall.id]);
-    const marks: Mark[] = facesAcross(moved, now, side).map((each) => lengthTag(each, settings.units, mmPerPx));
+    const marks = neighbours.flatMap(({ face: across, end, rate: growth }): Mark[] => {
+      const [was, more] = [curveLength(across), growth * dot(by, normal)];
+      return was + more > 0 ? [lengthTag(end === 'end' ? partOf(across, 0, was + more) : partOf(across, -more, was), settings.units)] : [];
+    });
     if (guide) {
-      marks.push({ kind: 'line', points: [guide.corner, now[nearerEnd(now, guide.corner)]], tone: 'accent', dashed: true }, { kind: 'snap', at: guide.corner });
+      marks.push({ kind: 'line', points: [guide.corner, add(wall[nearerEnd(wall, guide.corner)], by)], tone: 'accent', dashed: true }, { kind: 'snap', at: guide.corner });
     }
-    return { floor: moved, marks, selection: { ...selection, near: add(selection.near ?? from, by) } };
+    return { floor: moveWalls(floor, walls, by), marks, selection: { ...selection, near: add(selection.near ?? from, by) } };
   };
 }
 
 export function cornerDrag(selection: Selection, wall: Wall, end: End, from: Point, context: ToolContext): Drag {
-  const { floor, mmPerPx, settings } = context;
+  const { floor, settings } = context;
   const origin = wall[end];
   const members = wallsAtCorner(floor, wall, end);
   const farEnds = members.map((member) => member[otherEnd(nearerEnd(member, origin))]);
@@ -111,7 +123,7 @@ export function cornerDrag(selection: Selection, wall: Wall, end: End, from: Poi
     const { point, marks } = members.length > 1 || wall.bulge ? snapCorner(origin, at, withCorners(others, farEnds), context) : snapEnd(at);
     const moved = moveCorner(floor, wall, end, point);
     const neighbours = pickById(moved.walls, members.filter((member) => member !== wall).map(({ id }) => id));
-    const tags = neighbours.flatMap((each) => faceNear(moved, each, curveMiddle(each)) ?? []).map((each) => lengthTag(each, settings.units, mmPerPx));
+    const tags = neighbours.flatMap((each) => faceNear(moved, each, curveMiddle(each)) ?? []).map((each) => lengthTag(each, settings.units));
     return { floor: moved, marks: [...marks, ...tags], selection: followingFace(selection, wall, moved) };
   };
 }

@@ -6,10 +6,10 @@ import type { Units } from '@/types/settings';
 
 import { roomCentre } from '../../drawing/annotations';
 import { boxAround } from '../../geometry/box';
-import { curveLength, curveMiddle, distanceTo, locate, pointAlong } from '../../geometry/curve';
+import { curveLength, curveMiddle, distanceTo, locate, pointAlong, tangentAlong } from '../../geometry/curve';
 import { memoByPair } from '../../geometry/memo';
 import { lowest } from '../../geometry/spatial';
-import { clamp } from '../../geometry/vector';
+import { clamp, leftOf, scale } from '../../geometry/vector';
 import { roomArea } from '../../plan/areas';
 import { pickById } from '../../plan/changes';
 import { otherEnd, type End } from '../../plan/edits/contacts';
@@ -47,15 +47,12 @@ export const wallUnder = (floor: Floor, at: Point, reach: number): Wall | null =
     (wall) => Math.max(0, distanceTo(wall, at) - wall.thickness / 2) + distanceTo(wall, at) / 1000,
   );
 
-const TAG_INSET_PX = 17;
-
-/** A face's length, over the place where the plan writes it. */
-export const lengthTag = (face: Curve, units: Units, mmPerPx: number, insetPx = TAG_INSET_PX): Extract<Mark, { kind: 'tag' }> => ({
-  kind: 'tag',
-  at: pointAlong(face, curveLength(face) / 2, -insetPx * mmPerPx),
-  text: lengthLabel(faceLength(face), units),
-  tone: 'accent',
-});
+/** A face's length, over the place where the plan writes it, or `offMm` further from the wall. */
+export function lengthTag(face: Curve, units: Units, offMm = 0): Extract<Mark, { kind: 'tag' }> {
+  const middle = curveLength(face) / 2;
+  const away = scale(leftOf(tangentAlong(face, middle)), -1);
+  return { kind: 'tag', at: pointAlong(face, middle, -offMm), away, text: lengthLabel(faceLength(face), units), tone: 'accent' };
+}
 
 function sizeText(floor: Floor, room: Room, units: Units): string {
   const sides = rectangleSides(room);
