@@ -74,7 +74,8 @@ export function clearancesOf(floor: Floor, wall: Wall, opening: Opening): [Clear
     partOf(wall, 0, curveLength(wall), left);
   const [first, second] = jambsOf(opening).map((along) => locate(face, pointAlong(wall, along, left)).along);
   const stretches: [number, number][] = first < second ? [[0, first], [second, curveLength(face)]] : [[first, curveLength(face)], [0, second]];
-  const [before, after] = stretches.map(([from, to]) => ({ stretch: partOf(face, from, to), length: roundMm(to - from) }));
+  // Each place is rounded, so that the two distances and an odd width add up to the face.
+  const [before, after] = stretches.map(([from, to]) => ({ stretch: partOf(face, from, to), length: roundMm(to) - roundMm(from) }));
   return [before, after];
 }
 

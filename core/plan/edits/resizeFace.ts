@@ -4,17 +4,18 @@ import type { Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
 import { boxAround } from '../../geometry/box';
-import { curveLength } from '../../geometry/curve';
+import { curveLength, curveMiddle, distanceTo } from '../../geometry/curve';
 import { lowest } from '../../geometry/spatial';
 import { add, advance, directionOf, distance, dot, roundMm, roundPoint, scale } from '../../geometry/vector';
 import { changesBetween } from '../changes';
 import { faceLength, facesOf, roomFaces, type Face } from '../faces';
 import { withFreshRooms, wholeMillimetres } from '../gate';
-import { refuse, type Refusal } from '../refusal';
+import { isRefusal, refuse, type Refusal } from '../refusal';
 import { rectangleSides, sidesOf } from '../roomShape';
 import { wallsNear } from '../wallBodies';
+import { bendWall } from './bendWall';
 import { nearerEnd, otherEnd, type End } from './contacts';
-import { defaultMovingEnd, faceEnd } from './faceEnds';
+import { defaultMovingEnd, faceEnd, type FaceEnd } from './faceEnds';
 import { moveCorner, moveWalls } from './moveWalls';
 import { shiftContents } from './resize/contents';
 import { relayWalls } from './resize/relay';
@@ -37,18 +38,18 @@ const SAME_SIDE_MM = 3;
 const CORNER_DRIFT_MM = 200;
 /** Whole-millimetre corners make a slanted length jump about, so the places around the ideal one are tried too. */
 const NUDGES = [[1, 0], [-1, 0], [0, 1], [0, -1], [1, 1], [-1, -1], [1, -1], [-1, 1]].map(([x, y]) => ({ x, y }));
+const WIDER_NUDGES = NUDGES.map((nudge) => scale(nudge, 2));
 
 /** Ways to move the end, best first. Where the other rooms can't be kept whole, they give up space as in a drag. */
-function methodsFor(floor: Floor, face: Face, which: End): Method[] {
-  const at = faceEnd(floor, face, which);
-  if (!at) return [];
+function* methodsFor(floor: Floor, face: Face, which: End, at: FaceEnd): Generator<Method> {
   const byCorner: Method = (by) => moveCorner(floor, at.wall, at.end, add(at.wall[at.end], by));
-  const movement = at.kind === 'free' || at.kind === 'joint' ? null : whatMoves(floor, face, which);
-  if (!movement) return [byCorner];
-  return [
-    (by) => ({ ...relayWalls(floor, movement, by), ...shiftContents(floor, movement, by) }),
-    (by) => moveWalls(floor, movement.endWalls, by),
-  ];
+  const isUnclosed = at.kind === 'free' || at.kind === 'joint';
+  if (isUnclosed) yield byCorner;
+  const movement = whatMoves(floor, face, which);
+  if (movement) {
+    yield (by) => ({ ...relayWalls(floor, movement, by), ...shiftContents(floor, movement, by) });
+    yield (by) => moveWalls(floor, movement.endWalls, by);
+  } else if (!isUnclosed) yield byCorner;
 }
 
 /** The face that starts from the same fixed corner and runs the same way. */
@@ -87,6 +88,13 @@ function nudgeCorner(floor: Floor, corner: Point, by: Point): Floor {
   return wall ? moveCorner(floor, wall, nearerEnd(wall, corner), add(endOf(wall), by)) : floor;
 }
 
+/** Changes the rise of the arc behind a face by a millimetre or two. */
+function deepened(floor: Floor, face: Face, by: number): Floor {
+  const middle = curveMiddle(face);
+  const wall = lowest(floor.walls.filter(({ bulge }) => bulge), (each) => distanceTo(each, middle));
+  return wall ? bendWall(floor, wall, wall.bulge + by) : floor;
+}
+
 function solve(floor: Floor, face: Face, length: number, moving: End, method: Method): Resized | null {
   const fixed = otherEnd(moving);
   const heading = directionOf(face[fixed], face[moving]);
@@ -113,9 +121,11 @@ function solve(floor: Floor, face: Face, length: number, moving: End, method: Me
   const { floor: rough, face: roughFace } = near;
   const tries = [
     () => near,
-    ...NUDGES.map((nudge) => () => measure(method(add(by, nudge)))),
-    ...NUDGES.map((nudge) => () => measure(nudgeCorner(rough, roughFace[moving], nudge))),
-    ...NUDGES.map((nudge) => () => measure(nudgeCorner(rough, roughFace[moving], scale(nudge, 2)))),
+    ...[NUDGES, WIDER_NUDGES].flatMap((nudges) => [
+      ...nudges.map((nudge) => () => measure(method(add(by, nudge)))),
+      ...nudges.map((nudge) => () => measure(nudgeCorner(rough, roughFace[moving], nudge))),
+      ...(face.bulge ? nudges : []).map(({ x, y }) => () => measure(deepened(method(roundPoint(advance(by, heading, x))), roughFace, y))),
+    ]),
   ];
   for (const next of tries) {
     const attempt = next();
@@ -129,13 +139,13 @@ export function resizeFace(floor: Floor, face: Face, lengthMm: number, movingEnd
   const length = roundMm(lengthMm);
   if (length === faceLength(face)) return { floor, face, changed: [] };
   if (!(length >= WALL_LENGTH.min && length <= WALL_LENGTH.max)) return refuse('A wall must be between 10 mm and 100 m long');
-  const methods = methodsFor(floor, face, movingEnd);
-  if (!methods.length) return refuse('This is the end of a wall. Change that wall’s thickness instead');
-  for (const method of methods) {
+  const at = faceEnd(floor, face, movingEnd);
+  if (!at) return refuse('This is the end of a wall. Change that wall’s thickness instead');
+  for (const method of methodsFor(floor, face, movingEnd, at)) {
     const resized = solve(floor, face, length, movingEnd, method);
     if (resized) return resized;
   }
-  return refuse('Other walls are in the way of that length. Try moving the other end');
+  return refuse('Other walls are in the way of that length');
 }
 
 /** Sets a rectangular room's or zone's clear width or depth. */
@@ -143,5 +153,9 @@ export function resizeRoom(floor: Floor, room: Room, dimension: 'width' | 'depth
   const side = rectangleSides(room)?.[dimension];
   if (!side) return refuse('Only a rectangular room has a width and a depth');
   const face = { ...side, room };
-  return room.kind === 'zone' ? { floor: resizeZone(floor, room, side, lengthMm), face, changed: [] } : resizeFace(floor, face, lengthMm);
+  if (room.kind === 'zone') return { floor: resizeZone(floor, room, side, lengthMm), face, changed: [] };
+  // A room shows no arrow to swap, so the other end is tried unasked.
+  const usual = defaultMovingEnd(floor, face);
+  const resized = resizeFace(floor, face, lengthMm, usual);
+  return isRefusal(resized) ? resizeFace(floor, face, lengthMm, otherEnd(usual)) : resized;
 }
