@@ -13,7 +13,15 @@ async function type(page, name, text) {
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await openFloor(page, { name: 'Room', walls: wallLoop([[-50, -50], [4050, -50], [4050, 3050], [-50, 3050]]) });
+  await openFloor(page, {
+    name: 'Room',
+    walls: wallLoop([
+      [-50, -50],
+      [4050, -50],
+      [4050, 3050],
+      [-50, 3050],
+    ]),
+  });
 });
 
 test('a door and a window take four taps, and leave the room closed @phone', async ({ page }) => {
@@ -35,7 +43,10 @@ test('a door drags along, takes typed sizes, and stays put when its wall grows',
   await tapButton(page, 'Opening');
   await tapAt(page, [1000, -50]);
   await tapButton(page, 'Fit');
-  await swipe(page, [[1000, -50], [3900, 0]]);
+  await swipe(page, [
+    [1000, -50],
+    [3900, 0],
+  ]);
   await expect(field(page, 'from-right')).toHaveValue('0.00 m');
   await type(page, 'from-left', '0.35');
   await type(page, 'width', '0.813');

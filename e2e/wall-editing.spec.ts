@@ -4,7 +4,13 @@ import { expectAreas, onScreen, swipe, tapAt } from './support/canvas';
 import { openFloor, wallLoop } from './support/plans';
 import { button, drag, goToTab, sendTouch, tap, tapButton, typeOnKeypad } from './support/touch';
 
-const box = (width, depth) => wallLoop([[-50, -50], [width + 50, -50], [width + 50, depth + 50], [-50, depth + 50]]);
+const box = (width, depth) =>
+  wallLoop([
+    [-50, -50],
+    [width + 50, -50],
+    [width + 50, depth + 50],
+    [-50, depth + 50],
+  ]);
 const partition = (x, depth) => ({ start: { x, y: -50 }, end: { x, y: depth + 50 }, bulge: 0, thickness: 100 });
 const FLAT = [...box(6600, 3000), partition(4050, 3000)];
 
@@ -66,7 +72,14 @@ test('the arrow swaps the end that moves', async ({ page }) => {
 
 test('a dragged partition trades space, with live areas @phone', async ({ page }) => {
   await open(page, FLAT);
-  await swipe(page, [[4050, 800], [3050, 900]], { hold: true });
+  await swipe(
+    page,
+    [
+      [4050, 800],
+      [3050, 900],
+    ],
+    { hold: true },
+  );
   await expect(written(page, '9.00 m²')).toBeVisible();
   await sendTouch(page, 'touchEnd');
   await expectAreas(page, ['9.00 m²', '10.50 m²'], '19.50 m²');
@@ -75,7 +88,10 @@ test('a dragged partition trades space, with live areas @phone', async ({ page }
 test('a corner drags its walls, and the handle curves a wall', async ({ page }) => {
   await open(page, box(4000, 3000));
   await tapAt(page, [1000, -50]);
-  await swipe(page, [[4050, -50], [3050, -50]]);
+  await swipe(page, [
+    [4050, -50],
+    [3050, -50],
+  ]);
   await expectAreas(page, ['Room 1'], '10.49 m²');
   await tapButton(page, 'Undo');
   await tapAt(page, [1000, -50]);
@@ -114,7 +130,10 @@ test('deleting a partition merges its rooms, and a redrawn wall brings back a na
   await tapButton(page, 'Delete');
   await expectAreas(page, ['Not closed'], '0.00 m²');
   await tapButton(page, 'Wall');
-  await swipe(page, [[10050, -50], [10050, 5050]]);
+  await swipe(page, [
+    [10050, -50],
+    [10050, 5050],
+  ]);
   await expectAreas(page, ['Kitchen'], '50.00 m²');
 });
 
@@ -123,18 +142,34 @@ test('half of a split wall drags out into a bay', async ({ page }) => {
   await tapAt(page, [1200, 3050]);
   await tapButton(page, 'Split');
   await type(page, 'length', '2');
-  await swipe(page, [[3500, 3050], [3500, 2550]]);
+  await swipe(page, [
+    [3500, 3050],
+    [3500, 2550],
+  ]);
   await expectAreas(page, ['Room 1'], '10.98 m²');
 });
 
 test('a 150 mm notch is selected, typed and dragged with its room fitted @phone', async ({ page }) => {
-  await open(page, wallLoop([[-50, -50], [3900, -50], [3900, 100], [4050, 100], [4050, 3050], [-50, 3050]]));
+  await open(
+    page,
+    wallLoop([
+      [-50, -50],
+      [3900, -50],
+      [3900, 100],
+      [4050, 100],
+      [4050, 3050],
+      [-50, 3050],
+    ]),
+  );
   await tapAt(page, [3860, 60]);
   await expect(field(page, 'length')).toHaveValue('0.15 m');
   await type(page, 'length', '0.4');
   await expect(field(page, 'length')).toHaveValue('0.40 m');
   await tapButton(page, 'Undo');
-  await swipe(page, [[3890, 40], [3440, 40]]);
+  await swipe(page, [
+    [3890, 40],
+    [3440, 40],
+  ]);
   await expect(field(page, 'length')).toHaveValue('0.15 m');
   await expectAreas(page, ['Room 1'], '11.91 m²');
 });
@@ -159,18 +194,33 @@ test('focusing and leaving a length in imperial keeps its millimetres', async ({
 test('under Lock a dragged wall stays', async ({ page }) => {
   await open(page, FLAT);
   await tapButton(page, 'Lock');
-  await swipe(page, [[4050, 800], [3050, 800]]);
+  await swipe(page, [
+    [4050, 800],
+    [3050, 800],
+  ]);
   await expect(page.getByText('Layout locked').first()).toBeVisible();
   await expectAreas(page, ['12.00 m²', '7.50 m²'], '19.50 m²');
 });
 
 test('a zone’s corner drags, and its area comes out of the room', async ({ page }) => {
-  const polygon = [[1000, 1000], [3000, 1000], [3000, 3000], [1000, 3000]].map(([x, y]) => ({ x, y, bulge: 0 }));
+  const polygon = [
+    [1000, 1000],
+    [3000, 1000],
+    [3000, 3000],
+    [1000, 3000],
+  ].map(([x, y]) => ({ x, y, bulge: 0 }));
   await page.goto('/');
-  await openFloor(page, { name: 'Loft', walls: box(6000, 5000), rooms: [{ name: 'Kitchen', kind: 'zone', labelVisible: true, polygon }] });
+  await openFloor(page, {
+    name: 'Loft',
+    walls: box(6000, 5000),
+    rooms: [{ name: 'Kitchen', kind: 'zone', labelVisible: true, polygon }],
+  });
   await expectAreas(page, ['4.00 m²', '26.00 m²'], '30.00 m²');
   await tapAt(page, [2000, 1600]);
-  await swipe(page, [[3000, 3000], [4000, 3000]]);
+  await swipe(page, [
+    [3000, 3000],
+    [4000, 3000],
+  ]);
   await expectAreas(page, ['5.00 m²', '25.00 m²'], '30.00 m²');
 });
 

@@ -25,7 +25,10 @@ test('a tap near a corner places it as near as it fits, and a short wall refuses
 
 test.each([0, 700])('typed distances and widths read back, on a wall with a rise of %i', (bulge) => {
   for (const width of [800, 813]) {
-    const floor = floorOf(box(4000, 3000, 115).map((side, i) => (i ? side : { ...side, bulge })), { openings: [door('w0', 2000, width)] });
+    const floor = floorOf(
+      box(4000, 3000, 115).map((side, i) => (i ? side : { ...side, bulge })),
+      { openings: [door('w0', 2000, width)] },
+    );
     const [[top], [opening]] = [floor.walls, floor.openings];
     for (const corner of [0, 1]) {
       const moved = atClearance(floor, top, opening, corner, 333);
@@ -37,7 +40,8 @@ test.each([0, 700])('typed distances and widths read back, on a wall with a rise
 
 test('an opening that doesn’t fit is refused with the cause', () => {
   const floor = floorOf(twoRooms(), { openings: [door('w0', 1000), door('w0', 2500)] });
-  const refusalAt = (offsetAlongWall) => tryGate(floor, withOpening(floor, { ...floor.openings[0], offsetAlongWall })).refusal;
+  const refusalAt = (offsetAlongWall) =>
+    tryGate(floor, withOpening(floor, { ...floor.openings[0], offsetAlongWall })).refusal;
   expect(refusalAt(500)).toBeUndefined();
   expect(refusalAt(499)).toMatch(/50 mm of wall at each end/);
   expect(refusalAt(1600)).toBeUndefined();
@@ -54,13 +58,20 @@ test('a wall edit pushes openings along in order, until they have no place', () 
 
 test('a new wall slides a door out of its way', () => {
   const floor = floorOf(box(6600, 3000), { openings: [door('w0', 3800)] });
-  const after = gated(floor, { ...floor, walls: [...floor.walls, { ...floor.walls[0], ...wall(4050, -50, 4050, 3050), id: 'p' }] });
+  const after = gated(floor, {
+    ...floor,
+    walls: [...floor.walls, { ...floor.walls[0], ...wall(4050, -50, 4050, 3050), id: 'p' }],
+  });
   expect(clear(after, after.openings[0])).toEqual([3100, 0]);
 });
 
 test('a split goes beside an opening, and a join with a reversed wall keeps its swing', () => {
   const floor = floorOf([wall(0, 0, 3000, 0), wall(6000, 0, 3000, 0)], { openings: [door('w1', 1500)] });
-  const swing = ({ walls, openings: [opening] }) => swingsOf(walls.find(({ id }) => id === opening.wallId), opening)[0].slice(0, 2);
+  const swing = ({ walls, openings: [opening] }) =>
+    swingsOf(
+      walls.find(({ id }) => id === opening.wallId),
+      opening,
+    )[0].slice(0, 2);
   expect(swing(gated(floor, splitWall(floor, floor.walls[1], pointAlong(floor.walls[1], 1400))))).toEqual(swing(floor));
   expect(swing(gated(floor, joinWalls(floor, floor.walls[0])))).toEqual(swing(floor));
 });

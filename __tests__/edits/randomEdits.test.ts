@@ -19,14 +19,24 @@ import { applyOutcome, stepHistory } from '@/store/editThunks';
 
 import { box, floorOf, twoRooms } from './floors';
 
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 
 function opened(floor, mmPerPx = 10) {
   const store = makeStore();
   store.dispatch(editorActions.planOpened({ ...blankPlan('Flat'), floors: [floor] }));
   const context = () => {
     const state = store.getState();
-    return { floor: selectFloor(state), selection: selectSelection(state), settings: DEFAULT_SETTINGS, options: state.editor.options, draft: null, locked: false, mmPerPx };
+    return {
+      floor: selectFloor(state),
+      selection: selectSelection(state),
+      settings: DEFAULT_SETTINGS,
+      options: state.editor.options,
+      draft: null,
+      locked: false,
+      mmPerPx,
+    };
   };
   return { store, context };
 }
@@ -65,16 +75,25 @@ function randomOutcome(context, [kind, pick, share, x, y]) {
   ][kind]();
 }
 
-const outlines = ({ rooms }) => rooms.filter(({ kind }) => kind === 'enclosed').map(({ id, polygon, holes }) => ({ id, polygon, holes }));
+const outlines = ({ rooms }) =>
+  rooms.filter(({ kind }) => kind === 'enclosed').map(({ id, polygon, holes }) => ({ id, polygon, holes }));
 
 test('1,000 random edits keep the plan sound, and 200 Undos and Redos restore it exactly', () => {
   const { store, context } = opened(floorOf(twoRooms()));
-  const step = fc.tuple(fc.nat(14), fc.nat(1000), fc.integer({ min: 1, max: 99 }), fc.integer({ min: -1500, max: 1500 }), fc.integer({ min: -1500, max: 1500 }));
+  const step = fc.tuple(
+    fc.nat(14),
+    fc.nat(1000),
+    fc.integer({ min: 1, max: 99 }),
+    fc.integer({ min: -1500, max: 1500 }),
+    fc.integer({ min: -1500, max: 1500 }),
+  );
   const history = [context().floor];
   for (const choice of fc.sample(step, { seed: 3, numRuns: 1000, unbiased: true })) {
     store.dispatch(applyOutcome(randomOutcome(context(), choice)));
     const { floor } = context();
-    expect(marksWith('select', context()).every((mark) => !mark.at || Number.isFinite(mark.at.x + mark.at.y))).toBe(true);
+    expect(marksWith('select', context()).every((mark) => !mark.at || Number.isFinite(mark.at.x + mark.at.y))).toBe(
+      true,
+    );
     if (floor === history.at(-1)) continue;
     history.push(floor);
     const numbers = [
@@ -83,14 +102,29 @@ test('1,000 random edits keep the plan sound, and 200 Undos and Redos restore it
       ...floor.rooms.flatMap(({ polygon }) => polygon.flatMap(({ x, y, bulge }) => [x, y, bulge])),
     ];
     expect(numbers.filter((number) => !Number.isInteger(number))).toEqual([]);
-    expect(floor.walls.filter((wall) => curveLength(wall) < 10 || curveLength(wall) > 100_000 || wall.thickness < 20 || wall.thickness > 1000)).toEqual([]);
-    expect(floor.openings.filter((opening) => misfitOf(floor, floor.walls.find(({ id }) => id === opening.wallId), opening))).toEqual([]);
+    expect(
+      floor.walls.filter(
+        (wall) => curveLength(wall) < 10 || curveLength(wall) > 100_000 || wall.thickness < 20 || wall.thickness > 1000,
+      ),
+    ).toEqual([]);
+    expect(
+      floor.openings.filter((opening) =>
+        misfitOf(
+          floor,
+          floor.walls.find(({ id }) => id === opening.wallId),
+          opening,
+        ),
+      ),
+    ).toEqual([]);
     expect(new Set(floor.walls.map(({ id }) => id)).size).toBe(floor.walls.length);
     expect(outlines(findRooms(floor))).toEqual(outlines(floor));
   }
   expect(history.length).toBeGreaterThan(600);
 
-  for (const [direction, floors] of [['past', history.slice(-201, -1).reverse()], ['future', history.slice(-200)]]) {
+  for (const [direction, floors] of [
+    ['past', history.slice(-201, -1).reverse()],
+    ['future', history.slice(-200)],
+  ]) {
     for (const floor of floors) {
       store.dispatch(stepHistory(direction));
       expect(context().floor).toBe(floor);
@@ -103,7 +137,10 @@ test('at 2 mm a pixel, a corner dragged 30 mm does not snap back', () => {
   store.dispatch(applyOutcome(tapWith('select', { x: 1000, y: -50 }, context())));
   const corner = { x: 4050, y: -50 };
   store.dispatch(applyOutcome(dragWith('select', corner, context())(add(corner, { x: 30, y: 0 }), [])));
-  expect([context().floor.walls[0].end, context().floor.walls[1].start]).toEqual([{ x: 4080, y: -50 }, { x: 4080, y: -50 }]);
+  expect([context().floor.walls[0].end, context().floor.walls[1].start]).toEqual([
+    { x: 4080, y: -50 },
+    { x: 4080, y: -50 },
+  ]);
 });
 
 test('a dragged wall rounds the clear length beside it, and a typed length ignores the grid', () => {

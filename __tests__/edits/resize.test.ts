@@ -11,25 +11,66 @@ import { toVertices } from '@/core/geometry/polygon';
 
 import { gridFloor, wallLoop } from '../support/planDocuments';
 import { hasShared } from '../support/shared';
-import { areas, box, door, faceAt, floorOf, gated, referenceFloors, roomAt, strayEnds, tryGate, twoRooms, wall } from './floors';
+import {
+  areas,
+  box,
+  door,
+  faceAt,
+  floorOf,
+  gated,
+  referenceFloors,
+  roomAt,
+  strayEnds,
+  tryGate,
+  twoRooms,
+  wall,
+} from './floors';
 
 const typed = (floor, x, y, length, end?) => gated(floor, resizeFace(floor, faceAt(floor, x, y), length, end));
 const sized = (floor, room, dimension, length) =>
-  gated(floor, resizeRoom(floor, floor.rooms.find(({ id }) => id === room.id), dimension, length));
-const sizeOf = (room) => roomFaces(room).map(faceLength).slice(0, rectangleSides(room) ? 2 : undefined);
-const piece = (id, x, y) => ({ id, x, y, catalogKey: 'desk', width: 1000, depth: 600, height: 700, rotation: 0, legs: null });
+  gated(
+    floor,
+    resizeRoom(
+      floor,
+      floor.rooms.find(({ id }) => id === room.id),
+      dimension,
+      length,
+    ),
+  );
+const sizeOf = (room) =>
+  roomFaces(room)
+    .map(faceLength)
+    .slice(0, rectangleSides(room) ? 2 : undefined);
+const piece = (id, x, y) => ({
+  id,
+  x,
+  y,
+  catalogKey: 'desk',
+  width: 1000,
+  depth: 600,
+  height: 700,
+  rotation: 0,
+  legs: null,
+});
 
 describe('typing a length', () => {
   test('a room stays a closed rectangle and keeps its name', () => {
     const floor = floorOf(box(4000, 3000));
     const after = typed(floor, 2000, 0, 4500);
     expect(areas(after)).toEqual([13.5]);
-    expect(after.rooms[0]).toMatchObject({ id: floor.rooms[0].id, name: 'Room 1', polygon: [{ x: 0 }, { x: 4500 }, { x: 4500 }, { x: 0 }] });
+    expect(after.rooms[0]).toMatchObject({
+      id: floor.rooms[0].id,
+      name: 'Room 1',
+      polygon: [{ x: 0 }, { x: 4500 }, { x: 4500 }, { x: 0 }],
+    });
     expect(after.walls[3]).toBe(floor.walls[3]);
   });
 
   test('either end can move', () => {
-    expect(typed(floorOf(box(4000, 3000)), 2000, 0, 4500, 'start').rooms[0].polygon[0]).toMatchObject({ x: -500, y: 0 });
+    expect(typed(floorOf(box(4000, 3000)), 2000, 0, 4500, 'start').rooms[0].polygon[0]).toMatchObject({
+      x: -500,
+      y: 0,
+    });
   });
 
   test('the other room of a flat keeps its size', () => {
@@ -48,7 +89,18 @@ describe('typing a length', () => {
 
   test('rooms beyond shift with all that is in them', () => {
     const base = floorOf(twoRooms());
-    const zone = roomMaker(base.id, [])({ polygon: toVertices([{ x: 5000, y: 0 }, { x: 6600, y: 0 }, { x: 6600, y: 900 }, { x: 5000, y: 900 }]), holes: [] }, 'zone');
+    const zone = roomMaker(base.id, [])(
+      {
+        polygon: toVertices([
+          { x: 5000, y: 0 },
+          { x: 6600, y: 0 },
+          { x: 6600, y: 900 },
+          { x: 5000, y: 900 },
+        ]),
+        holes: [],
+      },
+      'zone',
+    );
     const floor = {
       ...base,
       rooms: [...base.rooms, zone],
@@ -61,11 +113,20 @@ describe('typing a length', () => {
     expect(after.furniture.map(({ x }) => x)).toEqual([1500, 6500, 8500]);
     expect(after.openings.map(({ offsetAlongWall }) => offsetAlongWall)).toEqual([1000, 8500, 1500]);
     expect([after.notes[0].points[0].x, after.measurements[0].a.x, after.measurements[0].b.x]).toEqual([8000, 0, 7000]);
-    expect(after.rooms.map(({ id, polygon }) => [id, polygon[0].x])).toEqual([[base.rooms[0].id, 0], [base.rooms[1].id, 7100], [zone.id, 8000]]);
+    expect(after.rooms.map(({ id, polygon }) => [id, polygon[0].x])).toEqual([
+      [base.rooms[0].id, 0],
+      [base.rooms[1].id, 7100],
+      [zone.id, 8000],
+    ]);
   });
 
   test('a boxed-in room reports the neighbour that had to change', () => {
-    const floor = floorOf([...box(9000, 6000), wall(2000, -50, 2000, 6050), wall(7000, -50, 7000, 6050), wall(2000, 3000, 7000, 3000)]);
+    const floor = floorOf([
+      ...box(9000, 6000),
+      wall(2000, -50, 2000, 6050),
+      wall(7000, -50, 7000, 6050),
+      wall(2000, 3000, 7000, 3000),
+    ]);
     const { changed } = resizeRoom(floor, roomAt(floor, 4000, 1000), 'width', 5500);
     expect(changed.map((room) => [room.id, sizeOf(room)])).toEqual([[roomAt(floor, 4000, 5000).id, [5500, 2950]]]);
   });
@@ -79,7 +140,10 @@ describe('typing a length', () => {
   });
 
   test('a free-standing wall reads end to end, and an open chain moves along', () => {
-    expect(typed(floorOf([wall(0, 0, 3000, 0)]), 1000, 0, 5182).walls[0]).toMatchObject({ start: { x: 0 }, end: { x: 5182 } });
+    expect(typed(floorOf([wall(0, 0, 3000, 0)]), 1000, 0, 5182).walls[0]).toMatchObject({
+      start: { x: 0 },
+      end: { x: 5182 },
+    });
     const chain = floorOf([wall(0, 0, 3000, 0), wall(3000, 0, 3000, 2000), wall(3000, 2000, 2000, 2000)]);
     expect(typed(chain, 1000, 60, 4000).walls.map(({ start }) => start.x)).toEqual([-1050, 3000, 3000]);
     expect(typed(chain, 1000, 60, 4000, 'end').walls.map(({ end }) => end.x)).toEqual([4050, 4050, 3050]);
@@ -97,15 +161,24 @@ describe('typing a length', () => {
     const floor = floorOf(twoRooms(), { openings: [door('w0', 3400)] });
     const [{ offsetAlongWall }] = typed(floor, 2000, 0, 2000, 'end').openings;
     expect(pointAlong(floor.walls[0], offsetAlongWall).x).toBe(1550);
-    expect(tryGate(floor, resizeFace(floor, faceAt(floor, 2000, 0), 800, 'end')).refusal).toMatch(/no room for the door/);
+    expect(tryGate(floor, resizeFace(floor, faceAt(floor, 2000, 0), 800, 'end')).refusal).toMatch(
+      /no room for the door/,
+    );
   });
 
   test('it reads back exactly at any thickness and angle', () => {
-    const cases = fc.tuple(fc.integer({ min: 20, max: 401 }), fc.integer({ min: 0, max: 359 }), fc.integer({ min: 600, max: 9000 }), fc.nat(3));
+    const cases = fc.tuple(
+      fc.integer({ min: 20, max: 401 }),
+      fc.integer({ min: 0, max: 359 }),
+      fc.integer({ min: 600, max: 9000 }),
+      fc.nat(3),
+    );
     fc.assert(
       fc.property(cases, ([thickness, degrees, length, side]) => {
         const turn = (point) => roundPoint(rotate(point, degrees));
-        const floor = floorOf(box(4000, 3000, thickness).map((each) => ({ ...each, start: turn(each.start), end: turn(each.end) })));
+        const floor = floorOf(
+          box(4000, 3000, thickness).map((each) => ({ ...each, start: turn(each.start), end: turn(each.end) })),
+        );
         const faces = roomFaces(floor.rooms[0]);
         const lengths = roomFaces(gated(floor, resizeFace(floor, faces[side], length)).rooms[0]).map(faceLength);
         expect(lengths).toHaveLength(4);
@@ -122,10 +195,23 @@ describe('a room beside another', () => {
   test.each(depths)('sketched %i deep takes any depth without stubs or slivers', (sketched) => {
     const y = sketched + 50;
     const longer = y >= 3060 ? [wall(4050, 3050, 4050, y)] : [];
-    const floor = floorOf([...box(4000, 3000), wall(4050, -50, 6650, -50), wall(6650, -50, 6650, y), wall(6650, y, 4050, y), ...longer]);
+    const floor = floorOf([
+      ...box(4000, 3000),
+      wall(4050, -50, 6650, -50),
+      wall(6650, -50, 6650, y),
+      wall(6650, y, 4050, y),
+      ...longer,
+    ]);
     for (const depth of depths) {
       const after = sized(floor, floor.rooms[1], 'depth', depth);
-      expect([depth, after.rooms.map(sizeOf), strayEnds(after)]).toEqual([depth, [[4000, 3000], [2500, depth]], []]);
+      expect([depth, after.rooms.map(sizeOf), strayEnds(after)]).toEqual([
+        depth,
+        [
+          [4000, 3000],
+          [2500, depth],
+        ],
+        [],
+      ]);
       expect(after.walls.length).toBeLessThanOrEqual(8);
     }
   });
@@ -133,15 +219,35 @@ describe('a room beside another', () => {
 
 /** A rectangle cut again and again by partitions, some of which stop on a face. */
 function flatFrom(cuts) {
-  const walls = wallLoop([[0, 0], [12000, 0], [12000, 9000], [0, 9000]], 240);
+  const walls = wallLoop(
+    [
+      [0, 0],
+      [12000, 0],
+      [12000, 9000],
+      [0, 9000],
+    ],
+    240,
+  );
   const cells = [[0, 0, 12000, 9000]];
   for (const [share, thickness, short] of cuts) {
     const [x1, y1, x2, y2] = cells.shift();
     const isWide = x2 - x1 > y2 - y1;
     const at = Math.round((isWide ? x1 + share * (x2 - x1) : y1 + share * (y2 - y1)) / 300) * 300;
     const inset = short ? 37 : 0;
-    walls.push(isWide ? wall(at, y1 + inset, at, y2 - inset, thickness) : wall(x1 + inset, at, x2 - inset, at, thickness));
-    cells.push(...(isWide ? [[x1, y1, at, y2], [at, y1, x2, y2]] : [[x1, y1, x2, at], [x1, at, x2, y2]]));
+    walls.push(
+      isWide ? wall(at, y1 + inset, at, y2 - inset, thickness) : wall(x1 + inset, at, x2 - inset, at, thickness),
+    );
+    cells.push(
+      ...(isWide
+        ? [
+            [x1, y1, at, y2],
+            [at, y1, x2, y2],
+          ]
+        : [
+            [x1, y1, x2, at],
+            [x1, at, x2, y2],
+          ]),
+    );
   }
   return floorOf(walls);
 }
@@ -151,27 +257,34 @@ test('in generated flats, typed sizes read back and only reported rooms change',
   const edit = fc.tuple(fc.nat(20), fc.constantFrom('width', 'depth'), fc.integer({ min: -600, max: 1500 }));
   let [edits, boxedIn, refused] = [0, 0, 0];
   fc.assert(
-    fc.property(fc.array(cut, { minLength: 1, maxLength: 7 }), fc.array(edit, { minLength: 3, maxLength: 3 }), (cuts, steps) => {
-      let floor = flatFrom(cuts);
-      for (const [pick, dimension, by] of steps) {
-        const room = floor.rooms[pick % (cuts.length + 1)];
-        if (!rectangleSides(room)) continue;
-        const length = faceLength(rectangleSides(room)[dimension]) + by;
-        const resized = resizeRoom(floor, room, dimension, length);
-        edits += 1;
-        if (resized.refusal) {
-          refused += 1;
-          continue;
+    fc.property(
+      fc.array(cut, { minLength: 1, maxLength: 7 }),
+      fc.array(edit, { minLength: 3, maxLength: 3 }),
+      (cuts, steps) => {
+        let floor = flatFrom(cuts);
+        for (const [pick, dimension, by] of steps) {
+          const room = floor.rooms[pick % (cuts.length + 1)];
+          if (!rectangleSides(room)) continue;
+          const length = faceLength(rectangleSides(room)[dimension]) + by;
+          const resized = resizeRoom(floor, room, dimension, length);
+          edits += 1;
+          if (resized.refusal) {
+            refused += 1;
+            continue;
+          }
+          const after = gated(floor, resized);
+          const kept = (rooms) =>
+            rooms
+              .slice(0, cuts.length + 1)
+              .filter(({ id }) => id !== room.id && !resized.changed.some((other) => other.id === id));
+          expect(roomFaces(after.rooms.find(({ id }) => id === room.id)).map(faceLength)).toContain(length);
+          expect(kept(after.rooms).map(sizeOf)).toEqual(kept(floor.rooms).map(sizeOf));
+          expect(strayEnds(after)).toEqual([]);
+          boxedIn += Math.sign(resized.changed.length);
+          floor = after;
         }
-        const after = gated(floor, resized);
-        const kept = (rooms) => rooms.slice(0, cuts.length + 1).filter(({ id }) => id !== room.id && !resized.changed.some((other) => other.id === id));
-        expect(roomFaces(after.rooms.find(({ id }) => id === room.id)).map(faceLength)).toContain(length);
-        expect(kept(after.rooms).map(sizeOf)).toEqual(kept(floor.rooms).map(sizeOf));
-        expect(strayEnds(after)).toEqual([]);
-        boxedIn += Math.sign(resized.changed.length);
-        floor = after;
-      }
-    }),
+      },
+    ),
     { seed: 2, numRuns: 80 },
   );
   expect(refused).toBe(0);
@@ -190,7 +303,9 @@ test('in generated flats, typed sizes read back and only reported rooms change',
           if (resized.refusal) return false;
           const after = gated(floor, resized);
           expect(roomFaces(after.rooms.find(({ id }) => id === room.id)).map(faceLength)).toContain(length);
-          expect(after.rooms.filter(({ kind }) => kind === 'enclosed').map(({ id }) => id)).toEqual(expect.arrayContaining(floor.rooms.map(({ id }) => id)));
+          expect(after.rooms.filter(({ kind }) => kind === 'enclosed').map(({ id }) => id)).toEqual(
+            expect.arrayContaining(floor.rooms.map(({ id }) => id)),
+          );
           return true;
         });
       }),

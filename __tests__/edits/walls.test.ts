@@ -13,14 +13,41 @@ import { boxAround } from '@/core/geometry/box';
 
 import { gridFloor } from '../support/planDocuments';
 import { hasShared } from '../support/shared';
-import { areas, box, door, faceAt, floorOf, gated, referenceFloors, roomAt, strayEnds, twoRooms, wall, wallAt } from './floors';
+import {
+  areas,
+  box,
+  door,
+  faceAt,
+  floorOf,
+  gated,
+  referenceFloors,
+  roomAt,
+  strayEnds,
+  twoRooms,
+  wall,
+  wallAt,
+} from './floors';
 
 const dragged = (floor, x, y, by) => gated(floor, moveWalls(floor, [wallAt(floor, x, y)], by));
-const centres = (floor) => floor.openings.map((o) => pointAlong(floor.walls.find(({ id }) => id === o.wallId), o.offsetAlongWall));
+const centres = (floor) =>
+  floor.openings.map((o) =>
+    pointAlong(
+      floor.walls.find(({ id }) => id === o.wallId),
+      o.offsetAlongWall,
+    ),
+  );
 
 function withZone(floor, x1, y1, x2, y2) {
-  const polygon = toVertices([{ x: x1, y: y1 }, { x: x2, y: y1 }, { x: x2, y: y2 }, { x: x1, y: y2 }]);
-  return gated(floor, { ...floor, rooms: [...floor.rooms, roomMaker(floor.id, floor.rooms)({ polygon, holes: [] }, 'zone')] });
+  const polygon = toVertices([
+    { x: x1, y: y1 },
+    { x: x2, y: y1 },
+    { x: x2, y: y2 },
+    { x: x1, y: y2 },
+  ]);
+  return gated(floor, {
+    ...floor,
+    rooms: [...floor.rooms, roomMaker(floor.id, floor.rooms)({ polygon, holes: [] }, 'zone')],
+  });
 }
 
 describe('dragging', () => {
@@ -58,7 +85,11 @@ describe('dragging', () => {
 
   test('a corner takes its walls, and a partition stays attached to a turned or curved wall', () => {
     const floor = floorOf(twoRooms());
-    for (const proposed of [moveCorner(floor, floor.walls[0], 'end', { x: 7000, y: -900 }), bendWall(floor, floor.walls[0], 900), bendWall(floor, floor.walls[0], -900)]) {
+    for (const proposed of [
+      moveCorner(floor, floor.walls[0], 'end', { x: 7000, y: -900 }),
+      bendWall(floor, floor.walls[0], 900),
+      bendWall(floor, floor.walls[0], -900),
+    ]) {
       const after = gated(floor, proposed);
       expect(areas(after)).toHaveLength(2);
       expect(after.walls[4].start.x).toBe(4050);
@@ -81,7 +112,9 @@ describe('curves and angles', () => {
 
   test('a typed rise and radius are those of the face', () => {
     const risen = gated(floor, setRise(floor, top, face, 500));
-    expect([risen.rooms[0].polygon.find(({ bulge }) => bulge).bulge, riseOf(risen, risen.walls[0], -1)]).toEqual([500, 500]);
+    expect([risen.rooms[0].polygon.find(({ bulge }) => bulge).bulge, riseOf(risen, risen.walls[0], -1)]).toEqual([
+      500, 500,
+    ]);
     expect(gated(risen, setRise(risen, risen.walls[0], faceAt(risen, 2000, -450), 0)).walls).toEqual(floor.walls);
     const round = gated(floor, setRadius(floor, top, face, 2500));
     expect(Math.abs(radiusOf(round.walls[0], faceAt(round, 2000, -900)) - 2500)).toBeLessThanOrEqual(1);
@@ -116,7 +149,8 @@ describe('thickness', () => {
   test.each([20, 75, 115, 240, 365])('any outer wall at %i mm leaves the rooms exactly as they were', (thickness) => {
     for (const floor of [floorOf(twoRooms()), floorOf(box(4000, 3000, 115))]) {
       expect(gated(floor, setOuterThickness(floor, thickness)).rooms).toEqual(floor.rooms);
-      for (const id of ['w0', 'w1', 'w2', 'w3']) expect(gated(floor, setThickness(floor, [id], thickness)).rooms).toEqual(floor.rooms);
+      for (const id of ['w0', 'w1', 'w2', 'w3'])
+        expect(gated(floor, setThickness(floor, [id], thickness)).rooms).toEqual(floor.rooms);
     }
   });
 
@@ -139,10 +173,14 @@ describe('thickness', () => {
   });
 
   (hasShared ? test : test.skip)('the rooms of the real reference floors keep their areas', () => {
-    const misses = referenceFloors().filter(([name]) => !name.startsWith('synthetic')).flatMap(([name, floor]) => {
-      const after = areas(gated(floor, setOuterThickness(floor, 450)));
-      return areas(floor).flatMap((area, i) => (Math.abs(area - after[i]) <= 0.011 ? [] : `${name} ${area} ${after[i]}`));
-    });
+    const misses = referenceFloors()
+      .filter(([name]) => !name.startsWith('synthetic'))
+      .flatMap(([name, floor]) => {
+        const after = areas(gated(floor, setOuterThickness(floor, 450)));
+        return areas(floor).flatMap((area, i) =>
+          Math.abs(area - after[i]) <= 0.011 ? [] : `${name} ${area} ${after[i]}`,
+        );
+      });
     expect(misses).toEqual([]);
   });
 });
@@ -150,7 +188,10 @@ describe('thickness', () => {
 describe('deleting', () => {
   test('a partition divides a room, and deleting it gives the room back', () => {
     const hall = floorOf(box(10000, 5000));
-    const divided = gated(hall, { ...hall, walls: [...hall.walls, { ...hall.walls[0], ...wall(5000, -50, 5000, 5050), id: 'p' }] });
+    const divided = gated(hall, {
+      ...hall,
+      walls: [...hall.walls, { ...hall.walls[0], ...wall(5000, -50, 5000, 5050), id: 'p' }],
+    });
     expect(areas(divided)).toEqual([24.75, 24.75]);
     expect(areas(gated(divided, deleteWalls(divided, ['p'])))).toEqual([50]);
   });
@@ -160,13 +201,20 @@ describe('deleting', () => {
     const floor = { ...plain, rooms: [{ ...plain.rooms[0], name: 'Kitchen' }] };
     const open = gated(floor, deleteWalls(floor, ['w1']));
     expect(areas(open)).toEqual([]);
-    expect(gated(open, { ...open, walls: [...open.walls, { ...floor.walls[1], id: 'again' }] }).rooms).toEqual(floor.rooms);
+    expect(gated(open, { ...open, walls: [...open.walls, { ...floor.walls[1], id: 'again' }] }).rooms).toEqual(
+      floor.rooms,
+    );
   });
 
   test('a room takes only the stretches of wall that no other room needs', () => {
     const floor = floorOf(twoRooms(), { openings: [door('w0', 1000), door('w0', 5500)] });
     const after = gated(floor, deleteRoom(floor, floor.rooms[0]));
-    expect([after.rooms, after.walls.length, strayEnds(after), centres(after)]).toEqual([[floor.rooms[1]], 4, [], [centres(floor)[1]]]);
+    expect([after.rooms, after.walls.length, strayEnds(after), centres(after)]).toEqual([
+      [floor.rooms[1]],
+      4,
+      [],
+      [centres(floor)[1]],
+    ]);
     expect(faceLength(faceAt(after, 5000, -150))).toBe(2700);
   });
 

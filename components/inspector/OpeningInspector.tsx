@@ -67,9 +67,21 @@ export function OpeningInspector({ floor, selection }: InspectorProps): ReactEle
       {(opening.kind === 'door' || opening.kind === 'stairs') && (
         <FieldRow>
           {hasHinge && (
-            <Button small tone="outlined" icon="swap-horizontal" label="Flip hinge" onPress={() => change(otherHinge(asType(opening, opening)))} />
+            <Button
+              small
+              tone="outlined"
+              icon="swap-horizontal"
+              label="Flip hinge"
+              onPress={() => change(otherHinge(asType(opening, opening)))}
+            />
           )}
-          <Button small tone="outlined" icon="swap-vertical" label="Flip side" onPress={() => change(otherSide(opening))} />
+          <Button
+            small
+            tone="outlined"
+            icon="swap-vertical"
+            label="Flip side"
+            onPress={() => change(otherSide(opening))}
+          />
         </FieldRow>
       )}
       {!isPlacing && <OpeningTypeChooser type={opening} onChange={(type) => change(asType(opening, type))} />}

@@ -25,8 +25,20 @@ interface OpeningTypeChooserProps {
 export function OpeningTypeChooser({ type: { kind, leaf }, onChange }: OpeningTypeChooserProps): ReactElement {
   return (
     <>
-      <Segmented label="Kind of opening" options={KINDS} value={kind} onChange={(chosen) => onChange({ kind: chosen, leaf })} />
-      {kind === 'door' && <Segmented label="Kind of door" options={LEAVES} value={leaf} onChange={(chosen) => onChange({ kind, leaf: chosen })} />}
+      <Segmented
+        label="Kind of opening"
+        options={KINDS}
+        value={kind}
+        onChange={(chosen) => onChange({ kind: chosen, leaf })}
+      />
+      {kind === 'door' && (
+        <Segmented
+          label="Kind of door"
+          options={LEAVES}
+          value={leaf}
+          onChange={(chosen) => onChange({ kind, leaf: chosen })}
+        />
+      )}
     </>
   );
 }

@@ -25,7 +25,18 @@ import type { Floor, Room } from '@/types/plan';
 
 import { inspectorStyles, type InspectorProps } from './inspectorParts';
 
-const COMMON_NAMES = ['Living room', 'Kitchen', 'Bedroom', 'Bathroom', 'Hall', 'Dining room', 'Office', 'WC', 'Storage', 'Balcony'];
+const COMMON_NAMES = [
+  'Living room',
+  'Kitchen',
+  'Bedroom',
+  'Bathroom',
+  'Hall',
+  'Dining room',
+  'Office',
+  'WC',
+  'Storage',
+  'Balcony',
+];
 const MAX_NAME = 60;
 
 interface RoomPartProps {
@@ -107,7 +118,13 @@ export function RoomInspector({ floor, selection: { ids } }: InspectorProps): Re
     <View style={inspectorStyles.fields}>
       <SizeFields floor={floor} room={room} />
       <Figures floor={floor} room={room} />
-      <Input label="Name" value={room.name} maxLength={MAX_NAME} selectTextOnFocus onChangeText={(name) => change({ name }, `name-${room.id}`)} />
+      <Input
+        label="Name"
+        value={room.name}
+        maxLength={MAX_NAME}
+        selectTextOnFocus
+        onChangeText={(name) => change({ name }, `name-${room.id}`)}
+      />
       <ChipRow>
         {COMMON_NAMES.map((name) => (
           <Chip key={name} label={name} selected={name === room.name} onPress={() => change({ name })} />
@@ -125,7 +142,15 @@ export function RoomInspector({ floor, selection: { ids } }: InspectorProps): Re
         />
       </View>
       {room.kind === 'zone' && zones.length > 1 && (
-        <NumberField integer label="Layer" testID="field-layer" min={1} max={zones.length} value={zones.indexOf(room) + 1} onCommit={handleLayer} />
+        <NumberField
+          integer
+          label="Layer"
+          testID="field-layer"
+          min={1}
+          max={zones.length}
+          value={zones.indexOf(room) + 1}
+          onCommit={handleLayer}
+        />
       )}
     </View>
   );

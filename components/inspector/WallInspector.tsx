@@ -74,7 +74,9 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           tone="tinted"
           label="Use for all outer walls"
           icon="scan-outline"
-          onPress={() => apply({ floor: setOuterThickness(floor, thickness), notice: 'All outer walls have this thickness' })}
+          onPress={() =>
+            apply({ floor: setOuterThickness(floor, thickness), notice: 'All outer walls have this thickness' })
+          }
         />
       )}
       {face && walls.length === 1 && (

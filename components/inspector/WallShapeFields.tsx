@@ -6,7 +6,16 @@ import { LengthField } from '@/components/length/LengthField';
 import { NumberField } from '@/components/length/NumberField';
 import { Button } from '@/components/ui/Button';
 import { MAX_COORDINATE } from '@/config/limits.config';
-import { angleOf, bendWall, radiusOf, riseOf, setAngle, setRadius, setRise, sideOfFace } from '@/core/plan/edits/bendWall';
+import {
+  angleOf,
+  bendWall,
+  radiusOf,
+  riseOf,
+  setAngle,
+  setRadius,
+  setRise,
+  sideOfFace,
+} from '@/core/plan/edits/bendWall';
 import { otherEnd, type End } from '@/core/plan/edits/contacts';
 import type { Face } from '@/core/plan/faces';
 import { isRefusal, type Refusal } from '@/core/plan/refusal';
@@ -53,7 +62,12 @@ export function WallShapeFields({ floor, selection, wall, face, movingEnd }: Wal
       </FieldRow>
       {wall.bulge !== 0 && (
         <FieldRow>
-          <Button small tone="outlined" label="Flip curve" onPress={() => reshape(bendWall(floor, wall, -wall.bulge), false)} />
+          <Button
+            small
+            tone="outlined"
+            label="Flip curve"
+            onPress={() => reshape(bendWall(floor, wall, -wall.bulge), false)}
+          />
           <Button small tone="outlined" label="Straighten" onPress={() => reshape(bendWall(floor, wall, 0), false)} />
         </FieldRow>
       )}

@@ -1,16 +1,16 @@
 /** Stretches of wall face, clear between their neighbours: what a tape measures. */
+import { boxAround, boxHolds, growBox, joinBoxes } from '@/core/geometry/box';
+import { curveBox, curveLength, curveMiddle, distanceTo, locate, partOf, pointAlong } from '@/core/geometry/curve';
+import { memoByPair } from '@/core/geometry/memo';
+import { lowest } from '@/core/geometry/spatial';
+import { clamp, roundMm } from '@/core/geometry/vector';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { boxAround, boxHolds, growBox, joinBoxes } from '../geometry/box';
-import { curveBox, curveLength, curveMiddle, distanceTo, locate, partOf, pointAlong } from '../geometry/curve';
-import { memoByPair } from '../geometry/memo';
-import { lowest } from '../geometry/spatial';
-import { clamp, roundMm } from '../geometry/vector';
 import { hostsOf, nearerEnd } from './edits/contacts';
+import { reachOf } from './rooms';
 import { roomsNear, sidesOf } from './roomShape';
 import { traceSpaces } from './spaces';
-import { reachOf } from './rooms';
 import { wallsNear } from './wallBodies';
 
 /** Room corners are rounded to whole millimetres, so a side can stand this far off its wall's true face. */
@@ -30,7 +30,9 @@ function stretchOn(side: Curve, wall: Wall): [number, number] | null {
   const [from, to] = stretch;
   if (to - from < 1) return null;
   const [first, middle, last] = [from, (from + to) / 2, to].map((along) => locate(wall, pointAlong(side, along)));
-  const isOnFace = [first, middle, last].every(({ left }) => Math.abs(left - (Math.sign(middle.left) * wall.thickness) / 2) <= ON_FACE_MM);
+  const isOnFace = [first, middle, last].every(
+    ({ left }) => Math.abs(left - (Math.sign(middle.left) * wall.thickness) / 2) <= ON_FACE_MM,
+  );
   const runsAlong = Math.abs(last.along - first.along) > (to - from) / 20;
   return isOnFace && runsAlong && middle.along > 0 && middle.along < curveLength(wall) ? stretch : null;
 }
@@ -62,7 +64,16 @@ function sidesAlong(walls: readonly Wall[], wall: Wall): Curve[] {
   for (;;) {
     const sides = traceSpaces(walls, window).flatMap((space) => sidesOf(space).filter((side) => stretchOn(side, wall)));
     if (sides.every((side) => boxHolds(growBox(window, -5), curveBox(side)))) return sides;
-    window = growBox(joinBoxes(window, reachOf(sides.flatMap((side) => wallsBehind(walls, side)), walls)), 50);
+    window = growBox(
+      joinBoxes(
+        window,
+        reachOf(
+          sides.flatMap((side) => wallsBehind(walls, side)),
+          walls,
+        ),
+      ),
+      50,
+    );
   }
 }
 

@@ -1,14 +1,14 @@
 /** The one way in for every edit, from canvas, Inspector or meter: round, check, fit openings, refresh the rooms. */
 import { MAX_COORDINATE, MAX_OBJECTS, PIECE_SIZE, WALL_LENGTH, WALL_THICKNESS } from '@/config/limits.config';
+import { joinAll } from '@/core/geometry/box';
+import { curveLength } from '@/core/geometry/curve';
+import { clockwise } from '@/core/geometry/polygon';
+import { distance, roundMm, roundPoint, wrapDegrees } from '@/core/geometry/vector';
+import { lengthLabel } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Measurement, Note, Opening, Room, Wall } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { joinAll } from '../geometry/box';
-import { curveLength } from '../geometry/curve';
-import { clockwise } from '../geometry/polygon';
-import { distance, roundMm, roundPoint, wrapDegrees } from '../geometry/vector';
-import { lengthLabel } from '../units/format';
 import { changesBetween, sameValue } from './changes';
 import { fitOpenings } from './edits/openingFit';
 import { isRefusal, refuse, type Refusal } from './refusal';
@@ -76,7 +76,12 @@ function rounded<Item extends { id: string }>(before: Item[], after: Item[], rou
   return items.length === before.length && items.every((item, i) => item === before[i]) ? before : items;
 }
 
-function rangeRefusal(what: string, values: number[], range: { min: number; max: number }, units: Units): Refusal | null {
+function rangeRefusal(
+  what: string,
+  values: number[],
+  range: { min: number; max: number },
+  units: Units,
+): Refusal | null {
   if (values.every((value) => value >= range.min && value <= range.max)) return null;
   return refuse(`${what} must be between ${lengthLabel(range.min, units)} and ${lengthLabel(range.max, units)}`);
 }
@@ -97,24 +102,52 @@ function limitRefusal(before: Floor, after: Floor, units: Units): Refusal | null
   if (!points.every(({ x, y }) => Math.abs(x) <= MAX_COORDINATE && Math.abs(y) <= MAX_COORDINATE)) {
     return refuse('That lies too far from the rest of the plan');
   }
-  if (objectCount(after) > Math.max(MAX_OBJECTS, objectCount(before))) return refuse(`A plan holds at most ${MAX_OBJECTS} objects`);
+  if (objectCount(after) > Math.max(MAX_OBJECTS, objectCount(before)))
+    return refuse(`A plan holds at most ${MAX_OBJECTS} objects`);
   return (
-    rangeRefusal('Wall length', walls.flatMap((wall) => [distance(wall.start, wall.end), curveLength(wall)]), WALL_LENGTH, units) ??
-    rangeRefusal('Wall thickness', walls.map(({ thickness }) => thickness), WALL_THICKNESS, units) ??
-    rangeRefusal('Opening width', changesBetween(before.openings, after.openings).added.map(({ width }) => width), WALL_LENGTH, units) ??
-    rangeRefusal('Furniture size', pieces.flatMap(({ width, depth, height }) => [width, depth, height]), PIECE_SIZE, units)
+    rangeRefusal(
+      'Wall length',
+      walls.flatMap((wall) => [distance(wall.start, wall.end), curveLength(wall)]),
+      WALL_LENGTH,
+      units,
+    ) ??
+    rangeRefusal(
+      'Wall thickness',
+      walls.map(({ thickness }) => thickness),
+      WALL_THICKNESS,
+      units,
+    ) ??
+    rangeRefusal(
+      'Opening width',
+      changesBetween(before.openings, after.openings).added.map(({ width }) => width),
+      WALL_LENGTH,
+      units,
+    ) ??
+    rangeRefusal(
+      'Furniture size',
+      pieces.flatMap(({ width, depth, height }) => [width, depth, height]),
+      PIECE_SIZE,
+      units,
+    )
   );
 }
 
 /** Whether two versions of a floor differ in anything that Lock protects. */
 export const layoutDiffers = (a: Floor, b: Floor): boolean =>
-  a.walls !== b.walls || a.rooms !== b.rooms || a.openings !== b.openings || a.furniture !== b.furniture || a.underlay !== b.underlay;
+  a.walls !== b.walls ||
+  a.rooms !== b.rooms ||
+  a.openings !== b.openings ||
+  a.furniture !== b.furniture ||
+  a.underlay !== b.underlay;
 
 export function withFreshRooms(before: Floor, after: Floor): Floor {
   const walls = changesBetween(before.walls, after.walls);
   const rooms = changesBetween(before.rooms, after.rooms);
   const touchedRooms = [...rooms.added, ...rooms.removed].filter(({ kind }) => kind === 'enclosed');
-  return refreshRooms(after, joinAll([reachOf([...walls.added, ...walls.removed], after.walls), ...touchedRooms.map(roomBox)]));
+  return refreshRooms(
+    after,
+    joinAll([reachOf([...walls.added, ...walls.removed], after.walls), ...touchedRooms.map(roomBox)]),
+  );
 }
 
 export function wholeMillimetres(before: Floor, proposed: Floor): Floor {

@@ -1,8 +1,8 @@
 /** The Opening tool: a tap on a wall places the chosen kind, and an opening that is there can be dragged along. */
+import { newOpening } from '@/core/plan/edits/openings';
+import { isRefusal, refuse } from '@/core/plan/refusal';
 import type { Point } from '@/types/geometry';
 
-import { newOpening } from '../plan/edits/openings';
-import { isRefusal, refuse } from '../plan/refusal';
 import { openingSelectable, placedNear } from './selectables/opening';
 import { wallUnder } from './selectables/wallSelection';
 import { TOUCH_PX } from './snap';
@@ -25,7 +25,10 @@ export const openingTool: Tool = {
     const fresh = newOpening(floor, wall, at, options.opening, settings.units);
     if (isRefusal(fresh)) return { floor: fresh };
     const opening = placedNear(floor, { wall, opening: fresh }, context, 0) ?? fresh;
-    return { floor: { ...floor, openings: [...floor.openings, opening] }, selection: { kind: 'opening', ids: [opening.id] } };
+    return {
+      floor: { ...floor, openings: [...floor.openings, opening] },
+      selection: { kind: 'opening', ids: [opening.id] },
+    };
   },
 
   drag(from, context) {

@@ -1,13 +1,13 @@
 /** Curves and turns a wall. Its rise and radius are those of a face, as a tape finds them. */
+import { arcOf, curveMiddle, locate, pointAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { distance, headingOf, rotate, roundMm, sub } from '@/core/geometry/vector';
+import { facesOf } from '@/core/plan/faces';
+import { refuse, type Refusal } from '@/core/plan/refusal';
+import { wallsById } from '@/core/plan/wallBodies';
 import type { Curve } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { arcOf, curveMiddle, locate, pointAlong } from '../../geometry/curve';
-import { lowest } from '../../geometry/spatial';
-import { distance, headingOf, rotate, roundMm, sub } from '../../geometry/vector';
-import { facesOf } from '../faces';
-import { refuse, type Refusal } from '../refusal';
-import { wallsById } from '../wallBodies';
 import { otherEnd, type End } from './contacts';
 import { moveCorner } from './moveWalls';
 import { reshapeWalls } from './reshape';
@@ -32,7 +32,7 @@ export function riseOf(floor: Floor, wall: Wall, side: number): number {
 export function setRise(floor: Floor, wall: Wall, face: Curve, riseMm: number): Floor {
   const [side, bow, wanted] = [sideOfFace(wall, face), bowOf(wall, face), roundMm(riseMm)];
   const tries: { floor: Floor; miss: number }[] = [];
-  for (let bulge = wanted; tries.length < RISE_STEPS && tries.at(-1)?.miss !== 0; ) {
+  for (let bulge = wanted; tries.length < RISE_STEPS && tries.at(-1)?.miss !== 0;) {
     const bent = bendWall(floor, wall, bow * bulge);
     const miss = wanted - riseOf(bent, wallsById(bent.walls).get(wall.id) ?? wall, side);
     tries.push({ floor: bent, miss });
@@ -62,5 +62,10 @@ export const angleOf = ({ start, end }: Wall): number => (Math.round(headingOf(s
 /** Swings one end about the other, the short way round. */
 export function setAngle(floor: Floor, wall: Wall, moving: End, degrees: number): Floor {
   const turn = degrees - headingOf(sub(wall.end, wall.start));
-  return moveCorner(floor, wall, moving, rotate(wall[moving], turn - 180 * Math.round(turn / 180), wall[otherEnd(moving)]));
+  return moveCorner(
+    floor,
+    wall,
+    moving,
+    rotate(wall[moving], turn - 180 * Math.round(turn / 180), wall[otherEnd(moving)]),
+  );
 }

@@ -1,12 +1,12 @@
 /** What goes along when walls change: their openings, and the zone corners on their faces. */
+import { boxAround, boxesTouch, growBox, joinAll } from '@/core/geometry/box';
+import { curveLength, locate, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { distance, dot, samePoint, sub } from '@/core/geometry/vector';
+import { roomBox } from '@/core/plan/roomShape';
+import { wallBox, wallsNear } from '@/core/plan/wallBodies';
 import type { Point, Vertex } from '@/types/geometry';
 import type { Opening, Room, Wall } from '@/types/plan';
 
-import { boxAround, boxesTouch, growBox, joinAll } from '../../geometry/box';
-import { curveLength, locate, partOf, pointAlong, tangentAlong } from '../../geometry/curve';
-import { distance, dot, samePoint, sub } from '../../geometry/vector';
-import { roomBox } from '../roomShape';
-import { wallBox, wallsNear } from '../wallBodies';
 import { inLineAt, isAlongside, meetingNear, TOUCH_MM } from './contacts';
 
 /** Old walls and what they became. */
@@ -17,7 +17,8 @@ const SAME_HEADING = 0.9999;
 /** Where a place along a wall is after the wall has changed, so that it stays put in the room. */
 export function alongAfter(before: Wall, after: Wall, along: number): number {
   const [was, now] = [curveLength(before), curveLength(after)];
-  if (distance(sub(after.start, before.start), sub(after.end, before.end)) < 1 && before.bulge === after.bulge) return along;
+  if (distance(sub(after.start, before.start), sub(after.end, before.end)) < 1 && before.bulge === after.bulge)
+    return along;
   const level = locate(after, pointAlong(before, along)).along;
   if (Math.abs(dot(tangentAlong(before, along), tangentAlong(after, level))) > SAME_HEADING) return level;
   if (!before.bulge && !after.bulge) {
@@ -27,13 +28,21 @@ export function alongAfter(before: Wall, after: Wall, along: number): number {
   return (along * now) / was;
 }
 
-export const otherSide = (opening: Opening): Opening => ({ ...opening, side: opening.side === 'left' ? 'right' : 'left' });
+export const otherSide = (opening: Opening): Opening => ({
+  ...opening,
+  side: opening.side === 'left' ? 'right' : 'left',
+});
 
 export const otherHinge = (opening: Opening): Opening =>
   opening.swing === 'none' ? opening : { ...opening, swing: opening.swing === 'left' ? 'right' : 'left' };
 
 /** Puts an opening on another wall, at the place level with `centre`, opening the same way as before. */
-export function rehang(opening: Opening, from: Wall, to: Wall, centre = pointAlong(from, opening.offsetAlongWall)): Opening {
+export function rehang(
+  opening: Opening,
+  from: Wall,
+  to: Wall,
+  centre = pointAlong(from, opening.offsetAlongWall),
+): Opening {
   const { along } = locate(to, centre);
   const isReversed = dot(tangentAlong(from, opening.offsetAlongWall), tangentAlong(to, along)) < 0;
   return { ...(isReversed ? otherSide(otherHinge(opening)) : opening), wallId: to.id, offsetAlongWall: along };
@@ -51,8 +60,14 @@ export function carryOpenings(openings: Opening[], changes: WallChanges): Openin
 function followedCorner(corner: Point, walls: readonly Wall[], changes: WallChanges): Point {
   const faces = wallsNear(walls, boxAround(corner, TOUCH_MM))
     .map((wall) => ({ wall, now: changes.get(wall) ?? wall, ...locate(wall, corner) }))
-    .filter(({ wall, left }) => Math.abs(Math.abs(left) - wall.thickness / 2) <= TOUCH_MM && isAlongside(wall, corner, wall.thickness))
-    .map((face) => ({ ...face, left: face.left + (Math.sign(face.left) * (face.now.thickness - face.wall.thickness)) / 2 }));
+    .filter(
+      ({ wall, left }) =>
+        Math.abs(Math.abs(left) - wall.thickness / 2) <= TOUCH_MM && isAlongside(wall, corner, wall.thickness),
+    )
+    .map((face) => ({
+      ...face,
+      left: face.left + (Math.sign(face.left) * (face.now.thickness - face.wall.thickness)) / 2,
+    }));
   const moved = faces.find(({ wall, now }) => wall !== now);
   if (!moved) return corner;
   const alone = pointAlong(moved.now, alongAfter(moved.wall, moved.now, moved.along), moved.left);

@@ -1,13 +1,12 @@
 /** How walls touch. Real walls share a corner, end on a face, stop short or overshoot, so this works from bodies. */
+import { boxAround, growBox } from '@/core/geometry/box';
+import { bulgeTowards, curveLength, locate, meetLine, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { cross, distance, dot, samePoint } from '@/core/geometry/vector';
+import { roomHolds, roomsNear } from '@/core/plan/roomShape';
+import { wallBox, wallsNear } from '@/core/plan/wallBodies';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
-
-import { boxAround, growBox } from '../../geometry/box';
-import { bulgeTowards, curveLength, locate, meetLine, pointAlong, tangentAlong } from '../../geometry/curve';
-import { lowest } from '../../geometry/spatial';
-import { cross, distance, dot, samePoint } from '../../geometry/vector';
-import { roomHolds, roomsNear } from '../roomShape';
-import { wallBox, wallsNear } from '../wallBodies';
 
 export type End = 'start' | 'end';
 
@@ -28,7 +27,8 @@ export const tangentAt = (curve: Curve, point: Point): Point => tangentAlong(cur
 export const inLineAt = (a: Curve, b: Curve, point: Point): boolean =>
   Math.abs(cross(tangentAt(a, point), tangentAt(b, point))) < IN_LINE_SINE;
 
-export const endsAt = ({ start, end }: Curve, point: Point): boolean => samePoint(start, point) || samePoint(end, point);
+export const endsAt = ({ start, end }: Curve, point: Point): boolean =>
+  samePoint(start, point) || samePoint(end, point);
 
 /** Whether a point lies level with a curve, or at most `slack` past an end. */
 export function isAlongside(curve: Curve, point: Point, slack: number): boolean {
@@ -45,7 +45,10 @@ export function restsOn(wall: Wall, end: End, host: Wall): boolean {
   const [own, hosts] = [tangentAt(wall, point), tangentAt(host, point)];
   const half = wall.thickness / 2;
   const across = host.thickness / 2 + half * Math.abs(dot(own, hosts)) + TOUCH_MM;
-  return Math.abs(locate(host, point).left) <= across && isAlongside(host, point, half * Math.abs(cross(own, hosts)) + TOUCH_MM);
+  return (
+    Math.abs(locate(host, point).left) <= across &&
+    isAlongside(host, point, half * Math.abs(cross(own, hosts)) + TOUCH_MM)
+  );
 }
 
 export const wallsAround = (walls: readonly Wall[], wall: Wall): Wall[] =>
@@ -74,7 +77,9 @@ export function crossingsOf(a: Wall, b: Wall): Point[] {
     ...ENDS.filter((end) => restsOn(b, end, a)).map((end) => b[end]),
   ];
   const reach = a.thickness + b.thickness;
-  const met = resting.map((point) => lowest([meetingNear(a, b, point) ?? point], (at) => distance(at, point), 2 * reach) ?? point);
+  const met = resting.map(
+    (point) => lowest([meetingNear(a, b, point) ?? point], (at) => distance(at, point), 2 * reach) ?? point,
+  );
   const [straight, other] = a.bulge ? [b, a] : [a, b];
   const crossed = straight.bulge ? [] : meetLine(other, straight.start, tangentAlong(straight, 0));
   const all = [...shared, ...met, ...crossed.filter((point) => isAlongside(a, point, 0) && isAlongside(b, point, 0))];
@@ -97,7 +102,8 @@ export const withEnd = (wall: Wall, end: End, point: Point): Wall =>
   end === 'start' ? withEnds(wall, point, wall.end) : withEnds(wall, wall.start, point);
 
 export const enclosedRoomAt = (floor: Floor, point: Point): Room | null =>
-  roomsNear(floor.rooms, boxAround(point, 0)).find((room) => room.kind === 'enclosed' && roomHolds(room, point)) ?? null;
+  roomsNear(floor.rooms, boxAround(point, 0)).find((room) => room.kind === 'enclosed' && roomHolds(room, point)) ??
+  null;
 
 /** The room just off a wall's face: `side` is 1 for its left and −1 for its right. */
 export const roomBeside = (floor: Floor, wall: Wall, along: number, side: number): Room | null =>

@@ -1,11 +1,11 @@
 /** What closes each end of a face, and so which end a typed length moves. */
+import { curveLength, distanceTo, locate, pointAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { distance } from '@/core/geometry/vector';
+import { wallsBehind, type Face } from '@/core/plan/faces';
+import { sidesOf } from '@/core/plan/roomShape';
 import type { Floor, Wall } from '@/types/plan';
 
-import { curveLength, distanceTo, locate, pointAlong } from '../../geometry/curve';
-import { lowest } from '../../geometry/spatial';
-import { distance } from '../../geometry/vector';
-import { wallsBehind, type Face } from '../faces';
-import { sidesOf } from '../roomShape';
 import { hostsOf, inLineAt, isAlongside, nearerEnd, otherEnd, roomBeside, TOUCH_MM, type End } from './contacts';
 
 /** In the order in which they give way. `joint` is where the wall simply runs on into another. */
@@ -40,8 +40,10 @@ export function faceEnd(floor: Floor, face: Face, which: End): FaceEnd | null {
   const hosts = hostsOf(floor.walls, wall, end);
   const past = Math.abs(locate(wall, corner).along - locate(wall, wall[end]).along);
   if (!hosts.length && past <= TOUCH_MM) return { kind: 'free', wall, end };
-  const runsOn = (host: Wall): boolean => (wall.bulge ? host.bulge !== 0 : !host.bulge && inLineAt(wall, host, wall[end]));
-  if (hosts.length && hosts.every(runsOn) && past <= (wall.bulge ? wall.thickness : wall.thickness / 8 + TOUCH_MM)) return { kind: 'joint', wall, end };
+  const runsOn = (host: Wall): boolean =>
+    wall.bulge ? host.bulge !== 0 : !host.bulge && inLineAt(wall, host, wall[end]);
+  if (hosts.length && hosts.every(runsOn) && past <= (wall.bulge ? wall.thickness : wall.thickness / 8 + TOUCH_MM))
+    return { kind: 'joint', wall, end };
   return { kind: hasRoomBeyond(floor, face, which) ? 'shared' : 'outer', wall, end };
 }
 

@@ -1,13 +1,13 @@
 /** Moves walls and corners. Their neighbours stretch, so rooms trade space. */
 import { WALL_LENGTH } from '@/config/limits.config';
+import { locate } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { add, distance, midpoint, roundPoint, samePoint, sub } from '@/core/geometry/vector';
+import { newId } from '@/core/plan/ids';
+import { wallsEndingAt } from '@/core/plan/wallBodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { locate } from '../../geometry/curve';
-import { lowest } from '../../geometry/spatial';
-import { add, distance, midpoint, roundPoint, samePoint, sub } from '../../geometry/vector';
-import { newId } from '../ids';
-import { wallsEndingAt } from '../wallBodies';
 import type { WallChanges } from './carry';
 import { ENDS, endsAt, hostsOf, inLineAt, meetingNear, nearerEnd, withEnd, withEnds, type End } from './contacts';
 import { depthIn, reshapeWalls } from './reshape';
@@ -15,18 +15,25 @@ import { depthIn, reshapeWalls } from './reshape';
 /** An end slides along its neighbour at most this many times as far as its wall moved. */
 const LONGEST_SLIDE = 4;
 
-export const shiftWall = (wall: Wall, by: Point): Wall => ({ ...wall, start: add(wall.start, by), end: add(wall.end, by) });
+export const shiftWall = (wall: Wall, by: Point): Wall => ({
+  ...wall,
+  start: add(wall.start, by),
+  end: add(wall.end, by),
+});
 
 /** Where the end of a wall that was set aside meets its neighbour again. */
 function trimmedEnd(floor: Floor, wall: Wall, end: End, offsets: WallChanges): Point {
   const [point, now] = [wall[end], offsets.get(wall) ?? wall];
   const hosts = hostsOf(floor.walls, wall, end);
   const isDragged = now.thickness === wall.thickness;
-  const guides = hosts.filter((host) => !inLineAt(wall, host, point) && !(isDragged && host.bulge && endsAt(host, point) && !offsets.has(host)));
+  const guides = hosts.filter(
+    (host) => !inLineAt(wall, host, point) && !(isDragged && host.bulge && endsAt(host, point) && !offsets.has(host)),
+  );
   const guide = lowest(guides, (host) => (offsets.has(host) ? 0 : 2) + (endsAt(host, point) ? 0 : 1));
   const meetings = guides.flatMap((host) => {
     const hostNow = offsets.get(host) ?? host;
-    const met = guide && inLineAt(guide, host, point) && meetingNear(now, hostNow, now[end], depthIn(point, host, hostNow));
+    const met =
+      guide && inLineAt(guide, host, point) && meetingNear(now, hostNow, now[end], depthIn(point, host, hostNow));
     const moved = distance(point, now[end]) + Math.abs(locate(hostNow, point).left) + wall.thickness;
     return met && distance(met, now[end]) <= LONGEST_SLIDE * moved ? met : [];
   });
@@ -51,7 +58,8 @@ function stepsFor(floor: Floor, changes: WallChanges): Wall[] {
   return [...changes].flatMap(([wall, now]) =>
     ENDS.flatMap((end) => {
       const hosts = hostsOf(floor.walls, wall, end);
-      const isPlainJoint = hosts.length > 0 && hosts.every((host) => !changes.has(host) && !host.bulge && inLineAt(wall, host, wall[end]));
+      const isPlainJoint =
+        hosts.length > 0 && hosts.every((host) => !changes.has(host) && !host.bulge && inLineAt(wall, host, wall[end]));
       const isAside = Math.abs(locate(wall, now[end]).left) >= WALL_LENGTH.min;
       return isPlainJoint && isAside && !wall.bulge ? [{ ...wall, id: newId(), start: wall[end], end: now[end] }] : [];
     }),
@@ -68,7 +76,8 @@ export function moveWalls(floor: Floor, walls: readonly Wall[], by: Point): Floo
 /** The walls that end at one end of a wall, itself included, whether or not they share the very point. */
 export function wallsAtCorner(floor: Floor, wall: Wall, end: End): Wall[] {
   const corner = wall[end];
-  const endsHere = (host: Wall): boolean => distance(host[nearerEnd(host, corner)], corner) <= Math.hypot(wall.thickness, host.thickness) / 2 + 2;
+  const endsHere = (host: Wall): boolean =>
+    distance(host[nearerEnd(host, corner)], corner) <= Math.hypot(wall.thickness, host.thickness) / 2 + 2;
   return [...new Set([...wallsEndingAt(floor.walls, corner), ...hostsOf(floor.walls, wall, end).filter(endsHere)])];
 }
 

@@ -1,16 +1,16 @@
 /** Where openings may lie on a wall, and how they slide when the wall or its neighbours change. */
 import { OPENING_END_MARGIN } from '@/config/limits.config';
+import { intersect } from '@/core/geometry/clip';
+import { band, curveLength, locate } from '@/core/geometry/curve';
+import { memoByPair } from '@/core/geometry/memo';
+import { lowest } from '@/core/geometry/spatial';
+import { clamp } from '@/core/geometry/vector';
+import { changesBetween } from '@/core/plan/changes';
+import { jambsOf, openingsByWall } from '@/core/plan/openingShape';
+import { refuse, type Refusal } from '@/core/plan/refusal';
+import { wallBody, wallsById } from '@/core/plan/wallBodies';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
-import { intersect } from '../../geometry/clip';
-import { band, curveLength, locate } from '../../geometry/curve';
-import { memoByPair } from '../../geometry/memo';
-import { lowest } from '../../geometry/spatial';
-import { clamp } from '../../geometry/vector';
-import { changesBetween } from '../changes';
-import { jambsOf, openingsByWall } from '../openingShape';
-import { refuse, type Refusal } from '../refusal';
-import { wallBody, wallsById } from '../wallBodies';
 import { TOUCH_MM, wallsAround } from './contacts';
 
 /** Two distances along a wall. */
@@ -19,11 +19,22 @@ export type Gap = [number, number];
 /** An odd width puts the jambs on half millimetres. */
 const SLACK_MM = 0.75;
 
-export const OPENING_NAMES: Record<Opening['kind'], string> = { door: 'door', window: 'window', stairs: 'staircase', other: 'opening' };
+export const OPENING_NAMES: Record<Opening['kind'], string> = {
+  door: 'door',
+  window: 'window',
+  stairs: 'staircase',
+  other: 'opening',
+};
 
 export const gapsLess = (gaps: Gap[], taken: Gap[]): Gap[] =>
   taken.reduce(
-    (left, [from, to]) => left.flatMap(([a, b]): Gap[] => [[a, Math.min(b, from)], [Math.max(a, to), b]]).filter(([a, b]) => b > a),
+    (left, [from, to]) =>
+      left
+        .flatMap(([a, b]): Gap[] => [
+          [a, Math.min(b, from)],
+          [Math.max(a, to), b],
+        ])
+        .filter(([a, b]) => b > a),
     gaps,
   );
 
@@ -65,7 +76,8 @@ export function misfitOf(floor: Floor, wall: Wall, opening: Opening): Refusal | 
   if (!holds([OPENING_END_MARGIN, curveLength(wall) - OPENING_END_MARGIN], jambs)) {
     return refuse(`${subject}: it needs ${OPENING_END_MARGIN} mm of wall at each end`);
   }
-  if (!clearGaps(floor.walls, wall).some((gap) => holds(gap, jambs))) return refuse(`${subject}: another wall is in the way`);
+  if (!clearGaps(floor.walls, wall).some((gap) => holds(gap, jambs)))
+    return refuse(`${subject}: another wall is in the way`);
   const other = othersOn(floor, opening).find((neighbour) => apart(jambsOf(neighbour), jambs) < -2 * SLACK_MM);
   return other ? refuse(`${subject}: it would overlap the ${OPENING_NAMES[other.kind]} beside it`) : null;
 }
@@ -73,13 +85,18 @@ export function misfitOf(floor: Floor, wall: Wall, opening: Opening): Refusal | 
 /** New centres for a wall's openings, in their order and as near as can be; or the opening that has no place. */
 function slide(gaps: Gap[], openings: Opening[]): Map<Opening, number> | Opening {
   const filled = new Map<Gap, Opening[]>(gaps.map((gap) => [gap, []]));
-  const room = (gap: Gap): number => gap[1] - gap[0] - (filled.get(gap) ?? []).reduce((sum, { width }) => sum + width, 0);
+  const room = (gap: Gap): number =>
+    gap[1] - gap[0] - (filled.get(gap) ?? []).reduce((sum, { width }) => sum + width, 0);
   for (const opening of openings) {
     const distanceOf = (gap: Gap): number => apart(gap, [opening.offsetAlongWall, opening.offsetAlongWall]);
     const nearest = Math.min(...gaps.map(distanceOf));
     // It never jumps past a wall into another room, but a wall across its middle leaves it either side.
     const reach = nearest > 0 ? Math.max(nearest, opening.width / 2) : 0;
-    const gap = lowest(gaps.filter((choice) => room(choice) >= opening.width - SLACK_MM), distanceOf, reach);
+    const gap = lowest(
+      gaps.filter((choice) => room(choice) >= opening.width - SLACK_MM),
+      distanceOf,
+      reach,
+    );
     if (!gap) return opening;
     filled.get(gap)?.push(opening);
   }
@@ -97,7 +114,8 @@ function slide(gaps: Gap[], openings: Opening[]): Map<Opening, number> | Opening
   return centres;
 }
 
-const noPlaceFor = ({ kind }: Opening): Refusal => refuse(`That leaves no room for the ${OPENING_NAMES[kind]}. Move it or make it narrower first`);
+const noPlaceFor = ({ kind }: Opening): Refusal =>
+  refuse(`That leaves no room for the ${OPENING_NAMES[kind]}. Move it or make it narrower first`);
 
 /** Refuses an opening that was put where it doesn't fit, and slides those that a change of walls has crowded. */
 export function fitOpenings(before: Floor, after: Floor): Floor | Refusal {
@@ -110,7 +128,9 @@ export function fitOpenings(before: Floor, after: Floor): Floor | Refusal {
   const neverFitted = (opening: Opening): boolean => {
     const was = earlier.get(opening.id) ?? opening;
     const wall = wallsById(before.walls).get(was.wallId);
-    return !!wall && (earlier.has(opening.id) || !openings.added.includes(opening)) && misfitOf(before, wall, was) !== null;
+    return (
+      !!wall && (earlier.has(opening.id) || !openings.added.includes(opening)) && misfitOf(before, wall, was) !== null
+    );
   };
 
   if (before.walls === after.walls) {
@@ -130,7 +150,10 @@ export function fitOpenings(before: Floor, after: Floor): Floor | Refusal {
   for (const wall of new Set(walls.added.flatMap((changed) => [changed, ...wallsAround(after.walls, changed)]))) {
     const all = byWall.get(wall.id) ?? [];
     if (!all.some((opening) => misfitOf(after, wall, opening))) continue;
-    const slid = slide(clearGaps(after.walls, wall), all.filter((opening) => !neverFitted(opening)));
+    const slid = slide(
+      clearGaps(after.walls, wall),
+      all.filter((opening) => !neverFitted(opening)),
+    );
     if (!(slid instanceof Map)) return noPlaceFor(slid);
     for (const opening of all) {
       const centre = slid.get(opening) ?? clamp(opening.offsetAlongWall, 0, Math.floor(curveLength(wall)));
@@ -138,6 +161,9 @@ export function fitOpenings(before: Floor, after: Floor): Floor | Refusal {
     }
   }
   if (!centres.size) return after;
-  const moved = (opening: Opening): Opening => ({ ...opening, offsetAlongWall: centres.get(opening) ?? opening.offsetAlongWall });
+  const moved = (opening: Opening): Opening => ({
+    ...opening,
+    offsetAlongWall: centres.get(opening) ?? opening.offsetAlongWall,
+  });
   return { ...after, openings: after.openings.map((opening) => (centres.has(opening) ? moved(opening) : opening)) };
 }

@@ -1,16 +1,16 @@
 /** Places and sizes doors, windows, plain openings and stairs. */
+import { curveLength, distanceTo, locate, partOf, pointAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { clamp, roundMm } from '@/core/geometry/vector';
+import { updateById } from '@/core/plan/changes';
+import { facesOf, sideNear } from '@/core/plan/faces';
+import { newId } from '@/core/plan/ids';
+import { jambsOf, sideSign } from '@/core/plan/openingShape';
+import { refuse, type Refusal } from '@/core/plan/refusal';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { curveLength, distanceTo, locate, partOf, pointAlong } from '../../geometry/curve';
-import { lowest } from '../../geometry/spatial';
-import { clamp, roundMm } from '../../geometry/vector';
-import { updateById } from '../changes';
-import { facesOf, sideNear } from '../faces';
-import { newId } from '../ids';
-import { jambsOf, sideSign } from '../openingShape';
-import { refuse, type Refusal } from '../refusal';
 import { roomBeside, TOUCH_MM } from './contacts';
 import { apart, centreIn, gapsFor, misfitOf, OPENING_NAMES } from './openingFit';
 
@@ -30,7 +30,10 @@ export const withOpening = (floor: Floor, opening: Opening): Floor => ({
 export function settled(floor: Floor, wall: Wall, opening: Opening, reach: number): Opening | null {
   const { width, offsetAlongWall: wanted } = opening;
   const near = gapsFor(floor, wall, opening).filter((gap) => apart(gap, [wanted, wanted]) <= reach);
-  const centre = lowest(near.flatMap((gap) => centreIn(gap, width, wanted) ?? []), (choice) => Math.abs(choice - wanted));
+  const centre = lowest(
+    near.flatMap((gap) => centreIn(gap, width, wanted) ?? []),
+    (choice) => Math.abs(choice - wanted),
+  );
   return centre === null ? null : { ...opening, offsetAlongWall: centre };
 }
 
@@ -73,9 +76,21 @@ export function clearancesOf(floor: Floor, wall: Wall, opening: Opening): [Clear
     lowest(facesOf(floor, wall), (candidate) => distanceTo(candidate, middle), TOUCH_MM) ??
     partOf(wall, 0, curveLength(wall), left);
   const [first, second] = jambsOf(opening).map((along) => locate(face, pointAlong(wall, along, left)).along);
-  const stretches: [number, number][] = first < second ? [[0, first], [second, curveLength(face)]] : [[first, curveLength(face)], [0, second]];
+  const stretches: [number, number][] =
+    first < second
+      ? [
+          [0, first],
+          [second, curveLength(face)],
+        ]
+      : [
+          [first, curveLength(face)],
+          [0, second],
+        ];
   // Each place is rounded, so that the two distances and an odd width add up to the face.
-  const [before, after] = stretches.map(([from, to]) => ({ stretch: partOf(face, from, to), length: roundMm(to) - roundMm(from) }));
+  const [before, after] = stretches.map(([from, to]) => ({
+    stretch: partOf(face, from, to),
+    length: roundMm(to) - roundMm(from),
+  }));
   return [before, after];
 }
 
@@ -97,8 +112,14 @@ export function atClearance(floor: Floor, wall: Wall, opening: Opening, corner: 
 export function atWidth(floor: Floor, wall: Wall, opening: Opening, width: number): Opening {
   const [before, after] = clearancesOf(floor, wall, opening);
   const lean = Math.abs(before.length - after.length) <= 1 ? 0 : Math.sign(after.length - before.length);
-  const widened = { ...opening, width, offsetAlongWall: roundMm(opening.offsetAlongWall + (lean * (width - opening.width)) / 2) };
-  const held = lean ? atClearance(floor, wall, widened, lean > 0 ? 0 : 1, Math.min(before.length, after.length)) : widened;
+  const widened = {
+    ...opening,
+    width,
+    offsetAlongWall: roundMm(opening.offsetAlongWall + (lean * (width - opening.width)) / 2),
+  };
+  const held = lean
+    ? atClearance(floor, wall, widened, lean > 0 ? 0 : 1, Math.min(before.length, after.length))
+    : widened;
   const own = gapsFor(floor, wall, opening).find((gap) => apart(gap, jambsOf(opening)) < 0);
   return { ...held, offsetAlongWall: (own && centreIn(own, width, held.offsetAlongWall)) ?? held.offsetAlongWall };
 }

@@ -1,13 +1,13 @@
 /** Puts changed walls into a floor, and keeps attached whatever ended on them. */
 import { WALL_LENGTH } from '@/config/limits.config';
+import { boxAround } from '@/core/geometry/box';
+import { curveLength, locate, pointAlong } from '@/core/geometry/curve';
+import { add, clamp, distance, roundPoint, samePoint, sub } from '@/core/geometry/vector';
+import { openingsByWall } from '@/core/plan/openingShape';
+import { wallsNear } from '@/core/plan/wallBodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { boxAround } from '../../geometry/box';
-import { curveLength, locate, pointAlong } from '../../geometry/curve';
-import { add, clamp, distance, roundPoint, samePoint, sub } from '../../geometry/vector';
-import { openingsByWall } from '../openingShape';
-import { wallsNear } from '../wallBodies';
 import { alongAfter, carryOpenings, carryZones, type WallChanges } from './carry';
 import {
   crossingsOf,
@@ -58,7 +58,9 @@ function withFollowers(walls: readonly Wall[], given: WallChanges): WallChanges 
   const queue = [...given.keys()];
 
   const isCovered = (point: Point, wall: Wall): boolean =>
-    wallsNear(walls, boxAround(point, TOUCH_MM)).some((other) => other !== wall && !given.has(other) && isWithin(other, point));
+    wallsNear(walls, boxAround(point, TOUCH_MM)).some(
+      (other) => other !== wall && !given.has(other) && isWithin(other, point),
+    );
 
   const moveEnd = (wall: Wall, end: End, to: Point): void => {
     const now = withEnd(changes.get(wall) ?? wall, end, roundPoint(to));
@@ -80,15 +82,24 @@ function withFollowers(walls: readonly Wall[], given: WallChanges): WallChanges 
     if (samePoint(now[corner], host[corner]) && endsAt(host, point)) return;
     if (staysInLine(host, now) && restsOn(wall, end, now)) return;
     const to = landing(wall, end, host, now);
-    const isHeld = hostsOf(walls, wall, end).some((other) => other !== host && !given.has(other) && !inLineAt(wall, other, point));
-    if (!isHeld || !(restsOn(wall, end, now) || isAlongside(wall, to, 0) || isCovered(to, wall))) moveEnd(wall, end, to);
+    const isHeld = hostsOf(walls, wall, end).some(
+      (other) => other !== host && !given.has(other) && !inLineAt(wall, other, point),
+    );
+    if (!isHeld || !(restsOn(wall, end, now) || isAlongside(wall, to, 0) || isCovered(to, wall)))
+      moveEnd(wall, end, to);
   };
 
   /** A wall that the host crossed or ended on grows where the host would slide off it. */
   const reachAfter = (wall: Wall, host: Wall, now: Wall): void => {
     const [crossing] = crossingsOf(wall, host);
     const met = crossing && !inLineAt(wall, host, crossing) && meetingNear(wall, now, crossing);
-    if (!met || isAlongside(wall, met, 0) || !isAlongside(now, met, wall.thickness / 2 + TOUCH_MM) || isCovered(met, wall)) return;
+    if (
+      !met ||
+      isAlongside(wall, met, 0) ||
+      !isAlongside(now, met, wall.thickness / 2 + TOUCH_MM) ||
+      isCovered(met, wall)
+    )
+      return;
     const end = locate(wall, met).along < 0 ? 'start' : 'end';
     if (!settled.has(wall.id + end)) moveEnd(wall, end, met);
   };

@@ -1,18 +1,18 @@
 /** Gives a face a typed length. The wall at one end slides parallel, and other rooms keep their sizes. */
 import { WALL_LENGTH } from '@/config/limits.config';
+import { boxAround } from '@/core/geometry/box';
+import { curveLength, curveMiddle, distanceTo } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { add, advance, directionOf, distance, dot, roundMm, roundPoint, scale } from '@/core/geometry/vector';
+import { changesBetween } from '@/core/plan/changes';
+import { faceLength, facesOf, roomFaces, type Face } from '@/core/plan/faces';
+import { withFreshRooms, wholeMillimetres } from '@/core/plan/gate';
+import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
+import { rectangleSides, sidesOf } from '@/core/plan/roomShape';
+import { wallsNear } from '@/core/plan/wallBodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { boxAround } from '../../geometry/box';
-import { curveLength, curveMiddle, distanceTo } from '../../geometry/curve';
-import { lowest } from '../../geometry/spatial';
-import { add, advance, directionOf, distance, dot, roundMm, roundPoint, scale } from '../../geometry/vector';
-import { changesBetween } from '../changes';
-import { faceLength, facesOf, roomFaces, type Face } from '../faces';
-import { withFreshRooms, wholeMillimetres } from '../gate';
-import { isRefusal, refuse, type Refusal } from '../refusal';
-import { rectangleSides, sidesOf } from '../roomShape';
-import { wallsNear } from '../wallBodies';
 import { bendWall } from './bendWall';
 import { nearerEnd, otherEnd, type End } from './contacts';
 import { defaultMovingEnd, faceEnd, type FaceEnd } from './faceEnds';
@@ -37,7 +37,16 @@ const SAME_SIDE_MM = 3;
 /** The fixed corner of a curved face shifts a little as the arc meets its neighbour at a new angle. */
 const CORNER_DRIFT_MM = 200;
 /** Whole-millimetre corners make a slanted length jump about, so the places around the ideal one are tried too. */
-const NUDGES = [[1, 0], [-1, 0], [0, 1], [0, -1], [1, 1], [-1, -1], [1, -1], [-1, 1]].map(([x, y]) => ({ x, y }));
+const NUDGES = [
+  [1, 0],
+  [-1, 0],
+  [0, 1],
+  [0, -1],
+  [1, 1],
+  [-1, -1],
+  [1, -1],
+  [-1, 1],
+].map(([x, y]) => ({ x, y }));
 const WIDER_NUDGES = NUDGES.map((nudge) => scale(nudge, 2));
 
 /** Ways to move the end, best first. Where the other rooms can't be kept whole, they give up space as in a drag. */
@@ -56,14 +65,28 @@ function* methodsFor(floor: Floor, face: Face, which: End, at: FaceEnd): Generat
 function sameFace(floor: Floor, face: Face, fixed: End, isWholeSide: boolean): Face | null {
   const corner = face[fixed];
   const room = floor.rooms.find(({ id, kind }) => id === face.room?.id && kind === 'enclosed');
-  const faces = isWholeSide && room ? roomFaces(room) : wallsNear(floor.walls, boxAround(corner, CORNER_DRIFT_MM)).flatMap((wall) => facesOf(floor, wall));
+  const faces =
+    isWholeSide && room
+      ? roomFaces(room)
+      : wallsNear(floor.walls, boxAround(corner, CORNER_DRIFT_MM)).flatMap((wall) => facesOf(floor, wall));
   const heading = directionOf(face.start, face.end);
-  const alike = faces.filter(({ start, end, room: theirs }) => dot(directionOf(start, end), heading) > 0.95 && theirs?.id === face.room?.id);
-  return lowest(alike, (candidate) => distance(candidate[fixed], corner), face.bulge || !face.room ? CORNER_DRIFT_MM : 20);
+  const alike = faces.filter(
+    ({ start, end, room: theirs }) => dot(directionOf(start, end), heading) > 0.95 && theirs?.id === face.room?.id,
+  );
+  return lowest(
+    alike,
+    (candidate) => distance(candidate[fixed], corner),
+    face.bulge || !face.room ? CORNER_DRIFT_MM : 20,
+  );
 }
 
 function keepsSize(was: Room, now: Room): boolean {
-  const [before, after] = [was, now].map((room) => sidesOf(room).map(curveLength).filter((length) => length > SAME_SIDE_MM).sort((a, b) => a - b));
+  const [before, after] = [was, now].map((room) =>
+    sidesOf(room)
+      .map(curveLength)
+      .filter((length) => length > SAME_SIDE_MM)
+      .sort((a, b) => a - b),
+  );
   return before.length === after.length && before.every((length, i) => Math.abs(length - after[i]) <= SAME_SIDE_MM);
 }
 
@@ -91,14 +114,19 @@ function nudgeCorner(floor: Floor, corner: Point, by: Point): Floor {
 /** Changes the rise of the arc behind a face by a millimetre or two. */
 function deepened(floor: Floor, face: Face, by: number): Floor {
   const middle = curveMiddle(face);
-  const wall = lowest(floor.walls.filter(({ bulge }) => bulge), (each) => distanceTo(each, middle));
+  const wall = lowest(
+    floor.walls.filter(({ bulge }) => bulge),
+    (each) => distanceTo(each, middle),
+  );
   return wall ? bendWall(floor, wall, wall.bulge + by) : floor;
 }
 
 function solve(floor: Floor, face: Face, length: number, moving: End, method: Method): Resized | null {
   const fixed = otherEnd(moving);
   const heading = directionOf(face[fixed], face[moving]);
-  const isWholeSide = face.room !== null && sidesOf(face.room).some((side) => distance(side.start, face.start) + distance(side.end, face.end) < 1);
+  const isWholeSide =
+    face.room !== null &&
+    sidesOf(face.room).some((side) => distance(side.start, face.start) + distance(side.end, face.end) < 1);
   const measure = (proposed: Floor): Omit<Resized, 'changed'> | null => {
     const moved = withFreshRooms(floor, wholeMillimetres(floor, proposed));
     const found = sameFace(moved, face, fixed, isWholeSide);
@@ -124,7 +152,11 @@ function solve(floor: Floor, face: Face, length: number, moving: End, method: Me
     ...[NUDGES, WIDER_NUDGES].flatMap((nudges) => [
       ...nudges.map((nudge) => () => measure(method(add(by, nudge)))),
       ...nudges.map((nudge) => () => measure(nudgeCorner(rough, roughFace[moving], nudge))),
-      ...(face.bulge ? nudges : []).map(({ x, y }) => () => measure(deepened(method(roundPoint(advance(by, heading, x))), roughFace, y))),
+      ...(face.bulge ? nudges : []).map(
+        ({ x, y }) =>
+          () =>
+            measure(deepened(method(roundPoint(advance(by, heading, x))), roughFace, y)),
+      ),
     ]),
   ];
   for (const next of tries) {
@@ -135,10 +167,16 @@ function solve(floor: Floor, face: Face, length: number, moving: End, method: Me
   return null;
 }
 
-export function resizeFace(floor: Floor, face: Face, lengthMm: number, movingEnd = defaultMovingEnd(floor, face)): Resized | Refusal {
+export function resizeFace(
+  floor: Floor,
+  face: Face,
+  lengthMm: number,
+  movingEnd = defaultMovingEnd(floor, face),
+): Resized | Refusal {
   const length = roundMm(lengthMm);
   if (length === faceLength(face)) return { floor, face, changed: [] };
-  if (!(length >= WALL_LENGTH.min && length <= WALL_LENGTH.max)) return refuse('A wall must be between 10 mm and 100 m long');
+  if (!(length >= WALL_LENGTH.min && length <= WALL_LENGTH.max))
+    return refuse('A wall must be between 10 mm and 100 m long');
   const at = faceEnd(floor, face, movingEnd);
   if (!at) return refuse('This is the end of a wall. Change that wall’s thickness instead');
   for (const method of methodsFor(floor, face, movingEnd, at)) {
@@ -149,7 +187,12 @@ export function resizeFace(floor: Floor, face: Face, lengthMm: number, movingEnd
 }
 
 /** Sets a rectangular room's or zone's clear width or depth. */
-export function resizeRoom(floor: Floor, room: Room, dimension: 'width' | 'depth', lengthMm: number): Resized | Refusal {
+export function resizeRoom(
+  floor: Floor,
+  room: Room,
+  dimension: 'width' | 'depth',
+  lengthMm: number,
+): Resized | Refusal {
   const side = rectangleSides(room)?.[dimension];
   if (!side) return refuse('Only a rectangular room has a width and a depth');
   const face = { ...side, room };

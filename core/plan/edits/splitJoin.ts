@@ -1,16 +1,16 @@
 /** Splits, joins and deletes walls. Openings stay where they are in the room. */
 import { OPENING_END_MARGIN, WALL_LENGTH } from '@/config/limits.config';
+import { bulgeTowards, curveLength, curveMiddle, distanceTo, locate, pointAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { clamp, distance, roundPoint } from '@/core/geometry/vector';
+import { removeById } from '@/core/plan/changes';
+import { newId } from '@/core/plan/ids';
+import { jambsOf, openingsByWall } from '@/core/plan/openingShape';
+import { refuse, type Refusal } from '@/core/plan/refusal';
+import { wallsEndingAt } from '@/core/plan/wallBodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { bulgeTowards, curveLength, curveMiddle, distanceTo, locate, pointAlong } from '../../geometry/curve';
-import { lowest } from '../../geometry/spatial';
-import { clamp, distance, roundPoint } from '../../geometry/vector';
-import { removeById } from '../changes';
-import { newId } from '../ids';
-import { jambsOf, openingsByWall } from '../openingShape';
-import { refuse, type Refusal } from '../refusal';
-import { wallsEndingAt } from '../wallBodies';
 import { rehang } from './carry';
 import { ENDS, isAlongside, nearerEnd, otherEnd, withEnds } from './contacts';
 import { gapsLess, type Gap } from './openingFit';
@@ -47,20 +47,29 @@ export function splitWall(floor: Floor, wall: Wall, near: Point): Floor | Refusa
     .map(jambsOf)
     .map(([from, to]): Gap => [from - OPENING_END_MARGIN - 1, to + OPENING_END_MARGIN + 1]);
   const wanted = locate(wall, near).along;
-  const places = gapsLess([[margin, length - margin]], taken).flatMap(([from, to]) => (to > from ? clamp(wanted, from, to) : []));
+  const places = gapsLess([[margin, length - margin]], taken).flatMap(([from, to]) =>
+    to > from ? clamp(wanted, from, to) : [],
+  );
   const at = lowest(places, (place) => Math.abs(place - wanted));
-  return at === null ? refuse('This wall has no free stretch to split') : cutWall(floor, wall, [[0, at], [at, length]]);
+  return at === null
+    ? refuse('This wall has no free stretch to split')
+    : cutWall(floor, wall, [
+        [0, at],
+        [at, length],
+      ]);
 }
 
 /** One wall along both, where they share an end and lie on one line or circle. */
 function joined(wall: Wall, other: Wall, joint: Point): Wall | null {
   const far = other[otherEnd(nearerEnd(other, joint))];
   const [start, end] = nearerEnd(wall, joint) === 'end' ? [wall.start, far] : [far, wall.end];
-  if (other.thickness !== wall.thickness || !wall.bulge !== !other.bulge || distance(start, end) < wall.thickness) return null;
+  if (other.thickness !== wall.thickness || !wall.bulge !== !other.bulge || distance(start, end) < wall.thickness)
+    return null;
   const half = (curveLength(wall) + curveLength(other)) / 2;
   const middle = pointAlong(wall, start === wall.start ? half : curveLength(wall) - half);
   const whole = { ...wall, start, end, bulge: wall.bulge && bulgeTowards(start, end, middle) };
-  const isOnIt = (point: Point): boolean => isAlongside(whole, point, 0) && distanceTo(whole, point) <= SAME_LINE_MM * (wall.bulge ? 2 : 1);
+  const isOnIt = (point: Point): boolean =>
+    isAlongside(whole, point, 0) && distanceTo(whole, point) <= SAME_LINE_MM * (wall.bulge ? 2 : 1);
   return [joint, curveMiddle(wall), curveMiddle(other)].every(isOnIt) ? whole : null;
 }
 

@@ -1,16 +1,22 @@
 /** Reshapes zones, which keep their own outline. */
+import { curveLength } from '@/core/geometry/curve';
+import { edgesOf } from '@/core/geometry/polygon';
+import { advance, directionOf, distance, dot, sub } from '@/core/geometry/vector';
+import { updateById } from '@/core/plan/changes';
+import { wallsBehind } from '@/core/plan/faces';
 import type { Curve, Vertex } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 
-import { curveLength } from '../../geometry/curve';
-import { edgesOf } from '../../geometry/polygon';
-import { advance, directionOf, distance, dot, sub } from '../../geometry/vector';
-import { updateById } from '../changes';
-import { wallsBehind } from '../faces';
-
-export const reshapeZone = (floor: Floor, zone: Room, change: (vertex: Vertex, index: number) => Partial<Vertex> | null): Floor => ({
+export const reshapeZone = (
+  floor: Floor,
+  zone: Room,
+  change: (vertex: Vertex, index: number) => Partial<Vertex> | null,
+): Floor => ({
   ...floor,
-  rooms: updateById(floor.rooms, [zone.id], (room) => ({ ...room, polygon: room.polygon.map((vertex, i) => ({ ...vertex, ...change(vertex, i) })) })),
+  rooms: updateById(floor.rooms, [zone.id], (room) => ({
+    ...room,
+    polygon: room.polygon.map((vertex, i) => ({ ...vertex, ...change(vertex, i) })),
+  })),
 });
 
 /** Gives one side of a rectangular zone a length. The right or bottom side moves, unless it alone lies on a wall. */
@@ -27,5 +33,7 @@ export function resizeZone(floor: Floor, zone: Room, side: Curve, lengthMm: numb
   const [fixed, moving] = isOnWall(high) && !isOnWall(low) ? [high, low] : [low, high];
   const heading = directionOf(fixed, moving);
   const length = curveLength(side);
-  return reshapeZone(floor, zone, (vertex) => (dot(sub(vertex, fixed), heading) > length / 2 ? advance(vertex, heading, lengthMm - length) : null));
+  return reshapeZone(floor, zone, (vertex) =>
+    dot(sub(vertex, fixed), heading) > length / 2 ? advance(vertex, heading, lengthMm - length) : null,
+  );
 }

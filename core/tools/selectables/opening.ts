@@ -1,21 +1,21 @@
 /** How doors, windows, plain openings and stairs answer to selecting. */
+import { openingOutline } from '@/core/drawing/drawWalls';
+import { boxAround, boxOf, EMPTY_BOX } from '@/core/geometry/box';
+import { band, curveLength, distanceTo, flatten, locate, tangentAlong } from '@/core/geometry/curve';
+import { encloses } from '@/core/geometry/polygon';
+import { lowest } from '@/core/geometry/spatial';
+import { dot } from '@/core/geometry/vector';
+import { pickById, removeById } from '@/core/plan/changes';
+import { rehang } from '@/core/plan/edits/carry';
+import { clearancesOf, settled, withOpening } from '@/core/plan/edits/openings';
+import { jambsOf, openingsByWall } from '@/core/plan/openingShape';
+import { wallsById, wallsNear } from '@/core/plan/wallBodies';
+import { gridStep, roundToStep, TOUCH_PX } from '@/core/tools/snap';
+import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
-import { openingOutline } from '../../drawing/drawWalls';
-import { boxAround, boxOf, EMPTY_BOX } from '../../geometry/box';
-import { band, curveLength, distanceTo, flatten, locate, tangentAlong } from '../../geometry/curve';
-import { encloses } from '../../geometry/polygon';
-import { lowest } from '../../geometry/spatial';
-import { dot } from '../../geometry/vector';
-import { pickById, removeById } from '../../plan/changes';
-import { rehang } from '../../plan/edits/carry';
-import { clearancesOf, settled, withOpening } from '../../plan/edits/openings';
-import { jambsOf, openingsByWall } from '../../plan/openingShape';
-import { wallsById, wallsNear } from '../../plan/wallBodies';
-import { gridStep, roundToStep, TOUCH_PX } from '../snap';
-import type { Grip, Mark, Selectable, ToolContext } from '../types';
 import { lengthTag, wallUnder } from './wallSelection';
 
 /** The Inspector's fields for the distances towards the wall's start and its end. */
@@ -42,7 +42,9 @@ const gapOutline = ({ wall, opening }: Hung): Point[] => band(wall, ...jambsOf(o
 /** From a finger to the gap in the wall. Beyond a jamb, the finger means the wall. */
 function gapDistance({ wall, opening }: Hung, at: Point): number {
   const { along, left } = locate(wall, at);
-  return Math.abs(along - opening.offsetAlongWall) > opening.width / 2 ? Infinity : Math.max(0, Math.abs(left) - wall.thickness / 2);
+  return Math.abs(along - opening.offsetAlongWall) > opening.width / 2
+    ? Infinity
+    : Math.max(0, Math.abs(left) - wall.thickness / 2);
 }
 
 /** Centres the opening if it nearly is, and otherwise rounds its distance from the nearer corner. */
@@ -78,7 +80,12 @@ export const openingSelectable: Selectable = {
     if (!hung) return [];
     const clearances = clearancesOf(floor, hung.wall, hung.opening).filter(({ length }) => length > 0);
     return [
-      ...clearances.map(({ stretch }): Mark => ({ kind: 'line', points: flatten(stretch), tone: 'accent', bold: true })),
+      ...clearances.map(({ stretch }): Mark => ({
+        kind: 'line',
+        points: flatten(stretch),
+        tone: 'accent',
+        bold: true,
+      })),
       { kind: 'area', rings: [gapOutline(hung)], tone: 'accent' },
       { kind: 'line', points: gapOutline(hung), tone: 'accent', closed: true, bold: true },
     ];
@@ -88,7 +95,14 @@ export const openingSelectable: Selectable = {
     const hung = openingIn(floor, selection);
     if (!hung) return [];
     return clearancesOf(floor, hung.wall, hung.opening).flatMap(({ stretch, length }, i): Grip[] =>
-      length > 0 ? [{ mark: lengthTag(stretch, settings.units, TAG_OFFSET_PX * mmPerPx), tap: () => ({ focus: CLEARANCE_FIELDS[i] }) }] : [],
+      length > 0
+        ? [
+            {
+              mark: lengthTag(stretch, settings.units, TAG_OFFSET_PX * mmPerPx),
+              tap: () => ({ focus: CLEARANCE_FIELDS[i] }),
+            },
+          ]
+        : [],
     );
   },
 
@@ -102,10 +116,15 @@ export const openingSelectable: Selectable = {
     const leeway = Math.max(reach, distanceTo(home, from)) + home.thickness;
     return (to) => {
       const wall = (distanceTo(home, to) > leeway && wallUnder(floor, to, reach)) || home;
-      const wanted = wall === home ? { ...opening, offsetAlongWall: locate(home, to).along - held } : rehang(opening, home, wall, to);
+      const wanted =
+        wall === home
+          ? { ...opening, offsetAlongWall: locate(home, to).along - held }
+          : rehang(opening, home, wall, to);
       const placed = placedNear(floor, { wall, opening: wanted }, context, curveLength(wall));
       const isBack = placed?.wallId === home.id && placed.offsetAlongWall === opening.offsetAlongWall;
-      return { floor: withOpening(floor, (isBack ? settled(floor, wall, wanted, curveLength(wall)) : placed) ?? opening) };
+      return {
+        floor: withOpening(floor, (isBack ? settled(floor, wall, wanted, curveLength(wall)) : placed) ?? opening),
+      };
     };
   },
 
@@ -113,7 +132,10 @@ export const openingSelectable: Selectable = {
     const hung = openingIn(floor, selection);
     if (!hung) return floor;
     const { offsetAlongWall } = hung.opening;
-    return withOpening(floor, { ...hung.opening, offsetAlongWall: offsetAlongWall + dot(by, tangentAlong(hung.wall, offsetAlongWall)) });
+    return withOpening(floor, {
+      ...hung.opening,
+      offsetAlongWall: offsetAlongWall + dot(by, tangentAlong(hung.wall, offsetAlongWall)),
+    });
   },
 
   remove: ({ ids }, floor) => ({ ...floor, openings: removeById(floor.openings, ids) }),

@@ -1,20 +1,20 @@
 /** How rooms and zones answer to selecting. A room follows its walls; only a zone is reshaped directly. */
+import { boxAround, joinAll } from '@/core/geometry/box';
+import { curveLength, curveMiddle } from '@/core/geometry/curve';
+import { edgesOf } from '@/core/geometry/polygon';
+import { lowest } from '@/core/geometry/spatial';
+import { add, distance, sub } from '@/core/geometry/vector';
+import { pickById } from '@/core/plan/changes';
+import { deleteRoom } from '@/core/plan/edits/splitJoin';
+import { reshapeZone } from '@/core/plan/edits/zones';
+import { refuse } from '@/core/plan/refusal';
+import { isPresent, regionOf, roomBox, roomHolds, roomsNear } from '@/core/plan/roomShape';
+import { faceTargets, TOUCH_PX, withCorners } from '@/core/tools/snap';
+import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 
-import { boxAround, joinAll } from '../../geometry/box';
-import { curveLength, curveMiddle } from '../../geometry/curve';
-import { edgesOf } from '../../geometry/polygon';
-import { lowest } from '../../geometry/spatial';
-import { add, distance, sub } from '../../geometry/vector';
-import { pickById } from '../../plan/changes';
-import { deleteRoom } from '../../plan/edits/splitJoin';
-import { reshapeZone } from '../../plan/edits/zones';
-import { refuse } from '../../plan/refusal';
-import { isPresent, regionOf, roomBox, roomHolds, roomsNear } from '../../plan/roomShape';
-import { faceTargets, TOUCH_PX, withCorners } from '../snap';
-import type { Grip, Mark, Selectable, ToolContext } from '../types';
 import { draggedBulge, snapCorner } from './wallDrags';
 
 const roomIn = (floor: Floor, { ids }: Selection): Room | undefined => pickById(floor.rooms, ids)[0];
@@ -27,14 +27,21 @@ function zoneGrips(zone: Room, context: ToolContext): Grip[] {
   const corners = sides.map(({ start, end }, index): Grip => ({
     mark: { kind: 'handle', shape: 'corner', at: start },
     drag: (from) => (to) => {
-      const targets = withCorners(faceTargets(floor, zone.id), [end, sides[(index + sides.length - 1) % sides.length].start]);
+      const targets = withCorners(faceTargets(floor, zone.id), [
+        end,
+        sides[(index + sides.length - 1) % sides.length].start,
+      ]);
       const { point, marks } = snapCorner(start, add(start, sub(to, from)), targets, context);
       return { floor: reshapeZone(floor, zone, (_, i) => (i === index ? point : null)), marks };
     },
   }));
   const bends = sides.map((side, index): Grip => ({
     mark: { kind: 'handle', shape: 'bend', at: curveMiddle(side) },
-    drag: (from) => (to) => ({ floor: reshapeZone(floor, zone, (_, i) => (i === index ? { bulge: draggedBulge(side, from, to, context) } : null)) }),
+    drag: (from) => (to) => ({
+      floor: reshapeZone(floor, zone, (_, i) =>
+        i === index ? { bulge: draggedBulge(side, from, to, context) } : null,
+      ),
+    }),
   }));
   return [...corners, ...bends.filter((_, i) => curveLength(sides[i]) >= 4 * TOUCH_PX * mmPerPx)];
 }
@@ -50,7 +57,14 @@ export const roomSelectable: Selectable = {
     const room = roomIn(floor, selection);
     if (!room) return [];
     const [rings, tone] = [regionOf(room), isPresent(room) ? 'accent' : 'warning'] as const;
-    const outlines = rings.map((points): Mark => ({ kind: 'line', points, tone, closed: true, bold: true, dashed: !isPresent(room) }));
+    const outlines = rings.map((points): Mark => ({
+      kind: 'line',
+      points,
+      tone,
+      closed: true,
+      bold: true,
+      dashed: !isPresent(room),
+    }));
     return [{ kind: 'area', rings, tone }, ...outlines];
   },
 
@@ -73,7 +87,9 @@ export const roomSelectable: Selectable = {
 
   nudge(selection, by, floor) {
     const room = roomIn(floor, selection);
-    return room?.kind === 'zone' ? shiftZone(floor, room, by) : refuse('A room follows its walls. Select a wall to move it');
+    return room?.kind === 'zone'
+      ? shiftZone(floor, room, by)
+      : refuse('A room follows its walls. Select a wall to move it');
   },
 
   remove(selection, floor) {

@@ -1,20 +1,20 @@
 /** How walls answer to selecting. */
+import { boxHasPoint, joinAll } from '@/core/geometry/box';
+import { curveBox, curveLength, distanceTo, flatten, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { distance, headingOf, scale } from '@/core/geometry/vector';
+import { pickById } from '@/core/plan/changes';
+import { sideOfFace } from '@/core/plan/edits/bendWall';
+import { ENDS, type End } from '@/core/plan/edits/contacts';
+import { moveWalls } from '@/core/plan/edits/moveWalls';
+import { deleteWalls } from '@/core/plan/edits/splitJoin';
+import type { Face } from '@/core/plan/faces';
+import { wallBody, wallBox, wallsNear } from '@/core/plan/wallBodies';
+import { markFrame } from '@/core/tools/marks';
+import { TOUCH_PX } from '@/core/tools/snap';
+import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
 import type { Wall } from '@/types/plan';
 
-import { boxHasPoint, joinAll } from '../../geometry/box';
-import { curveBox, curveLength, distanceTo, flatten, pointAlong, tangentAlong } from '../../geometry/curve';
-import { distance, headingOf, scale } from '../../geometry/vector';
-import { pickById } from '../../plan/changes';
-import { sideOfFace } from '../../plan/edits/bendWall';
-import { ENDS, type End } from '../../plan/edits/contacts';
-import { moveWalls } from '../../plan/edits/moveWalls';
-import { deleteWalls } from '../../plan/edits/splitJoin';
-import type { Face } from '../../plan/faces';
-import { wallBody, wallBox, wallsNear } from '../../plan/wallBodies';
-import { markFrame } from '../marks';
-import { TOUCH_PX } from '../snap';
-import type { Grip, Mark, Selectable, ToolContext } from '../types';
 import { bendDrag, cornerDrag, sidewaysDrag } from './wallDrags';
 import { lengthTag, wallChoice, wallUnder } from './wallSelection';
 
@@ -36,7 +36,12 @@ function faceGrips(selection: Selection, face: Face, movingEnd: End, { settings,
   return [
     { mark: tag, tap: () => ({ focus: 'length' }) },
     {
-      mark: { kind: 'handle', shape: 'arrow', heading, at: pointAlong(face, along, isShort ? -behindTag : -26 * mmPerPx) },
+      mark: {
+        kind: 'handle',
+        shape: 'arrow',
+        heading,
+        at: pointAlong(face, along, isShort ? -behindTag : -26 * mmPerPx),
+      },
       tap: () => ({ selection: { ...selection, flipped: !selection.flipped } }),
     },
   ];
@@ -61,7 +66,12 @@ function shapeGrips(selection: Selection, wall: Wall, face: Face | null, context
 export const wallSelectable: Selectable = {
   hit(at, { floor, mmPerPx }) {
     const wall = wallUnder(floor, at, TOUCH_PX * mmPerPx);
-    return wall && { selection: { kind: 'wall', ids: [wall.id], near: at }, distance: Math.max(0, distanceTo(wall, at) - wall.thickness / 2) };
+    return (
+      wall && {
+        selection: { kind: 'wall', ids: [wall.id], near: at },
+        distance: Math.max(0, distanceTo(wall, at) - wall.thickness / 2),
+      }
+    );
   },
 
   within: (box, floor) =>

@@ -1,18 +1,27 @@
 /** Dragging a wall sideways, a corner, or the handle that curves a wall. */
+import { bulgeTowards, curveLength, curveMiddle, distanceTo, partOf, pointAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { add, advance, directionOf, distance, dot, leftOf, roundPoint, scale, sub } from '@/core/geometry/vector';
+import { pickById } from '@/core/plan/changes';
+import { bendWall, sideOfFace } from '@/core/plan/edits/bendWall';
+import { ENDS, hostsOf, inLineAt, nearerEnd, otherEnd, type End } from '@/core/plan/edits/contacts';
+import { moveCorner, moveWalls, wallsAtCorner } from '@/core/plan/edits/moveWalls';
+import { faceNear, type Face } from '@/core/plan/faces';
+import {
+  centreLineTargets,
+  gridStep,
+  roundLength,
+  roundToStep,
+  snapPoint,
+  snapRay,
+  withCorners,
+  type SnapTargets,
+} from '@/core/tools/snap';
+import type { Drag, Mark, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { bulgeTowards, curveLength, curveMiddle, distanceTo, partOf, pointAlong } from '../../geometry/curve';
-import { lowest } from '../../geometry/spatial';
-import { add, advance, directionOf, distance, dot, leftOf, roundPoint, scale, sub } from '../../geometry/vector';
-import { pickById } from '../../plan/changes';
-import { bendWall, sideOfFace } from '../../plan/edits/bendWall';
-import { ENDS, hostsOf, inLineAt, nearerEnd, otherEnd, type End } from '../../plan/edits/contacts';
-import { moveCorner, moveWalls, wallsAtCorner } from '../../plan/edits/moveWalls';
-import { faceNear, type Face } from '../../plan/faces';
-import { centreLineTargets, gridStep, roundLength, roundToStep, snapPoint, snapRay, withCorners, type SnapTargets } from '../snap';
-import type { Drag, Mark, ToolContext } from '../types';
 import { followingFace, lengthTag, wallChoice } from './wallSelection';
 
 const GUIDE_PX = 8;
@@ -23,13 +32,22 @@ const NO_TARGETS: SnapTargets = { corners: () => [], edges: () => [] };
 const unlessBack = (snapped: number, free: number): number => (Math.abs(snapped) < 1 ? free : snapped);
 
 /** Where a dragged corner lands. The grid rounds how far it moves, so lengths that were round stay round. */
-export function snapCorner(origin: Point, at: Point, targets: SnapTargets, context: ToolContext): { point: Point; marks: Mark[] } {
+export function snapCorner(
+  origin: Point,
+  at: Point,
+  targets: SnapTargets,
+  context: ToolContext,
+): { point: Point; marks: Mark[] } {
   const { point, hold, marks } = snapPoint(at, targets, context, 0);
   const onGrid = (axis: 'x' | 'y'): number =>
-    hold !== 'wall' && point[axis] === at[axis] ? origin[axis] + roundToStep(at[axis] - origin[axis], gridStep(context)) : point[axis];
+    hold !== 'wall' && point[axis] === at[axis]
+      ? origin[axis] + roundToStep(at[axis] - origin[axis], gridStep(context))
+      : point[axis];
   const snapped = { x: onGrid('x'), y: onGrid('y') };
   if (distance(snapped, origin) < 1) return { point: at, marks: [] };
-  const guides = marks.map((mark): Mark => (mark.kind === 'line' ? { ...mark, points: [mark.points[0], snapped] } : { kind: 'snap', at: snapped }));
+  const guides = marks.map((mark): Mark =>
+    mark.kind === 'line' ? { ...mark, points: [mark.points[0], snapped] } : { kind: 'snap', at: snapped },
+  );
   return { point: snapped, marks: guides };
 }
 
@@ -38,7 +56,9 @@ export function draggedBulge(curve: Curve, from: Point, to: Point, context: Tool
   const free = bulgeTowards(curve.start, curve.end, add(curveMiddle(curve), sub(to, from)));
   const half = distance(curve.start, curve.end) / 2;
   const caught = lowest([0, half, -half], (bulge) => Math.abs(bulge - free), GUIDE_PX * context.mmPerPx);
-  return curve.bulge + unlessBack((caught ?? roundToStep(free, gridStep(context) / 2)) - curve.bulge, free - curve.bulge);
+  return (
+    curve.bulge + unlessBack((caught ?? roundToStep(free, gridStep(context) / 2)) - curve.bulge, free - curve.bulge)
+  );
 }
 
 /** A face that meets the dragged wall, and so changes length. */
@@ -54,7 +74,9 @@ function neighboursOf(floor: Floor, wall: Wall, side: number): Neighbour[] {
   const length = curveLength(wall);
   const normal = leftOf(directionOf(wall.start, wall.end));
   return ENDS.flatMap((corner) => {
-    const hosts = hostsOf(floor.walls, wall, corner).filter((host) => !host.bulge && !inLineAt(wall, host, wall[corner]));
+    const hosts = hostsOf(floor.walls, wall, corner).filter(
+      (host) => !host.bulge && !inLineAt(wall, host, wall[corner]),
+    );
     const inset = Math.min(length / 2, Math.max(0, ...hosts.map(({ thickness }) => thickness)) / 2 + 20);
     const inCorner = pointAlong(wall, corner === 'start' ? inset : length - inset, side * (wall.thickness / 2 + 20));
     const host = lowest(hosts, (each) => distanceTo(each, inCorner));
@@ -62,7 +84,9 @@ function neighboursOf(floor: Floor, wall: Wall, side: number): Neighbour[] {
     if (!face) return [];
     const end = nearerEnd(face, inCorner);
     const lean = dot(directionOf(face[otherEnd(end)], face[end]), normal);
-    return distance(face[end], inCorner) < 2 * (wall.thickness + inset) && Math.abs(lean) > 0.1 ? { face, end, rate: 1 / lean } : [];
+    return distance(face[end], inCorner) < 2 * (wall.thickness + inset) && Math.abs(lean) > 0.1
+      ? { face, end, rate: 1 / lean }
+      : [];
   });
 }
 
@@ -74,7 +98,9 @@ export function sidewaysDrag(selection: Selection, from: Point, context: ToolCon
   const step = gridStep(context);
   const normal = leftOf(directionOf(wall.start, wall.end));
   if (!walls.every(({ start, end }) => Math.abs(dot(directionOf(start, end), normal)) < 0.01)) {
-    return (to) => ({ floor: moveWalls(floor, walls, roundPoint(sub(snapCorner(from, to, NO_TARGETS, context).point, from))) });
+    return (to) => ({
+      floor: moveWalls(floor, walls, roundPoint(sub(snapCorner(from, to, NO_TARGETS, context).point, from))),
+    });
   }
 
   const neighbours = neighboursOf(floor, wall, face ? sideOfFace(wall, face) : 1);
@@ -89,15 +115,31 @@ export function sidewaysDrag(selection: Selection, from: Point, context: ToolCon
     const free = dot(sub(to, from), normal);
     const near = corners.filter(({ offset }) => Math.abs(offset - free) <= GUIDE_PX * mmPerPx);
     const guide = lowest(near, ({ offset, corner }) => Math.abs(offset - free) + distance(corner, from) / 1e4);
-    const by = roundPoint(scale(normal, guide?.offset ?? unlessBack((roundToStep(clear + rate * free, step) - clear) / rate, free)));
+    const by = roundPoint(
+      scale(normal, guide?.offset ?? unlessBack((roundToStep(clear + rate * free, step) - clear) / rate, free)),
+    );
     const marks = neighbours.flatMap(({ face: across, end, rate: growth }): Mark[] => {
       const [was, more] = [curveLength(across), growth * dot(by, normal)];
-      return was + more > 0 ? [lengthTag(end === 'end' ? partOf(across, 0, was + more) : partOf(across, -more, was), settings.units)] : [];
+      return was + more > 0
+        ? [lengthTag(end === 'end' ? partOf(across, 0, was + more) : partOf(across, -more, was), settings.units)]
+        : [];
     });
     if (guide) {
-      marks.push({ kind: 'line', points: [guide.corner, add(wall[nearerEnd(wall, guide.corner)], by)], tone: 'accent', dashed: true }, { kind: 'snap', at: guide.corner });
+      marks.push(
+        {
+          kind: 'line',
+          points: [guide.corner, add(wall[nearerEnd(wall, guide.corner)], by)],
+          tone: 'accent',
+          dashed: true,
+        },
+        { kind: 'snap', at: guide.corner },
+      );
     }
-    return { floor: moveWalls(floor, walls, by), marks, selection: { ...selection, near: add(selection.near ?? from, by) } };
+    return {
+      floor: moveWalls(floor, walls, by),
+      marks,
+      selection: { ...selection, near: add(selection.near ?? from, by) },
+    };
   };
 }
 
@@ -120,10 +162,16 @@ export function cornerDrag(selection: Selection, wall: Wall, end: End, from: Poi
 
   return (to) => {
     const at = add(origin, sub(to, from));
-    const { point, marks } = members.length > 1 || wall.bulge ? snapCorner(origin, at, withCorners(others, farEnds), context) : snapEnd(at);
+    const { point, marks } =
+      members.length > 1 || wall.bulge ? snapCorner(origin, at, withCorners(others, farEnds), context) : snapEnd(at);
     const moved = moveCorner(floor, wall, end, point);
-    const neighbours = pickById(moved.walls, members.filter((member) => member !== wall).map(({ id }) => id));
-    const tags = neighbours.flatMap((each) => faceNear(moved, each, curveMiddle(each)) ?? []).map((each) => lengthTag(each, settings.units));
+    const neighbours = pickById(
+      moved.walls,
+      members.filter((member) => member !== wall).map(({ id }) => id),
+    );
+    const tags = neighbours
+      .flatMap((each) => faceNear(moved, each, curveMiddle(each)) ?? [])
+      .map((each) => lengthTag(each, settings.units));
     return { floor: moved, marks: [...marks, ...tags], selection: followingFace(selection, wall, moved) };
   };
 }

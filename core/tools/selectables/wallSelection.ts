@@ -1,29 +1,28 @@
 /** What a wall selection means: its walls, the face whose length is shown, and the end that a typed length moves. */
+import { roomCentre } from '@/core/drawing/annotations';
+import { boxAround } from '@/core/geometry/box';
+import { curveLength, curveMiddle, distanceTo, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { memoByPair } from '@/core/geometry/memo';
+import { lowest } from '@/core/geometry/spatial';
+import { clamp, leftOf, scale } from '@/core/geometry/vector';
+import { roomArea } from '@/core/plan/areas';
+import { pickById } from '@/core/plan/changes';
+import { otherEnd, type End } from '@/core/plan/edits/contacts';
+import { defaultMovingEnd } from '@/core/plan/edits/faceEnds';
+import { resizeFace, resizeRoom, type Resized } from '@/core/plan/edits/resizeFace';
+import { splitWall } from '@/core/plan/edits/splitJoin';
+import { faceLength, faceNear, sideNear, wallsBehind, type Face } from '@/core/plan/faces';
+import { isRefusal } from '@/core/plan/refusal';
+import { rectangleSides, regionOf } from '@/core/plan/roomShape';
+import { wallsNear } from '@/core/plan/wallBodies';
+import type { Mark, Outcome } from '@/core/tools/types';
+import { areaLabel, lengthLabel } from '@/core/units/format';
 import type { Selection } from '@/types/editor';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { roomCentre } from '../../drawing/annotations';
-import { boxAround } from '../../geometry/box';
-import { curveLength, curveMiddle, distanceTo, locate, pointAlong, tangentAlong } from '../../geometry/curve';
-import { memoByPair } from '../../geometry/memo';
-import { lowest } from '../../geometry/spatial';
-import { clamp, leftOf, scale } from '../../geometry/vector';
-import { roomArea } from '../../plan/areas';
-import { pickById } from '../../plan/changes';
-import { otherEnd, type End } from '../../plan/edits/contacts';
-import { defaultMovingEnd } from '../../plan/edits/faceEnds';
-import { resizeFace, resizeRoom, type Resized } from '../../plan/edits/resizeFace';
-import { splitWall } from '../../plan/edits/splitJoin';
-import { faceLength, faceNear, sideNear, wallsBehind, type Face } from '../../plan/faces';
-import { isRefusal } from '../../plan/refusal';
-import { rectangleSides, regionOf } from '../../plan/roomShape';
-import { wallsNear } from '../../plan/wallBodies';
-import { areaLabel, lengthLabel } from '../../units/format';
-import type { Mark, Outcome } from '../types';
-
-export interface WallChoice {
+interface WallChoice {
   walls: Wall[];
   /** Null where several walls are selected, or the wall is buried in others. */
   face: Face | null;
@@ -51,7 +50,13 @@ export const wallUnder = (floor: Floor, at: Point, reach: number): Wall | null =
 export function lengthTag(face: Curve, units: Units, offMm = 0): Extract<Mark, { kind: 'tag' }> {
   const middle = curveLength(face) / 2;
   const away = scale(leftOf(tangentAlong(face, middle)), -1);
-  return { kind: 'tag', at: pointAlong(face, middle, -offMm), away, text: lengthLabel(faceLength(face), units), tone: 'accent' };
+  return {
+    kind: 'tag',
+    at: pointAlong(face, middle, -offMm),
+    away,
+    text: lengthLabel(faceLength(face), units),
+    tone: 'accent',
+  };
 }
 
 function sizeText(floor: Floor, room: Room, units: Units): string {
@@ -67,7 +72,10 @@ function resizedOutcome({ floor, changed }: Resized, units: Units): Outcome {
     { kind: 'tag', at: roomCentre(room), text: sizeText(floor, room, units), tone: 'warning' },
   ]);
   if (!changed.length) return { floor };
-  const notice = changed.length > 1 ? `${changed.length} other rooms changed size` : `${changed[0].name || 'The next room'} is now ${sizeText(floor, changed[0], units)}`;
+  const notice =
+    changed.length > 1
+      ? `${changed.length} other rooms changed size`
+      : `${changed[0].name || 'The next room'} is now ${sizeText(floor, changed[0], units)}`;
   return { floor, marks, notice };
 }
 
@@ -85,7 +93,13 @@ export function typedLength(floor: Floor, selection: Selection, lengthMm: number
   return { ...resizedOutcome(resized, units), selection: { ...selection, ids: walls.map(({ id }) => id), near } };
 }
 
-export function typedRoomSize(floor: Floor, room: Room, dimension: 'width' | 'depth', lengthMm: number, units: Units): Outcome {
+export function typedRoomSize(
+  floor: Floor,
+  room: Room,
+  dimension: 'width' | 'depth',
+  lengthMm: number,
+  units: Units,
+): Outcome {
   const resized = resizeRoom(floor, room, dimension, lengthMm);
   return isRefusal(resized) ? { floor: resized } : resizedOutcome(resized, units);
 }
@@ -104,5 +118,8 @@ export function splitSelected(floor: Floor, wall: Wall, near: Point): Outcome {
   const split = splitWall(floor, wall, near);
   if (isRefusal(split)) return { floor: split };
   const [part] = pickById(split.walls, [wall.id]);
-  return { floor: split, selection: { kind: 'wall', ids: [part.id], near: pointAlong(part, curveLength(part) / 2, locate(wall, near).left) } };
+  return {
+    floor: split,
+    selection: { kind: 'wall', ids: [part.id], near: pointAlong(part, curveLength(part) / 2, locate(wall, near).left) },
+  };
 }

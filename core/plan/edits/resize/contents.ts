@@ -1,16 +1,16 @@
 /** Shifts what stands in the rooms that a typed size moves. */
+import { boxAround, boxCentre } from '@/core/geometry/box';
+import { curveMiddle, distanceTo, locate } from '@/core/geometry/curve';
+import { shiftRing } from '@/core/geometry/polygon';
+import { add, dot, fromHeading, leftOf } from '@/core/geometry/vector';
+import { carryZones } from '@/core/plan/edits/carry';
+import { enclosedRoomAt, isAlongside, tangentAt, TOUCH_MM } from '@/core/plan/edits/contacts';
+import { shiftWall } from '@/core/plan/edits/moveWalls';
+import { roomBox, roomHolds, sidesOf } from '@/core/plan/roomShape';
+import { wallsNear } from '@/core/plan/wallBodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Room, Wall } from '@/types/plan';
 
-import { boxAround, boxCentre } from '../../../geometry/box';
-import { curveMiddle, distanceTo, locate } from '../../../geometry/curve';
-import { shiftRing } from '../../../geometry/polygon';
-import { add, dot, fromHeading, leftOf } from '../../../geometry/vector';
-import { roomBox, roomHolds, sidesOf } from '../../roomShape';
-import { wallsNear } from '../../wallBodies';
-import { carryZones } from '../carry';
-import { enclosedRoomAt, isAlongside, tangentAt, TOUCH_MM } from '../contacts';
-import { shiftWall } from '../moveWalls';
 import type { Movement } from './whatMoves';
 
 /** Furniture this close to a wall stands against it. */
@@ -28,11 +28,19 @@ function mapSome<Item>(items: Item[], change: (item: Item) => Item): Item[] {
 }
 
 /** Room outlines move as well, so that each room is recognised in its new place. */
-export function shiftContents(floor: Floor, movement: Movement, by: Point): Pick<Floor, 'rooms' | 'furniture' | 'notes' | 'measurements'> {
+export function shiftContents(
+  floor: Floor,
+  movement: Movement,
+  by: Point,
+): Pick<Floor, 'rooms' | 'furniture' | 'notes' | 'measurements'> {
   const pieces = movement.rails.flatMap((rail) => rail.pieces);
-  const pushed = pieces.filter((piece) => movement.pieces.has(piece) && !movement.lengthwise.has(piece.rail)).map(({ body }) => body);
+  const pushed = pieces
+    .filter((piece) => movement.pieces.has(piece) && !movement.lengthwise.has(piece.rail))
+    .map(({ body }) => body);
   const isOnPushed = (point: Point): boolean =>
-    wallsNear(pushed, boxAround(point, TOUCH_MM)).some((wall) => distanceTo(wall, point) <= wall.thickness / 2 + TOUCH_MM);
+    wallsNear(pushed, boxAround(point, TOUCH_MM)).some(
+      (wall) => distanceTo(wall, point) <= wall.thickness / 2 + TOUCH_MM,
+    );
   const isInShifted = (point: Point): boolean => {
     const room = enclosedRoomAt(floor, point);
     return room !== null && movement.rooms.has(room);
@@ -43,26 +51,44 @@ export function shiftContents(floor: Floor, movement: Movement, by: Point): Pick
     if (enclosedRoomAt(floor, centre)) return isInShifted(centre);
     // A balcony goes with the wall that it hangs on.
     const carried = [...movement.pieces].map(({ body }) => body);
-    return room.kind === 'zone' && sidesOf(room).some((side) => carried.some((wall) => distanceTo(wall, curveMiddle(side)) <= wall.thickness / 2 + TOUCH_MM));
+    return (
+      room.kind === 'zone' &&
+      sidesOf(room).some((side) =>
+        carried.some((wall) => distanceTo(wall, curveMiddle(side)) <= wall.thickness / 2 + TOUCH_MM),
+      )
+    );
   };
   const whole = new Set(floor.rooms.filter(goesWhole));
   const zones = [...whole].filter(({ kind }) => kind === 'zone');
   const isCarried = (point: Point): boolean => isInShifted(point) || zones.some((zone) => roomHolds(zone, point));
   const follow = (point: Point): Point => (isCarried(point) || isOnPushed(point) ? add(point, by) : point);
 
-  const stretched = carryZones(floor.rooms, pieces.map(({ body }) => body), new Map(pushed.map((wall) => [wall, shiftWall(wall, by)])));
+  const stretched = carryZones(
+    floor.rooms,
+    pieces.map(({ body }) => body),
+    new Map(pushed.map((wall) => [wall, shiftWall(wall, by)])),
+  );
   return {
     rooms: floor.rooms.map((room, i) => {
-      if (whole.has(room)) return { ...room, polygon: shiftRing(room.polygon, by), holes: room.holes.map((hole) => shiftRing(hole, by)) };
+      if (whole.has(room))
+        return { ...room, polygon: shiftRing(room.polygon, by), holes: room.holes.map((hole) => shiftRing(hole, by)) };
       if (room.kind !== 'enclosed' || !room.polygon.some(isOnPushed)) return stretched[i];
-      return { ...room, polygon: room.polygon.map((vertex) => (isOnPushed(vertex) ? { ...vertex, ...add(vertex, by) } : vertex)) };
+      return {
+        ...room,
+        polygon: room.polygon.map((vertex) => (isOnPushed(vertex) ? { ...vertex, ...add(vertex, by) } : vertex)),
+      };
     }),
     furniture: mapSome(floor.furniture, (piece) => {
-      const near = (): Wall[] => wallsNear(pushed, boxAround(piece, Math.hypot(piece.width, piece.depth) / 2 + AGAINST_MM));
-      return isCarried(piece) || near().some((wall) => standsAgainst(piece, wall)) ? { ...piece, ...add(piece, by) } : piece;
+      const near = (): Wall[] =>
+        wallsNear(pushed, boxAround(piece, Math.hypot(piece.width, piece.depth) / 2 + AGAINST_MM));
+      return isCarried(piece) || near().some((wall) => standsAgainst(piece, wall))
+        ? { ...piece, ...add(piece, by) }
+        : piece;
     }),
     notes: mapSome(floor.notes, (note) =>
-      note.points.length && isCarried(note.points[0]) ? { ...note, points: note.points.map((point) => add(point, by)) } : note,
+      note.points.length && isCarried(note.points[0])
+        ? { ...note, points: note.points.map((point) => add(point, by)) }
+        : note,
     ),
     measurements: mapSome(floor.measurements, (measurement) => {
       const [a, b] = [follow(measurement.a), follow(measurement.b)];

@@ -1,13 +1,23 @@
 /** The walls as a network: each straight run or arc is a rail, cut into pieces wherever another wall meets it. */
+import { curveLength, distanceTo, line, locate, partOf, pointAlong } from '@/core/geometry/curve';
+import { memoByIdentity } from '@/core/geometry/memo';
+import { lowest } from '@/core/geometry/spatial';
+import { distance } from '@/core/geometry/vector';
+import {
+  crossingsOf,
+  ENDS,
+  inLineAt,
+  nearerEnd,
+  otherEnd,
+  restsOn,
+  roomBeside,
+  TOUCH_MM,
+  wallsAround,
+  type End,
+} from '@/core/plan/edits/contacts';
+import { wallsEndingAt } from '@/core/plan/wallBodies';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
-
-import { curveLength, distanceTo, line, locate, partOf, pointAlong } from '../../../geometry/curve';
-import { memoByIdentity } from '../../../geometry/memo';
-import { lowest } from '../../../geometry/spatial';
-import { distance } from '../../../geometry/vector';
-import { wallsEndingAt } from '../../wallBodies';
-import { crossingsOf, ENDS, inLineAt, nearerEnd, otherEnd, restsOn, roomBeside, TOUCH_MM, wallsAround, type End } from '../contacts';
 
 /** A piece of another rail that leaves a junction. */
 export interface Branch {
@@ -51,7 +61,7 @@ export interface Rail {
   spans: Span[];
 }
 
-export interface Network {
+interface Network {
   rails: Rail[];
   railOf: Map<Wall, Rail>;
 }
@@ -62,7 +72,7 @@ const STRAIGHT_MM = 1;
 function runFrom(walls: readonly Wall[], first: Wall, end: End, taken: Set<Wall>): { wall: Wall; far: Point }[] {
   const run: { wall: Wall; far: Point }[] = [];
   const origin = first[otherEnd(end)];
-  for (let tip = first[end]; !first.bulge; ) {
+  for (let tip = first[end]; !first.bulge;) {
     const joint = tip;
     const next = wallsEndingAt(walls, joint)
       .map((wall) => ({ wall, far: wall[otherEnd(nearerEnd(wall, joint))] }))
@@ -110,7 +120,15 @@ function cutPieces(rail: Rail): void {
     const from = rail.junctions[i];
     const middle = pointAlong(rail.curve, (from.along + to.along) / 2);
     const wall = lowest(rail.walls, (member) => distanceTo(member, middle)) ?? rail.walls[0];
-    return { rail, wall, body: { ...wall, ...partOf(rail.curve, from.along, to.along) }, from, to, rooms: [], mates: [] };
+    return {
+      rail,
+      wall,
+      body: { ...wall, ...partOf(rail.curve, from.along, to.along) },
+      from,
+      to,
+      rooms: [],
+      mates: [],
+    };
   });
 }
 
@@ -121,12 +139,17 @@ function findSpans(floor: Floor, rail: Rail): void {
   for (const side of [1, -1]) {
     const stretches: Piece[][] = [];
     for (const piece of rail.pieces) {
-      if (stretches.length && !piece.from.branches.some((branch) => branch.side === side)) stretches[stretches.length - 1].push(piece);
+      if (stretches.length && !piece.from.branches.some((branch) => branch.side === side))
+        stretches[stretches.length - 1].push(piece);
       else stretches.push([piece]);
     }
     for (const pieces of stretches) {
-      const roomAt = ({ body }: Piece, share: number): Room | null => roomBeside(floor, body, share * curveLength(body), side);
-      const room = pieces.reduce<Room | null>((found, piece) => found ?? roomAt(piece, 0.5) ?? roomAt(piece, 0.15) ?? roomAt(piece, 0.85), null);
+      const roomAt = ({ body }: Piece, share: number): Room | null =>
+        roomBeside(floor, body, share * curveLength(body), side);
+      const room = pieces.reduce<Room | null>(
+        (found, piece) => found ?? roomAt(piece, 0.5) ?? roomAt(piece, 0.15) ?? roomAt(piece, 0.85),
+        null,
+      );
       if (!room) continue;
       rail.spans.push({ room, side, pieces });
       for (const piece of pieces) piece.rooms.push(room);
@@ -149,7 +172,13 @@ export const networkOf = memoByIdentity((floor: Floor): Network => {
       if (!wall.bulge && !other.bulge && inLineAt(wall, other, wall.start)) alongside.push([rail, theirs]);
       else {
         for (const at of crossingsOf(wall, other)) {
-          meetings.push({ at, ends: [[rail, junctionFor(rail, wall, other, at)], [theirs, junctionFor(theirs, other, wall, at)]] });
+          meetings.push({
+            at,
+            ends: [
+              [rail, junctionFor(rail, wall, other, at)],
+              [theirs, junctionFor(theirs, other, wall, at)],
+            ],
+          });
         }
       }
     }
@@ -184,7 +213,10 @@ export function branchesClosing(rail: Rail, corner: Point): Branch[] {
   const own = Math.sign(locate(rail.curve, corner).left);
   const missOf = ({ piece: { body }, side }: Branch): number =>
     Math.abs(Math.abs(locate(body, corner).left) - body.thickness / 2) + (side === own ? 0 : 2 * TOUCH_MM);
-  const closing = lowest(rail.junctions, ({ branches, point }) => Math.min(...branches.map(missOf)) + distance(point, corner) / 25);
+  const closing = lowest(
+    rail.junctions,
+    ({ branches, point }) => Math.min(...branches.map(missOf)) + distance(point, corner) / 25,
+  );
   const facing = closing?.branches.filter(({ side }) => side === own) ?? [];
   return facing.length ? facing : (closing?.branches ?? []);
 }

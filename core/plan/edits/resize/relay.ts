@@ -1,16 +1,16 @@
 /** Lays the walls again after a move: each run covers just what the rooms on its two sides still need. */
 import { WALL_LENGTH } from '@/config/limits.config';
+import { distanceTo, locate, pointAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { add, advance, clamp, directionOf, distance, dot, ORIGIN, roundPoint, sub } from '@/core/geometry/vector';
+import { alongAfter, rehang } from '@/core/plan/edits/carry';
+import { meetingNear, withEnds } from '@/core/plan/edits/contacts';
+import { shiftWall } from '@/core/plan/edits/moveWalls';
+import { newId } from '@/core/plan/ids';
+import { openingsByWall } from '@/core/plan/openingShape';
 import type { Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
-import { distanceTo, locate, pointAlong } from '../../../geometry/curve';
-import { lowest } from '../../../geometry/spatial';
-import { add, advance, clamp, directionOf, distance, dot, ORIGIN, roundPoint, sub } from '../../../geometry/vector';
-import { newId } from '../../ids';
-import { openingsByWall } from '../../openingShape';
-import { alongAfter, rehang } from '../carry';
-import { meetingNear, withEnds } from '../contacts';
-import { shiftWall } from '../moveWalls';
 import { piecesAt, type Branch, type Junction, type Piece, type Rail } from './rails';
 import type { Movement } from './whatMoves';
 
@@ -62,13 +62,19 @@ function slideOf(move: Move, piece: Piece, { piece: other, at }: Branch): Point 
 function reachAt(move: Move, piece: Piece, junction: Junction, side?: number): Point[] {
   const { branches, point } = junction;
   if (!branches.length) {
-    const joined = [...piecesAt(piece.rail, junction), ...piece.mates.filter(({ body }) => distanceTo(body, point) < body.thickness)];
+    const joined = [
+      ...piecesAt(piece.rail, junction),
+      ...piece.mates.filter(({ body }) => distanceTo(body, point) < body.thickness),
+    ];
     return [add(point, joined.every((member) => move.pieces.has(member)) ? move.by : shiftOf(move, piece))];
   }
   const slides = branches.map((branch) => slideOf(move, piece, branch));
   // An end that stopped on a face or overshot does so again, unless the wall there has come apart.
   const isIntact = isRailEnd(piece.rail, junction) && slides.every((slide) => distance(slide, slides[0]) < 1);
-  const reaches = branches.map((branch, i) => ({ side: branch.side, point: add(isIntact ? point : branch.at, slides[i]) }));
+  const reaches = branches.map((branch, i) => ({
+    side: branch.side,
+    point: add(isIntact ? point : branch.at, slides[i]),
+  }));
   const facing = reaches.filter((reach) => reach.side === side);
   return (facing.length ? facing : reaches).map((reach) => reach.point);
 }
@@ -104,7 +110,9 @@ function neededStretches(move: Move, run: Piece[]): Stretch[] {
 /** Where two walls of a run meet. It stays if it can, but a change of thickness must not show in the resized room. */
 function jointAfter(move: Move, piece: Piece, next: Wall): Point {
   const { point, branches } = piece.to;
-  const own = branches.filter((branch) => next.thickness !== piece.wall.thickness && branch.piece.rooms.some((room) => room === move.room));
+  const own = branches.filter(
+    (branch) => next.thickness !== piece.wall.thickness && branch.piece.rooms.some((room) => room === move.room),
+  );
   const slides = (own.length ? own : branches).map((branch) => slideOf(move, piece, branch));
   const slide = lowest(slides, (choice) => distance(choice, shiftOf(move, piece)));
   return slide ? add(point, slide) : reachAt(move, piece, piece.to)[0];
@@ -138,11 +146,20 @@ function relaidRun(move: Move, run: Piece[]): Wall[] {
 function keptInRooms(move: Move, piece: Piece, centre: Point, width: number): Point {
   const { curve, spans } = piece.rail;
   const along = (point: Point): number => locate(curve, point).along;
-  const stretches = spans.filter(({ pieces }) => pieces.includes(piece)).map(({ pieces, side }) => stretchFor(move, pieces, side));
+  const stretches = spans
+    .filter(({ pieces }) => pieces.includes(piece))
+    .map(({ pieces, side }) => stretchFor(move, pieces, side));
   if (!stretches.length) return centre;
-  const [from, to] = [Math.max(...stretches.map(([start]) => along(start))), Math.min(...stretches.map(([, end]) => along(end)))];
+  const [from, to] = [
+    Math.max(...stretches.map(([start]) => along(start))),
+    Math.min(...stretches.map(([, end]) => along(end))),
+  ];
   const half = Math.min(width, to - from) / 2;
-  return advance(centre, directionOf(curve.start, curve.end), clamp(along(centre), from + half, to - half) - along(centre));
+  return advance(
+    centre,
+    directionOf(curve.start, curve.end),
+    clamp(along(centre), from + half, to - half) - along(centre),
+  );
 }
 
 function runsOf(move: Move, rail: Rail): Piece[][] {
@@ -168,7 +185,8 @@ export function relayWalls(floor: Floor, movement: Movement, by: Point): Floor {
     if (rail.curve.bulge) {
       const [wall, now] = [rail.walls[0], relaidArc(move, rail)];
       relaid.set(wall.id, [now]);
-      for (const opening of openingsOf(wall)) rehung.set(opening, { ...opening, offsetAlongWall: alongAfter(wall, now, opening.offsetAlongWall) });
+      for (const opening of openingsOf(wall))
+        rehung.set(opening, { ...opening, offsetAlongWall: alongAfter(wall, now, opening.offsetAlongWall) });
       continue;
     }
     for (const { id } of rail.walls) relaid.set(id, []);
@@ -185,7 +203,9 @@ export function relayWalls(floor: Floor, movement: Movement, by: Point): Floor {
         const was = pointAlong(wall, opening.offsetAlongWall);
         const piece = lowest(rail.pieces, ({ body }) => distanceTo(body, was)) ?? rail.pieces[0];
         const centre = keptInRooms(move, piece, add(was, carryOf(move, piece)), opening.width);
-        const home = lowest(laid.find(({ run }) => run.includes(piece))?.walls ?? [], (part) => distanceTo(part, centre));
+        const home = lowest(laid.find(({ run }) => run.includes(piece))?.walls ?? [], (part) =>
+          distanceTo(part, centre),
+        );
         if (home) rehung.set(opening, rehang(opening, wall, home, centre));
       }
     }

@@ -1,12 +1,12 @@
 /** Decides which pieces of wall, and which whole rooms, go along when one end of a face moves. */
+import { curveLength, curveMiddle, distanceTo, locate, tangentAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { cross, directionOf, dot, leftOf } from '@/core/geometry/vector';
+import { enclosedRoomAt, inLineAt, otherEnd, type End } from '@/core/plan/edits/contacts';
+import { wallsBehind, type Face } from '@/core/plan/faces';
 import type { Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { curveLength, curveMiddle, distanceTo, locate, tangentAlong } from '../../../geometry/curve';
-import { lowest } from '../../../geometry/spatial';
-import { cross, directionOf, dot, leftOf } from '../../../geometry/vector';
-import { wallsBehind, type Face } from '../../faces';
-import { enclosedRoomAt, inLineAt, otherEnd, type End } from '../contacts';
 import { branchesClosing, networkOf, type Piece, type Rail } from './rails';
 
 export interface Movement {
@@ -54,7 +54,9 @@ function sharedLength({ body }: Piece, mate: Piece): number {
 function groupFinder(isCrosswise: (piece: Piece) => boolean, faceRails: Set<Rail>): (piece: Piece) => Group {
   const tiedTo = (piece: Piece): Piece[] => {
     const { rail, from, to } = piece;
-    const sides = rail.curve.bulge ? rail.pieces : rail.spans.filter(({ pieces }) => pieces.includes(piece)).flatMap(({ pieces }) => pieces);
+    const sides = rail.curve.bulge
+      ? rail.pieces
+      : rail.spans.filter(({ pieces }) => pieces.includes(piece)).flatMap(({ pieces }) => pieces);
     const mates = piece.mates.filter(
       (mate) =>
         mate.rooms.some((room) => piece.rooms.includes(room)) ||
@@ -64,7 +66,8 @@ function groupFinder(isCrosswise: (piece: Piece) => boolean, faceRails: Set<Rail
     );
     // A rounded corner goes with the wall that it runs into.
     const smooth = [...from.branches, ...to.branches].filter(
-      (branch) => inLineAt(piece.body, branch.piece.body, branch.at) && !faceRails.has(rail) && !faceRails.has(branch.piece.rail),
+      (branch) =>
+        inLineAt(piece.body, branch.piece.body, branch.at) && !faceRails.has(rail) && !faceRails.has(branch.piece.rail),
     );
     return [...sides, ...mates, ...smooth.map((branch) => branch.piece)].filter(isCrosswise);
   };
@@ -81,16 +84,21 @@ function groupFinder(isCrosswise: (piece: Piece) => boolean, faceRails: Set<Rail
 /** Rooms ahead are pushed. A room that is left half moved then comes along too, unless something fixed holds it. */
 function movingGroups(sides: Map<Room, Side[]>, seeds: Group[], fixed: Set<Group>): Set<Group> {
   const roomsOn = new Map<Group, { own: Side; all: Side[] }[]>();
-  for (const all of sides.values()) for (const own of all) roomsOn.set(own.group, [...(roomsOn.get(own.group) ?? []), { own, all }]);
+  for (const all of sides.values())
+    for (const own of all) roomsOn.set(own.group, [...(roomsOn.get(own.group) ?? []), { own, all }]);
   const pushedBy = (group: Group): Group[] =>
     (roomsOn.get(group) ?? [])
       .filter(({ own }) => own.facing > PUSHES)
-      .flatMap(({ all }) => (all.some((side) => fixed.has(side.group)) ? all.filter(({ facing }) => facing < -PUSHES) : all))
+      .flatMap(({ all }) =>
+        all.some((side) => fixed.has(side.group)) ? all.filter(({ facing }) => facing < -PUSHES) : all,
+      )
       .map((side) => side.group)
       .filter((other) => !fixed.has(other));
   const moving = flood(seeds, pushedBy);
   const linkedTo = (group: Group): Group[] =>
-    (roomsOn.get(group) ?? []).flatMap(({ all }) => all.map((side) => side.group)).filter((other) => !moving.has(other));
+    (roomsOn.get(group) ?? [])
+      .flatMap(({ all }) => all.map((side) => side.group))
+      .filter((other) => !moving.has(other));
   const held = flood(fixed, linkedTo);
   return flood(moving, (group) => linkedTo(group).filter((other) => !held.has(other)));
 }
@@ -109,7 +117,8 @@ function addLoosePieces(floor: Floor, movement: Movement, loose: Set<Piece>): vo
     const anchors = cluster.flatMap(neighbours).filter((piece) => !loose.has(piece));
     const crosswise = anchors.filter(({ rail }) => !movement.lengthwise.has(rail));
     const room = first.rooms[0] ?? enclosedRoomAt(floor, curveMiddle(first.body));
-    const isCarried = anchors.length > 0 && (crosswise.length ? crosswise : anchors).every((piece) => movement.pieces.has(piece));
+    const isCarried =
+      anchors.length > 0 && (crosswise.length ? crosswise : anchors).every((piece) => movement.pieces.has(piece));
     for (const piece of cluster) {
       seen.add(piece);
       if (isCarried || movement.rooms.has(room)) movement.pieces.add(piece);
@@ -134,13 +143,19 @@ export function whatMoves(floor: Floor, face: Face, end: End): Movement | null {
     const rail = wall && railOf.get(wall);
     const reach = 4 * (wall?.thickness ?? 0);
     const branches = rail ? branchesClosing(rail, corner) : [];
-    const pieces = branches.map(({ piece }) => piece).filter((piece) => distanceTo(piece.body, corner) < reach + piece.wall.thickness);
+    const pieces = branches
+      .map(({ piece }) => piece)
+      .filter((piece) => distanceTo(piece.body, corner) < reach + piece.wall.thickness);
     // Outdoors no room marks off a part of the end wall, so all of it moves.
     return (face.room ? pieces : pieces.flatMap((piece) => piece.rail.pieces)).filter(isCrosswise);
   };
   const endPieces = closing(face[end]);
   const seeds = endPieces.map(groupOf);
-  const fixed = new Set(closing(face[otherEnd(end)]).filter((piece) => !endPieces.includes(piece)).map(groupOf));
+  const fixed = new Set(
+    closing(face[otherEnd(end)])
+      .filter((piece) => !endPieces.includes(piece))
+      .map(groupOf),
+  );
   if (!seeds.length || seeds.some((group) => fixed.has(group))) return null;
 
   const sides = new Map<Room, Side[]>();
@@ -148,15 +163,22 @@ export function whatMoves(floor: Floor, face: Face, end: End): Movement | null {
     if (pieces.every(isLoose)) continue;
     const { start, end: finish } = pieces[0].rail.curve;
     const group = groupOf(pieces[0]);
-    if (room !== face.room) sides.set(room, [...(sides.get(room) ?? []), { group, facing: side * dot(leftOf(directionOf(start, finish)), heading) }]);
+    if (room !== face.room)
+      sides.set(room, [
+        ...(sides.get(room) ?? []),
+        { group, facing: side * dot(leftOf(directionOf(start, finish)), heading) },
+      ]);
     else if (!seeds.includes(group)) fixed.add(group);
   }
 
   const groups = movingGroups(sides, seeds, fixed);
-  const rooms = new Set([...sides].filter(([, all]) => all.every(({ group }) => groups.has(group))).map(([room]) => room));
+  const rooms = new Set(
+    [...sides].filter(([, all]) => all.every(({ group }) => groups.has(group))).map(([room]) => room),
+  );
   const pieces = new Set([...groups].flatMap((group) => [...group]));
   const all = rails.flatMap((rail) => rail.pieces);
-  for (const piece of all) if (!isCrosswise(piece) && piece.rooms.length && piece.rooms.every((room) => rooms.has(room))) pieces.add(piece);
+  for (const piece of all)
+    if (!isCrosswise(piece) && piece.rooms.length && piece.rooms.every((room) => rooms.has(room))) pieces.add(piece);
 
   const endWalls = [...new Set(seeds.flatMap((group) => [...group].map(({ wall }) => wall)))];
   const movement = { rails, room: face.room, endWalls, pieces, rooms, lengthwise };
