@@ -113,7 +113,8 @@ export const editorSlice = createSlice({
       ...unfocused(state),
       tool,
       draft: null,
-      selection: null,
+      // A new piece goes into the selected room.
+      selection: tool === 'furniture' && state.selection?.kind === 'room' ? state.selection : null,
       panel: tool === 'furniture' ? 'catalog' : null,
     })),
     optionsChanged: plain<Partial<ToolOptions>>(({ options }, change) => ({ options: { ...options, ...change } })),

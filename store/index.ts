@@ -1,11 +1,13 @@
 /** The app's one Redux store. */
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import { BACKUP_SHAPE, backupSlice } from './backupSlice';
 import { editorSlice } from './editorSlice';
 import { librarySlice } from './librarySlice';
 import { persistence } from './persistence';
 import { PlanSaver } from './PlanSaver';
 import { plansSlice } from './plansSlice';
+import { PURCHASES_SHAPE, purchasesSlice } from './purchasesSlice';
 import { savingSlice } from './savingSlice';
 import { settingsSlice } from './settingsSlice';
 import { LIBRARY_SHAPE, PLANS_SHAPE, SETTINGS_SHAPE } from './storedShapes';
@@ -17,6 +19,8 @@ function rootReducer(persisted: ReturnType<typeof persistence>) {
     settings: persisted(settingsSlice, SETTINGS_SHAPE),
     plans: persisted(plansSlice, PLANS_SHAPE),
     library: persisted(librarySlice, LIBRARY_SHAPE),
+    purchases: persisted(purchasesSlice, PURCHASES_SHAPE),
+    backup: persisted(backupSlice, BACKUP_SHAPE),
   });
 }
 

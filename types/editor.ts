@@ -2,7 +2,7 @@
 import type { Point } from './geometry';
 import type { Opening, Wall } from './plan';
 
-export type ToolName = 'select' | 'wall' | 'room' | 'opening' | 'furniture';
+export type ToolName = 'select' | 'wall' | 'room' | 'opening' | 'furniture' | 'underlay';
 
 export type PanelName = 'area' | 'catalog' | 'pieces';
 
@@ -61,5 +61,11 @@ export interface PolygonDraft {
   corners: Point[];
 }
 
+/** The ends of a known distance, tapped on the underlay. */
+export interface CalibrationDraft {
+  kind: 'calibration';
+  points: Point[];
+}
+
 /** A tool's unfinished work between two gestures. */
-export type Draft = ChainDraft | PolygonDraft;
+export type Draft = ChainDraft | PolygonDraft | CalibrationDraft;

@@ -33,6 +33,7 @@ export function hands(tool, { floor = floorWithWalls([]), settings = {}, options
     selection: null,
     draft: null,
     locked: false,
+    packs: ['base'],
     mmPerPx,
   };
   const apply = (outcome) => {

@@ -10,7 +10,6 @@ import { drawMarks } from '@/core/tools/marks';
 import { marksWith } from '@/core/tools/registry';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectSelection } from '@/store/editorSelectors';
 import type { Floor } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
@@ -46,14 +45,14 @@ export function StillLayer({ controller, floor, surface, palette }: LayerProps):
 
 export function LiveLayer({ controller, floor, surface, palette }: LayerProps): ReactElement {
   const settings = useSettings();
-  const { tool, options, draft, plan } = useAppSelector(({ editor }) => editor);
-  const selection = useAppSelector(selectSelection);
+  // The whole editor state, since any of it can change the marks.
+  const { tool } = useAppSelector(({ editor }) => editor);
   const preview = useSyncExternalStore(controller.session.preview.subscribe, controller.session.preview.get);
   const flashed = useSyncExternalStore(controller.flashed.subscribe, controller.flashed.get);
   const { mmPerPx } = surface;
 
   const marks = preview?.marks ?? [
-    ...marksWith(tool, { floor, settings, options, selection, draft, locked: !!plan?.locked, mmPerPx }),
+    ...marksWith(tool, { ...controller.toolContext(), mmPerPx }),
     ...(flashed?.floor === floor ? flashed.marks : []),
   ];
   const lists = [drawMarks(marks, palette, mmPerPx)];

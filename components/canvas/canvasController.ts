@@ -9,6 +9,7 @@ import { SELECTABLES } from '@/core/tools/selectables/kinds';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import type { AppStore } from '@/store';
 import { selectFloor, selectSelection } from '@/store/editorSelectors';
+import { selectPacks } from '@/store/purchasesSlice';
 import type { Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
@@ -55,7 +56,7 @@ export class CanvasController implements CanvasHandle {
     const { options, draft, plan } = state.editor;
     const { mmPerPx } = this.viewport.camera.get();
     const floor = selectFloor(state) ?? this.floor;
-    return { floor, settings: state.settings, options, selection: selectSelection(state), draft, locked: !!plan?.locked, mmPerPx };
+    return { floor, settings: state.settings, options, selection: selectSelection(state), draft, locked: !!plan?.locked, packs: selectPacks(state), mmPerPx };
   };
 
   mount(locate: Locator): void {

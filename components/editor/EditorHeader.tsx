@@ -2,6 +2,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ExportButton } from '@/components/export/ExportButton';
+import { MeterButton } from '@/components/meter/MeterButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
@@ -41,7 +43,9 @@ export function EditorHeader({ plan, floor }: { plan: Plan; floor: Floor }): Rea
       <IconButton {...shared} label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={undo} />
       <IconButton {...shared} label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={redo} />
       <IconButton {...shared} label="Lock" icon={plan.locked ? 'lock-closed' : 'lock-open-outline'} active={plan.locked} onPress={() => dispatch(toggleLock())} />
+      <MeterButton style={shared.style} />
       <IconButton {...shared} label="Area" icon={toolIcon('area')} active={showsArea} onPress={() => dispatch(editorActions.panelShown(showsArea ? null : 'area'))} />
+      <ExportButton style={shared.style} />
     </View>
   );
 }

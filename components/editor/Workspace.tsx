@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CanvasController } from '@/components/canvas/canvasController';
 import { PlanCanvas } from '@/components/canvas/PlanCanvas';
 import { usePlanPalette } from '@/components/canvas/usePlanPalette';
+import { SaveBanner } from '@/components/storage/SaveBanner';
 import { useActiveField } from '@/contexts/ActiveFieldContext';
 import { CanvasContext } from '@/contexts/CanvasContext';
 import { useDialogs } from '@/contexts/DialogContext';
@@ -20,6 +21,7 @@ import type { Floor, Plan } from '@/types/plan';
 import { CanvasButtons } from './CanvasButtons';
 import { EditorHeader } from './EditorHeader';
 import { EditorPanel } from './EditorPanel';
+import { FloorBar } from './FloorBar';
 import { Toolbar } from './Toolbar';
 
 interface WorkspaceProps {
@@ -65,6 +67,8 @@ export function Workspace({ plan, floor }: WorkspaceProps): ReactElement {
     <CanvasContext value={controller}>
       <Shortcuts />
       <EditorHeader plan={plan} floor={floor} />
+      <SaveBanner />
+      <FloorBar floor={floor} />
       <View style={[styles.body, isWide && styles.beside, { backgroundColor: paper }]}>
         {hasRail && <Toolbar isRail />}
         <PlanCanvas controller={controller} floor={floor}>

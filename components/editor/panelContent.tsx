@@ -9,6 +9,7 @@ import { OpeningInspector } from '@/components/inspector/OpeningInspector';
 import { OpeningPanel } from '@/components/inspector/OpeningPanel';
 import { RoomInspector } from '@/components/inspector/RoomInspector';
 import { WallInspector } from '@/components/inspector/WallInspector';
+import { UnderlayPanel } from '@/components/underlay/UnderlayPanel';
 import type { ObjectKind, PanelName, Selection, ToolName } from '@/types/editor';
 import type { Floor } from '@/types/plan';
 
@@ -38,4 +39,5 @@ export const TOOL_PANELS: Partial<Record<ToolName, PanelEntry<{ floor: Floor }>>
   room: { title: 'Draw a room', Content: RoomToolPanel },
   wall: { title: 'Draw walls', Content: WallToolPanel },
   opening: { title: 'Opening', Content: OpeningPanel },
+  underlay: { title: 'Underlay', Content: UnderlayPanel },
 };

@@ -9,6 +9,7 @@ import { roomTool } from './roomTool';
 import { SELECTABLES } from './selectables/kinds';
 import { gripAt, gripsOf, selectTool } from './selectTool';
 import type { Drag, Mark, Outcome, Tool, ToolContext } from './types';
+import { underlayTool } from './underlayTool';
 import { wallTool } from './wallTool';
 
 interface ToolEntry {
@@ -25,6 +26,7 @@ const TOOLS: Record<ToolName, ToolEntry> = {
   room: { tool: roomTool, buildsLayout: true, hasGrips: false },
   opening: { tool: openingTool, buildsLayout: true, hasGrips: true },
   furniture: { tool: furnitureTool, buildsLayout: true, hasGrips: true },
+  underlay: { tool: underlayTool, buildsLayout: true, hasGrips: false },
 };
 
 export function tapWith(name: ToolName, at: Point, context: ToolContext): Outcome {

@@ -88,8 +88,8 @@ export const selectTool: Tool = {
   tap(at, context) {
     const { selectMany } = context.options;
     const hit = hitAt(at, context);
-    const isOnWall = hit?.distance === 0 && (hit.selection.kind === 'wall' || hit.selection.kind === 'opening');
-    const length = isOnWall || selectMany ? null : lengthAt(at, context);
+    const isOnObject = hit?.distance === 0 && hit.selection.kind !== 'room';
+    const length = isOnObject || selectMany ? null : lengthAt(at, context);
     const selection = length ?? hit?.selection;
     if (selection && isFrozen(selection, context)) return { floor: LOCKED };
     if (length) return { selection: length, focus: 'length' };

@@ -1,4 +1,5 @@
 /** What a tool is. Tools are pure: they turn gestures, in plan millimetres, into outcomes. */
+import type { PackId } from '@/types/catalog';
 import type { Draft, Selection, ToolName, ToolOptions } from '@/types/editor';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
@@ -13,6 +14,8 @@ export interface ToolContext {
   selection: Selection | null;
   draft: Draft | null;
   locked: boolean;
+  /** The symbol packs from which new pieces may be added. */
+  packs: readonly PackId[];
   mmPerPx: number;
 }
 
