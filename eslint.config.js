@@ -28,13 +28,23 @@ const layerRules = LAYERS.map((row, index) => {
   const above = LAYERS.slice(0, index).flat();
   const patterns = [PARENT_PATHS, index >= FIRST_PURE_LAYER ? FRAMEWORKS : ALL_ICON_FONTS];
   if (above.length > 0) {
-    patterns.push({ regex: `^@/(${above.join('|')})(/|$)`, message: 'A folder imports only from the layers below it.' });
+    patterns.push({
+      regex: `^@/(${above.join('|')})(/|$)`,
+      message: 'A folder imports only from the layers below it.',
+    });
   }
   return {
     files: row.map((folder) => `${folder}/**/*.{ts,tsx}`),
     rules: { 'no-restricted-imports': ['error', { patterns }] },
   };
 });
+
+const IMPORT_ORDER = {
+  groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+  pathGroups: [{ pattern: '@/**', group: 'internal' }],
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
 
 const message = 'Hermes, the engine on devices, lacks this.';
 const SOURCE = ['index.ts', ...LAYERS.flat().map((folder) => `${folder}/**/*.{ts,tsx}`)];
@@ -44,12 +54,17 @@ module.exports = defineConfig([
   expo,
   {
     // TypeScript checks these already, and they take most of the linter's time.
-    rules: { 'import/namespace': 'off', 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' },
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     files: SOURCE,
     rules: {
       'no-console': 'error',
+      'import/order': ['error', IMPORT_ORDER],
       'max-lines': ['error', 300],
       '@typescript-eslint/no-explicit-any': 'error',
     },

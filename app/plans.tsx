@@ -37,9 +37,15 @@ export function PlansScreen(): ReactElement {
         <StoreNotices />
       </View>
       {!isEmpty && <PlanGrid records={records} busyId={busyId} actions={actions} />}
-      {isEmpty && !isIndexed && <ActivityIndicator aria-label="Looking for plans" size="large" style={styles.waiting} />}
+      {isEmpty && !isIndexed && (
+        <ActivityIndicator aria-label="Looking for plans" size="large" style={styles.waiting} />
+      )}
       {isEmpty && isIndexed && (
-        <EmptyState icon="map-outline" title="No plans yet" message="Draw your first room, or open a plan that someone sent you.">
+        <EmptyState
+          icon="map-outline"
+          title="No plans yet"
+          message="Draw your first room, or open a plan that someone sent you."
+        >
           {buttons}
         </EmptyState>
       )}

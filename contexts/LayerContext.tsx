@@ -1,5 +1,15 @@
 /** Which modal is on top. A native modal hides all beneath it, so toasts and dialogs must open inside the top one. */
-import { createContext, useContext, useEffect, useId, useState, type Dispatch, type ReactElement, type ReactNode, type SetStateAction } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 
 interface Layer {
   id: string;

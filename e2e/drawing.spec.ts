@@ -7,7 +7,15 @@ import { expectAreas, newPlan, onScreen, swipe, tapAt, type Mm } from './support
 import { openFloor, wallLoop } from './support/plans';
 import { actionCounter, button, drag, goToTab, pinch, sendTouch, tap, tapButton, typeOnKeypad } from './support/touch';
 
-const ROOM = { name: 'Flat', walls: wallLoop([[-50, -50], [4050, -50], [4050, 3050], [-50, 3050]]) };
+const ROOM = {
+  name: 'Flat',
+  walls: wallLoop([
+    [-50, -50],
+    [4050, -50],
+    [4050, 3050],
+    [-50, 3050],
+  ]),
+};
 
 async function openRoom(page) {
   await page.goto('/');
@@ -16,7 +24,10 @@ async function openRoom(page) {
 
 test('2. Room area, metric @phone', async ({ page }) => {
   await newPlan(page);
-  await swipe(page, [[-2000, -2000], [1000, 0]]);
+  await swipe(page, [
+    [-2000, -2000],
+    [1000, 0],
+  ]);
   await typeOnKeypad(page, '4000mm');
   await typeOnKeypad(page, '3000mm');
   await expectAreas(page, ['12.00 m²'], '12.00 m²');
@@ -26,7 +37,10 @@ test('2. Room area, metric @phone', async ({ page }) => {
 
 test('3. Snapping @phone', async ({ page }) => {
   const swipeAt43 = async () => {
-    await swipe(page, [[-2000, -3000], [-2000 + 3000 * Math.cos(0.7505), -3000 + 3000 * Math.sin(0.7505)]]);
+    await swipe(page, [
+      [-2000, -3000],
+      [-2000 + 3000 * Math.cos(0.7505), -3000 + 3000 * Math.sin(0.7505)],
+    ]);
   };
   await newPlan(page);
   await tapButton(page, 'Wall');
@@ -43,10 +57,16 @@ test('3. Snapping @phone', async ({ page }) => {
 test('two rooms that share a wall take at most 9 actions, and survive a reload @phone', async ({ page }) => {
   await newPlan(page);
   const actions = actionCounter(page);
-  await swipe(page, [[-3500, -3500], [-500, -1500]]);
+  await swipe(page, [
+    [-3500, -3500],
+    [-500, -1500],
+  ]);
   await typeOnKeypad(page, '4');
   await typeOnKeypad(page, '3');
-  await swipe(page, [[550, -3500], [2500, -1300]]);
+  await swipe(page, [
+    [550, -3500],
+    [2500, -1300],
+  ]);
   await typeOnKeypad(page, '2.5');
   await typeOnKeypad(page, '3');
   await expectAreas(page, ['12.00 m²', '7.50 m²'], '19.50 m²');
@@ -59,7 +79,10 @@ test('two rooms that share a wall take at most 9 actions, and survive a reload @
   await expectAreas(page, ['12.00 m²', '7.50 m²'], '19.50 m²');
 });
 
-for (const [way, turn] of [['clockwise', 1], ['anticlockwise', -1]] as const) {
+for (const [way, turn] of [
+  ['clockwise', 1],
+  ['anticlockwise', -1],
+] as const) {
   for (const thickness of [100, 240]) {
     test(`typing 4, 3, 4, 3 ${way} with ${thickness} mm walls gives 12.00 m²`, async ({ page }) => {
       await newPlan(page);
@@ -68,10 +91,23 @@ for (const [way, turn] of [['clockwise', 1], ['anticlockwise', -1]] as const) {
       await typeOnKeypad(page, `${thickness}mm`);
       await goToTab(page, 'Editor');
       await tapButton(page, 'Wall');
-      const corners: Mm[] = [[-2000, 0], [2000, 0], [2100, 3100 * turn], [-2000, 3100 * turn]];
-      const steps: Mm[] = [[1500, 0], [0, 1500 * turn], [-1500, 0], [0, -1500 * turn]];
+      const corners: Mm[] = [
+        [-2000, 0],
+        [2000, 0],
+        [2100, 3100 * turn],
+        [-2000, 3100 * turn],
+      ];
+      const steps: Mm[] = [
+        [1500, 0],
+        [0, 1500 * turn],
+        [-1500, 0],
+        [0, -1500 * turn],
+      ];
       for (const [i, [x, y]] of corners.entries()) {
-        await swipe(page, [[x, y], [x + steps[i][0], y + steps[i][1]]]);
+        await swipe(page, [
+          [x, y],
+          [x + steps[i][0], y + steps[i][1]],
+        ]);
         await typeOnKeypad(page, i % 2 ? '3' : '4');
       }
       await expectAreas(page, ['12.00 m²'], '12.00 m²');
@@ -81,7 +117,14 @@ for (const [way, turn] of [['clockwise', 1], ['anticlockwise', -1]] as const) {
 
 test('a room that crosses itself is flagged and stays out of the total', async ({ page }) => {
   await newPlan(page);
-  for (const at of [[-2000, -2000], [2000, 1000], [2000, -2000], [-2000, 2000], [-2000, -2000]] as Mm[]) await tapAt(page, at);
+  for (const at of [
+    [-2000, -2000],
+    [2000, 1000],
+    [2000, -2000],
+    [-2000, 2000],
+    [-2000, -2000],
+  ] as Mm[])
+    await tapAt(page, at);
   await expectAreas(page, ['Invalid shape'], '0.00 m²');
 });
 
@@ -101,7 +144,9 @@ test('a plan opens centred; one finger pans, the wheel zooms and Fit returns', a
   await openRoom(page);
   const canvas = await page.getByTestId('plan-canvas').boundingBox();
   const middle = await onScreen(page, [2000, 1500]);
-  expect([middle.x - canvas.x, middle.y - canvas.y].map(Math.round)).toEqual([canvas.width / 2, canvas.height / 2].map(Math.round));
+  expect([middle.x - canvas.x, middle.y - canvas.y].map(Math.round)).toEqual(
+    [canvas.width / 2, canvas.height / 2].map(Math.round),
+  );
   await drag(page, [middle, { x: middle.x + 200, y: middle.y }]);
   expect((await onScreen(page, [2000, 1500])).x).toBeCloseTo(middle.x + 200, 0);
   const scale = await page.getByTestId('scale-bar').innerText();
@@ -139,7 +184,15 @@ test('a mouse and a keyboard draw, nudge, delete, undo and redo', async ({ page 
 
 test('a tap makes a room of a void, after asking', async ({ page }) => {
   await page.goto('/');
-  await openFloor(page, { name: 'Shaft', walls: wallLoop([[0, 0], [700, 0], [700, 700], [0, 700]]) });
+  await openFloor(page, {
+    name: 'Shaft',
+    walls: wallLoop([
+      [0, 0],
+      [700, 0],
+      [700, 700],
+      [0, 700],
+    ]),
+  });
   await tapAt(page, [350, 350]);
   await tapButton(page, 'Make a room');
   await expectAreas(page, ['0.36 m²'], '0.36 m²');
@@ -147,7 +200,10 @@ test('a tap makes a room of a void, after asking', async ({ page }) => {
 
 test('Lock also stops drawing and Undo, and is saved', async ({ page }) => {
   await newPlan(page);
-  await swipe(page, [[-2000, -1500], [2000, 1500]]);
+  await swipe(page, [
+    [-2000, -1500],
+    [2000, 1500],
+  ]);
   await tapButton(page, 'Lock');
   await tapButton(page, 'Undo');
   await expect(page.getByText('Layout locked')).toBeVisible();
@@ -155,14 +211,28 @@ test('Lock also stops drawing and Undo, and is saved', async ({ page }) => {
   await page.reload();
   await page.getByText('1 floor').tap();
   await tapButton(page, 'Wall');
-  await swipe(page, [[0, -1500], [0, 1500]]);
+  await swipe(page, [
+    [0, -1500],
+    [0, 1500],
+  ]);
   await expect(page.getByText('Layout locked')).toBeVisible();
   await expectAreas(page, ['12.00 m²'], '12.00 m²');
 });
 
 test('a row of the Area panel shows its room', async ({ page }) => {
   await page.goto('/');
-  await openFloor(page, { name: 'Apart', walls: [...ROOM.walls, ...wallLoop([[30_000, 0], [32_100, 0], [32_100, 2100], [30_000, 2100]])] });
+  await openFloor(page, {
+    name: 'Apart',
+    walls: [
+      ...ROOM.walls,
+      ...wallLoop([
+        [30_000, 0],
+        [32_100, 0],
+        [32_100, 2100],
+        [30_000, 2100],
+      ]),
+    ],
+  });
   await tapButton(page, 'Area');
   await tap(page, page.getByTestId('area-row').filter({ hasText: '4.00 m²' }));
   const canvas = await page.getByTestId('plan-canvas').boundingBox();
@@ -178,10 +248,15 @@ test('every reference floor opens with its rooms', async ({ page }) => {
     await openFloor(page, { name, walls });
     await tapButton(page, 'Area');
     await expect(page.getByTestId('area-row'), file).toHaveCount(rooms.length);
-    const shown = (await page.getByTestId('area-row').allInnerTexts()).map((text) => Number(/([\d.]+) m²/.exec(text)[1])).sort((a, b) => a - b);
-    rooms.map(({ netAreaM2 }) => netAreaM2).sort((a, b) => a - b).forEach((area, i) => {
-      expect(Math.abs(shown[i] - area), file).toBeLessThanOrEqual(Math.max(0.01, area * 0.0005));
-    });
+    const shown = (await page.getByTestId('area-row').allInnerTexts())
+      .map((text) => Number(/([\d.]+) m²/.exec(text)[1]))
+      .sort((a, b) => a - b);
+    rooms
+      .map(({ netAreaM2 }) => netAreaM2)
+      .sort((a, b) => a - b)
+      .forEach((area, i) => {
+        expect(Math.abs(shown[i] - area), file).toBeLessThanOrEqual(Math.max(0.01, area * 0.0005));
+      });
     await goToTab(page, 'Plans');
   }
 });

@@ -1,7 +1,17 @@
 /** Placing and sizing a piece, and seeing whether it fits. */
 import { expect, test } from '@playwright/test';
 
-import { field, LOUNGE, middleOf, onScreen, openFurnished, placeFromCatalog, selectedOutline, tag, typeInto } from './support/furniture';
+import {
+  field,
+  LOUNGE,
+  middleOf,
+  onScreen,
+  openFurnished,
+  placeFromCatalog,
+  selectedOutline,
+  tag,
+  typeInto,
+} from './support/furniture';
 import { wallLoop } from './support/plans';
 import { actionCounter, button, drag, sendTouch, tap, tapButton, typeOnKeypad } from './support/touch';
 
@@ -51,7 +61,19 @@ test('a two-room flat with a door, a window and a sofa takes at most 16 actions'
 
 test('gaps follow a typed depth, stop at the partition and can be typed @phone', async ({ page }) => {
   const partition = { start: { x: 4050, y: -50 }, end: { x: 4050, y: 3050 }, bulge: 0, thickness: 100 };
-  await openFurnished(page, [...wallLoop([[-50, -50], [7150, -50], [7150, 3050], [-50, 3050]]), partition], [{ ...SOFA, x: 1650 }]);
+  await openFurnished(
+    page,
+    [
+      ...wallLoop([
+        [-50, -50],
+        [7150, -50],
+        [7150, 3050],
+        [-50, 3050],
+      ]),
+      partition,
+    ],
+    [{ ...SOFA, x: 1650 }],
+  );
   await tap(page, await onScreen(page, 900, 650));
   await expect(tag(page, '2.10 m')).toBeVisible();
   await expect(tag(page, '1.30 m')).toBeVisible();
@@ -76,9 +98,16 @@ test('a size past the limit is refused with a message', async ({ page }) => {
 });
 
 test('a piece at 30° dragged from 2000 to 2400 wide keeps its opposite edge', async ({ page }) => {
-  await openFurnished(page, wallLoop([[-3500, -3000], [3500, -3000], [3500, 3000], [-3500, 3000]]), [
-    { ...SOFA, x: 0, y: 0, width: 2000, rotation: 30 },
-  ]);
+  await openFurnished(
+    page,
+    wallLoop([
+      [-3500, -3000],
+      [3500, -3000],
+      [3500, 3000],
+      [-3500, 3000],
+    ]),
+    [{ ...SOFA, x: 0, y: 0, width: 2000, rotation: 30 }],
+  );
   await tap(page, await onScreen(page, 0, 0));
   await expect(field(page, 'width')).toHaveValue('2.00 m');
   const before = await selectedOutline(page);
@@ -89,13 +118,18 @@ test('a piece at 30° dragged from 2000 to 2400 wide keeps its opposite edge', a
   await sendTouch(page, 'touchEnd');
   await expect(field(page, 'width')).toHaveValue('2.40 m');
   const after = await selectedOutline(page);
-  for (const corner of [0, 3]) expect(Math.hypot(after[corner].x - before[corner].x, after[corner].y - before[corner].y)).toBeLessThanOrEqual(1);
+  for (const corner of [0, 3])
+    expect(Math.hypot(after[corner].x - before[corner].x, after[corner].y - before[corner].y)).toBeLessThanOrEqual(1);
 });
 
 test('a mirrored L-sofa swaps its chaise', async ({ page }) => {
   await openFurnished(page, LOUNGE, [{ catalogKey: 'chaise-sofa', x: 2000, y: 800, width: 2600, depth: 1600 }]);
   await tap(page, await onScreen(page, 2000, 400));
-  const chaise = async () => (await selectedOutline(page)).filter(({ y }) => y === 1600).map(({ x }) => x).sort((a, b) => a - b);
+  const chaise = async () =>
+    (await selectedOutline(page))
+      .filter(({ y }) => y === 1600)
+      .map(({ x }) => x)
+      .sort((a, b) => a - b);
   await expect.poll(chaise).toEqual([700, 1580]);
   await tapButton(page, 'Mirror');
   await expect.poll(chaise).toEqual([2420, 3300]);
@@ -133,7 +167,9 @@ test('a card is dragged from the catalog to a wall, in one undo step @phone', as
   await sendTouch(page, 'touchStart', [card]);
   await page.waitForTimeout(400);
   for (const share of [0.1, 0.4, 0.8, 1]) {
-    await sendTouch(page, 'touchMove', [{ x: card.x + (wall.x - card.x) * share, y: card.y + (wall.y - card.y) * share }]);
+    await sendTouch(page, 'touchMove', [
+      { x: card.x + (wall.x - card.x) * share, y: card.y + (wall.y - card.y) * share },
+    ]);
   }
   await sendTouch(page, 'touchEnd');
   await expect(field(page, 'angle')).toHaveValue('180°');

@@ -34,7 +34,11 @@ test('pieces are found by word, size, favourite and use', async ({ page }) => {
   await openFurnished(page, LOUNGE);
   await tapButton(page, 'Furniture');
   expect(parseInt(await page.getByTestId('catalog-count').innerText(), 10)).toBeGreaterThanOrEqual(200);
-  for (const [typed, name] of [['loo', 'Toilet'], ['wardorbe', 'Wardrobe'], ['couch', 'Sofa']]) {
+  for (const [typed, name] of [
+    ['loo', 'Toilet'],
+    ['wardorbe', 'Wardrobe'],
+    ['couch', 'Sofa'],
+  ]) {
     await search(page).fill(typed);
     await expect(button(page, name)).toBeInViewport();
   }
@@ -98,7 +102,11 @@ test('My furniture is in every plan, and changing it leaves plans alone', async 
 });
 
 test('a box selects several pieces, which align, space out, duplicate and delete together', async ({ page }) => {
-  const stools = [[600, 900], [1300, 1200], [3400, 700]].map(([x, y]) => ({ catalogKey: 'plain-rectangle', x, y, width: 400, depth: 400 }));
+  const stools = [
+    [600, 900],
+    [1300, 1200],
+    [3400, 700],
+  ].map(([x, y]) => ({ catalogKey: 'plain-rectangle', x, y, width: 400, depth: 400 }));
   await openFurnished(page, LOUNGE, stools);
   await tapButton(page, 'Select several');
   await drag(page, [await onScreen(page, 250, 1800), await onScreen(page, 3800, 300)], { hold: true });

@@ -36,7 +36,8 @@ export function useEditorCommands(): EditorCommands {
       redo: () => step('future'),
       removeSelection: () => {
         const { selection, floor } = canvas.toolContext();
-        if (selection && !apply({ floor: SELECTABLES[selection.kind].remove(selection, floor), selection: null })) haptics.warning();
+        if (selection && !apply({ floor: SELECTABLES[selection.kind].remove(selection, floor), selection: null }))
+          haptics.warning();
       },
       nudge: (by) => {
         const { selection } = canvas.toolContext();

@@ -32,7 +32,8 @@ export function usePlacing(): Placing {
     };
 
     return {
-      place: (listing) => noteUse(listing, () => apply(placePiece(canvas.toolContext(), listing.template, canvas.visibleBox()))),
+      place: (listing) =>
+        noteUse(listing, () => apply(placePiece(canvas.toolContext(), listing.template, canvas.visibleBox()))),
       pickUp: (listing) => {
         const carried = canvas.carry(carryPiece(canvas.toolContext(), listing.template));
         return {

@@ -16,7 +16,10 @@ const ARROWS: Partial<Record<string, Point>> = {
   ArrowDown: { x: 0, y: 1 },
 };
 
-function commandFor({ key, ctrlKey, metaKey, shiftKey, target }: KeyboardEvent, commands: EditorCommands): (() => void) | undefined {
+function commandFor(
+  { key, ctrlKey, metaKey, shiftKey, target }: KeyboardEvent,
+  commands: EditorCommands,
+): (() => void) | undefined {
   // A numeric field takes the focus unasked after a swipe, so Undo must get past it. Other inputs keep their keys.
   const input = target instanceof HTMLElement && target.closest('input, textarea, [role="slider"]');
   if (input && input.getAttribute('inputmode') !== 'none') return undefined;

@@ -6,12 +6,32 @@
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <style>
-      html, body, #root { height: 100%; margin: 0; }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
       /* A swipe that runs off the canvas must not reload the page or go back, nor a double tap zoom it. */
-      html, body { overflow: hidden; overscroll-behavior: none; touch-action: manipulation; background: #f2f2f7; }
-      #root { display: flex; }
-      * { -webkit-tap-highlight-color: transparent; }
-      @media (prefers-color-scheme: dark) { html, body { background: #111113; } }
+      html,
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        touch-action: manipulation;
+        background: #f2f2f7;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        -webkit-tap-highlight-color: transparent;
+      }
+      @media (prefers-color-scheme: dark) {
+        html,
+        body {
+          background: #111113;
+        }
+      }
     </style>
   </head>
   <body>

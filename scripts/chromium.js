@@ -15,13 +15,17 @@ const APPLICATIONS = [
 function findChromium() {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
-  return [process.env.CHROME_PATH, ...onPath, ...APPLICATIONS, chromium.executablePath()].find((file) => file && existsSync(file));
+  return [process.env.CHROME_PATH, ...onPath, ...APPLICATIONS, chromium.executablePath()].find(
+    (file) => file && existsSync(file),
+  );
 }
 
 function installFromDebian() {
   if (!existsSync('/etc/os-release') || !/^ID=debian$/m.test(readFileSync('/etc/os-release', 'utf8'))) return false;
   const apt = `${process.getuid() === 0 ? '' : 'sudo -n '}apt-get -qq`;
-  return succeeds(`${apt} update && ${apt} install -y --no-install-recommends chromium`, { DEBIAN_FRONTEND: 'noninteractive' });
+  return succeeds(`${apt} update && ${apt} install -y --no-install-recommends chromium`, {
+    DEBIAN_FRONTEND: 'noninteractive',
+  });
 }
 
 /** For Playwright's `launch`. */

@@ -9,7 +9,9 @@ const DEFAULT_PORT = 8081;
 
 /** Port 0 takes any free one. Resolves to `{ url, close }`. */
 function serveDist(port = 0, host = '127.0.0.1') {
-  const server = http.createServer((request, response) => handler(request, response, { public: path.join(ROOT, 'dist') }));
+  const server = http.createServer((request, response) =>
+    handler(request, response, { public: path.join(ROOT, 'dist') }),
+  );
   const close = () => void server.close().closeAllConnections();
   return new Promise((resolve, reject) => {
     server.once('error', reject);

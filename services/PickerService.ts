@@ -17,5 +17,10 @@ export async function pickFile(mimeTypes: string[] = ['*/*']): Promise<PickedFil
   if (!asset) return null;
   // Only a browser hands over the file itself.
   const file = asset.file ?? new File(asset.uri);
-  return { name: asset.name, uri: asset.uri, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
+  return {
+    name: asset.name,
+    uri: asset.uri,
+    size: file.size,
+    read: async () => new Uint8Array(await file.arrayBuffer()),
+  };
 }

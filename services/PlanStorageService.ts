@@ -2,13 +2,22 @@
  * A stored plan is a folder. Each save adds a numbered drawing and none is ever overwritten, so a crash
  * leaves the last one whole, and the one before it stays as the previous good copy.
  */
-import { NewerVersionError, PlanFileError } from '@/core/formats/PlanFileError';
 import { underlayPaths, type PlanBundle } from '@/core/formats/planFile';
+import { NewerVersionError, PlanFileError } from '@/core/formats/PlanFileError';
 import { readPlanJson, writePlanJson } from '@/core/formats/planJson';
 import { newId } from '@/core/plan/ids';
 import type { Plan } from '@/types/plan';
 
-import { createFile, fileUri, listFiles, readBytes, readText, removeFile, removeFolder, writeFile } from './FileService';
+import {
+  createFile,
+  fileUri,
+  listFiles,
+  readBytes,
+  readText,
+  removeFile,
+  removeFolder,
+  writeFile,
+} from './FileService';
 
 const ROOT = 'plans';
 const DRAWING_NAME = /\/drawing-(\d+)\.json$/;
@@ -32,11 +41,15 @@ const filesOf = (planId: string): Promise<string[]> => listFiles(`${ROOT}/${plan
 const revisionOf = (path: string): number => Number(DRAWING_NAME.exec(path)?.[1] ?? 0);
 
 /** Tidying is never worth an error: what stays is removed on a later occasion. */
-const discard = (paths: string[]): Promise<unknown> => Promise.all(paths.map((path) => removeFile(path).catch(() => undefined)));
+const discard = (paths: string[]): Promise<unknown> =>
+  Promise.all(paths.map((path) => removeFile(path).catch(() => undefined)));
 
 /** Newest first. */
 export async function listRevisions(planId: string): Promise<number[]> {
-  return (await filesOf(planId)).map(revisionOf).filter(Boolean).sort((a, b) => b - a);
+  return (await filesOf(planId))
+    .map(revisionOf)
+    .filter(Boolean)
+    .sort((a, b) => b - a);
 }
 
 /** Each plan's newest revision. It is 0 for what an interrupted import or delete left behind. */
@@ -84,9 +97,11 @@ export async function removeStoredPlan(planId: string): Promise<void> {
 export const writeUnderlay = (planId: string, filePath: string, bytes: Uint8Array): Promise<void> =>
   writeFile(pathIn(planId, filePath), bytes);
 
-export const readUnderlay = (planId: string, filePath: string): Promise<Uint8Array | null> => readBytes(pathIn(planId, filePath));
+export const readUnderlay = (planId: string, filePath: string): Promise<Uint8Array | null> =>
+  readBytes(pathIn(planId, filePath));
 
-export const underlayUri = (planId: string, filePath: string): Promise<string | null> => fileUri(pathIn(planId, filePath));
+export const underlayUri = (planId: string, filePath: string): Promise<string | null> =>
+  fileUri(pathIn(planId, filePath));
 
 /** An underlay whose image is gone is left out, so that the drawing can still be copied and exported. */
 export async function bundleOf(plan: Plan): Promise<PlanBundle> {
@@ -95,7 +110,9 @@ export async function bundleOf(plan: Plan): Promise<PlanBundle> {
     const bytes = await readUnderlay(plan.id, filePath);
     if (bytes) images.set(filePath, bytes);
   }
-  const floors = plan.floors.map((floor) => (!floor.underlay || images.has(floor.underlay.filePath) ? floor : { ...floor, underlay: null }));
+  const floors = plan.floors.map((floor) =>
+    !floor.underlay || images.has(floor.underlay.filePath) ? floor : { ...floor, underlay: null },
+  );
   return { plan: { ...plan, floors }, images };
 }
 

@@ -102,7 +102,8 @@ export class PlanSaver {
   /** Removes images that no Undo can bring back. Another tab's history is unknown, so it waits until there is none. */
   tidy(plan: Plan): Promise<void> {
     return this.inTurn(plan.id, async () => {
-      const isLatest = (await isOnlyTab()) && (await storage.listRevisions(plan.id))[0] === (this.revisions.get(plan) ?? -1);
+      const isLatest =
+        (await isOnlyTab()) && (await storage.listRevisions(plan.id))[0] === (this.revisions.get(plan) ?? -1);
       if (isLatest && this.open?.id !== plan.id && !this.unsaved.has(plan.id)) await storage.removeUnusedFiles(plan);
     }).catch(ignore);
   }

@@ -40,7 +40,8 @@ export const stepHistory =
     const step = editor[direction].at(-1);
     if (!editor.plan || !step) return null;
     const { floors, locked } = editor.plan;
-    const movesLayout = step.floors.length !== floors.length || step.floors.some((floor, i) => layoutDiffers(floor, floors[i]));
+    const movesLayout =
+      step.floors.length !== floors.length || step.floors.some((floor, i) => layoutDiffers(floor, floors[i]));
     if (locked && movesLayout) return LOCKED.refusal;
     dispatch(direction === 'past' ? editorActions.undone(now()) : editorActions.redone(now()));
     return null;

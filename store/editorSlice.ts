@@ -85,8 +85,16 @@ export const editorSlice = createSlice({
   initialState: CLOSED,
   reducers: {
     planOpened: plain<Plan>(({ timesOpened }, plan) => {
-      const isEmpty = plan.floors.every((floor) => floor.walls.length + floor.rooms.length + floor.furniture.length === 0 && !floor.underlay);
-      return { ...CLOSED, plan, timesOpened: timesOpened + 1, floorId: plan.floors[0].id, tool: isEmpty && !plan.locked ? 'room' : 'select' };
+      const isEmpty = plan.floors.every(
+        (floor) => floor.walls.length + floor.rooms.length + floor.furniture.length === 0 && !floor.underlay,
+      );
+      return {
+        ...CLOSED,
+        plan,
+        timesOpened: timesOpened + 1,
+        floorId: plan.floors[0].id,
+        tool: isEmpty && !plan.locked ? 'room' : 'select',
+      };
     }),
     planClosed: plain(() => CLOSED),
     /** Changes that Undo leaves alone. */

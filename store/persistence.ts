@@ -80,7 +80,8 @@ class SliceStorage<State extends object> {
     try {
       const state = JSON.parse(text);
       const isSound = Object.entries(this.slice.getInitialState()).every(
-        ([field, initial]) => !(field in state) || initial === null || state[field] === null || kindOf(state[field]) === kindOf(initial),
+        ([field, initial]) =>
+          !(field in state) || initial === null || state[field] === null || kindOf(state[field]) === kindOf(initial),
       );
       return isSound && this.shape?.safeParse(state).success !== false ? state : undefined;
     } catch {

@@ -40,8 +40,14 @@ export const indexPlans = (): AppThunk<Promise<void>> => async (dispatch, getSta
 
   const newest = await listPlans().catch(() => null);
   if (newest) {
-    apply(Object.keys(before).filter((id) => !newest.get(id) && !saver.isInUse(id)).map((id) => [id, null]));
-    const stale = [...newest].filter(([id, revision]) => revision > 0 && before[id]?.revision !== revision).map(([id]) => id);
+    apply(
+      Object.keys(before)
+        .filter((id) => !newest.get(id) && !saver.isInUse(id))
+        .map((id) => [id, null]),
+    );
+    const stale = [...newest]
+      .filter(([id, revision]) => revision > 0 && before[id]?.revision !== revision)
+      .map(([id]) => id);
     for (let from = 0; from < stale.length; from += READ_AT_ONCE) {
       const batch = stale.slice(from, from + READ_AT_ONCE);
       apply(await Promise.all(batch.map(async (id) => [id, await rebuildRecord(id, before[id])] as const)));

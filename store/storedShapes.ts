@@ -17,7 +17,10 @@ export const SETTINGS_SHAPE = z
 
 export const PLANS_SHAPE = z
   .object({
-    records: z.record(text, z.object({ id: text, name: text, modifiedAt: date, floorIds: z.array(text), thumbnail: text.nullable() })),
+    records: z.record(
+      text,
+      z.object({ id: text, name: text, modifiedAt: date, floorIds: z.array(text), thumbnail: text.nullable() }),
+    ),
   })
   .partial();
 

@@ -8,10 +8,20 @@ import { floorWithWalls, segment } from '../support/drawn';
 import { wallLoop } from '../support/planDocuments';
 
 const viewOf = (floor, mmPerPx) => ({ palette: PAPER, units: 'metric', mmPerPx, window: floorBounds(floor) });
-const texts = (floor) => drawFloor(floor, viewOf(floor, 10)).labels.map(({ text }) => text).sort();
+const texts = (floor) =>
+  drawFloor(floor, viewOf(floor, 10))
+    .labels.map(({ text }) => text)
+    .sort();
 
 test('a room shows its name, area and clear sides', () => {
-  const floor = floorWithWalls(wallLoop([[0, 0], [4100, 0], [4100, 3100], [0, 3100]]));
+  const floor = floorWithWalls(
+    wallLoop([
+      [0, 0],
+      [4100, 0],
+      [4100, 3100],
+      [0, 3100],
+    ]),
+  );
   expect(texts(floor)).toEqual(['12.00 m²', '3.00 m', '3.00 m', '4.00 m', '4.00 m', 'Room 1']);
 });
 
@@ -20,7 +30,18 @@ test('walls that enclose nothing show their inside faces', () => {
 });
 
 test.each([3, 8, 20, 45])('at %i mm a pixel, labels lie inside a U-shaped room, apart and upright', (mmPerPx) => {
-  const floor = floorWithWalls(wallLoop([[0, 0], [2500, 0], [2500, 5000], [6000, 5000], [6000, 0], [8000, 900], [8000, 7000], [0, 7000]]));
+  const floor = floorWithWalls(
+    wallLoop([
+      [0, 0],
+      [2500, 0],
+      [2500, 5000],
+      [6000, 5000],
+      [6000, 0],
+      [8000, 900],
+      [8000, 7000],
+      [0, 7000],
+    ]),
+  );
   const annotations = annotationsIn(floor, viewOf(floor, mmPerPx));
   expect(annotations[0].labels.at(-1).text).toMatch(/m²/);
   for (const [i, { labels, box }] of annotations.entries()) {

@@ -13,10 +13,21 @@ import { gridFloor, minimalDocument, wallLoop } from '../support/planDocuments';
 import { drawingOf, fixture, unzip, zipOf } from '../support/plans';
 
 const SAMPLE = fixture('version-1.floorplan');
-const ROOM = wallLoop([[-50, -50], [4050, -50], [4050, 3050], [-50, 3050]]);
-const box = (x, y, width, depth) => [{ x, y }, { x: x + width, y }, { x: x + width, y: y + depth }, { x, y: y + depth }];
+const ROOM = wallLoop([
+  [-50, -50],
+  [4050, -50],
+  [4050, 3050],
+  [-50, 3050],
+]);
+const box = (x, y, width, depth) => [
+  { x, y },
+  { x: x + width, y },
+  { x: x + width, y: y + depth },
+  { x, y: y + depth },
+];
 const idsOf = (plan) => [...writePlanJson(plan).matchAll(/"id":"([^"]*)"/g)].map(([, id]) => id);
-const openFloor = async (floor) => (await readPlanFile(await zipOf({ 'plan.json': JSON.stringify(minimalDocument(floor)) }))).plan.floors[0];
+const openFloor = async (floor) =>
+  (await readPlanFile(await zipOf({ 'plan.json': JSON.stringify(minimalDocument(floor)) }))).plan.floors[0];
 
 async function changedSample(change) {
   const files = await unzip(SAMPLE);
@@ -26,7 +37,10 @@ async function changedSample(change) {
 }
 
 async function refusalOf(bytes) {
-  const error = await readPlanFile(bytes).then(() => null, (thrown) => thrown);
+  const error = await readPlanFile(bytes).then(
+    () => null,
+    (thrown) => thrown,
+  );
   expect(error).toBeInstanceOf(PlanFileError);
   return `${error.title}: ${error.message}`;
 }
@@ -44,10 +58,18 @@ describe('opening', () => {
     const [ground, attic] = plan.floors;
     expect([plan.name, ground.name, attic.name]).toEqual(['Küche & Co', 'Ground', 'Attic']);
     expect(netArea(ground)).toBe(12e6);
-    expect(ground.rooms.map(({ name, kind }) => `${name} ${kind}`)).toEqual(['Living room enclosed', 'Balcony zone', 'Shed open']);
+    expect(ground.rooms.map(({ name, kind }) => `${name} ${kind}`)).toEqual([
+      'Living room enclosed',
+      'Balcony zone',
+      'Shed open',
+    ]);
     expect(ground.openings.map(({ kind }) => kind)).toEqual(['door', 'window', 'stairs', 'other']);
     expect(ground.openings.map(({ wallId }) => wallId)).toEqual(ground.walls.map(({ id }) => id));
-    expect(ground.furniture[1]).toMatchObject({ catalogKey: 'not-in-the-catalog', rotation: 22.5, legs: { back: 500, side: 400 } });
+    expect(ground.furniture[1]).toMatchObject({
+      catalogKey: 'not-in-the-catalog',
+      rotation: 22.5,
+      legs: { back: 500, side: 400 },
+    });
     expect(ground.measurements).toMatchObject([{ b: { x: 4000, y: 1500 }, source: 'meter' }]);
     expect(ground.notes).toMatchObject([{ text: 'Damp <here> 湿気' }, { kind: 'freehand' }]);
     expect(attic.walls[0]).toMatchObject({ bulge: 800, thickness: 241 });
@@ -86,7 +108,11 @@ describe('opening', () => {
       { name: 'Terrace', polygon: box(6000, 0, 2000, 2000) },
     ];
     const floor = await openFloor({ name: 'Flat', walls: ROOM, rooms });
-    expect(floor.rooms.map(({ name, kind }) => `${name} ${kind}`)).toEqual(['Lounge enclosed', 'Kitchen zone', 'Terrace zone']);
+    expect(floor.rooms.map(({ name, kind }) => `${name} ${kind}`)).toEqual([
+      'Lounge enclosed',
+      'Kitchen zone',
+      'Terrace zone',
+    ]);
     expect(netArea(floor)).toBe(16e6);
   });
 
@@ -97,18 +123,43 @@ describe('opening', () => {
     ];
     const openings = [{ wallId: 'walls-0', kind: 'door', offsetAlongWall: 500, width: 900 }];
     const furniture = [{ catalogKey: 'sofa', x: 0, y: 0, width: 10, depth: 20_000 }];
-    expect(await openFloor({ name: 'Limits', walls, openings, furniture })).toMatchObject({ walls, openings: [{ width: 900 }] });
+    expect(await openFloor({ name: 'Limits', walls, openings, furniture })).toMatchObject({
+      walls,
+      openings: [{ width: 900 }],
+    });
   });
 
   test('50,000 objects open', async () => {
-    const furniture = Array.from({ length: 50_000 }, (_, i) => ({ catalogKey: 'desk', x: i * 10, y: 0, width: 500, depth: 500 }));
+    const furniture = Array.from({ length: 50_000 }, (_, i) => ({
+      catalogKey: 'desk',
+      x: i * 10,
+      y: 0,
+      width: 500,
+      depth: 500,
+    }));
     expect((await openFloor({ name: 'Many', furniture })).furniture).toHaveLength(50_000);
   });
 
   test.each([
-    ['macOS', (name, bytes) => [[`__MACOSX/Küche/${name}`, 'junk'], [`Küche/${name}`.normalize('NFD'), bytes], ['Küche/.DS_Store', 'junk']]],
-    ['Windows', (name, bytes) => [[`Flat\\${name.replace('/', '\\').toUpperCase()}`, bytes], ['Flat\\Thumbs.db', '']]],
-    ['an editor that adds a byte-order mark', (name, bytes) => [[name, name === 'plan.json' ? `\ufeff${Buffer.from(bytes)}` : bytes]]],
+    [
+      'macOS',
+      (name, bytes) => [
+        [`__MACOSX/Küche/${name}`, 'junk'],
+        [`Küche/${name}`.normalize('NFD'), bytes],
+        ['Küche/.DS_Store', 'junk'],
+      ],
+    ],
+    [
+      'Windows',
+      (name, bytes) => [
+        [`Flat\\${name.replace('/', '\\').toUpperCase()}`, bytes],
+        ['Flat\\Thumbs.db', ''],
+      ],
+    ],
+    [
+      'an editor that adds a byte-order mark',
+      (name, bytes) => [[name, name === 'plan.json' ? `\ufeff${Buffer.from(bytes)}` : bytes]],
+    ],
   ])('a file that went through %s opens', async (_, entriesFor) => {
     const files = Object.entries(await unzip(SAMPLE)).flatMap(([name, bytes]) => entriesFor(name, bytes));
     const { plan, images } = await readPlanFile(await zipOf(Object.fromEntries(files)));
@@ -136,7 +187,10 @@ describe('refusing', () => {
     ['more than 100,000 objects', (json) => (json.walls = Array(200_001).fill(0))],
     ['points outside', (json) => (json.underlays[0].filePath = 'underlays/../../other/drawing-1.json')],
     ['image is missing', (json, files) => delete files[json.underlays[0].filePath]],
-    ['not a PNG or JPG', (json, files) => (files[json.underlays[0].filePath] = '<svg xmlns="http://www.w3.org/2000/svg"/>')],
+    [
+      'not a PNG or JPG',
+      (json, files) => (files[json.underlays[0].filePath] = '<svg xmlns="http://www.w3.org/2000/svg"/>'),
+    ],
     ['megapixels', (json, files) => files[json.underlays[0].filePath].fill(1, 16, 24)],
   ])('says "%s"', async (words, change) => {
     expect(await refusalOf(await changedSample(change))).toContain(words);
@@ -169,7 +223,8 @@ describe('fuzzing', () => {
     const original = await readPlanFile(SAMPLE);
     const damage = fc.tuple(fc.nat(SAMPLE.length - 1), fc.option(fc.integer({ min: 1, max: 255 })));
     const property = fc.asyncProperty(damage, async ([at, flip]) => {
-      const bytes = flip === null ? SAMPLE.subarray(0, at) : Uint8Array.from(SAMPLE, (byte, i) => (i === at ? byte ^ flip : byte));
+      const bytes =
+        flip === null ? SAMPLE.subarray(0, at) : Uint8Array.from(SAMPLE, (byte, i) => (i === at ? byte ^ flip : byte));
       const opened = await outcomeOf(bytes);
       if (!opened) return;
       expect(drawingOf(opened.plan)).toEqual(drawingOf(original.plan));
@@ -180,8 +235,28 @@ describe('fuzzing', () => {
 
   test('any changed value gives a message, or a plan that can be saved and opened again', async () => {
     const placesIn = (parent) =>
-      Object.entries(parent).flatMap(([key, value]) => [[parent, key], ...(value && typeof value === 'object' ? placesIn(value) : [])]);
-    const oddValue = fc.constantFrom(undefined, null, true, '', '../x', '__proto__', [], {}, [[]], 0, -1, 0.4, 99_999, -2e6, 1e21, -1e308);
+      Object.entries(parent).flatMap(([key, value]) => [
+        [parent, key],
+        ...(value && typeof value === 'object' ? placesIn(value) : []),
+      ]);
+    const oddValue = fc.constantFrom(
+      undefined,
+      null,
+      true,
+      '',
+      '../x',
+      '__proto__',
+      [],
+      {},
+      [[]],
+      0,
+      -1,
+      0.4,
+      99_999,
+      -2e6,
+      1e21,
+      -1e308,
+    );
     // A number stands for the value found at that other place, which makes for repeated and misplaced ids.
     const change = fc.tuple(fc.nat(), fc.oneof(fc.record({ odd: oddValue }), fc.nat()));
     const property = fc.asyncProperty(fc.array(change, { minLength: 1, maxLength: 2 }), async (changes) => {

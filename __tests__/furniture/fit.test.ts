@@ -13,7 +13,19 @@ const box = (fields) => piece('plain-rectangle', fields);
 const withDoor = (floor, fields = {}) =>
   gated(floor, {
     ...floor,
-    openings: [{ id: 'door', wallId: 'wall-0', kind: 'door', offsetAlongWall: 1050, width: 900, swing: 'left', side: 'right', leaf: 'single', ...fields }],
+    openings: [
+      {
+        id: 'door',
+        wallId: 'wall-0',
+        kind: 'door',
+        offsetAlongWall: 1050,
+        width: 900,
+        swing: 'left',
+        side: 'right',
+        leaf: 'single',
+        ...fields,
+      },
+    ],
   });
 
 describe('gaps', () => {
@@ -25,32 +37,60 @@ describe('gaps', () => {
   });
 
   test('stop at a piece that is only partly in the way, and pass over a rug', () => {
-    const floor = furnished(room(4000, 3000), sofa({ x: 2000, y: 450 }), piece('rug', { x: 2000, y: 1800 }), box({ x: 3500, y: 2000 }));
+    const floor = furnished(
+      room(4000, 3000),
+      sofa({ x: 2000, y: 450 }),
+      piece('rug', { x: 2000, y: 1800 }),
+      box({ x: 3500, y: 2000 }),
+    );
     expect(gapsIn(floor).front).toBe(800);
   });
 
   test('are the table’s own, not its chairs’', () => {
-    expect(gapsIn(furnished(room(4000, 3000), piece('dining-table', { x: 2000, y: 1500, width: 2000, depth: 1000 })))).toEqual({
-      front: 1000, back: 1000, left: 1000, right: 1000,
+    expect(
+      gapsIn(furnished(room(4000, 3000), piece('dining-table', { x: 2000, y: 1500, width: 2000, depth: 1000 }))),
+    ).toEqual({
+      front: 1000,
+      back: 1000,
+      left: 1000,
+      right: 1000,
     });
   });
 
   test('reach into the notch of an L', () => {
     const corner = piece('plain-l', { x: 1000, y: 1000, width: 2000, depth: 2000 });
-    expect(gapsIn(furnished(EMPTY, corner, box({ x: 1500, y: 1300 })))).toEqual({ front: 400, right: 400, back: null, left: null });
+    expect(gapsIn(furnished(EMPTY, corner, box({ x: 1500, y: 1300 })))).toEqual({
+      front: 400,
+      right: 400,
+      back: null,
+      left: null,
+    });
   });
 
   test('say by how much a piece runs into a wall, and still see past it', () => {
-    expect(gapsIn(furnished(room(4000, 3000), sofa({ x: 2000, y: 400 })))).toEqual({ front: 2150, back: -50, left: 950, right: 950 });
+    expect(gapsIn(furnished(room(4000, 3000), sofa({ x: 2000, y: 400 })))).toEqual({
+      front: 2150,
+      back: -50,
+      left: 950,
+      right: 950,
+    });
   });
 
   test('add up to the room with the piece, whatever is odd', () => {
     const size = fc.integer({ min: 300, max: 1500 });
     fc.assert(
-      fc.property(size, size, fc.integer({ min: 90, max: 95 }), fc.constantFrom(0, 90, 180, 270), (width, depth, thickness, rotation) => {
-        const { front, back, left, right } = gapsIn(furnished(room(3001, 3001, { thickness }), box({ x: 1400, y: 1700, width, depth, rotation })));
-        expect([left + width + right, back + depth + front]).toEqual([3001, 3001]);
-      }),
+      fc.property(
+        size,
+        size,
+        fc.integer({ min: 90, max: 95 }),
+        fc.constantFrom(0, 90, 180, 270),
+        (width, depth, thickness, rotation) => {
+          const { front, back, left, right } = gapsIn(
+            furnished(room(3001, 3001, { thickness }), box({ x: 1400, y: 1700, width, depth, rotation })),
+          );
+          expect([left + width + right, back + depth + front]).toEqual([3001, 3001]);
+        },
+      ),
       SEEDED,
     );
   });
@@ -61,20 +101,33 @@ describe('gaps', () => {
     const turn = fc.oneof(fc.constantFrom(0, 90), fc.integer({ min: 1, max: 359 }));
     const key = fc.constantFrom('plain-rectangle', 'plain-round', 'plain-l');
     fc.assert(
-      fc.property(key, size, gap, fc.constantFrom(...SIDES), turn, fc.integer({ min: 90, max: 95 }), (catalogKey, width, mm, side, degrees, thickness) => {
-        const at = roundPoint(rotate({ x: 2500, y: 2500 }, degrees));
-        const floor = furnished(room(5000, 5000, { degrees, thickness }), piece(catalogKey, { ...at, width, depth: width, rotation: degrees }));
-        const after = changed(floor, withGap(floor, floor.furniture[0], side, mm));
-        expect(gapsIn(after)[side]).toBe(mm);
-        expect(collisionOf(after, after.furniture[0])).toBeNull();
-      }),
+      fc.property(
+        key,
+        size,
+        gap,
+        fc.constantFrom(...SIDES),
+        turn,
+        fc.integer({ min: 90, max: 95 }),
+        (catalogKey, width, mm, side, degrees, thickness) => {
+          const at = roundPoint(rotate({ x: 2500, y: 2500 }, degrees));
+          const floor = furnished(
+            room(5000, 5000, { degrees, thickness }),
+            piece(catalogKey, { ...at, width, depth: width, rotation: degrees }),
+          );
+          const after = changed(floor, withGap(floor, floor.furniture[0], side, mm));
+          expect(gapsIn(after)[side]).toBe(mm);
+          expect(collisionOf(after, after.furniture[0])).toBeNull();
+        },
+      ),
       SEEDED,
     );
   });
 
   test('can’t be typed towards nothing', () => {
     const floor = furnished(EMPTY, sofa());
-    expect(withGap(floor, floor.furniture[0], 'front', 500)).toEqual({ refusal: 'Nothing stands on that side to measure from' });
+    expect(withGap(floor, floor.furniture[0], 'front', 500)).toEqual({
+      refusal: 'Nothing stands on that side to measure from',
+    });
   });
 });
 
@@ -102,7 +155,10 @@ describe('collisions', () => {
   test('remembered answers follow pieces, walls and doors as they change, and Undo', () => {
     const place = fc.record({ x: fc.integer({ min: 0, max: 4000 }), y: fc.integer({ min: 0, max: 3000 }) });
     const step = fc.tuple(fc.constantFrom('piece', 'wall', 'door', 'remove', 'undo'), fc.nat(3), place);
-    const start = furnished(withDoor(room(4000, 3000)), ...[600, 1700, 2800, 3400].map((x) => box({ x, y: x / 2 + 100 })));
+    const start = furnished(
+      withDoor(room(4000, 3000)),
+      ...[600, 1700, 2800, 3400].map((x) => box({ x, y: x / 2 + 100 })),
+    );
     fc.assert(
       fc.property(fc.array(step, { maxLength: 12 }), (steps) => {
         const history = [start];
@@ -131,7 +187,10 @@ describe('free space', () => {
 
   test('is tight just under the recommendation', () => {
     expect(verdict(furnished(room(3000, 1514), desk))).toEqual({ tone: 'good', text: 'Desk fits here' });
-    expect(verdict(furnished(room(3000, 1513), desk))).toEqual({ tone: 'warning', text: 'Desk fits, but is tight in front: 91.4 cm is recommended' });
+    expect(verdict(furnished(room(3000, 1513), desk))).toEqual({
+      tone: 'warning',
+      text: 'Desk fits, but is tight in front: 91.4 cm is recommended',
+    });
   });
 
   test('has room for a desk’s chair and a bed’s table', () => {

@@ -9,7 +9,18 @@ import { encloses } from '@/core/geometry/polygon';
 import { advance, distance, rotate, roundPoint } from '@/core/geometry/vector';
 import { sizeDrag, turnDrag } from '@/core/tools/selectables/furnitureDrags';
 
-import { changed, contextOf, dragged, EMPTY, furnished, gapsIn, gated, piece, room, SEEDED } from '../support/furnished';
+import {
+  changed,
+  contextOf,
+  dragged,
+  EMPTY,
+  furnished,
+  gapsIn,
+  gated,
+  piece,
+  room,
+  SEEDED,
+} from '../support/furnished';
 
 const sofa = (fields) => piece('sofa', { width: 2100, depth: 900, ...fields });
 const typed = (floor, dimension, mm, keepProportions = false) => {
@@ -35,10 +46,14 @@ test('a piece in any corner stays in it, whatever is typed', () => {
   fc.assert(
     fc.property(size, size, turn, fc.boolean(), (width, depth, degrees, isRight) => {
       const at = (x, y) => roundPoint(rotate({ x, y }, degrees));
-      const floor = furnished(room(5000, 4000, { degrees, thickness: 95 }), sofa({ ...at(2500, 2000), rotation: degrees }));
+      const floor = furnished(
+        room(5000, 4000, { degrees, thickness: 95 }),
+        sofa({ ...at(2500, 2000), rotation: degrees }),
+      );
       const after = typed(typed(dragged(floor, at(isRight ? 3940 : 1060, 460)), 'width', width), 'depth', depth);
       const gaps = gapsIn(after);
-      for (const gap of [gaps.back, isRight ? gaps.right : gaps.left]) expect(Math.abs(gap)).toBeLessThanOrEqual(degrees % 90 ? 1 : 0);
+      for (const gap of [gaps.back, isRight ? gaps.right : gaps.left])
+        expect(Math.abs(gap)).toBeLessThanOrEqual(degrees % 90 ? 1 : 0);
       expect(collisionOf(after, after.furniture[0])).toBeNull();
     }),
     SEEDED,
@@ -52,12 +67,19 @@ test('a piece grows towards the side that has room', () => {
 
 test('a dragged side leaves the opposite edge within 1 mm at any rotation', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 359 }), fc.constantFrom(...SIDES), fc.integer({ min: -800, max: 3000 }), (rotation, side, by) => {
-      const floor = furnished(EMPTY, sofa({ x: 123, y: -457, width: 2001, rotation }));
-      const [before, after] = [floor.furniture[0], pulled(floor, side, by).after.furniture[0]];
-      expect(Math.abs(after[dimensionOf(side)] - before[dimensionOf(side)] - by)).toBeLessThanOrEqual(5);
-      expect(distance(middleOfSide(before, OPPOSITE[side]), middleOfSide(after, OPPOSITE[side]))).toBeLessThanOrEqual(1);
-    }),
+    fc.property(
+      fc.integer({ min: 0, max: 359 }),
+      fc.constantFrom(...SIDES),
+      fc.integer({ min: -800, max: 3000 }),
+      (rotation, side, by) => {
+        const floor = furnished(EMPTY, sofa({ x: 123, y: -457, width: 2001, rotation }));
+        const [before, after] = [floor.furniture[0], pulled(floor, side, by).after.furniture[0]];
+        expect(Math.abs(after[dimensionOf(side)] - before[dimensionOf(side)] - by)).toBeLessThanOrEqual(5);
+        expect(distance(middleOfSide(before, OPPOSITE[side]), middleOfSide(after, OPPOSITE[side]))).toBeLessThanOrEqual(
+          1,
+        );
+      },
+    ),
     SEEDED,
   );
 });
@@ -71,12 +93,21 @@ test('a dragged side shows the size, catches on a wall and stops at the limits',
 });
 
 test.each([9, 20_001])('%i mm is refused', (mm) => {
-  expect(() => typed(furnished(EMPTY, sofa()), 'width', mm)).toThrow('Furniture size must be between 1.0 cm and 20.00 m');
+  expect(() => typed(furnished(EMPTY, sofa()), 'width', mm)).toThrow(
+    'Furniture size must be between 1.0 cm and 20.00 m',
+  );
 });
 
 test('locked proportions scale every size, and a round piece stays round about its centre', () => {
-  expect(typed(furnished(EMPTY, sofa({ height: 800 })), 'width', 1050, true).furniture[0]).toMatchObject({ depth: 450, height: 400 });
-  expect(typed(furnished(EMPTY, piece('banquet-round')), 'width', 1829).furniture[0]).toMatchObject({ depth: 1829, x: 0, y: 0 });
+  expect(typed(furnished(EMPTY, sofa({ height: 800 })), 'width', 1050, true).furniture[0]).toMatchObject({
+    depth: 450,
+    height: 400,
+  });
+  expect(typed(furnished(EMPTY, piece('banquet-round')), 'width', 1829).furniture[0]).toMatchObject({
+    depth: 1829,
+    x: 0,
+    y: 0,
+  });
 });
 
 test('a leg must leave the L a notch', () => {
@@ -96,8 +127,14 @@ test('a quarter turn keeps a piece in its corner', () => {
   expect(turnedInPlace(floor, floor.furniture, 90)[0]).toMatchObject({ x: 450, y: 1050, rotation: 90 });
 });
 
-test.each([[28, 30], [37, 37], [-92, 270]])('the turn handle at %i° gives %i°', (degrees, rotation) => {
+test.each([
+  [28, 30],
+  [37, 37],
+  [-92, 270],
+])('the turn handle at %i° gives %i°', (degrees, rotation) => {
   const floor = furnished(EMPTY, sofa());
   const from = { x: 1000, y: 600 };
-  expect(turnDrag(floor.furniture, from, contextOf(floor))(rotate(from, degrees), []).floor.furniture[0].rotation).toBe(rotation);
+  expect(turnDrag(floor.furniture, from, contextOf(floor))(rotate(from, degrees), []).floor.furniture[0].rotation).toBe(
+    rotation,
+  );
 });

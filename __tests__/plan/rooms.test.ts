@@ -16,13 +16,36 @@ import { wallLoop } from '../support/planDocuments';
 import { hasShared, readSharedJson, sharedPath } from '../support/shared';
 
 const box = (width, depth, thickness = 100, x = 0, y = 0) => {
-  const [left, top, right, bottom] = [x - thickness / 2, y - thickness / 2, x + width + thickness / 2, y + depth + thickness / 2];
-  return wallLoop([[left, top], [right, top], [right, bottom], [left, bottom]], thickness);
+  const [left, top, right, bottom] = [
+    x - thickness / 2,
+    y - thickness / 2,
+    x + width + thickness / 2,
+    y + depth + thickness / 2,
+  ];
+  return wallLoop(
+    [
+      [left, top],
+      [right, top],
+      [right, bottom],
+      [left, bottom],
+    ],
+    thickness,
+  );
 };
-const corners = (x, y, width, depth) => [{ x, y }, { x: x + width, y }, { x: x + width, y: y + depth }, { x, y: y + depth }];
+const corners = (x, y, width, depth) => [
+  { x, y },
+  { x: x + width, y },
+  { x: x + width, y: y + depth },
+  { x, y: y + depth },
+];
 const withWalls = (floor, walls) => gated(floor, { ...floor, walls });
-const named = (floor, names) => gated(floor, { ...floor, rooms: floor.rooms.map((room, i) => ({ ...room, name: names[i] })) });
-const listed = (floor) => floor.rooms.filter(({ kind }) => kind !== 'merged').map((room) => [room.name, roomArea(floor, room)]).sort();
+const named = (floor, names) =>
+  gated(floor, { ...floor, rooms: floor.rooms.map((room, i) => ({ ...room, name: names[i] })) });
+const listed = (floor) =>
+  floor.rooms
+    .filter(({ kind }) => kind !== 'merged')
+    .map((room) => [room.name, roomArea(floor, room)])
+    .sort();
 
 (hasShared ? describe : describe.skip)('reference floors', () => {
   test.each(hasShared ? readdirSync(sharedPath('floors')) : ['none'])('%s', (file) => {
@@ -30,7 +53,11 @@ const listed = (floor) => floor.rooms.filter(({ kind }) => kind !== 'merged').ma
     const floor = floorWithWalls(walls);
     expect(floor.rooms).toHaveLength(rooms.length);
     for (const { at, netAreaM2 } of rooms) {
-      const area = roomArea(floor, floor.rooms.find((room) => roomHolds(room, at))) / 1e6;
+      const area =
+        roomArea(
+          floor,
+          floor.rooms.find((room) => roomHolds(room, at)),
+        ) / 1e6;
       expect(Math.abs(area - netAreaM2)).toBeLessThanOrEqual(Math.max(0.01, netAreaM2 * 0.0005));
     }
   });
@@ -38,14 +65,24 @@ const listed = (floor) => floor.rooms.filter(({ kind }) => kind !== 'merged').ma
 
 describe('what encloses a room', () => {
   test('walls that cross and overshoot', () => {
-    const walls = [segment(-500, 0, 4500, 0), segment(-500, 3000, 4500, 3000), segment(0, -500, 0, 3500), segment(4000, -500, 4000, 3500)];
+    const walls = [
+      segment(-500, 0, 4500, 0),
+      segment(-500, 3000, 4500, 3000),
+      segment(0, -500, 0, 3500),
+      segment(4000, -500, 4000, 3500),
+    ];
     expect(areasOf(floorWithWalls(walls))).toEqual([11.31]);
     expect(grossAreas(floorWithWalls(walls)).outside / 1e6).toBeCloseTo(12.71, 3);
   });
 
-  test('walls drawn twice', () => expect(areasOf(floorWithWalls([...box(4000, 3000), ...box(4000, 3000)]))).toEqual([12]));
+  test('walls drawn twice', () =>
+    expect(areasOf(floorWithWalls([...box(4000, 3000), ...box(4000, 3000)]))).toEqual([12]));
 
-  test.each([[0, 2], [2, 2], [3, 1]])('a partition %i mm short of a face makes %i rooms', (gap, count) => {
+  test.each([
+    [0, 2],
+    [2, 2],
+    [3, 1],
+  ])('a partition %i mm short of a face makes %i rooms', (gap, count) => {
     expect(floorWithWalls([...box(4000, 3000), segment(2000, -50, 2000, 3000 - gap)]).rooms).toHaveLength(count);
   });
 
@@ -75,15 +112,23 @@ describe('what encloses a room', () => {
 
   test('closing a large courtyard with one short wall finds it', () => {
     const open = floorWithWalls([...box(40_000, 30_000).slice(1), segment(-50, -50, 39_000, -50)]);
-    expect(areasOf(withWalls(open, [...open.walls, { ...open.walls[0], id: 'last', ...segment(39_000, -50, 40_050, -50) }]))).toEqual([1200]);
+    expect(
+      areasOf(withWalls(open, [...open.walls, { ...open.walls[0], id: 'last', ...segment(39_000, -50, 40_050, -50) }])),
+    ).toEqual([1200]);
   });
 });
 
 describe('joints', () => {
-  const tips = (walls) => mitresNear(floorWithWalls(walls).walls, { minX: -9e3, minY: -9e3, maxX: 9e3, maxY: 9e3 }).flatMap(({ points }) => points);
+  const tips = (walls) =>
+    mitresNear(floorWithWalls(walls).walls, { minX: -9e3, minY: -9e3, maxX: 9e3, maxY: 9e3 }).flatMap(
+      ({ points }) => points,
+    );
 
   test('a 300 mm wall meets a 100 mm wall at their outer faces', () => {
-    expect(tips([segment(0, 0, 4000, 0, 300), segment(4000, 0, 4000, 3000)]).map(roundPoint)).toContainEqual({ x: 4050, y: -150 });
+    expect(tips([segment(0, 0, 4000, 0, 300), segment(4000, 0, 4000, 3000)]).map(roundPoint)).toContainEqual({
+      x: 4050,
+      y: -150,
+    });
   });
 
   test('a sharp corner is bevelled', () => {
@@ -133,13 +178,29 @@ describe('zones', () => {
   });
 
   test('a zone excludes walls and newer zones', () => {
-    const floor = withZone(withZone(floorWithWalls(box(6000, 5000)), corners(5000, 0, 2000, 1000)), corners(6500, 0, 1000, 1000));
+    const floor = withZone(
+      withZone(floorWithWalls(box(6000, 5000)), corners(5000, 0, 2000, 1000)),
+      corners(6500, 0, 1000, 1000),
+    );
     expect(areasOf(floor)).toEqual([29, 1.4, 1]);
   });
 
   test('an outline that crosses itself builds no walls and counts for nothing', () => {
     const room = floorWithWalls(box(6000, 5000));
-    const floor = gated(room, addRoom(room, [{ x: 0, y: 0 }, { x: 3000, y: 2000 }, { x: 3000, y: 0 }, { x: 0, y: 3000 }], 100, 'bow').floor);
+    const floor = gated(
+      room,
+      addRoom(
+        room,
+        [
+          { x: 0, y: 0 },
+          { x: 3000, y: 2000 },
+          { x: 3000, y: 0 },
+          { x: 0, y: 3000 },
+        ],
+        100,
+        'bow',
+      ).floor,
+    );
     expect([floor.walls.length, roomArea(floor, floor.rooms[1]), netArea(floor)]).toEqual([4, null, 30e6]);
   });
 });
@@ -156,26 +217,60 @@ describe('areas stay the same under', () => {
   const thickness = fc.constantFrom(70, 100, 115, 240, 365);
   /** A turned shell with one bowed side, cut by slanted or curved partitions. */
   const flats = fc
-    .record({ width: between(7000, 12_000), depth: between(4000, 7000), turn: between(0, 359), bow: fc.constantFrom(0, 700, 1500), outer: thickness,
-      cuts: fc.array(fc.record({ slant: between(-300, 300), bulge: fc.constantFrom(0, 0, 250), thickness }), { maxLength: 2 }) })
+    .record({
+      width: between(7000, 12_000),
+      depth: between(4000, 7000),
+      turn: between(0, 359),
+      bow: fc.constantFrom(0, 700, 1500),
+      outer: thickness,
+      cuts: fc.array(fc.record({ slant: between(-300, 300), bulge: fc.constantFrom(0, 0, 250), thickness }), {
+        maxLength: 2,
+      }),
+    })
     .map(({ width, depth, turn, bow, outer, cuts }) => {
       const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
       const place = ({ x, y }) => roundPoint({ x: x * cos - y * sin, y: x * sin + y * cos });
-      const shell = wallLoop([[0, 0], [width, 0], [width, depth], [0, depth]], outer).map((wall, i) => ({ ...wall, bulge: i === 1 ? bow : 0 }));
-      const inner = cuts.map((cut, i) => segment(2300 * (i + 1), 0, 2300 * (i + 1) + cut.slant, depth, cut.thickness, cut.bulge));
+      const shell = wallLoop(
+        [
+          [0, 0],
+          [width, 0],
+          [width, depth],
+          [0, depth],
+        ],
+        outer,
+      ).map((wall, i) => ({ ...wall, bulge: i === 1 ? bow : 0 }));
+      const inner = cuts.map((cut, i) =>
+        segment(2300 * (i + 1), 0, 2300 * (i + 1) + cut.slant, depth, cut.thickness, cut.bulge),
+      );
       return [...shell, ...inner].map((wall) => ({ ...wall, start: place(wall.start), end: place(wall.end) }));
     });
   const mapPoints = (wall, map) => ({ ...wall, start: map(wall.start), end: map(wall.end) });
   const halves = (wall, share) =>
-    [[0, share], [share, 1]].map(([from, to]) => partOf(wall, from * curveLength(wall), to * curveLength(wall)))
+    [
+      [0, share],
+      [share, 1],
+    ]
+      .map(([from, to]) => partOf(wall, from * curveLength(wall), to * curveLength(wall)))
       .map((part) => ({ ...wall, ...mapPoints(part, roundPoint), bulge: Math.round(part.bulge) }));
 
   // Room corners are whole millimetres, and one that rounds the other way is worth a few thousandths of a square metre.
   test.each([
-    ['moving', 0.004, (walls, n) => walls.map((wall) => mapPoints(wall, ({ x, y }) => ({ x: x + 977 * n, y: y - 313 * n })))],
-    ['reordering', 0.004, (walls, n) => [...walls.slice(n % walls.length), ...walls.slice(0, n % walls.length)].reverse()],
+    [
+      'moving',
+      0.004,
+      (walls, n) => walls.map((wall) => mapPoints(wall, ({ x, y }) => ({ x: x + 977 * n, y: y - 313 * n }))),
+    ],
+    [
+      'reordering',
+      0.004,
+      (walls, n) => [...walls.slice(n % walls.length), ...walls.slice(0, n % walls.length)].reverse(),
+    ],
     ['reversing', 0.004, (walls, n) => walls.map((wall, i) => ((n >> i) & 1 ? { ...wall, ...reversed(wall) } : wall))],
-    ['mirroring', 0.008, (walls) => walls.map((wall) => ({ ...mapPoints(wall, ({ x, y }) => ({ x: 0 - x, y })), bulge: 0 - wall.bulge }))],
+    [
+      'mirroring',
+      0.008,
+      (walls) => walls.map((wall) => ({ ...mapPoints(wall, ({ x, y }) => ({ x: 0 - x, y })), bulge: 0 - wall.bulge })),
+    ],
     ['splitting', 0.01, (walls, n) => walls.flatMap((wall) => halves(wall, 0.2 + n / 100))],
   ])('%s walls', (_, tolerance, change) => {
     fc.assert(

@@ -1,4 +1,18 @@
-import { addNote, editFloor, failWith, healStorage, keyStore, momentsOf, notesOf, openedPlan, pass, pathsLike, recordsOf, restartApp, startApp } from '../support/storedApp';
+import {
+  addNote,
+  editFloor,
+  failWith,
+  healStorage,
+  keyStore,
+  momentsOf,
+  notesOf,
+  openedPlan,
+  pass,
+  pathsLike,
+  recordsOf,
+  restartApp,
+  startApp,
+} from '../support/storedApp';
 import { readPlanFile } from '@/core/formats/planFile';
 import { DamagedPlanError, readUnderlay, writeUnderlay } from '@/services/PlanStorageService';
 import { stepHistory } from '@/store/editThunks';
@@ -37,8 +51,15 @@ async function shelfOf(store) {
   const shelf = [];
   for (const { id, name } of recordsOf(store).sort((a, b) => a.name.localeCompare(b.name))) {
     const plan = await reopened(store, id);
-    const images = await Promise.all(plan.floors.map(({ underlay }) => underlay && readUnderlay(id, underlay.filePath)));
-    shelf.push({ listedAs: name, name: plan.name, drawing: drawingOf(plan), images: images.map((bytes) => bytes?.join()) });
+    const images = await Promise.all(
+      plan.floors.map(({ underlay }) => underlay && readUnderlay(id, underlay.filePath)),
+    );
+    shelf.push({
+      listedAs: name,
+      name: plan.name,
+      drawing: drawingOf(plan),
+      images: images.map((bytes) => bytes?.join()),
+    });
   }
   return JSON.stringify(shelf);
 }
@@ -162,7 +183,11 @@ describe('damage', () => {
     keyStore.items.clear();
 
     const store = await restartApp();
-    expect(recordsOf(store).map(({ name }) => name).sort()).toEqual(['Plan 1', 'Plan 2']);
+    expect(
+      recordsOf(store)
+        .map(({ name }) => name)
+        .sort(),
+    ).toEqual(['Plan 1', 'Plan 2']);
     await expect(store.dispatch(plans.renamePlan(id, 'Renamed'))).rejects.toBeInstanceOf(DamagedPlanError);
     const { previous } = await reopened(store, id).catch((error) => error);
     const recovered = await store.dispatch(plans.recoverPlan(previous));
@@ -177,7 +202,8 @@ describe('damage', () => {
     const first = await startApp();
     const [id, other] = [await savedPlan(first, 'slow'), await savedPlan(first, 'other')];
     keyStore.items.clear();
-    disk.beforeRead = async (path) => void (path.includes(id) && (await new Promise((resolve) => setTimeout(resolve, 60_000))));
+    disk.beforeRead = async (path) =>
+      void (path.includes(id) && (await new Promise((resolve) => setTimeout(resolve, 60_000))));
     const store = await restartApp();
     expect(recordsOf(store)).toHaveLength(2);
     const opening = reopened(store, id);
@@ -235,7 +261,9 @@ describe('underlay images', () => {
     const { store, id } = await withSample();
     const kept = openedPlan(store).floors[1].underlay;
     await writeUnderlay(id, 'underlays/new.png', Uint8Array.of(1));
-    editFloor(store, (floor) => ({ underlay: { ...kept, id: 'new', floorId: floor.id, filePath: 'underlays/new.png' } }));
+    editFloor(store, (floor) => ({
+      underlay: { ...kept, id: 'new', floorId: floor.id, filePath: 'underlays/new.png' },
+    }));
     store.dispatch(stepHistory('past'));
     await pass(1000);
     await reopened(store, id);

@@ -1,4 +1,13 @@
-import { failWith, healStorage, keyStore, openedPlan, pass, recordsOf, restartApp, startApp } from '../support/storedApp';
+import {
+  failWith,
+  healStorage,
+  keyStore,
+  openedPlan,
+  pass,
+  recordsOf,
+  restartApp,
+  startApp,
+} from '../support/storedApp';
 import { readPlanFile } from '@/core/formats/planFile';
 import { writeFile } from '@/services/FileService';
 import { libraryActions } from '@/store/librarySlice';
@@ -8,7 +17,17 @@ import { settingsActions } from '@/store/settingsSlice';
 import { drawingOf, fixture } from '../support/plans';
 
 const KEY = 'persist:library';
-const piece = (id, width = 2000) => ({ id, name: id, catalogKey: 'sofa', width, depth: 900, height: 800, mirrored: false, seats: null, legs: null });
+const piece = (id, width = 2000) => ({
+  id,
+  name: id,
+  catalogKey: 'sofa',
+  width,
+  depth: 900,
+  height: 800,
+  mirrored: false,
+  seats: null,
+  legs: null,
+});
 const savedIds = (store) => store.getState().library.saved.map(({ id }) => id);
 const troubleOf = (store) => store.getState().saving.troubles.library;
 
@@ -33,7 +52,14 @@ test('switching units moves a default grid and leaves a chosen one', async () =>
 test('a saved piece is replaced by id, and removing it clears favourites and recents', async () => {
   const store = await save(await startApp(), 'a', 'b');
   const { pieceSaved, pieceUsed, favouriteToggled, pieceRemoved } = libraryActions;
-  [pieceSaved(piece('a', 1500)), pieceUsed('a'), pieceUsed('b'), pieceUsed('a'), favouriteToggled('b'), pieceRemoved('b')].forEach(store.dispatch);
+  [
+    pieceSaved(piece('a', 1500)),
+    pieceUsed('a'),
+    pieceUsed('b'),
+    pieceUsed('a'),
+    favouriteToggled('b'),
+    pieceRemoved('b'),
+  ].forEach(store.dispatch);
   expect(store.getState().library).toMatchObject({ saved: [piece('a', 1500)], favourites: [], recents: ['a'] });
 });
 

@@ -8,16 +8,28 @@ import { findRooms } from '@/core/plan/rooms';
 import { dragWith, tapWith } from '@/core/tools/registry';
 import { editorSlice } from '@/store/editorSlice';
 
-export const segment = (x1, y1, x2, y2, thickness = 100, bulge = 0) => ({ start: { x: x1, y: y1 }, end: { x: x2, y: y2 }, thickness, bulge });
+export const segment = (x1, y1, x2, y2, thickness = 100, bulge = 0) => ({
+  start: { x: x1, y: y1 },
+  end: { x: x2, y: y2 },
+  thickness,
+  bulge,
+});
 
 export function floorWithWalls(walls) {
   const floor = blankFloor('plan', 'Ground', 0);
-  return findRooms({ ...floor, walls: walls.map((wall, i) => ({ id: `wall-${i}`, floorId: floor.id, hue: 220, ...wall })) });
+  return findRooms({
+    ...floor,
+    walls: walls.map((wall, i) => ({ id: `wall-${i}`, floorId: floor.id, hue: 220, ...wall })),
+  });
 }
 
 /** In m², largest first. */
 export const areasOf = (floor) =>
-  floor.rooms.map((room) => roomArea(floor, room)).filter((area) => area !== null).map((area) => area / 1e6).sort((a, b) => b - a);
+  floor.rooms
+    .map((room) => roomArea(floor, room))
+    .filter((area) => area !== null)
+    .map((area) => area / 1e6)
+    .sort((a, b) => b - a);
 
 export function gated(before, proposed) {
   const after = passGate(before, proposed, { locked: false, units: 'metric' });

@@ -53,7 +53,9 @@ export class Directory extends Entry {
   }
 
   delete() {
-    this.list().reverse().forEach((entry) => entry.delete());
+    this.list()
+      .reverse()
+      .forEach((entry) => entry.delete());
     disk.beforeStep('delete', this.uri);
     disk.folders.delete(this.uri);
   }

@@ -26,7 +26,12 @@ export const walled = (walls) =>
 /** Clear floor from the origin to about (width, depth), turned about the origin. */
 export function room(width, depth, { thickness = 100, degrees = 0 } = {}) {
   const [low, x, y] = [-Math.ceil(thickness / 2), width + Math.floor(thickness / 2), depth + Math.floor(thickness / 2)];
-  const corners = [[low, low], [x, low], [x, y], [low, y]].map(([cx, cy]) => Object.values(rotate({ x: cx, y: cy }, degrees)));
+  const corners = [
+    [low, low],
+    [x, low],
+    [x, y],
+    [low, y],
+  ].map(([cx, cy]) => Object.values(rotate({ x: cx, y: cy }, degrees)));
   return walled(wallLoop(corners, thickness));
 }
 

@@ -16,7 +16,13 @@ export interface FloorSource {
 
 export function minimalDocument(floor: FloorSource) {
   const rows = (key, defaults = {}) =>
-    (floor[key] ?? []).map((row, index) => ({ id: `${key}-${index}`, floorId: 'floor-0', hue: 220, ...defaults, ...row }));
+    (floor[key] ?? []).map((row, index) => ({
+      id: `${key}-${index}`,
+      floorId: 'floor-0',
+      hue: 220,
+      ...defaults,
+      ...row,
+    }));
   return {
     schemaVersion: 1,
     id: 'plan-0',
@@ -36,7 +42,12 @@ export function minimalDocument(floor: FloorSource) {
   };
 }
 
-const wall = ([x1, y1], [x2, y2], thickness = 100) => ({ start: { x: x1, y: y1 }, end: { x: x2, y: y2 }, bulge: 0, thickness });
+const wall = ([x1, y1], [x2, y2], thickness = 100) => ({
+  start: { x: x1, y: y1 },
+  end: { x: x2, y: y2 },
+  bulge: 0,
+  thickness,
+});
 
 /** A closed run of walls through the given centre-line corners. */
 export function wallLoop(corners: [number, number][], thickness = 100) {

@@ -14,7 +14,9 @@ export function zipOf(files: Record<string, string | Uint8Array>) {
 
 export async function unzip(bytes: Uint8Array): Promise<Record<string, Uint8Array>> {
   const entries = (await JSZip.loadAsync(bytes)).filter((_, entry) => !entry.dir);
-  return Object.fromEntries(await Promise.all(entries.map(async (entry) => [entry.name, await entry.async('uint8array')])));
+  return Object.fromEntries(
+    await Promise.all(entries.map(async (entry) => [entry.name, await entry.async('uint8array')])),
+  );
 }
 
 const IDENTITY = new Set(['id', 'planId', 'floorId', 'wallId', 'filePath']);

@@ -53,7 +53,11 @@ export async function startApp() {
   return store;
 }
 
-export const snapshot = () => ({ files: new Map(disk.files), folders: new Set(disk.folders), items: new Map(keyStore.items) });
+export const snapshot = () => ({
+  files: new Map(disk.files),
+  folders: new Set(disk.folders),
+  items: new Map(keyStore.items),
+});
 
 /** Whatever was running stops, and the app starts over storage as it stood at `moment`. */
 export function restartApp(moment = snapshot()) {
@@ -82,7 +86,10 @@ export function editFloor(store, change) {
 
 export const addNote = (store, text: string) =>
   editFloor(store, ({ id, notes }) => ({
-    notes: [...notes, { id: `note-${notes.length}`, floorId: id, kind: 'text', points: [{ x: 0, y: 0 }], text, hue: 0 }],
+    notes: [
+      ...notes,
+      { id: `note-${notes.length}`, floorId: id, kind: 'text', points: [{ x: 0, y: 0 }], text, hue: 0 },
+    ],
   }));
 
 export const notesOf = (plan) => plan.floors[0].notes.map(({ text }) => text);

@@ -21,14 +21,27 @@ function walk(pen, legs) {
 describe('Wall tool', () => {
   const ways = { clockwise: [0, 90, 180, 270], anticlockwise: [0, 270, 180, 90] };
 
-  test.each([100, 115, 240].flatMap((thickness) => Object.keys(ways).map((way) => [way, thickness])))('4, 3, 4, 3 %s at %i mm is 12 m²', (way, defaultWallMm) => {
-    const pen = hands('wall', { settings: { defaultWallMm } });
-    const { notice } = walk(pen, ways[way].map((heading, i) => [heading, i % 2 ? 3000 : 4000]));
-    expect([areasOf(pen.context.floor), pen.context.floor.walls.length, notice]).toEqual([[12], 4, undefined]);
-  });
+  test.each([100, 115, 240].flatMap((thickness) => Object.keys(ways).map((way) => [way, thickness])))(
+    '4, 3, 4, 3 %s at %i mm is 12 m²',
+    (way, defaultWallMm) => {
+      const pen = hands('wall', { settings: { defaultWallMm } });
+      const { notice } = walk(
+        pen,
+        ways[way].map((heading, i) => [heading, i % 2 ? 3000 : 4000]),
+      );
+      expect([areasOf(pen.context.floor), pen.context.floor.walls.length, notice]).toEqual([[12], 4, undefined]);
+    },
+  );
 
   test('an L-shaped room has its typed sides, from any corner and either way round', () => {
-    const sides = [[0, 5000], [90, 2000], [180, 2000], [90, 2000], [180, 3000], [270, 4000]];
+    const sides = [
+      [0, 5000],
+      [90, 2000],
+      [180, 2000],
+      [90, 2000],
+      [180, 3000],
+      [270, 4000],
+    ];
     for (const legs of [sides, sides.map(([heading, length]) => [-heading, length])]) {
       legs.forEach((_, first) => {
         const pen = hands('wall', { settings: { defaultWallMm: 240 } });
@@ -40,7 +53,12 @@ describe('Wall tool', () => {
 
   test('the last wall takes the difference and says so', () => {
     const pen = hands('wall');
-    const { notice } = walk(pen, [[0, 4000], [90, 3000], [180, 4000], [270, 3100]]);
+    const { notice } = walk(pen, [
+      [0, 4000],
+      [90, 3000],
+      [180, 4000],
+      [270, 3100],
+    ]);
     expect(notice).toBe('The last wall closes the room at 3.00 m, 10.0 cm less than typed');
     expect(areasOf(pen.context.floor)).toEqual([12]);
   });
@@ -58,11 +76,20 @@ describe('Wall tool', () => {
 
   test('taps chain and close', () => {
     const pen = hands('wall');
-    [[0, 0], [4000, 0], [4000, 3050], [0, 3050], [0, 0]].forEach((at) => pen.tap(...at));
+    [
+      [0, 0],
+      [4000, 0],
+      [4000, 3050],
+      [0, 3050],
+      [0, 0],
+    ].forEach((at) => pen.tap(...at));
     expect(areasOf(pen.context.floor)).toEqual([12]);
   });
 
-  test.each([[true, 45], [false, 43]])('with 45° snapping %s, 43° lands at %i°', (snap45, landed) => {
+  test.each([
+    [true, 45],
+    [false, 43],
+  ])('with 45° snapping %s, 43° lands at %i°', (snap45, landed) => {
     const pen = hands('wall', { settings: { snap45 } });
     pen.drag([33, 41], [33 + 3000 * fromHeading(43).x, 41 + 3000 * fromHeading(43).y]);
     const [{ start, end }] = pen.context.floor.walls;
@@ -77,7 +104,10 @@ describe('Wall tool', () => {
         pen.apply(typeAngle(pen.context.draft, degrees, pen.context));
         pen.apply(typeLength(pen.context.draft, length, pen.context));
         const { floor, draft } = pen.context;
-        expect([lastWallOf(draft).clear, Math.round(distance(floor.walls[0].start, floor.walls[0].end))]).toEqual([length, length]);
+        expect([lastWallOf(draft).clear, Math.round(distance(floor.walls[0].start, floor.walls[0].end))]).toEqual([
+          length,
+          length,
+        ]);
         expect(facesOf(floor, floor.walls[0]).map(faceLength)).toEqual([length, length]);
       }),
       { seed: 5, numRuns: 80 },
@@ -98,20 +128,38 @@ describe('Wall tool', () => {
   });
 
   test('a wall of more than 100 m is refused', () => {
-    expect(() => hands('wall', { mmPerPx: 500 }).drag([0, 0], [150_000, 0])).toThrow('Wall length must be between 1.0 cm and 100.00 m');
+    expect(() => hands('wall', { mmPerPx: 500 }).drag([0, 0], [150_000, 0])).toThrow(
+      'Wall length must be between 1.0 cm and 100.00 m',
+    );
   });
 });
 
 describe('Room tool', () => {
-  test.each([100, 115, 240])('a rectangle is the clear floor at %i mm, and its neighbour shares a wall', (defaultWallMm) => {
-    const pen = hands('room', { settings: { defaultWallMm } });
-    pen.drag([20, -30], [3980, 3010]);
-    pen.drag([4040, 30], [6500 + defaultWallMm, 2960]);
-    expect([areasOf(pen.context.floor), pen.context.floor.walls.length]).toEqual([[12, 7.5], 7]);
-  });
+  test.each([100, 115, 240])(
+    'a rectangle is the clear floor at %i mm, and its neighbour shares a wall',
+    (defaultWallMm) => {
+      const pen = hands('room', { settings: { defaultWallMm } });
+      pen.drag([20, -30], [3980, 3010]);
+      pen.drag([4040, 30], [6500 + defaultWallMm, 2960]);
+      expect([areasOf(pen.context.floor), pen.context.floor.walls.length]).toEqual([[12, 7.5], 7]);
+    },
+  );
 
   test('a neighbour dragged towards the room, on any side, leaves it alone', () => {
-    for (const [from, to] of [[[-2100, 500], [30, 2500]], [[1000, 5100], [3000, 2980]], [[5000, -2100], [3000, -20]]]) {
+    for (const [from, to] of [
+      [
+        [-2100, 500],
+        [30, 2500],
+      ],
+      [
+        [1000, 5100],
+        [3000, 2980],
+      ],
+      [
+        [5000, -2100],
+        [3000, -20],
+      ],
+    ]) {
       const pen = hands('room');
       pen.drag([0, 0], [4000, 3000]);
       pen.drag(from, to);
@@ -127,7 +175,15 @@ describe('Room tool', () => {
   });
 
   test('tapped corners make a polygon either way round', () => {
-    const shape = [[0, 0], [5000, 0], [5000, 2000], [3000, 2000], [3000, 4000], [0, 4000], [0, 0]];
+    const shape = [
+      [0, 0],
+      [5000, 0],
+      [5000, 2000],
+      [3000, 2000],
+      [3000, 4000],
+      [0, 4000],
+      [0, 0],
+    ];
     for (const taps of [shape, [...shape].reverse()]) {
       const pen = hands('room');
       taps.forEach(([x, y]) => pen.tap(x + 20, y - 20));

@@ -29,7 +29,11 @@ function Totals({ floors }: { floors: Floor[] }): ReactElement {
   const { units } = useSettings();
   const dispatch = useAppDispatch();
   const palette = usePalette();
-  const total = (areaOf: (floor: Floor) => number): string => areaLabel(floors.reduce((sum, floor) => sum + areaOf(floor), 0), units);
+  const total = (areaOf: (floor: Floor) => number): string =>
+    areaLabel(
+      floors.reduce((sum, floor) => sum + areaOf(floor), 0),
+      units,
+    );
   return (
     <View style={[styles.totals, { backgroundColor: palette.inset }]}>
       <View style={styles.line}>
@@ -41,7 +45,13 @@ function Totals({ floors }: { floors: Floor[] }): ReactElement {
             {total(netArea)}
           </Text>
         </View>
-        <Segmented label="Area unit" options={UNIT_CHOICES} value={units} onChange={(chosen) => dispatch(settingsActions.changed({ units: chosen }))} style={styles.units} />
+        <Segmented
+          label="Area unit"
+          options={UNIT_CHOICES}
+          value={units}
+          onChange={(chosen) => dispatch(settingsActions.changed({ units: chosen }))}
+          style={styles.units}
+        />
       </View>
       {GROSS_LINES.map(({ key, name, meaning }) => (
         <View key={key}>

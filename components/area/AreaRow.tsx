@@ -34,11 +34,19 @@ export function AreaRow({ floor, room }: AreaRowProps): ReactElement {
     canvas.frame(roomBox(room));
     canvas.flash([
       { kind: 'area', rings: regionOf(room), tone: 'accent' },
-      { kind: 'line', points: flattenRing(room.polygon), closed: true, bold: true, tone: area === null ? 'warning' : 'accent' },
+      {
+        kind: 'line',
+        points: flattenRing(room.polygon),
+        closed: true,
+        bold: true,
+        tone: area === null ? 'warning' : 'accent',
+      },
     ]);
   };
   const handleEdit = (): void =>
-    void apply(canvas.toolContext().locked ? { floor: LOCKED } : { tool: 'select', selection: { kind: 'room', ids: [room.id] } });
+    void apply(
+      canvas.toolContext().locked ? { floor: LOCKED } : { tool: 'select', selection: { kind: 'room', ids: [room.id] } },
+    );
 
   return (
     <View style={styles.row}>

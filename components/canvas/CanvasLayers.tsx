@@ -57,7 +57,13 @@ export function LiveLayer({ controller, floor, surface, palette }: LayerProps): 
   ];
   const lists = [drawMarks(marks, palette, mmPerPx)];
   if (preview?.ids.size) {
-    lists.unshift(drawFloor(preview.floor, { ...viewOf(surface, palette, settings.units), includes: (id) => preview.ids.has(id), isOverlay: true }));
+    lists.unshift(
+      drawFloor(preview.floor, {
+        ...viewOf(surface, palette, settings.units),
+        includes: (id) => preview.ids.has(id),
+        isOverlay: true,
+      }),
+    );
   }
   return <DrawingSurface surface={surface} lists={lists} testID="plan-overlay" />;
 }

@@ -29,7 +29,15 @@ const ShapePath = memo(
   (a, b) => a.shape.paint === b.shape.paint && a.mmPerPx === b.mmPerPx && a.shape.d === b.shape.d,
 );
 
-const LabelText = memo(function LabelText({ text, x, y, angle, sizePx, bold, color }: Omit<Label, 'at'> & { x: number; y: number }): ReactElement {
+const LabelText = memo(function LabelText({
+  text,
+  x,
+  y,
+  angle,
+  sizePx,
+  bold,
+  color,
+}: Omit<Label, 'at'> & { x: number; y: number }): ReactElement {
   return (
     <Text
       transform={`translate(${x} ${y}) rotate(${angle})`}
@@ -55,7 +63,11 @@ interface DrawingSurfaceProps {
 
 export function DrawingSurface({ surface, lists, isStill = false, testID }: DrawingSurfaceProps): ReactElement {
   const { x, y, mmPerPx, width, height } = surface;
-  const transform = [{ translateX: x / WORLD_MM_PER_PX }, { translateY: y / WORLD_MM_PER_PX }, { scale: mmPerPx / WORLD_MM_PER_PX }];
+  const transform = [
+    { translateX: x / WORLD_MM_PER_PX },
+    { translateY: y / WORLD_MM_PER_PX },
+    { scale: mmPerPx / WORLD_MM_PER_PX },
+  ];
   return (
     <View style={[styles.surface, OWN_LAYER, { width, height, transform }]}>
       <Svg width={width} height={height} testID={testID}>

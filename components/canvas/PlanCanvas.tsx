@@ -1,5 +1,13 @@
 /** The drawing area: takes raw touches, and moves its pictures with the camera. */
-import { useEffect, useLayoutEffect, useMemo, useRef, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -31,7 +39,9 @@ export function PlanCanvas({ controller, floor, children }: PlanCanvasProps): Re
   useLayoutEffect(() => viewport.camera.subscribe(() => camera.set(viewport.camera.get())), [camera, viewport]);
   const world = useAnimatedStyle(() => {
     const { x, y, mmPerPx } = camera.get();
-    return { transform: [{ translateX: -x / mmPerPx }, { translateY: -y / mmPerPx }, { scale: WORLD_MM_PER_PX / mmPerPx }] };
+    return {
+      transform: [{ translateX: -x / mmPerPx }, { translateY: -y / mmPerPx }, { scale: WORLD_MM_PER_PX / mmPerPx }],
+    };
   });
 
   useEffect(() => {
@@ -83,5 +93,13 @@ export function PlanCanvas({ controller, floor, children }: PlanCanvasProps): Re
 const styles = StyleSheet.create({
   frame: { flex: 1, minWidth: 0, minHeight: 0 },
   canvas: { flex: 1, overflow: 'hidden' },
-  world: { position: 'absolute', left: 0, top: 0, width: 1, height: 1, transformOrigin: '0px 0px', pointerEvents: 'none' },
+  world: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    width: 1,
+    height: 1,
+    transformOrigin: '0px 0px',
+    pointerEvents: 'none',
+  },
 });

@@ -16,7 +16,9 @@ const LONGEST_PX = 130;
 export function ScaleBar({ viewport, palette }: { viewport: Viewport; palette: PlanPalette }): ReactElement {
   const { units } = useSettings();
   const mmPerPx = useSyncExternalStore(viewport.picture.subscribe, () => viewport.picture.get()?.seen.mmPerPx ?? 1);
-  const length = Math.max(...ROUND_STEPS[units].flatMap((step) => [step, 2 * step]).filter((step) => step <= LONGEST_PX * mmPerPx));
+  const length = Math.max(
+    ...ROUND_STEPS[units].flatMap((step) => [step, 2 * step]).filter((step) => step <= LONGEST_PX * mmPerPx),
+  );
   return (
     <View style={styles.bar} testID="scale-bar">
       <Text variant="tiny" style={{ color: palette.faintText }}>

@@ -40,7 +40,11 @@ export class CanvasController implements CanvasHandle {
   private isApplying = false;
   private locate: Locator = () => undefined;
 
-  constructor(private readonly store: AppStore, floor: Floor, onOutcome: (outcome: Outcome) => void) {
+  constructor(
+    private readonly store: AppStore,
+    floor: Floor,
+    onOutcome: (outcome: Outcome) => void,
+  ) {
     this.floor = floor;
     const apply = (outcome: Outcome): void => {
       this.isApplying = true;
@@ -56,7 +60,16 @@ export class CanvasController implements CanvasHandle {
     const { options, draft, plan } = state.editor;
     const { mmPerPx } = this.viewport.camera.get();
     const floor = selectFloor(state) ?? this.floor;
-    return { floor, settings: state.settings, options, selection: selectSelection(state), draft, locked: !!plan?.locked, packs: selectPacks(state), mmPerPx };
+    return {
+      floor,
+      settings: state.settings,
+      options,
+      selection: selectSelection(state),
+      draft,
+      locked: !!plan?.locked,
+      packs: selectPacks(state),
+      mmPerPx,
+    };
   };
 
   mount(locate: Locator): void {

@@ -31,7 +31,10 @@ export class Fingers {
   private readonly down = new Map<number, Point>();
   private phase: Phase = { kind: 'idle' };
 
-  constructor(private readonly viewport: Viewport, private readonly one: OneFinger) {}
+  constructor(
+    private readonly viewport: Viewport,
+    private readonly one: OneFinger,
+  ) {}
 
   get isBusy(): boolean {
     return this.phase.kind !== 'idle';
@@ -58,7 +61,11 @@ export class Fingers {
     if (this.phase.kind === 'dragging') this.one.move(this.viewport.toPlan(first));
     if (this.phase.kind === 'steering') {
       const { held, gap, mmPerPx } = this.phase;
-      this.viewport.hold(held, midpoint(first, second), gap ? (mmPerPx * gap) / Math.max(1, distance(first, second)) : mmPerPx);
+      this.viewport.hold(
+        held,
+        midpoint(first, second),
+        gap ? (mmPerPx * gap) / Math.max(1, distance(first, second)) : mmPerPx,
+      );
     }
   }
 
@@ -84,6 +91,11 @@ export class Fingers {
 
   private steerFrom([first, second = first]: Point[]): void {
     const { mmPerPx } = this.viewport.camera.get();
-    this.phase = { kind: 'steering', held: this.viewport.toPlan(midpoint(first, second)), gap: distance(first, second), mmPerPx };
+    this.phase = {
+      kind: 'steering',
+      held: this.viewport.toPlan(midpoint(first, second)),
+      gap: distance(first, second),
+      mmPerPx,
+    };
   }
 }

@@ -39,8 +39,12 @@ interface Running {
 
 /** The ids of what an edit changes or removes, and of what it adds. An opening counts as its wall. */
 function touchedIds(before: Floor, after: Floor): { old: string[]; fresh: string[] } {
-  const lists = (['walls', 'rooms', 'furniture', 'measurements', 'notes'] as const).map((list) => changesBetween<{ id: string }>(before[list], after[list]));
-  const openings = Object.values(changesBetween(before.openings, after.openings)).flat().map(({ wallId }) => wallId);
+  const lists = (['walls', 'rooms', 'furniture', 'measurements', 'notes'] as const).map((list) =>
+    changesBetween<{ id: string }>(before[list], after[list]),
+  );
+  const openings = Object.values(changesBetween(before.openings, after.openings))
+    .flat()
+    .map(({ wallId }) => wallId);
   const zones = changesBetween(before.rooms, after.rooms);
   const zoneBoxes = [...zones.added, ...zones.removed].filter(({ kind }) => kind === 'zone').map(roomBox);
   // A zone changes the figure of the rooms under it.
@@ -101,15 +105,28 @@ export class ToolSession {
     const { drag, context, trail } = running;
     const at = trail[trail.length - 1];
     const outcome = drag(at, trail);
-    const gated = passGate(context.floor, outcome.floor ?? context.floor, { locked: context.locked, units: context.settings.units });
+    const gated = passGate(context.floor, outcome.floor ?? context.floor, {
+      locked: context.locked,
+      units: context.settings.units,
+    });
     const floor = isRefusal(gated) ? context.floor : gated;
     const { selection = context.selection, draft = context.draft } = isRefusal(gated) ? context : outcome;
     const marks = [
-      ...marksWith(outcome.tool ?? this.host.tool(), { ...context, floor, draft, selection: selection && liveSelection(floor, selection) }),
+      ...marksWith(outcome.tool ?? this.host.tool(), {
+        ...context,
+        floor,
+        draft,
+        selection: selection && liveSelection(floor, selection),
+      }),
       ...(outcome.marks ?? []),
     ];
     if (isRefusal(gated) && !context.locked) {
-      marks.push({ kind: 'tag', at: { x: at.x, y: at.y - FINGER_CLEARANCE_PX * context.mmPerPx }, text: gated.refusal, tone: 'danger' });
+      marks.push({
+        kind: 'tag',
+        at: { x: at.x, y: at.y - FINGER_CLEARANCE_PX * context.mmPerPx },
+        text: gated.refusal,
+        tone: 'danger',
+      });
     }
 
     const snaps = marks.filter(({ kind }) => kind === 'snap').length;

@@ -62,7 +62,11 @@ export class Viewport {
 
   private isCovered(): boolean {
     const whole = this.picture.get()?.whole;
-    return !!whole && whole.mmPerPx < MOST_STRETCH * this.camera.get().mmPerPx && boxHolds(viewedBox(whole, whole), this.visibleBox());
+    return (
+      !!whole &&
+      whole.mmPerPx < MOST_STRETCH * this.camera.get().mmPerPx &&
+      boxHolds(viewedBox(whole, whole), this.visibleBox())
+    );
   }
 
   private redraw(): void {
@@ -71,7 +75,12 @@ export class Viewport {
     const margin = { x: Math.round(width * OVERSCAN), y: Math.round(height * OVERSCAN) };
     this.picture.set({
       seen: { ...camera, width, height },
-      whole: { ...planPoint(camera, { x: -margin.x, y: -margin.y }), mmPerPx: camera.mmPerPx, width: width + 2 * margin.x, height: height + 2 * margin.y },
+      whole: {
+        ...planPoint(camera, { x: -margin.x, y: -margin.y }),
+        mmPerPx: camera.mmPerPx,
+        width: width + 2 * margin.x,
+        height: height + 2 * margin.y,
+      },
     });
   }
 }

@@ -39,10 +39,16 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
   // One height for all: the list keeps a recycled row's old height, and rows would overlap after a search.
   const height = PICTURE_HEIGHT + FRAME_HEIGHT + WORDS_HEIGHT * Math.min(useWindowDimensions().fontScale, 1.6);
   const size = footprintLabel(template, units);
-  const ground = isCarried ? { backgroundColor: palette.accentTint, borderColor: palette.accent } : { backgroundColor: palette.inset };
+  const ground = isCarried
+    ? { backgroundColor: palette.accentTint, borderColor: palette.accent }
+    : { backgroundColor: palette.inset };
 
   return (
-    <View style={[styles.cell, { height }]} onTouchStart={() => onTouch(listing)} onPointerDown={() => onTouch(listing)}>
+    <View
+      style={[styles.cell, { height }]}
+      onTouchStart={() => onTouch(listing)}
+      onPointerDown={() => onTouch(listing)}
+    >
       <Pressable
         role="button"
         aria-label={name}
@@ -66,7 +72,11 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
         onPress={() => dispatch(libraryActions.favouriteToggled(key))}
         style={({ pressed }) => [styles.corner, styles.right, pressed && styles.dimmed]}
       >
-        <Icon name={isFavourite ? 'heart' : 'heart-outline'} color={isFavourite ? palette.danger : palette.muted} size={16} />
+        <Icon
+          name={isFavourite ? 'heart' : 'heart-outline'}
+          color={isFavourite ? palette.danger : palette.muted}
+          size={16}
+        />
       </Pressable>
       {listing.shelf === 'mine' && (
         <Pressable

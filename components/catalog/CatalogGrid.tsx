@@ -37,7 +37,11 @@ export function CatalogGrid({ listings, subject, header, empty, onEdit }: Catalo
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * SPACE.md)}>
+      <View
+        collapsable={false}
+        style={styles.grid}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * SPACE.md)}
+      >
         {width > 0 && (
           <FlashList
             ref={list}

@@ -31,9 +31,11 @@ const WARM_UP_MS = 100;
 let lastShelf = 'all';
 
 function emptyWords({ query, shelf, mostWidth, mostDepth }: ListingFilter): string {
-  if (mostWidth !== null || mostDepth !== null) return 'Nothing here is that small. Any piece can be resized once it is placed.';
+  if (mostWidth !== null || mostDepth !== null)
+    return 'Nothing here is that small. Any piece can be resized once it is placed.';
   if (query.trim()) return 'Nothing by that name. Try another word, or make the piece yourself.';
-  if (shelf === 'mine') return 'Save a piece from the plan, or start from a plain shape. It is then here in every plan.';
+  if (shelf === 'mine')
+    return 'Save a piece from the plan, or start from a plain shape. It is then here in every plan.';
   return shelf === 'favourites' ? 'Tap the heart on a piece to keep it here.' : 'Pieces that you place appear here.';
 }
 
@@ -101,13 +103,31 @@ export function CatalogPanel(): ReactElement {
           style={styles.search}
         />
         <IconButton caption="Fits in" label="Fits in" icon="resize-outline" active={isSizing} onPress={handleSizing} />
-        <IconButton caption="List" label="Piece list" icon="list-outline" onPress={() => dispatch(editorActions.panelShown('pieces'))} />
+        <IconButton
+          caption="List"
+          label="Piece list"
+          icon="list-outline"
+          onPress={() => dispatch(editorActions.panelShown('pieces'))}
+        />
       </View>
       {isSizing && (
         <View style={styles.gutter}>
           <FieldRow>
-            <LengthField rough focusKey label="Max width" placeholder="Any" valueMm={filter.mostWidth} onCommit={(mostWidth) => narrow({ mostWidth })} />
-            <LengthField rough label="Max depth" placeholder="Any" valueMm={filter.mostDepth} onCommit={(mostDepth) => narrow({ mostDepth })} />
+            <LengthField
+              rough
+              focusKey
+              label="Max width"
+              placeholder="Any"
+              valueMm={filter.mostWidth}
+              onCommit={(mostWidth) => narrow({ mostWidth })}
+            />
+            <LengthField
+              rough
+              label="Max depth"
+              placeholder="Any"
+              valueMm={filter.mostDepth}
+              onCommit={(mostDepth) => narrow({ mostDepth })}
+            />
           </FieldRow>
         </View>
       )}
@@ -118,7 +138,9 @@ export function CatalogPanel(): ReactElement {
         </View>
       )}
       <CatalogGrid listings={listings} subject={filter} header={header} empty={empty} onEdit={setEditedId} />
-      {editedId && <SavedPieceSheet piece={library.saved.find(({ id }) => id === editedId)} onClose={() => setEditedId(null)} />}
+      {editedId && (
+        <SavedPieceSheet piece={library.saved.find(({ id }) => id === editedId)} onClose={() => setEditedId(null)} />
+      )}
     </View>
   );
 }
@@ -129,7 +151,13 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
   hidden: { display: 'none' },
   search: { flex: 1 },
-  counts: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.md, paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+  counts: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.xs,
+    paddingBottom: SPACE.xs,
+  },
   hint: { flexShrink: 1 },
   empty: { padding: SPACE.lg, textAlign: 'center' },
 });

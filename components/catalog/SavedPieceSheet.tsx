@@ -50,7 +50,12 @@ export function SavedPieceSheet({ piece, onClose }: SavedPieceSheetProps): React
   };
 
   const handleRemove = async (): Promise<void> => {
-    const question = { title: `Remove ${piece?.name}?`, message: 'Plans that use it keep it.', confirmLabel: 'Remove', danger: true };
+    const question = {
+      title: `Remove ${piece?.name}?`,
+      message: 'Plans that use it keep it.',
+      confirmLabel: 'Remove',
+      danger: true,
+    };
     if (!piece || !(await dialogs.confirm(question))) return;
     dispatch(libraryActions.pieceRemoved(piece.id));
     onClose();
@@ -58,7 +63,11 @@ export function SavedPieceSheet({ piece, onClose }: SavedPieceSheetProps): React
 
   const handleClose = async (): Promise<void> => {
     const isUntouched = name === (piece?.name ?? '') && sameValue(shape, firstShape);
-    if (isUntouched || (await dialogs.confirm({ title: 'Discard your changes?', confirmLabel: 'Discard', danger: true }))) onClose();
+    if (
+      isUntouched ||
+      (await dialogs.confirm({ title: 'Discard your changes?', confirmLabel: 'Discard', danger: true }))
+    )
+      onClose();
   };
 
   const fields = { shape, onReshape: handleReshape, rough: !piece };

@@ -39,7 +39,9 @@ export const ShelfChips = memo(function ShelfChips({ shelf, onChoose }: ShelfChi
         .map(({ key, name, icon }) => (
           <View
             key={key}
-            onLayout={({ nativeEvent }) => key === shelf && scroller.current?.scrollTo({ x: nativeEvent.layout.x - 2 * TOUCH, animated: false })}
+            onLayout={({ nativeEvent }) =>
+              key === shelf && scroller.current?.scrollTo({ x: nativeEvent.layout.x - 2 * TOUCH, animated: false })
+            }
           >
             <Chip label={name} icon={icon} selected={key === shelf} onPress={() => onChoose(key)} />
           </View>

@@ -18,7 +18,9 @@ class CardDrag {
   private pickUp: ((listing: Listing) => Carry) | null = null;
 
   constructor(private readonly onCarry: (key: string | null) => void) {
-    const sideways = Gesture.Pan().activeOffsetX([-PULL_PX, PULL_PX]).failOffsetY([-2 * PULL_PX, 2 * PULL_PX]);
+    const sideways = Gesture.Pan()
+      .activeOffsetX([-PULL_PX, PULL_PX])
+      .failOffsetY([-2 * PULL_PX, 2 * PULL_PX]);
     this.gesture = Gesture.Race(this.carrying(sideways), this.carrying(Gesture.Pan().activateAfterLongPress(HOLD_MS)));
   }
 

@@ -33,6 +33,14 @@ export function CanvasButtons({ onFit }: { onFit: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  group: { position: 'absolute', right: SPACE.sm, bottom: SPACE.sm, flexDirection: 'row', padding: 2, borderWidth: 1, borderRadius: RADIUS.sm + 3 },
+  group: {
+    position: 'absolute',
+    right: SPACE.sm,
+    bottom: SPACE.sm,
+    flexDirection: 'row',
+    padding: 2,
+    borderWidth: 1,
+    borderRadius: RADIUS.sm + 3,
+  },
   wide: { paddingHorizontal: 6 },
 });

@@ -90,8 +90,16 @@ export function WallToolPanel(): ReactElement {
         <Hint>Swipe a wall and type its inside length. Swipe on from its end, or tap, for the next.</Hint>
       )}
       <View style={styles.row}>
-        <Segmented label="Wall shape" options={WALL_SHAPES} value={arc} onChange={(value) => dispatch(editorActions.optionsChanged({ arc: value }))} style={styles.grow} />
-        {chain && <Button small tone="tinted" label="Finish" onPress={() => dispatch(editorActions.draftChanged(null))} />}
+        <Segmented
+          label="Wall shape"
+          options={WALL_SHAPES}
+          value={arc}
+          onChange={(value) => dispatch(editorActions.optionsChanged({ arc: value }))}
+          style={styles.grow}
+        />
+        {chain && (
+          <Button small tone="tinted" label="Finish" onPress={() => dispatch(editorActions.draftChanged(null))} />
+        )}
       </View>
     </View>
   );

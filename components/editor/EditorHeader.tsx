@@ -42,16 +42,35 @@ export function EditorHeader({ plan, floor }: { plan: Plan; floor: Floor }): Rea
       </View>
       <IconButton {...shared} label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={undo} />
       <IconButton {...shared} label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={redo} />
-      <IconButton {...shared} label="Lock" icon={plan.locked ? 'lock-closed' : 'lock-open-outline'} active={plan.locked} onPress={() => dispatch(toggleLock())} />
+      <IconButton
+        {...shared}
+        label="Lock"
+        icon={plan.locked ? 'lock-closed' : 'lock-open-outline'}
+        active={plan.locked}
+        onPress={() => dispatch(toggleLock())}
+      />
       <MeterButton style={shared.style} />
-      <IconButton {...shared} label="Area" icon={toolIcon('area')} active={showsArea} onPress={() => dispatch(editorActions.panelShown(showsArea ? null : 'area'))} />
+      <IconButton
+        {...shared}
+        label="Area"
+        icon={toolIcon('area')}
+        active={showsArea}
+        onPress={() => dispatch(editorActions.panelShown(showsArea ? null : 'area'))}
+      />
       <ExportButton style={shared.style} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, paddingRight: SPACE.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   names: { flex: 1 },
   wideButton: { width: 58 },
 });

@@ -38,7 +38,10 @@ function PanelFrame({ title, actions, isList = false, children }: FrameProps): R
   const limit = height * SHEET_HEIGHT[isTyping ? 'typing' : isList ? 'list' : 'form'];
   const size = isWide ? styles.fill : isList ? { height: limit } : { maxHeight: limit };
   return (
-    <View testID="editor-panel" style={[isWide ? styles.side : styles.sheet, { backgroundColor: card, borderColor: border }]}>
+    <View
+      testID="editor-panel"
+      style={[isWide ? styles.side : styles.sheet, { backgroundColor: card, borderColor: border }]}
+    >
       <View style={size}>
         {(isWide || actions) && (
           <View style={[styles.head, isWide && styles.sideHead]}>
@@ -69,7 +72,8 @@ export function EditorPanel({ floor }: { floor: Floor }): ReactElement | null {
   const selection = useAppSelector(selectSelection);
 
   if (panel) {
-    const handleClose = (): void => void dispatch(tool === 'furniture' ? editorActions.toolChosen('select') : editorActions.panelShown(null));
+    const handleClose = (): void =>
+      void dispatch(tool === 'furniture' ? editorActions.toolChosen('select') : editorActions.panelShown(null));
     return (
       <PanelFrame title={panel.title} isList actions={<IconButton label="Close" icon="close" onPress={handleClose} />}>
         <panel.Content floor={floor} />
@@ -86,7 +90,10 @@ export function EditorPanel({ floor }: { floor: Floor }): ReactElement | null {
       </>
     );
     return (
-      <PanelFrame title={selection.ids.length > 1 ? `${selection.ids.length} ${inspector.plural}` : inspector.title} actions={actions}>
+      <PanelFrame
+        title={selection.ids.length > 1 ? `${selection.ids.length} ${inspector.plural}` : inspector.title}
+        actions={actions}
+      >
         <inspector.Content key={selection.ids[0]} floor={floor} selection={selection} />
       </PanelFrame>
     );
@@ -104,7 +111,11 @@ export function EditorPanel({ floor }: { floor: Floor }): ReactElement | null {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   side: { width: SIDE_WIDTH, borderLeftWidth: StyleSheet.hairlineWidth },
-  sheet: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg, boxShadow: '0px -2px 10px rgba(0, 0, 0, 0.1)' },
+  sheet: {
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    boxShadow: '0px -2px 10px rgba(0, 0, 0, 0.1)',
+  },
   head: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
   sideHead: { minHeight: 56 },
   form: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },

@@ -23,6 +23,12 @@ export function FloorBar({ floor }: { floor: Floor }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: TOUCH + 2, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+  bar: {
+    minHeight: TOUCH + 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   tabs: { flex: 1 },
 });

@@ -11,13 +11,13 @@ import type { ToolName } from '@/types/editor';
 
 import { toolIcon } from './ToolIcon';
 
-const TOOL_BUTTONS: readonly { tool: ToolName; label: string }[] = [
+const TOOL_BUTTONS = [
   { tool: 'select', label: 'Select' },
   { tool: 'room', label: 'Room' },
   { tool: 'wall', label: 'Wall' },
   { tool: 'opening', label: 'Opening' },
   { tool: 'furniture', label: 'Furniture' },
-];
+] as const satisfies { tool: ToolName; label: string }[];
 
 export function Toolbar({ isRail }: { isRail: boolean }): ReactElement {
   const { card, border } = usePalette();
@@ -37,7 +37,11 @@ export function Toolbar({ isRail }: { isRail: boolean }): ReactElement {
   ));
   if (!isRail) return <View style={[styles.row, ground]}>{buttons}</View>;
   return (
-    <ScrollView style={[styles.rail, ground]} contentContainerStyle={styles.railContent} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      style={[styles.rail, ground]}
+      contentContainerStyle={styles.railContent}
+      keyboardShouldPersistTaps="handled"
+    >
       {buttons}
     </ScrollView>
   );

@@ -28,7 +28,9 @@ export const PANELS: Partial<Record<PanelName, PanelEntry<{ floor: Floor }>>> = 
 };
 
 /** `plural` titles a selection of several. */
-export const INSPECTORS: Partial<Record<ObjectKind, PanelEntry<{ floor: Floor; selection: Selection }> & { plural: string }>> = {
+export const INSPECTORS: Partial<
+  Record<ObjectKind, PanelEntry<{ floor: Floor; selection: Selection }> & { plural: string }>
+> = {
   wall: { title: 'Wall', plural: 'walls', Content: WallInspector },
   room: { title: 'Room', plural: 'rooms', Content: RoomInspector },
   opening: { title: 'Opening', plural: 'openings', Content: OpeningInspector },

@@ -5,7 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/components/ui/theme';
 
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{Children.map(children, (child) => child && <View style={styles.share}>{child}</View>)}</View>;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.share}>{child}</View>)}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,11 @@ import { fitOf, type Fit } from '@/core/furniture/fit';
 import { useSettings } from '@/hooks/useSettings';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-const ICONS: Record<Fit['tone'], IconName> = { good: 'checkmark-circle', warning: 'alert-circle', danger: 'close-circle' };
+const ICONS: Record<Fit['tone'], IconName> = {
+  good: 'checkmark-circle',
+  warning: 'alert-circle',
+  danger: 'close-circle',
+};
 
 interface FitSummaryProps {
   floor: Floor;

@@ -38,7 +38,8 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
   if (!pieces.length) return null;
   const seats = seatCount(pieces);
 
-  const handleLayer = (layer: number): string | null => edit((now) => ({ ...now, furniture: restack(now.furniture, ids, layer) }));
+  const handleLayer = (layer: number): string | null =>
+    edit((now) => ({ ...now, furniture: restack(now.furniture, ids, layer) }));
 
   return (
     <View style={styles.fields}>
@@ -74,7 +75,13 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
         <Button small tone="outlined" label="To back" onPress={() => handleLayer(0)} />
         <Button small tone="outlined" label="To front" onPress={() => handleLayer(floor.furniture.length)} />
       </FieldRow>
-      <Button small tone="tinted" icon="list-outline" label="Piece list" onPress={() => dispatch(editorActions.panelShown('pieces'))} />
+      <Button
+        small
+        tone="tinted"
+        icon="list-outline"
+        label="Piece list"
+        onPress={() => dispatch(editorActions.panelShown('pieces'))}
+      />
     </View>
   );
 }

@@ -11,7 +11,10 @@ import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { FieldRow } from './FieldRow';
 
-const PAIRS = [['front', 'back'], ['left', 'right']] as const;
+const PAIRS = [
+  ['front', 'back'],
+  ['left', 'right'],
+] as const;
 
 interface GapFieldProps {
   side: PieceSide;

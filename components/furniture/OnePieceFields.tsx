@@ -54,7 +54,8 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
   const handleShape = (shape: PieceShape): void => void onChange(([current], now) => reshaped(now, current, shape));
   const handleAngle = (degrees: number): string | null =>
     onChange((pieces, now) => turnedInPlace(now, pieces, degrees - pieces[0].rotation), { quiet: true });
-  const handleLabel = (label: string): void => void onChange(([current]) => ({ ...current, label }), { mergeKey: `label-${piece.id}` });
+  const handleLabel = (label: string): void =>
+    void onChange(([current]) => ({ ...current, label }), { mergeKey: `label-${piece.id}` });
   const fields = { shape: piece, onReshape: handleReshape, keepProportions, rough: entry?.category === 'plain' };
 
   return (
@@ -77,7 +78,14 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
       <GapFields floor={floor} piece={piece} onChange={onChange} />
       <FieldRow>
         <SizeField {...fields} dimension="height" label="Height" />
-        <NumberField label="Angle" testID="field-angle" suffix="°" value={piece.rotation} focusKey={angleFocusKey} onCommit={handleAngle} />
+        <NumberField
+          label="Angle"
+          testID="field-angle"
+          suffix="°"
+          value={piece.rotation}
+          focusKey={angleFocusKey}
+          onCommit={handleAngle}
+        />
       </FieldRow>
       <PartFields {...fields} />
       <SwitchRow
@@ -88,7 +96,13 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
       {usual && !sameValue(usual, shapeOf(piece)) && (
         <Button small tone="outlined" icon="arrow-undo-outline" label="Reset size" onPress={() => handleShape(usual)} />
       )}
-      <Input label="Label" value={piece.label} placeholder={pieceName(piece)} maxLength={MAX_PIECE_NAME} onChangeText={handleLabel} />
+      <Input
+        label="Label"
+        value={piece.label}
+        placeholder={pieceName(piece)}
+        maxLength={MAX_PIECE_NAME}
+        onChangeText={handleLabel}
+      />
     </>
   );
 }

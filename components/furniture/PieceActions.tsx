@@ -37,11 +37,21 @@ export function PieceActions({ pieces, onChange }: PieceActionsProps): ReactElem
 
   const handleTurn = (): void => void onChange((all, floor) => turnedInPlace(floor, all, 90));
   const handleMirror = (): void => void onChange((all, floor) => mirrored(floor, all));
-  const handleDuplicate = (): void => void apply(duplicatePieces(canvas.toolContext(), pieces.map(({ id }) => id)));
+  const handleDuplicate = (): void =>
+    void apply(
+      duplicatePieces(
+        canvas.toolContext(),
+        pieces.map(({ id }) => id),
+      ),
+    );
 
   const handleSave = async (): Promise<void> => {
     const [piece] = pieces;
-    const name = await dialogs.prompt({ title: 'Save to My furniture', value: pieceName(piece), maxLength: MAX_PIECE_NAME });
+    const name = await dialogs.prompt({
+      title: 'Save to My furniture',
+      value: pieceName(piece),
+      maxLength: MAX_PIECE_NAME,
+    });
     if (!name) return;
     dispatch(libraryActions.pieceSaved({ ...shapeOf(piece), id: newId(), name }));
     toast.show(`${name} is in My furniture`);
@@ -54,7 +64,13 @@ export function PieceActions({ pieces, onChange }: PieceActionsProps): ReactElem
       <IconButton caption label="Duplicate" icon="copy-outline" onPress={handleDuplicate} style={styles.action} />
       <IconButton caption label="Repeat" icon="grid-outline" onPress={() => setRepeating(true)} style={styles.action} />
       {pieces.length === 1 && (
-        <IconButton caption="Save" label="Save to My furniture" icon="bookmark-outline" onPress={handleSave} style={styles.action} />
+        <IconButton
+          caption="Save"
+          label="Save to My furniture"
+          icon="bookmark-outline"
+          onPress={handleSave}
+          style={styles.action}
+        />
       )}
       {isRepeating && <RepeatForm pieces={pieces} onClose={() => setRepeating(false)} />}
     </View>

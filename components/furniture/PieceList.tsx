@@ -69,6 +69,13 @@ export function PieceList(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   total: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, marginHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderTopWidth: 1 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+  },
   picture: { padding: SPACE.xs, borderRadius: RADIUS.sm },
 });

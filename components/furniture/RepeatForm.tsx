@@ -52,14 +52,28 @@ export function RepeatForm({ pieces, onClose }: RepeatFormProps): ReactElement {
           onCommit={setter('columns')}
           onDone={() => setRowsTurn(rowsTurn + 1)}
         />
-        <NumberField {...COUNT} label="Rows" testID="field-rows" value={grid.rows} focusKey={rowsTurn} onCommit={setter('rows')} />
+        <NumberField
+          {...COUNT}
+          label="Rows"
+          testID="field-rows"
+          value={grid.rows}
+          focusKey={rowsTurn}
+          onCommit={setter('rows')}
+        />
       </FieldRow>
       <FieldRow>
-        <LengthField rough label="Column gap" testID="field-column-gap" valueMm={grid.columnGap} onCommit={setter('columnGap')} />
+        <LengthField
+          rough
+          label="Column gap"
+          testID="field-column-gap"
+          valueMm={grid.columnGap}
+          onCommit={setter('columnGap')}
+        />
         <LengthField rough label="Row gap" testID="field-row-gap" valueMm={grid.rowGap} onCommit={setter('rowGap')} />
       </FieldRow>
       <Text variant="caption" tone="normal">
-        {tally(cells * pieces.length, cells * seatCount(pieces))} · {lengthLabel(width, units)} × {lengthLabel(depth, units)} edge to edge
+        {tally(cells * pieces.length, cells * seatCount(pieces))} · {lengthLabel(width, units)} ×{' '}
+        {lengthLabel(depth, units)} edge to edge
       </Text>
     </Sheet>
   );

@@ -30,7 +30,14 @@ interface SizeFieldProps extends ShapeFieldsProps {
   label: string;
 }
 
-export function SizeField({ shape, onReshape, keepProportions = false, rough, dimension, label }: SizeFieldProps): ReactElement {
+export function SizeField({
+  shape,
+  onReshape,
+  keepProportions = false,
+  rough,
+  dimension,
+  label,
+}: SizeFieldProps): ReactElement {
   const focusKey = useFocusKey(dimension);
   return (
     <LengthField
@@ -79,9 +86,19 @@ export function PartFields({ shape, onReshape, rough }: ShapeFieldsProps): React
         </FieldRow>
       )}
       {(seats > 0 || shape.seats !== null) && (
-        <NumberField label="Seats" testID="field-seats" value={seats} integer min={0} max={MOST_SEATS} onCommit={setSeats} />
+        <NumberField
+          label="Seats"
+          testID="field-seats"
+          value={seats}
+          integer
+          min={0}
+          max={MOST_SEATS}
+          onCommit={setSeats}
+        />
       )}
-      {shape.seats !== null && <Button small tone="outlined" label="Let seats follow the size" onPress={() => setSeats(null)} />}
+      {shape.seats !== null && (
+        <Button small tone="outlined" label="Let seats follow the size" onPress={() => setSeats(null)} />
+      )}
     </>
   );
 }

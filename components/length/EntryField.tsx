@@ -31,7 +31,12 @@ export function EntryField({ testID, placeholder, hideLabel, style, ...rules }: 
   useEffect(() => (isFocused && frame.current ? follow(frame.current) : undefined), [follow, isFocused]);
 
   return (
-    <View ref={frame} collapsable={false} onTouchStart={isFocused ? tracker.claimTouch : undefined} style={[styles.field, style]}>
+    <View
+      ref={frame}
+      collapsable={false}
+      onTouchStart={isFocused ? tracker.claimTouch : undefined}
+      style={[styles.field, style]}
+    >
       <Input
         {...SELECTS_ON_FOCUS}
         ref={input}

@@ -11,7 +11,12 @@ import { KEEPS_FOCUS } from '@/services/FocusService';
 import { haptics } from '@/services/HapticsService';
 
 const HIDE = 'Hide keypad';
-const DIGIT_ROWS = [['7', '8', '9'], ['4', '5', '6'], ['1', '2', '3'], [HIDE, '0', '.']];
+const DIGIT_ROWS = [
+  ['7', '8', '9'],
+  ['4', '5', '6'],
+  ['1', '2', '3'],
+  [HIDE, '0', '.'],
+];
 const SIDE_ROWS = {
   length: [['m', "'", 'Backspace'], ['cm', '"', '/'], ['mm', '½', 'Space'], ['Enter']],
   number: [['Backspace'], ['-'], ['Enter']],
@@ -81,7 +86,9 @@ export function Keypad({ isDefault = false }: KeypadProps): ReactElement | null 
   const dock = useContext(DockContext);
   const tracker = useActiveField();
   const palette = usePalette();
-  const view = useSyncExternalStore(tracker.subscribe, () => (tracker.keypadView()?.id === id ? tracker.keypadView() : null));
+  const view = useSyncExternalStore(tracker.subscribe, () =>
+    tracker.keypadView()?.id === id ? tracker.keypadView() : null,
+  );
   useEffect(() => tracker.addKeypad({ id, dock, isDefault }), [tracker, id, dock, isDefault]);
   if (!view) return null;
 
@@ -92,7 +99,14 @@ export function Keypad({ isDefault = false }: KeypadProps): ReactElement | null 
       onTouchStart={tracker.claimTouch}
       style={[styles.keypad, { backgroundColor: palette.card, borderColor: palette.border }]}
     >
-      <Text testID="keypad-reading" variant="label" tone="normal" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.reading}>
+      <Text
+        testID="keypad-reading"
+        variant="label"
+        tone="normal"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.reading}
+      >
         {view.reading}
       </Text>
       <View style={styles.keys}>

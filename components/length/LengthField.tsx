@@ -18,7 +18,13 @@ interface LengthFieldProps extends FieldBasics, FieldLooks {
   rough?: boolean;
 }
 
-export function LengthField({ valueMm, role = 'length', range, rough = false, ...field }: LengthFieldProps): ReactElement {
+export function LengthField({
+  valueMm,
+  role = 'length',
+  range,
+  rough = false,
+  ...field
+}: LengthFieldProps): ReactElement {
   const { units } = useSettings();
   const rules: LengthRules = { units, role, range, oldMm: rough ? null : valueMm };
   return (

@@ -33,10 +33,21 @@ export const PlanCard = memo(function PlanCard({ record, isOpen, isBusy, actions
   return (
     <Card testID="plan-card" padding={SPACE.sm} selected={isOpen} style={styles.card}>
       <Tappable onPress={() => actions.open(record)} onLongPress={() => actions.showMenu(record)}>
-        <View style={[styles.picture, { backgroundColor: uri ? LIGHT.card : palette.inset, borderColor: palette.border }]}>
-          {uri && <Image source={{ uri }} recyclingKey={id} contentFit="contain" accessibilityLabel="" style={styles.image} />}
+        <View
+          style={[styles.picture, { backgroundColor: uri ? LIGHT.card : palette.inset, borderColor: palette.border }]}
+        >
+          {uri && (
+            <Image source={{ uri }} recyclingKey={id} contentFit="contain" accessibilityLabel="" style={styles.image} />
+          )}
           {!uri && !isBusy && <IconTile icon="map-outline" color={palette.accent} />}
-          {isBusy && <ActivityIndicator aria-label="Working" size="large" color={palette.accent} style={StyleSheet.absoluteFill} />}
+          {isBusy && (
+            <ActivityIndicator
+              aria-label="Working"
+              size="large"
+              color={palette.accent}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </View>
         <View style={styles.words}>
           <Text variant="subtitle" numberOfLines={2}>
@@ -50,7 +61,12 @@ export const PlanCard = memo(function PlanCard({ record, isOpen, isBusy, actions
           </Text>
         </View>
       </Tappable>
-      <IconButton label={`Options for ${name}`} icon="ellipsis-horizontal" onPress={() => actions.showMenu(record)} style={styles.menu} />
+      <IconButton
+        label={`Options for ${name}`}
+        icon="ellipsis-horizontal"
+        onPress={() => actions.showMenu(record)}
+        style={styles.menu}
+      />
     </Card>
   );
 });

@@ -34,7 +34,9 @@ export function PlanGrid({ records, busyId, actions }: PlanGridProps): ReactElem
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={KEEP_POSITION}
       contentContainerStyle={{ paddingHorizontal: padding, paddingBottom: SPACE.lg }}
-      renderItem={({ item }) => <PlanCard record={item} isOpen={item.id === openId} isBusy={item.id === busyId} actions={actions} />}
+      renderItem={({ item }) => (
+        <PlanCard record={item} isOpen={item.id === openId} isBusy={item.id === busyId} actions={actions} />
+      )}
     />
   );
 }

@@ -19,7 +19,14 @@ export function StartButtons({ actions, isReadingFile, small = false }: StartBut
   return (
     <View style={[styles.row, !small && styles.centred]}>
       <Button label="New" icon="add" small={small} onPress={actions.create} />
-      <Button label="Open native file" icon="folder-open-outline" tone="outlined" small={small} disabled={isReadingFile} onPress={actions.openFile} />
+      <Button
+        label="Open native file"
+        icon="folder-open-outline"
+        tone="outlined"
+        small={small}
+        disabled={isReadingFile}
+        onPress={actions.openFile}
+      />
       {isReadingFile && <ActivityIndicator aria-label="Opening the file" color={palette.accent} />}
     </View>
   );

@@ -3,13 +3,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 
 import { useDialogs } from '@/contexts/DialogContext';
-import { checkPlanFileSize } from '@/core/formats/zipReader';
 import { PlanFileError } from '@/core/formats/PlanFileError';
+import { checkPlanFileSize } from '@/core/formats/zipReader';
 import { useAppDispatch } from '@/hooks/useStore';
 import { haptics } from '@/services/HapticsService';
 import { pickFile } from '@/services/PickerService';
 import { DamagedPlanError } from '@/services/PlanStorageService';
-import { addPlanFromFile, createPlan, deletePlan, duplicatePlan, openPlan, recoverPlan, renamePlan } from '@/store/planThunks';
+import {
+  addPlanFromFile,
+  createPlan,
+  deletePlan,
+  duplicatePlan,
+  openPlan,
+  recoverPlan,
+  renamePlan,
+} from '@/store/planThunks';
 import type { Plan } from '@/types/plan';
 import type { PlanRecord } from '@/types/storage';
 
@@ -44,7 +52,10 @@ export function usePlanActions(): { actions: PlanActions; busyId: string | null 
     /** Shows a spinner while the work runs, and explains a failure. */
     async function attempt(id: string, failure: string, work: () => Promise<unknown>): Promise<void> {
       setBusyId(id);
-      const error = await work().then(() => null, (thrown: unknown) => thrown ?? new Error());
+      const error = await work().then(
+        () => null,
+        (thrown: unknown) => thrown ?? new Error(),
+      );
       setBusyId((current) => (current === id ? null : current));
       if (!error) return;
       if (error instanceof DamagedPlanError && error.previous) return offerRecovery(id, error, error.previous);
@@ -85,11 +96,13 @@ export function usePlanActions(): { actions: PlanActions; busyId: string | null 
       if (choice === 'duplicate') await attempt(id, "Couldn't duplicate the plan", () => dispatch(duplicatePlan(id)));
       if (choice === 'rename') {
         const newName = await dialogs.prompt({ title: 'Rename plan', value: name });
-        if (newName && newName !== name) await attempt(id, "Couldn't rename the plan", () => dispatch(renamePlan(id, newName)));
+        if (newName && newName !== name)
+          await attempt(id, "Couldn't rename the plan", () => dispatch(renamePlan(id, newName)));
       }
       if (choice === 'delete') {
         const message = "Its floors and underlay images are removed from this device. This can't be undone.";
-        if (!(await dialogs.confirm({ title: `Delete “${name}”?`, message, confirmLabel: 'Delete', danger: true }))) return;
+        if (!(await dialogs.confirm({ title: `Delete “${name}”?`, message, confirmLabel: 'Delete', danger: true })))
+          return;
         haptics.warning();
         await attempt(id, "Couldn't delete the plan", () => dispatch(deletePlan(id)));
       }

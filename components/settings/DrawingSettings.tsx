@@ -24,7 +24,13 @@ const UNIT_DETAILS: Record<Units, string> = { metric: 'Metres and m²', imperial
 
 const OFF = { value: 0, label: 'Off' };
 const GRID_OPTIONS: Record<Units, { value: number; label: string }[]> = {
-  metric: [OFF, { value: 10, label: '1 cm' }, { value: 50, label: '5 cm' }, { value: DEFAULT_GRID_MM.metric, label: '10 cm' }, { value: 500, label: '50 cm' }],
+  metric: [
+    OFF,
+    { value: 10, label: '1 cm' },
+    { value: 50, label: '5 cm' },
+    { value: DEFAULT_GRID_MM.metric, label: '10 cm' },
+    { value: 500, label: '50 cm' },
+  ],
   imperial: [
     OFF,
     { value: MM_PER.in, label: '1 in' },
@@ -44,7 +50,13 @@ export function DrawingSettings(): ReactElement {
     <>
       <SettingsGroup title="Measuring">
         <SettingRow icon="resize-outline" label="Units" detail={UNIT_DETAILS[units]}>
-          <Segmented label="Units" options={UNIT_OPTIONS} value={units} onChange={(value) => change({ units: value })} style={styles.choices} />
+          <Segmented
+            label="Units"
+            options={UNIT_OPTIONS}
+            value={units}
+            onChange={(value) => change({ units: value })}
+            style={styles.choices}
+          />
         </SettingRow>
       </SettingsGroup>
       <SettingsGroup title="Drawing">
@@ -56,10 +68,28 @@ export function DrawingSettings(): ReactElement {
           value={snap45}
           onChange={(value) => change({ snap45: value })}
         />
-        <SettingRow divided icon="grid-outline" iconColor={palette.good} label="Grid" detail="Rounds what you drag, never what you type">
-          <Segmented label="Grid" options={GRID_OPTIONS[units]} value={gridMm} onChange={(value) => change({ gridMm: value })} style={styles.choices} />
+        <SettingRow
+          divided
+          icon="grid-outline"
+          iconColor={palette.good}
+          label="Grid"
+          detail="Rounds what you drag, never what you type"
+        >
+          <Segmented
+            label="Grid"
+            options={GRID_OPTIONS[units]}
+            value={gridMm}
+            onChange={(value) => change({ gridMm: value })}
+            style={styles.choices}
+          />
         </SettingRow>
-        <SettingRow divided icon="square-outline" iconColor={palette.warning} label="Wall thickness" detail="For new walls">
+        <SettingRow
+          divided
+          icon="square-outline"
+          iconColor={palette.warning}
+          label="Wall thickness"
+          detail="For new walls"
+        >
           <LengthField
             hideLabel
             label="Default wall thickness"

@@ -25,7 +25,11 @@ export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundarySt
     if (cause === null) return this.props.children;
     return (
       <Screen>
-        <EmptyState icon="warning-outline" title="This screen couldn't be shown" message={`Your plans are safe. The cause: ${cause.slice(0, 200)}`}>
+        <EmptyState
+          icon="warning-outline"
+          title="This screen couldn't be shown"
+          message={`Your plans are safe. The cause: ${cause.slice(0, 200)}`}
+        >
           <Button label="Back to plans" onPress={() => this.setState({ cause: null })} />
         </EmptyState>
       </Screen>

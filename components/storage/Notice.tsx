@@ -17,7 +17,11 @@ interface NoticeProps {
 export function Notice({ title, message, action }: NoticeProps): ReactElement {
   const palette = usePalette();
   return (
-    <View role="alert" testID="save-banner" style={[styles.notice, { backgroundColor: palette.card, borderColor: palette.warning }]}>
+    <View
+      role="alert"
+      testID="save-banner"
+      style={[styles.notice, { backgroundColor: palette.card, borderColor: palette.warning }]}
+    >
       <Icon name="warning-outline" color={palette.warningText} />
       <View style={styles.words}>
         <Text variant="label" numberOfLines={2}>

@@ -9,10 +9,22 @@ import { Notice } from './Notice';
 const SLICE_NAMES: Record<string, string> = { settings: 'Settings', library: 'My furniture' };
 
 const WORDING: Record<StoreTrouble, { title: string; message: string }> = {
-  unread: { title: 'could not be read', message: 'Nothing has been overwritten, but changes there are not kept. Restart the app to try again.' },
-  unwritten: { title: 'could not be saved', message: 'Storage may be full. Free some space: saving resumes by itself.' },
-  restored: { title: 'had to be restored', message: 'The stored copy was damaged, so the one before it is in use. Check your latest change.' },
-  reset: { title: 'had to be reset', message: 'The stored copy was damaged and there was no earlier one. Your plans are not affected.' },
+  unread: {
+    title: 'could not be read',
+    message: 'Nothing has been overwritten, but changes there are not kept. Restart the app to try again.',
+  },
+  unwritten: {
+    title: 'could not be saved',
+    message: 'Storage may be full. Free some space: saving resumes by itself.',
+  },
+  restored: {
+    title: 'had to be restored',
+    message: 'The stored copy was damaged, so the one before it is in use. Check your latest change.',
+  },
+  reset: {
+    title: 'had to be reset',
+    message: 'The stored copy was damaged and there was no earlier one. Your plans are not affected.',
+  },
 };
 
 export function StoreNotices(): ReactElement[] {

@@ -31,7 +31,11 @@ export function Button({ label, icon, tone = 'solid', small = false, style, ...r
   const borderColor = tone === 'outlined' ? palette.border : backgroundColor;
 
   return (
-    <Tappable {...rest} aria-label={label} style={[styles.button, small && styles.small, { backgroundColor, borderColor }, style]}>
+    <Tappable
+      {...rest}
+      aria-label={label}
+      style={[styles.button, small && styles.small, { backgroundColor, borderColor }, style]}
+    >
       {icon && <Icon name={icon} color={color} size={small ? 18 : 22} />}
       <Text variant={small ? 'label' : 'subtitle'} style={[styles.label, { color }]}>
         {label}

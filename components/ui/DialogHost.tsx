@@ -29,7 +29,13 @@ function Actions({ label, danger, disabled, onConfirm, answer }: ActionsProps): 
   return (
     <View style={styles.actions}>
       <Button label="Cancel" tone="outlined" onPress={() => answer(null)} style={styles.action} />
-      <Button label={label} tone={danger ? 'danger' : 'solid'} disabled={disabled} onPress={onConfirm} style={styles.action} />
+      <Button
+        label={label}
+        tone={danger ? 'danger' : 'solid'}
+        disabled={disabled}
+        onPress={onConfirm}
+        style={styles.action}
+      />
     </View>
   );
 }

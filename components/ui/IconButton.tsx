@@ -49,6 +49,12 @@ export function IconButton({ label, icon, caption, active, danger, style, ...res
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.sm },
+  button: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.sm,
+  },
   captioned: { paddingVertical: SPACE.xs, paddingHorizontal: 2, gap: 2 },
 });

@@ -19,7 +19,9 @@ export function IconTile({ icon, color, size = TOUCH }: IconTileProps): ReactEle
   const { accent } = usePalette();
   const ink = color ?? accent;
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.28, backgroundColor: ink + TINT_ALPHA }]}>
+    <View
+      style={[styles.tile, { width: size, height: size, borderRadius: size * 0.28, backgroundColor: ink + TINT_ALPHA }]}
+    >
       <Icon name={icon} color={ink} size={size / 2} />
     </View>
   );

@@ -87,6 +87,12 @@ const styles = StyleSheet.create({
   panel: { flexShrink: 1, overflow: 'hidden' },
   card: { maxWidth: '100%', borderRadius: RADIUS.lg },
   sheet: { borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md, paddingTop: SPACE.lg, paddingLeft: SPACE.xl },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACE.md,
+    paddingTop: SPACE.lg,
+    paddingLeft: SPACE.xl,
+  },
   content: { gap: SPACE.lg, paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl },
 });

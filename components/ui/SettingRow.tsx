@@ -26,7 +26,15 @@ interface SettingRowProps extends RowProps {
   children?: ReactNode;
 }
 
-export function SettingRow({ label, detail, icon, iconColor, divided, onPress, children }: SettingRowProps): ReactElement {
+export function SettingRow({
+  label,
+  detail,
+  icon,
+  iconColor,
+  divided,
+  onPress,
+  children,
+}: SettingRowProps): ReactElement {
   const palette = usePalette();
   const style = [styles.row, divided && [styles.divided, { borderColor: palette.border }]];
   const lead = (

@@ -32,6 +32,12 @@ export function ToastHost({ layer }: { layer?: string }): ReactElement | null {
 
 const styles = StyleSheet.create({
   strip: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, alignItems: 'center', pointerEvents: 'none' },
-  toast: { maxWidth: 480, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderRadius: RADIUS.md, ...FLOATING_SHADOW },
+  toast: {
+    maxWidth: 480,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.md,
+    ...FLOATING_SHADOW,
+  },
   words: { textAlign: 'center' },
 });

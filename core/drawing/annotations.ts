@@ -1,20 +1,20 @@
 /** Where a room's name, area and side lengths go, clear of each other and, if they can, of furniture and doors. */
 import polylabel from 'polylabel';
 
+import { pieceBox, piecesNear } from '@/core/furniture/footprint';
+import { swingsNear } from '@/core/furniture/obstacles';
+import { boxCentre, boxesTouch, boxHeight, boxOf, boxWidth, growBox } from '@/core/geometry/box';
+import { curveLength, curveMiddle, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { memoByIdentity } from '@/core/geometry/memo';
+import { lowest } from '@/core/geometry/spatial';
+import { add, distance, rotate } from '@/core/geometry/vector';
+import { roomArea } from '@/core/plan/areas';
+import { faceLength, facesOf } from '@/core/plan/faces';
+import { isInvalid, rectangleSides, regionOf, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/roomShape';
+import { areaLabel, lengthLabel } from '@/core/units/format';
 import type { Box, Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { pieceBox, piecesNear } from '../furniture/footprint';
-import { swingsNear } from '../furniture/obstacles';
-import { boxCentre, boxesTouch, boxHeight, boxOf, boxWidth, growBox } from '../geometry/box';
-import { curveLength, curveMiddle, locate, pointAlong, tangentAlong } from '../geometry/curve';
-import { memoByIdentity } from '../geometry/memo';
-import { lowest } from '../geometry/spatial';
-import { add, distance, rotate } from '../geometry/vector';
-import { roomArea } from '../plan/areas';
-import { faceLength, facesOf } from '../plan/faces';
-import { isInvalid, rectangleSides, regionOf, roomBox, roomHolds, roomsNear, sidesOf } from '../plan/roomShape';
-import { areaLabel, lengthLabel } from '../units/format';
 import type { Label } from './displayList';
 import { frameAround, readableAngle, shortened, textWidthPx } from './text';
 import type { PlanView } from './view';
@@ -43,17 +43,25 @@ export interface Annotation {
 /** The point furthest from the room's walls. */
 export const roomCentre = memoByIdentity((room: Room): Point => {
   if (isInvalid(room) || (!room.holes.length && rectangleSides(room))) return boxCentre(roomBox(room));
-  const [x, y] = polylabel(regionOf(room).map((ring) => ring.map((point): [number, number] => [point.x, point.y])), 20);
+  const [x, y] = polylabel(
+    regionOf(room).map((ring) => ring.map((point): [number, number] => [point.x, point.y])),
+    20,
+  );
   return { x, y };
 });
 
-const clutterIn = (floor: Floor, box: Box): Box[] => [...piecesNear(floor.furniture, box).map(pieceBox), ...swingsNear(floor, box).map(boxOf)];
+const clutterIn = (floor: Floor, box: Box): Box[] => [
+  ...piecesNear(floor.furniture, box).map(pieceBox),
+  ...swingsNear(floor, box).map(boxOf),
+];
 
 const isClear = (box: Box, others: readonly Box[]): boolean => !others.some((other) => boxesTouch(box, other));
 
 function spotsIn(box: Box): Point[] {
   const steps = Array.from({ length: SEARCH_STEPS }, (_, i) => (i + 1) / (SEARCH_STEPS + 1));
-  return steps.flatMap((u) => steps.map((v) => ({ x: box.minX + u * boxWidth(box), y: box.minY + v * boxHeight(box) })));
+  return steps.flatMap((u) =>
+    steps.map((v) => ({ x: box.minX + u * boxWidth(box), y: box.minY + v * boxHeight(box) })),
+  );
 }
 
 function titleOf(floor: Floor, room: Room, clutter: Box[], { units, mmPerPx }: Scale): Annotation | null {
@@ -61,10 +69,17 @@ function titleOf(floor: Floor, room: Room, clutter: Box[], { units, mmPerPx }: S
   const area = roomArea(floor, room);
   const figure = area === null ? 'Invalid shape' : areaLabel(area, units);
   const zones = roomsNear(floor.rooms, box).filter((other) => other.kind === 'zone' && other !== room);
-  const covering = room.kind === 'zone' ? zones.filter((zone) => floor.rooms.indexOf(zone) > floor.rooms.indexOf(room)) : zones;
+  const covering =
+    room.kind === 'zone' ? zones.filter((zone) => floor.rooms.indexOf(zone) > floor.rooms.indexOf(room)) : zones;
   const avoided = [...clutter, ...covering.map(roomBox)];
   const centre = roomCentre(room);
-  const forms = [[13, 0, true], [10.5, 0, true], [10.5, -90, true], [10, 0, false], [10, -90, false]] as const;
+  const forms = [
+    [13, 0, true],
+    [10.5, 0, true],
+    [10.5, -90, true],
+    [10, 0, false],
+    [10, -90, false],
+  ] as const;
 
   for (const [sizePx, angle, isNamed] of forms) {
     // A small room needs the space for its lengths.
@@ -75,7 +90,8 @@ function titleOf(floor: Floor, room: Room, clutter: Box[], { units, mmPerPx }: S
     const width = (Math.max(...lines.map((text) => textWidthPx(text, sizePx))) + 6) * mmPerPx;
     const lineHeight = sizePx * LINE_HEIGHT_EM * mmPerPx;
     const frameAt = (spot: Point): Point[] => frameAround(spot, width, lineHeight * lines.length, angle);
-    const fits = (spot: Point): boolean => area === null || [spot, ...frameAt(spot)].every((point) => roomHolds(room, point));
+    const fits = (spot: Point): boolean =>
+      area === null || [spot, ...frameAt(spot)].every((point) => roomHolds(room, point));
     if (!fits(centre)) continue;
 
     const isFree = (spot: Point): boolean => isClear(boxOf(frameAt(spot)), avoided) && fits(spot);
@@ -93,7 +109,13 @@ function titleOf(floor: Floor, room: Room, clutter: Box[], { units, mmPerPx }: S
   return null;
 }
 
-function dimensionOf(side: Curve, taken: Box[], clutter: Box[], { units, mmPerPx }: Scale, room?: Room): Annotation | null {
+function dimensionOf(
+  side: Curve,
+  taken: Box[],
+  clutter: Box[],
+  { units, mmPerPx }: Scale,
+  room?: Room,
+): Annotation | null {
   const length = curveLength(side);
   if (length < 30 * mmPerPx) return null;
   const text = lengthLabel(faceLength(side), units);
@@ -128,13 +150,22 @@ export function annotateRoom(floor: Floor, room: Room, scale: Scale): Annotation
   const clutter = clutterIn(floor, growBox(box, -1));
   const title = room.labelVisible ? titleOf(floor, room, clutter, scale) : null;
   const annotations = title ? [title] : [];
-  if (longPx < 1.5 * SMALLEST_DIMENSIONED_PX || shortPx < SMALLEST_DIMENSIONED_PX / 2 || isInvalid(room)) return annotations;
+  if (longPx < 1.5 * SMALLEST_DIMENSIONED_PX || shortPx < SMALLEST_DIMENSIONED_PX / 2 || isInvalid(room))
+    return annotations;
 
   const sides = [...sidesOf(room)].sort((a, b) => curveLength(b) - curveLength(a));
   for (const side of sides) {
-    const dimension = dimensionOf(side, annotations.map((placed) => placed.box), clutter, scale, room);
+    const dimension = dimensionOf(
+      side,
+      annotations.map((placed) => placed.box),
+      clutter,
+      scale,
+      room,
+    );
     // A length that only repeats the opposite side's is not worth covering furniture for.
-    const isRepeat = annotations.some(({ labels }) => labels[0].text === dimension?.labels[0].text && labels[0].angle === dimension.labels[0].angle);
+    const isRepeat = annotations.some(
+      ({ labels }) => labels[0].text === dimension?.labels[0].text && labels[0].angle === dimension.labels[0].angle,
+    );
     if (dimension && !(dimension.isCrowded && isRepeat)) annotations.push(dimension);
   }
   return annotations;
@@ -144,13 +175,18 @@ export function annotateRoom(floor: Floor, room: Room, scale: Scale): Annotation
 export function annotateLooseWall(floor: Floor, wall: Wall, scale: Scale): Annotation[] {
   const length = curveLength(wall);
   if (length < SMALLEST_DIMENSIONED_PX * scale.mmPerPx) return [];
-  const beside = [0.2, 0.5, 0.8].flatMap((share) => [-1, 1].map((side) => pointAlong(wall, length * share, side * (wall.thickness / 2 + 5))));
+  const beside = [0.2, 0.5, 0.8].flatMap((share) =>
+    [-1, 1].map((side) => pointAlong(wall, length * share, side * (wall.thickness / 2 + 5))),
+  );
   const rooms = roomsNear(floor.rooms, boxOf(beside)).filter(({ kind }) => kind === 'enclosed');
   if (rooms.some((room) => beside.some((point) => roomHolds(room, point)))) return [];
 
   const faces = facesOf(floor, wall).filter((face) => !face.room);
   const onRight = faces.filter((face) => locate(wall, curveMiddle(face)).left < 0);
   const onLeft = faces.filter((face) => !onRight.includes(face));
-  const inside = lowest([onRight, onLeft].filter((side) => side.length), (side) => side.reduce((sum, face) => sum + faceLength(face), 0));
+  const inside = lowest(
+    [onRight, onLeft].filter((side) => side.length),
+    (side) => side.reduce((sum, face) => sum + faceLength(face), 0),
+  );
   return (inside ?? []).map((face) => dimensionOf(face, [], [], scale)).filter((dimension) => dimension !== null);
 }

@@ -68,7 +68,11 @@ export class Painter {
     const shapes = [...this.layers]
       .sort(([a], [b]) => a - b)
       .flatMap(([layer, batches]) =>
-        [...batches].map(([paint, paths]) => ({ key: `${layer} ${Object.values(paint).join(' ')}`, d: paths.join(''), paint })),
+        [...batches].map(([paint, paths]) => ({
+          key: `${layer} ${Object.values(paint).join(' ')}`,
+          d: paths.join(''),
+          paint,
+        })),
       );
     return { shapes, labels: this.labels };
   }

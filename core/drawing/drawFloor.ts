@@ -1,12 +1,13 @@
 /** Turns a floor into a display list. */
+
+import { pieceBox } from '@/core/furniture/footprint';
+import { boxOf, joinAll } from '@/core/geometry/box';
+import { memoByIdentity } from '@/core/geometry/memo';
+import { isPresent, roomBox } from '@/core/plan/roomShape';
+import { wallBox, wallsById } from '@/core/plan/wallBodies';
 import type { Box } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
-import { pieceBox } from '../furniture/footprint';
-import { boxOf, joinAll } from '../geometry/box';
-import { memoByIdentity } from '../geometry/memo';
-import { isPresent, roomBox } from '../plan/roomShape';
-import { wallBox, wallsById } from '../plan/wallBodies';
 import { Painter, type DisplayList } from './displayList';
 import { drawPieces } from './drawPieces';
 import { annotationsIn, drawAnnotations, drawRooms } from './drawRooms';
@@ -29,5 +30,10 @@ export const floorBounds = memoByIdentity((floor: Floor): Box => {
     const wall = wallsById(floor.walls).get(opening.wallId);
     return wall ? openingOutline(wall, opening) : [];
   });
-  return joinAll([...floor.walls.map(wallBox), ...floor.rooms.filter(isPresent).map(roomBox), ...floor.furniture.map(pieceBox), boxOf(openings)]);
+  return joinAll([
+    ...floor.walls.map(wallBox),
+    ...floor.rooms.filter(isPresent).map(roomBox),
+    ...floor.furniture.map(pieceBox),
+    boxOf(openings),
+  ]);
 });

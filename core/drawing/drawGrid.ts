@@ -17,14 +17,33 @@ export function drawGrid({ palette, units, mmPerPx, window }: PlanView, gridMm: 
   const least = Math.max(gridMm, CLOSEST_LINES_PX * mmPerPx);
   const isMultiple = (step: number, of: number): boolean => Math.abs(step / of - Math.round(step / of)) < 1e-3;
   const steps = [gridMm, ...ROUND_STEPS[units]];
-  const fine = steps.find((step) => step >= least && isMultiple(step, gridMm)) ?? gridMm * 10 ** Math.ceil(Math.log10(least / gridMm));
-  const strong = steps.find((step) => step > 2.5 * fine && isMultiple(step, fine) && isMultiple(step, units === 'metric' ? 10 : 304.8)) ?? 10 * fine;
+  const fine =
+    steps.find((step) => step >= least && isMultiple(step, gridMm)) ??
+    gridMm * 10 ** Math.ceil(Math.log10(least / gridMm));
+  const strong =
+    steps.find(
+      (step) => step > 2.5 * fine && isMultiple(step, fine) && isMultiple(step, units === 'metric' ? 10 : 304.8),
+    ) ?? 10 * fine;
   [fine, strong].forEach((step, i) => {
     for (let x = Math.ceil(window.minX / step) * step; x <= window.maxX; x += step) {
-      painter.paint(LAYER.grid + i, palette.gridInks[i], polyline([{ x, y: window.minY }, { x, y: window.maxY }]));
+      painter.paint(
+        LAYER.grid + i,
+        palette.gridInks[i],
+        polyline([
+          { x, y: window.minY },
+          { x, y: window.maxY },
+        ]),
+      );
     }
     for (let y = Math.ceil(window.minY / step) * step; y <= window.maxY; y += step) {
-      painter.paint(LAYER.grid + i, palette.gridInks[i], polyline([{ x: window.minX, y }, { x: window.maxX, y }]));
+      painter.paint(
+        LAYER.grid + i,
+        palette.gridInks[i],
+        polyline([
+          { x: window.minX, y },
+          { x: window.maxX, y },
+        ]),
+      );
     }
   });
   return painter.finish();

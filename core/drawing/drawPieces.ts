@@ -1,14 +1,15 @@
 /** Furniture symbols, batched so that a piece still hides what lies under it. */
+
+import { entryOf } from '@/core/furniture/catalog';
+import { collides } from '@/core/furniture/collisions';
+import { pieceBox, pieceOutline, piecesNear } from '@/core/furniture/footprint';
+import { pathData } from '@/core/furniture/path';
+import { symbolOf } from '@/core/furniture/symbols';
+import { boxesTouch, boxOf, growBox } from '@/core/geometry/box';
+import { memoByIdentity } from '@/core/geometry/memo';
+import { fromHeading } from '@/core/geometry/vector';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-import { entryOf } from '../furniture/catalog';
-import { collides } from '../furniture/collisions';
-import { pieceBox, pieceOutline, piecesNear } from '../furniture/footprint';
-import { pathData } from '../furniture/path';
-import { symbolOf } from '../furniture/symbols';
-import { boxesTouch, boxOf, growBox } from '../geometry/box';
-import { memoByIdentity } from '../geometry/memo';
-import { fromHeading } from '../geometry/vector';
 import type { Annotation } from './annotations';
 import { polygon, type Painter } from './displayList';
 import { frameAround, readableAngle, shortened, textWidthPx } from './text';
@@ -39,7 +40,10 @@ const outlinePath = memoByIdentity((piece: FurnitureItem): string => polygon(pie
 /** A piece of an unknown kind is named by its key. */
 function labelOf(piece: FurnitureItem, mmPerPx: number): Annotation | null {
   const name = piece.label || (entryOf(piece.catalogKey) ? '' : piece.catalogKey);
-  const [longPx, shortPx] = [Math.max(piece.width, piece.depth) / mmPerPx, Math.min(piece.width, piece.depth) / mmPerPx];
+  const [longPx, shortPx] = [
+    Math.max(piece.width, piece.depth) / mmPerPx,
+    Math.min(piece.width, piece.depth) / mmPerPx,
+  ];
   if (!name || longPx < 3 * LABEL_PX || shortPx < LABEL_PX) return null;
   const text = shortened(name, LABEL_PX, longPx - 6);
   const width = textWidthPx(text, LABEL_PX) + 4;
@@ -66,7 +70,8 @@ export function drawPieces(painter: Painter, floor: Floor, view: PlanView, taken
     const inks = view.showsClashes && collides(floor, piece) ? palette.clashInks : palette.pieceInks(piece.hue);
     partPaths(piece).forEach((d, i) => painter.paint(LAYER.pieces + stack * PARTS.length + i, inks[PARTS[i][1]], d));
     const label = labelOf(piece, mmPerPx);
-    if (label && ![taken, labels].some((others) => others.some(({ box }) => boxesTouch(box, label.box)))) labels.push(label);
+    if (label && ![taken, labels].some((others) => others.some(({ box }) => boxesTouch(box, label.box))))
+      labels.push(label);
   }
   return labels;
 }

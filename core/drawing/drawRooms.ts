@@ -1,13 +1,13 @@
 /** Room fills, names, areas and dimension lines. */
 import RBush from 'rbush';
 
+import { curveLength, flatten, pointAlong } from '@/core/geometry/curve';
+import { memoByIdentity } from '@/core/geometry/memo';
+import { isInvalid, isPresent, regionOf, roomsNear } from '@/core/plan/roomShape';
+import { wallsNear } from '@/core/plan/wallBodies';
 import type { Box } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 
-import { curveLength, flatten, pointAlong } from '../geometry/curve';
-import { memoByIdentity } from '../geometry/memo';
-import { isInvalid, isPresent, regionOf, roomsNear } from '../plan/roomShape';
-import { wallsNear } from '../plan/wallBodies';
 import { annotateLooseWall, annotateRoom, DIMENSION_INSET_PX, type Annotation } from './annotations';
 import { polygon, polyline, type Painter } from './displayList';
 import { included, LAYER, type PlanView } from './view';
@@ -19,23 +19,39 @@ const roomPath = memoByIdentity((room: Room): string => regionOf(room).map(polyg
 function dimensionPath({ side, gap }: NonNullable<Annotation['dimension']>, mmPerPx: number): string {
   const [length, left, tick] = [curveLength(side), -DIMENSION_INSET_PX * mmPerPx, TICK_PX * mmPerPx];
   const arrow = (tip: number, back: number): string =>
-    polyline([pointAlong(side, back, left + tick * 0.7), pointAlong(side, tip, left), pointAlong(side, back, left - tick * 0.7)]);
+    polyline([
+      pointAlong(side, back, left + tick * 0.7),
+      pointAlong(side, tip, left),
+      pointAlong(side, back, left - tick * 0.7),
+    ]);
   if (gap[0] < 3 * tick || length - gap[1] < 3 * tick) return '';
-  return polyline(flatten(side, 0, gap[0], left)) + polyline(flatten(side, gap[1], length, left)) + arrow(0, 2 * tick) + arrow(length, length - 2 * tick);
+  return (
+    polyline(flatten(side, 0, gap[0], left)) +
+    polyline(flatten(side, gap[1], length, left)) +
+    arrow(0, 2 * tick) +
+    arrow(length, length - 2 * tick)
+  );
 }
 
 /** Every name and length in view that collides with none before it. Names go first. */
-export function annotationsIn(floor: Floor, view: Pick<PlanView, 'units' | 'mmPerPx' | 'window' | 'includes'>): Annotation[] {
+export function annotationsIn(
+  floor: Floor,
+  view: Pick<PlanView, 'units' | 'mmPerPx' | 'window' | 'includes'>,
+): Annotation[] {
   const all = [
-    ...included(roomsNear(floor.rooms, view.window).filter(isPresent), view).flatMap((room) => annotateRoom(floor, room, view)),
+    ...included(roomsNear(floor.rooms, view.window).filter(isPresent), view).flatMap((room) =>
+      annotateRoom(floor, room, view),
+    ),
     ...included(wallsNear(floor.walls, view.window), view).flatMap((wall) => annotateLooseWall(floor, wall, view)),
   ];
   const placed = new RBush<Box>();
-  return [...all.filter(({ dimension }) => !dimension), ...all.filter(({ dimension }) => dimension)].filter(({ box }) => {
-    if (placed.collides(box)) return false;
-    placed.insert(box);
-    return true;
-  });
+  return [...all.filter(({ dimension }) => !dimension), ...all.filter(({ dimension }) => dimension)].filter(
+    ({ box }) => {
+      if (placed.collides(box)) return false;
+      placed.insert(box);
+      return true;
+    },
+  );
 }
 
 export function drawRooms(painter: Painter, floor: Floor, view: PlanView): void {

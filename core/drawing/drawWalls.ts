@@ -1,14 +1,15 @@
 /** Walls as one solid with real gaps, and the openings' plan symbols. */
+
+import { growBox } from '@/core/geometry/box';
+import { band, flatten, pointAlong } from '@/core/geometry/curve';
+import { memoByIdentity } from '@/core/geometry/memo';
+import { advance, directionOf, midpoint } from '@/core/geometry/vector';
+import { jambsOf, openingsByWall, sideSign, swingsOf, threshold } from '@/core/plan/openingShape';
+import { mitresNear, wallBody, wallsNear } from '@/core/plan/wallBodies';
+import { wallPieces } from '@/core/plan/wallPieces';
 import type { Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
-import { growBox } from '../geometry/box';
-import { band, flatten, pointAlong } from '../geometry/curve';
-import { memoByIdentity } from '../geometry/memo';
-import { advance, directionOf, midpoint } from '../geometry/vector';
-import { jambsOf, openingsByWall, sideSign, swingsOf, threshold } from '../plan/openingShape';
-import { mitresNear, wallBody, wallsNear } from '../plan/wallBodies';
-import { wallPieces } from '../plan/wallPieces';
 import { polygon, polyline, type Painter } from './displayList';
 import type { PieceInks } from './palette';
 import { included, LAYER, type PlanView } from './view';
@@ -63,7 +64,8 @@ function stairsSymbol(wall: Wall, opening: Opening): Strokes {
 
 function openingSymbol(wall: Wall, opening: Opening): Strokes {
   const [from, to] = jambsOf(opening);
-  const rails = (share: number): string => [-share, share].map((side) => polyline(flatten(wall, from, to, side * wall.thickness))).join('');
+  const rails = (share: number): string =>
+    [-share, share].map((side) => polyline(flatten(wall, from, to, side * wall.thickness))).join('');
   switch (opening.kind) {
     case 'door':
       return doorSymbol(wall, opening);
@@ -84,7 +86,11 @@ export function drawWalls(painter: Painter, floor: Floor, view: PlanView): void 
   const byWall = openingsByWall(floor.openings);
   for (const wall of included(wallsNear(floor.walls, growBox(view.window, SWING_REACH_MM)), view)) {
     const openings = byWall.get(wall.id);
-    painter.paint(LAYER.walls, palette.wallInk(wall.hue), openings ? wallPieces(wall, openings).map(polygon).join('') : wholeWallPath(wall));
+    painter.paint(
+      LAYER.walls,
+      palette.wallInk(wall.hue),
+      openings ? wallPieces(wall, openings).map(polygon).join('') : wholeWallPath(wall),
+    );
     for (const opening of openings ?? []) {
       const { filled = '', lines = '', dashed = '' } = openingSymbol(wall, opening);
       painter.paint(LAYER.openings, palette.openingInks.filled, filled);

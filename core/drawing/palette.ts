@@ -11,7 +11,9 @@ function hsl(hue: number, [saturation, lightness]: Tone): string {
   const channel = (phase: number): string => {
     const sector = (phase + hue / 30) % 12;
     const value = lightness - spread * Math.max(-1, Math.min(sector - 3, 9 - sector, 1));
-    return Math.round(255 * value).toString(16).padStart(2, '0');
+    return Math.round(255 * value)
+      .toString(16)
+      .padStart(2, '0');
   };
   return `#${channel(0)}${channel(8)}${channel(4)}`;
 }
@@ -48,7 +50,8 @@ interface Colours {
 
 function makePalette(colours: Colours) {
   const { paper, text, faintText, danger } = colours;
-  const pick = (hue: number, [neutral, hued]: readonly [Tone, Tone]): string => hsl(hue, hue === DEFAULT_HUE ? neutral : hued);
+  const pick = (hue: number, [neutral, hued]: readonly [Tone, Tone]): string =>
+    hsl(hue, hue === DEFAULT_HUE ? neutral : hued);
   const pieceInks = (stroke: string, fill: string): PieceInks => ({
     filled: { fill, stroke, widthPx: 1 },
     lines: { stroke, widthPx: 0.75 },
@@ -81,9 +84,18 @@ export const PAPER = makePalette({
   danger: '#dc2626',
   warning: '#b45309',
   onMark: '#ffffff',
-  wall: [[0.3, 0.17], [0.55, 0.33]],
-  pieceLine: [[0.2, 0.32], [0.55, 0.32]],
-  pieceFill: [[0, 1], [0.75, 0.9]],
+  wall: [
+    [0.3, 0.17],
+    [0.55, 0.33],
+  ],
+  pieceLine: [
+    [0.2, 0.32],
+    [0.55, 0.32],
+  ],
+  pieceFill: [
+    [0, 1],
+    [0.75, 0.9],
+  ],
   roomOpacity: 0.1,
 });
 
@@ -96,9 +108,18 @@ export const NIGHT = makePalette({
   danger: '#ff6961',
   warning: '#ffb340',
   onMark: '#0b0b0d',
-  wall: [[0.15, 0.86], [0.55, 0.7]],
-  pieceLine: [[0.12, 0.74], [0.6, 0.75]],
-  pieceFill: [[0.1, 0.14], [0.4, 0.2]],
+  wall: [
+    [0.15, 0.86],
+    [0.55, 0.7],
+  ],
+  pieceLine: [
+    [0.12, 0.74],
+    [0.6, 0.75],
+  ],
+  pieceFill: [
+    [0.1, 0.14],
+    [0.4, 0.2],
+  ],
   roomOpacity: 0.13,
 });
 
@@ -111,8 +132,17 @@ export const BLUEPRINT = makePalette({
   danger: '#ffa8a0',
   warning: '#ffd36b',
   onMark: '#0a2548',
-  wall: [[0.6, 0.97], [0.8, 0.82]],
-  pieceLine: [[0.7, 0.92], [0.85, 0.85]],
-  pieceFill: [[0.66, 0.33], [0.45, 0.32]],
+  wall: [
+    [0.6, 0.97],
+    [0.8, 0.82],
+  ],
+  pieceLine: [
+    [0.7, 0.92],
+    [0.85, 0.85],
+  ],
+  pieceFill: [
+    [0.66, 0.33],
+    [0.45, 0.32],
+  ],
   roomOpacity: 0.12,
 });

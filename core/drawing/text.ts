@@ -1,7 +1,6 @@
 /** The room that text takes, estimated without a font so that every reader lays it out alike. */
+import { add, headingOf, rotate } from '@/core/geometry/vector';
 import type { Point } from '@/types/geometry';
-
-import { add, headingOf, rotate } from '../geometry/vector';
 
 const NARROW = /[ .,:;'"!|ijlt1/²]/;
 const WIDE = /[mwMW]/;
@@ -35,4 +34,9 @@ export const readableAngle = (direction: Point): number => ((headingOf(direction
 
 /** A turned rectangle, clockwise. */
 export const frameAround = (centre: Point, width: number, height: number, angle: number): Point[] =>
-  [[-1, -1], [1, -1], [1, 1], [-1, 1]].map(([x, y]) => add(centre, rotate({ x: (x * width) / 2, y: (y * height) / 2 }, angle)));
+  [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+  ].map(([x, y]) => add(centre, rotate({ x: (x * width) / 2, y: (y * height) / 2 }, angle)));

@@ -1,7 +1,7 @@
 /** A floor as a small SVG picture without text. */
+import { boxAround, boxCentre, boxHeight, boxWidth, isEmptyBox } from '@/core/geometry/box';
 import type { Floor } from '@/types/plan';
 
-import { boxAround, boxCentre, boxHeight, boxWidth, isEmptyBox } from '../geometry/box';
 import { Painter } from './displayList';
 import { floorBounds } from './drawFloor';
 import { drawPieces } from './drawPieces';
@@ -23,9 +23,12 @@ export function thumbnailSvg(floor: Floor, sizePx: number): string {
   drawRooms(painter, floor, view);
   if (floor.furniture.length <= MOST_PIECES) drawPieces(painter, floor, view, []);
   drawWalls(painter, floor, view);
-  const paths = painter.finish().shapes.map(({ d, paint: { fill = 'none', fillOpacity = 1, stroke = 'none', widthPx = 0 } }) =>
-    `<path d="${d}" fill="${fill}" fill-opacity="${fillOpacity}" stroke="${stroke}" stroke-width="${widthPx * mmPerPx * 0.7}"/>`,
-  );
+  const paths = painter
+    .finish()
+    .shapes.map(
+      ({ d, paint: { fill = 'none', fillOpacity = 1, stroke = 'none', widthPx = 0 } }) =>
+        `<path d="${d}" fill="${fill}" fill-opacity="${fillOpacity}" stroke="${stroke}" stroke-width="${widthPx * mmPerPx * 0.7}"/>`,
+    );
   const { x, y } = boxCentre(bounds);
   const size = `width="${Math.round(width / mmPerPx)}" height="${Math.round(height / mmPerPx)}"`;
   return `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="${x - width / 2} ${y - height / 2} ${width} ${height}">${paths.join('')}</svg>`;

@@ -31,5 +31,7 @@ export const LAYER = {
   plates: 1010,
 } as const;
 
-export const included = <Item extends { id: string }>(items: Item[], { includes }: Pick<PlanView, 'includes'>): Item[] =>
-  includes ? items.filter(({ id }) => includes(id)) : items;
+export const included = <Item extends { id: string }>(
+  items: Item[],
+  { includes }: Pick<PlanView, 'includes'>,
+): Item[] => (includes ? items.filter(({ id }) => includes(id)) : items);

@@ -22,9 +22,13 @@ function hasSaneNumbers({ walls, rooms, openings, furniture, measurements, notes
   const pxPerMm = underlay?.pxPerMm ?? 1;
   return (
     walls.every(({ start, end }) => isNear(start) && isNear(end)) &&
-    rooms.every(({ polygon, holes }) => [polygon, ...holes].every((ring) => ring.every((at) => isNear(at) && isInRange(at.bulge)))) &&
+    rooms.every(({ polygon, holes }) =>
+      [polygon, ...holes].every((ring) => ring.every((at) => isNear(at) && isInRange(at.bulge))),
+    ) &&
     openings.every(({ offsetAlongWall, width }) => isInRange(offsetAlongWall) && isInRange(width)) &&
-    furniture.every((piece) => isNear(piece) && (!piece.legs || (isInRange(piece.legs.back) && isInRange(piece.legs.side)))) &&
+    furniture.every(
+      (piece) => isNear(piece) && (!piece.legs || (isInRange(piece.legs.back) && isInRange(piece.legs.side))),
+    ) &&
     measurements.every(({ a, b }) => isNear(a) && isNear(b)) &&
     notes.every(({ points }) => points.every(isNear)) &&
     (!underlay || (isNear(underlay.offset) && pxPerMm >= PX_PER_MM.min && pxPerMm <= PX_PER_MM.max))
@@ -32,7 +36,8 @@ function hasSaneNumbers({ walls, rooms, openings, furniture, measurements, notes
 }
 
 function admitFloor(floor: Floor, assumedRoomIds: Set<string>): Floor {
-  if (!hasSaneNumbers(floor)) throw new PlanFileError(`Something in it reaches further than ${MAX_COORDINATE / 1e6} km.`);
+  if (!hasSaneNumbers(floor))
+    throw new PlanFileError(`Something in it reaches further than ${MAX_COORDINATE / 1e6} km.`);
   if (floor.furniture.some(({ seats }) => (seats ?? 0) > FILE_LIMITS.seats)) {
     throw new PlanFileError(`A piece of furniture has more than ${FILE_LIMITS.seats} seats.`);
   }
@@ -47,12 +52,15 @@ function admitFloor(floor: Floor, assumedRoomIds: Set<string>): Floor {
       offsetAlongWall: roundMm(opening.offsetAlongWall),
       width: Math.max(1, roundMm(opening.width)),
     })),
-    rooms: passed.rooms.map((room) => (assumedRoomIds.has(room.id) && !isPresent(room) ? { ...room, kind: 'zone' } : room)),
+    rooms: passed.rooms.map((room) =>
+      assumedRoomIds.has(room.id) && !isPresent(room) ? { ...room, kind: 'zone' } : room,
+    ),
   };
 }
 
 /** Throws a PlanFileError. */
 export function admitPlan({ plan, assumedRoomIds }: ParsedPlan): Plan {
-  if (plan.floors.length > FILE_LIMITS.floors) throw new PlanFileError(`It has more than ${FILE_LIMITS.floors} floors.`);
+  if (plan.floors.length > FILE_LIMITS.floors)
+    throw new PlanFileError(`It has more than ${FILE_LIMITS.floors} floors.`);
   return { ...plan, floors: plan.floors.map((floor) => admitFloor(floor, assumedRoomIds)) };
 }

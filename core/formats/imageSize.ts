@@ -26,6 +26,7 @@ function jpegSize(view: DataView): ImageSize | null {
 export function imageSize(bytes: Uint8Array): ImageSize | null {
   if (bytes.length < 24) return null;
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  if (view.getUint32(0) === PNG_SIGNATURE) return { extension: 'png', width: view.getUint32(16), height: view.getUint32(20) };
+  if (view.getUint32(0) === PNG_SIGNATURE)
+    return { extension: 'png', width: view.getUint32(16), height: view.getUint32(20) };
   return view.getUint16(0) === JPEG_START ? jpegSize(view) : null;
 }

@@ -27,7 +27,9 @@ interface UnpackedImage extends ImageSize {
 }
 
 /** Floors may share one image. */
-export const underlayPaths = (plan: Plan): string[] => [...new Set(plan.floors.flatMap(({ underlay }) => underlay?.filePath ?? []))];
+export const underlayPaths = (plan: Plan): string[] => [
+  ...new Set(plan.floors.flatMap(({ underlay }) => underlay?.filePath ?? [])),
+];
 
 export function writePlanFile({ plan, images }: PlanBundle): Promise<Uint8Array> {
   const zip = new JSZip();
@@ -39,11 +41,15 @@ export function writePlanFile({ plan, images }: PlanBundle): Promise<Uint8Array>
 
 /** The entries beside plan.json. Zipping the unpacked folder again puts them all one level down. */
 function planEntries(zip: ZipEntries): ZipEntries {
-  const drawings = [...zip.keys()].filter((path) => `/${path}`.endsWith(`/${DRAWING}`) && !path.startsWith('__macosx/'));
+  const drawings = [...zip.keys()].filter(
+    (path) => `/${path}`.endsWith(`/${DRAWING}`) && !path.startsWith('__macosx/'),
+  );
   if (zip.has(DRAWING)) return zip;
   if (drawings.length > 1) throw new PlanFileError('It holds several plans. Open them one at a time.');
   const folder = drawings[0]?.slice(0, -DRAWING.length) ?? '';
-  return new Map([...zip].filter(([path]) => path.startsWith(folder)).map(([path, entry]) => [path.slice(folder.length), entry]));
+  return new Map(
+    [...zip].filter(([path]) => path.startsWith(folder)).map(([path, entry]) => [path.slice(folder.length), entry]),
+  );
 }
 
 async function unpackImage(entries: ZipEntries, path: string): Promise<UnpackedImage> {

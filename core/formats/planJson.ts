@@ -29,7 +29,13 @@ export function writePlanJson(plan: Plan): string {
   const { floors } = plan;
   return JSON.stringify({
     ...planFields(plan),
-    floors: floors.map(({ id, name, order, underlay }) => ({ id, planId: plan.id, name, order, underlayId: underlay?.id ?? null })),
+    floors: floors.map(({ id, name, order, underlay }) => ({
+      id,
+      planId: plan.id,
+      name,
+      order,
+      underlayId: underlay?.id ?? null,
+    })),
     underlays: floors.flatMap((floor) => floor.underlay ?? []),
     ...Object.fromEntries(OBJECT_LISTS.map((list) => [list, floors.flatMap<object>((floor) => floor[list])])),
   });
@@ -80,7 +86,8 @@ function readFloors(header: Header): Map<string, Floor> {
   const ordered = new Set([...listed, ...[...rows.values()].sort((a, b) => a.order - b.order)]);
   return new Map(
     [...ordered].map(({ underlayId, ...floor }) => {
-      const underlay = underlayId === null ? null : { ...lookUp(underlays, underlayId, 'an underlay'), floorId: floor.id };
+      const underlay =
+        underlayId === null ? null : { ...lookUp(underlays, underlayId, 'an underlay'), floorId: floor.id };
       const objects = { walls: [], rooms: [], openings: [], furniture: [], measurements: [], notes: [] };
       return [floor.id, { ...floor, planId: header.id, underlay, ...objects }];
     }),

@@ -92,7 +92,10 @@ const pieceShapeSchema = z.object({
   height: number.min(0).optional(),
   mirrored: z.boolean().default(false),
   seats: z.int().min(0).nullable().default(null),
-  legs: z.object({ back: number.min(0), side: number.min(0) }).nullable().default(null),
+  legs: z
+    .object({ back: number.min(0), side: number.min(0) })
+    .nullable()
+    .default(null),
 });
 
 export const furnitureSchema = pieceShapeSchema

@@ -14,7 +14,11 @@ function renewFloor(floor: Floor, planId: string): Floor {
     underlay: floor.underlay && renew(floor.underlay),
     walls,
     rooms: floor.rooms.map(renew),
-    openings: floor.openings.map((opening) => ({ ...opening, id: newId(), wallId: wallIds.get(opening.wallId) ?? opening.wallId })),
+    openings: floor.openings.map((opening) => ({
+      ...opening,
+      id: newId(),
+      wallId: wallIds.get(opening.wallId) ?? opening.wallId,
+    })),
     furniture: floor.furniture.map(renew),
     measurements: floor.measurements.map(renew),
     notes: floor.notes.map(renew),

@@ -43,10 +43,16 @@ export async function listZip(bytes: Uint8Array): Promise<ZipEntries> {
   checkPlanFileSize(bytes.length);
   const zip = await JSZip.loadAsync(bytes).catch(() => {
     const startsAsZip = bytes[0] === 0x50 && bytes[1] === 0x4b;
-    throw new PlanFileError(startsAsZip ? 'It is incomplete, damaged or protected by a password.' : 'It is not a .floorplan file.');
+    throw new PlanFileError(
+      startsAsZip ? 'It is incomplete, damaged or protected by a password.' : 'It is not a .floorplan file.',
+    );
   });
   const entries = zip.filter((_, entry) => !entry.dir) as ZipEntry[];
-  checkSize('Unpacked, it', entries.reduce((sum, entry) => sum + statedSize(entry), 0), FILE_LIMITS.totalBytes);
+  checkSize(
+    'Unpacked, it',
+    entries.reduce((sum, entry) => sum + statedSize(entry), 0),
+    FILE_LIMITS.totalBytes,
+  );
   return new Map(entries.map((entry) => [entryKey(entry.name), entry]));
 }
 
@@ -67,6 +73,7 @@ export async function unpackEntry(entry: ZipEntry, what: string, limit: number):
     stream.on('end', () => resolve(true));
     stream.resume();
   });
-  if (!isWhole || crc32(bytes) !== (entry._data.crc32 ?? 0)) throw new PlanFileError(`${what} is incomplete or damaged.`);
+  if (!isWhole || crc32(bytes) !== (entry._data.crc32 ?? 0))
+    throw new PlanFileError(`${what} is incomplete or damaged.`);
   return bytes;
 }

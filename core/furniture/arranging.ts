@@ -1,9 +1,9 @@
 /** Moves, turns, mirrors, aligns and spaces pieces together. */
+import { boxCentre, boxOf, joinAll } from '@/core/geometry/box';
+import { add, rotate, roundMm, roundPoint, wrapDegrees } from '@/core/geometry/vector';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-import { boxCentre, boxOf, joinAll } from '@/core/geometry/box';
-import { add, rotate, roundMm, roundPoint, wrapDegrees } from '@/core/geometry/vector';
 import { keptAgainstWalls } from './contacts';
 import { pieceBox, pieceOutline } from './footprint';
 
@@ -22,7 +22,11 @@ export const shifted = (pieces: readonly FurnitureItem[], by: Point): FurnitureI
 
 export function turned(pieces: readonly FurnitureItem[], degrees: number): FurnitureItem[] {
   const pivot = pivotOf(pieces);
-  return pieces.map((piece) => ({ ...piece, ...roundPoint(rotate(piece, degrees, pivot)), rotation: wrapDegrees(piece.rotation + degrees) }));
+  return pieces.map((piece) => ({
+    ...piece,
+    ...roundPoint(rotate(piece, degrees, pivot)),
+    rotation: wrapDegrees(piece.rotation + degrees),
+  }));
 }
 
 /** As `turned`, but a single piece stays against its walls. */
@@ -35,7 +39,12 @@ export function turnedInPlace(floor: Floor, pieces: readonly FurnitureItem[], de
 export function mirrored(floor: Floor, pieces: readonly FurnitureItem[]): FurnitureItem[] {
   if (pieces.length === 1) return [keptAgainstWalls(floor, pieces[0], { ...pieces[0], mirrored: !pieces[0].mirrored })];
   const twice = roundMm(2 * boxCentre(groupBox(pieces)).x);
-  return pieces.map((piece) => ({ ...piece, x: twice - piece.x, rotation: wrapDegrees(-piece.rotation), mirrored: !piece.mirrored }));
+  return pieces.map((piece) => ({
+    ...piece,
+    x: twice - piece.x,
+    rotation: wrapDegrees(-piece.rotation),
+    mirrored: !piece.mirrored,
+  }));
 }
 
 function extentOf(piece: FurnitureItem, axis: Axis): { low: number; high: number } {
@@ -53,7 +62,9 @@ export function aligned(pieces: readonly FurnitureItem[], axis: Axis, share: num
 
 /** Makes the gaps equal, keeping the first and last piece where they are. */
 export function spacedEvenly(pieces: readonly FurnitureItem[], axis: Axis): FurnitureItem[] {
-  const row = pieces.map((piece) => ({ piece, ...extentOf(piece, axis) })).sort((a, b) => a.piece[axis] - b.piece[axis]);
+  const row = pieces
+    .map((piece) => ({ piece, ...extentOf(piece, axis) }))
+    .sort((a, b) => a.piece[axis] - b.piece[axis]);
   const taken = row.reduce((sum, { low, high }) => sum + high - low, 0);
   const gap = (row[row.length - 1].high - row[0].low - taken) / Math.max(1, row.length - 1);
   let next = row[0].low;

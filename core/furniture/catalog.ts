@@ -2,6 +2,7 @@
 import { SECTIONS } from '@/data/catalog';
 import type { CatalogCategory, CatalogEntry } from '@/types/catalog';
 import type { PieceShape } from '@/types/plan';
+
 import { pathData } from './path';
 import { symbolOf } from './symbols';
 

@@ -1,10 +1,11 @@
 /** The free space that a piece should have round it, and where it lacks it. */
-import type { Point } from '@/types/geometry';
-import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { boxCorners, boxOf } from '@/core/geometry/box';
 import { memoByPair } from '@/core/geometry/memo';
 import { advance, directionOf, dot, fromHeading, headingOf, leftOf, ORIGIN } from '@/core/geometry/vector';
+import type { Point } from '@/types/geometry';
+import type { Floor, FurnitureItem } from '@/types/plan';
+
 import { anyOverlap } from './convex';
 import { pieceBody, toPlan } from './footprint';
 import { neighboursOf, wallSolidsNear } from './obstacles';
@@ -43,7 +44,8 @@ function strips(piece: FurnitureItem, side: PieceSide, reach: number): Zone[] {
   const { outline } = symbolOf(piece);
   const corners = outline.length > MOST_CORNERS ? boxCorners(boxOf(outline)) : outline;
   const outward = OUTWARD[side];
-  const head = outward.x && !clearanceOf(piece, 'back') && piece.depth > 1500 ? (HEAD_SHARE - 0.5) * piece.depth : -Infinity;
+  const head =
+    outward.x && !clearanceOf(piece, 'back') && piece.depth > 1500 ? (HEAD_SHARE - 0.5) * piece.depth : -Infinity;
   return corners.flatMap((corner, i) => {
     const next = corners[(i + 1) % corners.length];
     const normal = leftOf(directionOf(corner, next));
@@ -55,7 +57,8 @@ function strips(piece: FurnitureItem, side: PieceSide, reach: number): Zone[] {
 }
 
 /** A chair at a desk is what the free space is for. */
-const isChair = (piece: FurnitureItem): boolean => symbolOf(piece).seats === 1 && Math.max(piece.width, piece.depth) <= LARGEST_CHAIR_MM;
+const isChair = (piece: FurnitureItem): boolean =>
+  symbolOf(piece).seats === 1 && Math.max(piece.width, piece.depth) <= LARGEST_CHAIR_MM;
 
 export const freeSpaceOf = memoByPair((floor: Floor, piece: FurnitureItem): FreeSpace[] =>
   SIDES.flatMap((side) => {

@@ -1,10 +1,11 @@
 /** Whether a piece runs into a wall, a piece of its own level or a door's swing. */
-import type { Box } from '@/types/geometry';
-import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { growBox } from '@/core/geometry/box';
 import { changesBetween } from '@/core/plan/changes';
 import { MITRE_REACH, wallBox } from '@/core/plan/wallBodies';
+import type { Box } from '@/types/geometry';
+import type { Floor, FurnitureItem } from '@/types/plan';
+
 import { anyOverlap, convexBox } from './convex';
 import { pieceBox, pieceSolids, piecesNear } from './footprint';
 import { allSwings, levelOf, neighboursOf, swingsNear, wallSolidsNear } from './obstacles';
@@ -23,7 +24,8 @@ export function collisionOf(floor: Floor, piece: FurnitureItem): Collision | nul
 const MOST_CHANGES = 60;
 
 function changedPlaces(before: Floor, after: Floor): Box[] {
-  const both = <Item>(was: readonly Item[], now: readonly Item[]): Item[] => Object.values(changesBetween(was, now)).flat();
+  const both = <Item>(was: readonly Item[], now: readonly Item[]): Item[] =>
+    Object.values(changesBetween(was, now)).flat();
   return [
     ...both(before.furniture, after.furniture).map(pieceBox),
     ...both(before.walls, after.walls).map((wall) => growBox(wallBox(wall), MITRE_REACH * wall.thickness)),

@@ -1,10 +1,11 @@
 /** What a piece stands against, and keeping it there while its shape changes. */
-import type { Point } from '@/types/geometry';
-import type { Floor, FurnitureItem, Wall } from '@/types/plan';
 
 import { growBox } from '@/core/geometry/box';
 import { memoByPair } from '@/core/geometry/memo';
 import { wallsNear } from '@/core/plan/wallBodies';
+import type { Point } from '@/types/geometry';
+import type { Floor, FurnitureItem, Wall } from '@/types/plan';
+
 import { FLUSH_MM, spanAlong, type Convex } from './convex';
 import { pieceBox, pieceSolids } from './footprint';
 import { neighboursOf, wallParts } from './obstacles';
@@ -15,10 +16,14 @@ const touches = (piece: FurnitureItem, side: PieceSide, solids: readonly Convex[
   firstMeeting(pieceSolids(piece), solids, outwardOf(piece, side), { most: FLUSH_MM }) !== null;
 
 /** The walls that the piece, or a chair of it, stands against. */
-export const wallContacts = memoByPair((walls: readonly Wall[], piece: FurnitureItem): { side: PieceSide; wall: Wall }[] => {
-  const near = wallsNear(walls, growBox(pieceBox(piece), FLUSH_MM));
-  return SIDES.flatMap((side) => near.filter((wall) => touches(piece, side, wallParts(wall))).map((wall) => ({ side, wall })));
-});
+export const wallContacts = memoByPair(
+  (walls: readonly Wall[], piece: FurnitureItem): { side: PieceSide; wall: Wall }[] => {
+    const near = wallsNear(walls, growBox(pieceBox(piece), FLUSH_MM));
+    return SIDES.flatMap((side) =>
+      near.filter((wall) => touches(piece, side, wallParts(wall))).map((wall) => ({ side, wall })),
+    );
+  },
+);
 
 export const isAgainstWall = (floor: Floor, piece: FurnitureItem, side: PieceSide): boolean =>
   wallContacts(floor.walls, piece).some((contact) => contact.side === side);
@@ -27,21 +32,38 @@ export const isAgainstPiece = (floor: Floor, piece: FurnitureItem, side: PieceSi
   touches(piece, side, neighboursOf(floor, piece, growBox(pieceBox(piece), FLUSH_MM)).flatMap(pieceSolids));
 
 /** Moves a piece forward or back along a direction until it is flush with a wall. */
-export function flushWith(piece: FurnitureItem, wall: Wall, direction: Point, alsoExact: readonly Point[] = []): FurnitureItem {
+export function flushWith(
+  piece: FurnitureItem,
+  wall: Wall,
+  direction: Point,
+  alsoExact: readonly Point[] = [],
+): FurnitureItem {
   const [low, high] = spanAlong(pieceSolids(piece).flat(), direction);
   // A straight wall has one face to meet. A curved one may come round behind the piece.
-  const meeting = firstMeeting(pieceSolids(piece), wallParts(wall), direction, { least: wall.bulge ? low - high : -Infinity });
+  const meeting = firstMeeting(pieceSolids(piece), wallParts(wall), direction, {
+    least: wall.bulge ? low - high : -Infinity,
+  });
   return meeting ? movedAlong(piece, direction, meeting.run, alsoExact) : piece;
 }
 
 /** Brings a changed piece back against the walls that it stood against. Wedged between two, it keeps to the first. */
-export function keptAgainstWalls(floor: Floor, before: FurnitureItem, after: FurnitureItem, freed?: PieceSide): FurnitureItem {
+export function keptAgainstWalls(
+  floor: Floor,
+  before: FurnitureItem,
+  after: FurnitureItem,
+  freed?: PieceSide,
+): FurnitureItem {
   const kept: PieceSide[] = [];
   let piece = after;
   for (const side of ['back', 'front', 'left', 'right'] as const) {
     const contact = wallContacts(floor.walls, before).find((each) => each.side === side);
     if (!contact || side === freed || kept.includes(OPPOSITE[side])) continue;
-    piece = flushWith(piece, contact.wall, outwardOf(before, side), kept.map((held) => outwardOf(before, held)));
+    piece = flushWith(
+      piece,
+      contact.wall,
+      outwardOf(before, side),
+      kept.map((held) => outwardOf(before, held)),
+    );
     kept.push(side);
   }
   return piece;

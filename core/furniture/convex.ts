@@ -1,8 +1,8 @@
 /** Convex polygons: their extents, and whether two overlap. */
-import type { Box, Point } from '@/types/geometry';
 
 import { boxesTouch, boxOf } from '@/core/geometry/box';
 import { memoByIdentity } from '@/core/geometry/memo';
+import type { Box, Point } from '@/types/geometry';
 
 export type Convex = readonly Point[];
 

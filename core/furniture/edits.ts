@@ -1,10 +1,10 @@
 /** Puts new and changed pieces on a floor. */
 import { DEFAULT_HUE } from '@/config/plan.config';
+import { newId } from '@/core/plan/ids';
+import { isRefusal, type Refusal } from '@/core/plan/refusal';
 import type { PieceLevel } from '@/types/catalog';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
-import { newId } from '@/core/plan/ids';
-import { isRefusal, type Refusal } from '@/core/plan/refusal';
 import { levelOf } from './obstacles';
 import { shapeOf } from './sizing';
 
@@ -16,7 +16,16 @@ export interface PieceTemplate extends PieceShape {
 const STACK: readonly PieceLevel[] = ['under', 'floor', 'surface', 'wall', 'ceiling'];
 
 export function newPiece(floor: Floor, template: PieceTemplate): FurnitureItem {
-  return { ...shapeOf(template), label: template.label, id: newId(), floorId: floor.id, x: 0, y: 0, rotation: 0, hue: DEFAULT_HUE };
+  return {
+    ...shapeOf(template),
+    label: template.label,
+    id: newId(),
+    floorId: floor.id,
+    x: 0,
+    y: 0,
+    rotation: 0,
+    hue: DEFAULT_HUE,
+  };
 }
 
 /** Each piece goes on top of its own level: a rug beneath the rest, a table beneath the lamps. */

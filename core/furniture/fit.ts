@@ -1,8 +1,8 @@
 /** Whether pieces fit where they stand, in words. */
+import { lengthLabel } from '@/core/units/format';
 import type { Floor, FurnitureItem } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { lengthLabel } from '@/core/units/format';
 import { freeSpaceOf } from './clearance';
 import { collides, collisionOf, type Collision } from './collisions';
 import { pieceName } from './inventory';
@@ -19,7 +19,12 @@ const STRUCK: Record<Collision, string> = {
   door: 'stands in a door’s swing',
 };
 
-export const SIDE_WORDS: Record<PieceSide, string> = { front: 'in front', back: 'behind', left: 'at left', right: 'at right' };
+export const SIDE_WORDS: Record<PieceSide, string> = {
+  front: 'in front',
+  back: 'behind',
+  left: 'at left',
+  right: 'at right',
+};
 
 function pieceFit(floor: Floor, piece: FurnitureItem, units: Units): Fit {
   const name = pieceName(piece);
@@ -27,7 +32,10 @@ function pieceFit(floor: Floor, piece: FurnitureItem, units: Units): Fit {
   if (collision) return { tone: 'danger', text: `${name} ${STRUCK[collision]}` };
   const tight = [...new Set(freeSpaceOf(floor, piece).flatMap(({ side, isTight }) => (isTight ? side : [])))];
   if (!tight.length) return { tone: 'good', text: `${name} fits here` };
-  const where = tight.map((side) => SIDE_WORDS[side]).join(', ').replace(/, (?!.*,)/, ' and ');
+  const where = tight
+    .map((side) => SIDE_WORDS[side])
+    .join(', ')
+    .replace(/, (?!.*,)/, ' and ');
   const wanted = [...new Set(tight.map((side) => lengthLabel(clearanceOf(piece, side), units)))].join(' and ');
   return { tone: 'warning', text: `${name} fits, but is tight ${where}: ${wanted} is recommended` };
 }

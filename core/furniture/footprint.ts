@@ -1,13 +1,14 @@
 /** The floor that a piece takes up, in plan coordinates. */
-import type { PieceSymbol } from '@/types/catalog';
-import type { Box, Point } from '@/types/geometry';
-import type { FurnitureItem, PieceShape } from '@/types/plan';
 
 import { boxCentre, boxCorners, boxOf } from '@/core/geometry/box';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { encloses } from '@/core/geometry/polygon';
 import { spatialSearch } from '@/core/geometry/spatial';
 import { fromHeading } from '@/core/geometry/vector';
+import type { PieceSymbol } from '@/types/catalog';
+import type { Box, Point } from '@/types/geometry';
+import type { FurnitureItem, PieceShape } from '@/types/plan';
+
 import { symbolOf } from './symbols';
 
 /** Takes points from a piece's own frame to the plan. */

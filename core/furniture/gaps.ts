@@ -1,12 +1,13 @@
 /** The clear gap on each side of a piece: from its own edge to the nearest wall face or piece. */
-import type { Box, Point } from '@/types/geometry';
-import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { boxCorners, boxOf, joinBoxes } from '@/core/geometry/box';
 import { memoByPair } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, dot, leftOf } from '@/core/geometry/vector';
 import { refuse, type Refusal } from '@/core/plan/refusal';
+import type { Box, Point } from '@/types/geometry';
+import type { Floor, FurnitureItem } from '@/types/plan';
+
 import { anyOverlap, spanAlong, type Convex } from './convex';
 import { pieceBody, pieceBox, pieceOutline } from './footprint';
 import { neighboursOf, wallSolidsNear } from './obstacles';

@@ -1,8 +1,8 @@
 /** What stands on a floor: like pieces counted together, and their seats. */
+import { sizeLabel } from '@/core/units/format';
 import type { FurnitureItem, PieceShape } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { sizeLabel } from '@/core/units/format';
 import { entryOf } from './catalog';
 import { isRound } from './sides';
 import { symbolOf } from './symbols';
@@ -18,7 +18,8 @@ export interface InventoryLine {
   seats: number;
 }
 
-export const pieceName = ({ label, catalogKey }: FurnitureItem): string => label || (entryOf(catalogKey)?.name ?? catalogKey);
+export const pieceName = ({ label, catalogKey }: FurnitureItem): string =>
+  label || (entryOf(catalogKey)?.name ?? catalogKey);
 
 /** "210 × 95 cm", or "Ø 182.9 cm" for a round piece. */
 export function footprintLabel(shape: PieceShape, units: Units): string {
@@ -26,7 +27,8 @@ export function footprintLabel(shape: PieceShape, units: Units): string {
   return isRound(shape) && shape.width === shape.depth ? `Ø ${label.split(' × ')[1]}` : label;
 }
 
-export const seatCount = (pieces: readonly FurnitureItem[]): number => pieces.reduce((sum, piece) => sum + symbolOf(piece).seats, 0);
+export const seatCount = (pieces: readonly FurnitureItem[]): number =>
+  pieces.reduce((sum, piece) => sum + symbolOf(piece).seats, 0);
 
 /** "1 seat", "20 pieces". */
 export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -48,5 +50,7 @@ export function inventoryOf(pieces: readonly FurnitureItem[]): InventoryLine[] {
     lines.set(key, line);
   }
   const { compare } = new Intl.Collator(undefined, { numeric: true });
-  return [...lines.values()].sort((a, b) => compare(a.name, b.name) || a.piece.width - b.piece.width || a.piece.depth - b.piece.depth);
+  return [...lines.values()].sort(
+    (a, b) => compare(a.name, b.name) || a.piece.width - b.piece.width || a.piece.depth - b.piece.depth,
+  );
 }

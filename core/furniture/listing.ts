@@ -1,9 +1,9 @@
 /** The cards that the catalog panel shows, and which of them pass its filters. */
+import { memoByIdentity } from '@/core/geometry/memo';
+import { lowest } from '@/core/geometry/spatial';
 import type { CatalogEntry, SavedPiece, SizePreset } from '@/types/catalog';
 import type { PieceShape } from '@/types/plan';
 
-import { memoByIdentity } from '@/core/geometry/memo';
-import { lowest } from '@/core/geometry/spatial';
 import { CATALOG, defaultShape, entryOf } from './catalog';
 import type { PieceTemplate } from './edits';
 import { searchCatalog } from './search';
@@ -52,7 +52,14 @@ export const allListings = memoByIdentity((saved: readonly SavedPiece[]): Listin
   const own = saved.map((piece): Listing => {
     const entry = entryOf(piece.catalogKey);
     const synonyms = entry ? [entry.name, ...entry.synonyms] : [];
-    return { key: piece.id, name: piece.name, synonyms, shelf: 'mine', presets: [], template: { ...shapeOf(piece), label: piece.name } };
+    return {
+      key: piece.id,
+      name: piece.name,
+      synonyms,
+      shelf: 'mine',
+      presets: [],
+      template: { ...shapeOf(piece), label: piece.name },
+    };
   });
   return [...own, ...BUNDLED];
 });
@@ -60,7 +67,9 @@ export const allListings = memoByIdentity((saved: readonly SavedPiece[]): Listin
 function onShelf(listings: Listing[], shelf: string, { favourites, recents }: Library): Listing[] {
   if (shelf === 'all') return listings;
   if (shelf !== 'recent' && shelf !== 'favourites') return listings.filter((listing) => listing.shelf === shelf);
-  return (shelf === 'recent' ? recents : favourites).flatMap((key) => listings.find((listing) => listing.key === key) ?? []);
+  return (shelf === 'recent' ? recents : favourites).flatMap(
+    (key) => listings.find((listing) => listing.key === key) ?? [],
+  );
 }
 
 /** A piece that is too big as it comes is offered in its largest standard size that fits. */

@@ -1,7 +1,4 @@
 /** What a piece can run into, as convex polygons. */
-import type { PieceLevel } from '@/types/catalog';
-import type { Box } from '@/types/geometry';
-import type { Floor, FurnitureItem, Opening, PieceShape, Wall } from '@/types/plan';
 
 import { boxesTouch } from '@/core/geometry/box';
 import { curveLength, flatten, pointAlong } from '@/core/geometry/curve';
@@ -9,6 +6,10 @@ import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
 import { spatialSearch } from '@/core/geometry/spatial';
 import { swingsOf } from '@/core/plan/openingShape';
 import { mitresNear, wallBody, wallsById, wallsNear } from '@/core/plan/wallBodies';
+import type { PieceLevel } from '@/types/catalog';
+import type { Box } from '@/types/geometry';
+import type { Floor, FurnitureItem, Opening, PieceShape, Wall } from '@/types/plan';
+
 import { entryOf } from './catalog';
 import { convexBox, type Convex } from './convex';
 import { piecesNear } from './footprint';
@@ -33,7 +34,9 @@ export const wallSolidsNear = (walls: readonly Wall[], box: Box): Convex[] =>
 /** The other pieces of its level. Rugs have none, since they are laid over each other on purpose. */
 export function neighboursOf(floor: Floor, piece: FurnitureItem, box: Box): FurnitureItem[] {
   const level = levelOf(piece);
-  return level === 'under' ? [] : piecesNear(floor.furniture, box).filter((other) => other.id !== piece.id && levelOf(other) === level);
+  return level === 'under'
+    ? []
+    : piecesNear(floor.furniture, box).filter((other) => other.id !== piece.id && levelOf(other) === level);
 }
 
 const swingsOn = memoByPair(swingsOf);
@@ -47,4 +50,5 @@ export const allSwings = memoByPair((openings: readonly Opening[], walls: readon
 
 const solidsNear = spatialSearch(convexBox);
 
-export const swingsNear = ({ openings, walls }: Floor, box: Box): Convex[] => solidsNear(allSwings(openings, walls), box);
+export const swingsNear = ({ openings, walls }: Floor, box: Box): Convex[] =>
+  solidsNear(allSwings(openings, walls), box);

@@ -1,6 +1,4 @@
 /** Finds a sensible free spot for a new piece. */
-import type { Box } from '@/types/geometry';
-import type { Floor, FurnitureItem, Room } from '@/types/plan';
 
 import { boxCentre, boxHasPoint, boxHeight, boxOf, boxWidth, growBox } from '@/core/geometry/box';
 import { band, curveLength, pointAlong, tangentAlong } from '@/core/geometry/curve';
@@ -9,6 +7,9 @@ import { distance, leftOf, roundPoint } from '@/core/geometry/vector';
 import { jambsOf, openingsByWall } from '@/core/plan/openingShape';
 import { isPresent, outlineArea, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/roomShape';
 import { wallsNear } from '@/core/plan/wallBodies';
+import type { Box } from '@/types/geometry';
+import type { Floor, FurnitureItem, Room } from '@/types/plan';
+
 import { freeSpaceOf } from './clearance';
 import { collisionOf } from './collisions';
 import { anyOverlap } from './convex';

@@ -1,9 +1,9 @@
 /** The four sides of a piece, named as the plan shows it at rotation 0. */
+import { advance, rotate } from '@/core/geometry/vector';
 import type { Clearance } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
 import type { FurnitureItem, PieceShape } from '@/types/plan';
 
-import { advance, rotate } from '@/core/geometry/vector';
 import { entryOf } from './catalog';
 
 export type PieceSide = keyof Clearance;

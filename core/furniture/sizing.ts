@@ -1,10 +1,10 @@
 /** Changes the size and shape of a piece without losing its place. */
 import { PIECE_SIZE } from '@/config/limits.config';
+import { advance, clamp } from '@/core/geometry/vector';
+import { refuse, type Refusal } from '@/core/plan/refusal';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
-import { advance, clamp } from '@/core/geometry/vector';
-import { refuse, type Refusal } from '@/core/plan/refusal';
 import { isAgainstPiece, isAgainstWall, keptAgainstWalls } from './contacts';
 import { gapsOf } from './gaps';
 import { dimensionOf, isRound, middleOfSide, OPPOSITE, outwardOf, type Dimension, type PieceSide } from './sides';
@@ -18,7 +18,12 @@ export function shapeOf({ catalogKey, width, depth, height, mirrored, seats, leg
 }
 
 /** One size changed, and with it the sizes that must follow. */
-export function withSize(shape: PieceShape, dimension: Dimension | 'height', mm: number, keepProportions: boolean): PieceShape {
+export function withSize(
+  shape: PieceShape,
+  dimension: Dimension | 'height',
+  mm: number,
+  keepProportions: boolean,
+): PieceShape {
   const next = shapeOf(shape);
   if (keepProportions) {
     const scaled = (size: number): number => Math.round((size * mm) / shape[dimension]);
@@ -37,13 +42,24 @@ export function withLeg(shape: PieceShape, leg: 'back' | 'side', mm: number): Pi
   const { legs } = symbolOf(shape);
   const next = { ...shapeOf(shape), legs: legs && { ...legs, [leg]: mm } };
   if (symbolOf(next).legs?.[leg] === mm) return next;
-  return refuse(leg === 'back' ? 'The back leg must be shallower than the whole piece' : 'The side leg must leave room within the width');
+  return refuse(
+    leg === 'back'
+      ? 'The back leg must be shallower than the whole piece'
+      : 'The side leg must leave room within the width',
+  );
 }
 
 /** The side that stays put: one that leans on something, else the back or left, unless only the other leaves room to grow. */
-function anchorOf(floor: Floor, piece: FurnitureItem, dimension: Dimension, growth: number, isDragged: boolean): PieceSide | null {
+function anchorOf(
+  floor: Floor,
+  piece: FurnitureItem,
+  dimension: Dimension,
+  growth: number,
+  isDragged: boolean,
+): PieceSide | null {
   const sides: PieceSide[] = dimension === 'width' ? ['left', 'right'] : ['back', 'front'];
-  const leaning = sides.find((side) => isAgainstWall(floor, piece, side)) ?? sides.find((side) => isAgainstPiece(floor, piece, side));
+  const leaning =
+    sides.find((side) => isAgainstWall(floor, piece, side)) ?? sides.find((side) => isAgainstPiece(floor, piece, side));
   if (leaning) return leaning;
   if (isRound(piece) || isDragged) return null;
   return sides.find((side) => (gapsOf(floor, piece)[OPPOSITE[side]]?.mm ?? Infinity) >= growth) ?? sides[0];
@@ -59,7 +75,8 @@ export function reshaped(floor: Floor, piece: FurnitureItem, shape: PieceShape, 
   });
   const directions = anchors.map((side) => outwardOf(piece, side));
   const centre = anchors.reduce<Point>(
-    (at, side, i) => advance(at, directions[i], runBetween(middleOfSide(grown, side), middleOfSide(piece, side), directions[i])),
+    (at, side, i) =>
+      advance(at, directions[i], runBetween(middleOfSide(grown, side), middleOfSide(piece, side), directions[i])),
     piece,
   );
   return keptAgainstWalls(floor, piece, movedTo(grown, centre), dragged);

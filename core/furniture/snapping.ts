@@ -1,12 +1,13 @@
 /** Where a moved piece comes to rest: back to a wall, then against or in line with what stands beside it. */
-import type { Point } from '@/types/geometry';
-import type { Floor, FurnitureItem, PieceShape, Wall } from '@/types/plan';
 
 import { boxAround, boxCorners, boxOf, growBox } from '@/core/geometry/box';
 import { curveLength, locate, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, dot, headingOf, leftOf, magnitude, rotate, scale, wrapDegrees } from '@/core/geometry/vector';
 import { wallsNear } from '@/core/plan/wallBodies';
+import type { Point } from '@/types/geometry';
+import type { Floor, FurnitureItem, PieceShape, Wall } from '@/types/plan';
+
 import { flushWith } from './contacts';
 import { spanAlong, type Convex } from './convex';
 import { ownBox, pieceBox, pieceOutline, pieceSolids } from './footprint';
@@ -38,11 +39,14 @@ interface SnapRules {
 /** Sofas, beds and cabinets do; rugs, lamps, and tables with people all round don't. */
 export function backsOntoWalls(shape: PieceShape): boolean {
   const hasChairsBehind = ownBox(shape).minY < -shape.depth / 2 - 1;
-  return ['floor', 'wall'].includes(levelOf(shape)) && !isRound(shape) && !clearanceOf(shape, 'back') && !hasChairsBehind;
+  return (
+    ['floor', 'wall'].includes(levelOf(shape)) && !isRound(shape) && !clearanceOf(shape, 'back') && !hasChairsBehind
+  );
 }
 
 /** The rotation that points a piece's back along a direction. */
-export const backTowards = (direction: Point): number => wrapDegrees(Math.round((headingOf(direction) + 90) * 1000) / 1000);
+export const backTowards = (direction: Point): number =>
+  wrapDegrees(Math.round((headingOf(direction) + 90) * 1000) / 1000);
 
 const reachTowards = (shape: PieceShape, rotation: number, direction: Point): number =>
   spanAlong(boxCorners(ownBox(shape)), rotate(direction, -rotation))[1];
@@ -72,7 +76,13 @@ function berthAt(wall: Wall, piece: FurnitureItem, { reach, keepsTurnAt = [] }: 
 }
 
 /** The nearer stop, forward or back along an axis. Its run is along the axis. */
-function nearestStop(movers: readonly Convex[], obstacles: readonly Convex[], axis: Point, reach: number, hold = reach): Meeting | null {
+function nearestStop(
+  movers: readonly Convex[],
+  obstacles: readonly Convex[],
+  axis: Point,
+  reach: number,
+  hold = reach,
+): Meeting | null {
   const stops = [1, -1].flatMap((sign) => {
     const meeting = firstMeeting(movers, obstacles, scale(axis, sign), { least: -hold, most: reach });
     return meeting ? [{ ...meeting, run: meeting.run * sign }] : [];
@@ -81,18 +91,27 @@ function nearestStop(movers: readonly Convex[], obstacles: readonly Convex[], ax
 }
 
 /** The least move along an axis that puts an edge or the middle of the piece in line with a neighbour's. */
-function lineUp(floor: Floor, piece: FurnitureItem, axis: Point, reach: number): { run: number; guide: [Point, Point] } | null {
+function lineUp(
+  floor: Floor,
+  piece: FurnitureItem,
+  axis: Point,
+  reach: number,
+): { run: number; guide: [Point, Point] } | null {
   const marksOf = (each: FurnitureItem): Point[] => {
     const [low, high] = spanAlong(pieceOutline(each), axis).map((end) => advance(each, axis, end - dot(each, axis)));
     return [low, high, { x: each.x, y: each.y }];
   };
-  const isSquareTo = (other: FurnitureItem): boolean => isRound(other) || Math.abs(((other.rotation - piece.rotation + 405) % 90) - 45) < 0.01;
+  const isSquareTo = (other: FurnitureItem): boolean =>
+    isRound(other) || Math.abs(((other.rotation - piece.rotation + 405) % 90) - 45) < 0.01;
   const own = marksOf(piece);
   const choices = neighboursOf(floor, piece, growBox(pieceBox(piece), LINE_UP_MM))
     .filter(isSquareTo)
     .flatMap((other) => marksOf(other).map((mark, i) => ({ mark, from: own[i], run: runBetween(own[i], mark, axis) })))
     .filter(({ run }) => Math.abs(run) <= reach);
-  const best = lowest(choices, ({ run, mark, from }) => Math.abs(run) + Math.hypot(mark.x - from.x, mark.y - from.y) / 50);
+  const best = lowest(
+    choices,
+    ({ run, mark, from }) => Math.abs(run) + Math.hypot(mark.x - from.x, mark.y - from.y) / 50,
+  );
   return best && { run: best.run, guide: [best.mark, advance(best.from, axis, best.run)] };
 }
 
@@ -100,7 +119,9 @@ function lineUp(floor: Floor, piece: FurnitureItem, axis: Point, reach: number):
 export function restingPlace(floor: Floor, wanted: FurnitureItem, rules: SnapRules): Rest {
   const { reach, wallsOnly } = rules;
   const radius = Math.max(...boxCorners(ownBox(wanted)).map(magnitude));
-  const berths = wallsNear(floor.walls, boxAround(wanted, radius + reach)).flatMap((wall) => berthAt(wall, wanted, rules) ?? []);
+  const berths = wallsNear(floor.walls, boxAround(wanted, radius + reach)).flatMap(
+    (wall) => berthAt(wall, wanted, rules) ?? [],
+  );
   const berth = lowest(berths, ({ score }) => score);
 
   const rest: Rest = { piece: wanted, touches: [], guides: [] };
@@ -116,17 +137,18 @@ export function restingPlace(floor: Floor, wanted: FurnitureItem, rules: SnapRul
   const loose = axes.filter((axis) => {
     const solids = pieceSolids(rest.piece);
     const box = growBox(pieceBox(rest.piece), reach);
-    const walls = wallsNear(floor.walls, box).filter((wall) => wall !== berth?.wall).flatMap(wallParts);
+    const walls = wallsNear(floor.walls, box)
+      .filter((wall) => wall !== berth?.wall)
+      .flatMap(wallParts);
     const [low, high] = spanAlong(solids.flat(), axis);
     // In a corner the second wall holds the piece however hard it is pushed; a neighbour gives way.
-    const stop =
-      lowest(
-        [
-          nearestStop(solids, walls, axis, reach, berth ? Math.max(reach, (high - low) / 2) : reach),
-          nearestStop(solids, neighboursOf(floor, wanted, box).flatMap(pieceSolids), axis, reach, 2 * reach),
-        ].flatMap((each) => each ?? []),
-        ({ run }) => Math.abs(run),
-      );
+    const stop = lowest(
+      [
+        nearestStop(solids, walls, axis, reach, berth ? Math.max(reach, (high - low) / 2) : reach),
+        nearestStop(solids, neighboursOf(floor, wanted, box).flatMap(pieceSolids), axis, reach, 2 * reach),
+      ].flatMap((each) => each ?? []),
+      ({ run }) => Math.abs(run),
+    );
     if (!stop) return true;
     rest.piece = movedAlong(rest.piece, axis, stop.run, held);
     rest.touches.push(stop.to);
@@ -140,7 +162,8 @@ export function restingPlace(floor: Floor, wanted: FurnitureItem, rules: SnapRul
     rest.guides.push(lined.guide);
   }
   // Sliding along a curve has taken the piece off it.
-  if (berth?.wall.bulge && rest.touches.length + rest.guides.length > 1) rest.piece = flushWith(rest.piece, berth.wall, berth.direction);
+  if (berth?.wall.bulge && rest.touches.length + rest.guides.length > 1)
+    rest.piece = flushWith(rest.piece, berth.wall, berth.direction);
   return rest;
 }
 

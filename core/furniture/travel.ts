@@ -1,10 +1,11 @@
 /** How far convex shapes can travel in a straight line before they meet others, and moves that land on whole millimetres. */
-import type { Box, Point } from '@/types/geometry';
-import type { FurnitureItem } from '@/types/plan';
 
 import { boxOf, joinAll } from '@/core/geometry/box';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, distance, dot, leftOf, roundMm, scale, sub } from '@/core/geometry/vector';
+import type { Box, Point } from '@/types/geometry';
+import type { FurnitureItem } from '@/types/plan';
+
 import { FLUSH_MM, isUpright, type Convex } from './convex';
 
 /** Shapes that only graze each other sideways pass. */
@@ -33,14 +34,24 @@ export function runBetween(from: Point, to: Point, direction: Point): number {
 /** Moves a piece to the whole millimetre that is truest along `exact`, the directions in which it touches something. */
 export function movedTo(piece: FurnitureItem, centre: Point, exact: readonly Point[] = []): FurnitureItem {
   const [x, y] = [Math.floor(centre.x), Math.floor(centre.y)];
-  const corners = [{ x: x + 1, y: y + 1 }, { x, y: y + 1 }, { x: x + 1, y }, { x, y }];
+  const corners = [
+    { x: x + 1, y: y + 1 },
+    { x, y: y + 1 },
+    { x: x + 1, y },
+    { x, y },
+  ];
   const miss = (corner: Point): number =>
-    Math.max(0, ...exact.map((direction) => Math.abs(dot(sub(corner, centre), direction)))) + distance(corner, centre) / 1000;
+    Math.max(0, ...exact.map((direction) => Math.abs(dot(sub(corner, centre), direction)))) +
+    distance(corner, centre) / 1000;
   return { ...piece, ...(lowest(corners, miss) ?? centre) };
 }
 
-export const movedAlong = (piece: FurnitureItem, direction: Point, run: number, alsoExact: readonly Point[] = []): FurnitureItem =>
-  movedTo(piece, advance(piece, direction, run), [direction, ...alsoExact]);
+export const movedAlong = (
+  piece: FurnitureItem,
+  direction: Point,
+  run: number,
+  alsoExact: readonly Point[] = [],
+): FurnitureItem => movedTo(piece, advance(piece, direction, run), [direction, ...alsoExact]);
 
 /** A shape as the traveller sees it: x runs across the way, y along it. */
 interface Profile extends Box {
@@ -58,7 +69,8 @@ function edgeAt({ points }: Profile, x: number, sign: 1 | -1): number {
   for (let i = 0, j = points.length - 1; i < points.length; j = i++) {
     const a = points[j];
     const b = points[i];
-    if (a.x !== b.x && (a.x - x) * (b.x - x) <= 0) edge = Math.max(edge, sign * (a.y + ((x - a.x) * (b.y - a.y)) / (b.x - a.x)));
+    if (a.x !== b.x && (a.x - x) * (b.x - x) <= 0)
+      edge = Math.max(edge, sign * (a.y + ((x - a.x) * (b.y - a.y)) / (b.x - a.x)));
   }
   return sign * edge;
 }
@@ -92,7 +104,12 @@ interface TravelLimits {
 }
 
 /** The first obstacle that the movers meet on their way along a unit vector. */
-export function firstMeeting(movers: readonly Convex[], obstacles: readonly Convex[], direction: Point, limits: TravelLimits = {}): Meeting | null {
+export function firstMeeting(
+  movers: readonly Convex[],
+  obstacles: readonly Convex[],
+  direction: Point,
+  limits: TravelLimits = {},
+): Meeting | null {
   const { least = TOUCHING_MM, most = Infinity, lane = [-Infinity, Infinity] } = limits;
   const across = leftOf(direction);
   const profiles = movers.map((mover) => profileOf(mover, across, direction));
@@ -105,10 +122,17 @@ export function firstMeeting(movers: readonly Convex[], obstacles: readonly Conv
   let first: Pinch | null = null;
   for (const obstacle of inTheWay) {
     const limit: number = first?.run ?? most;
-    const pinches = profiles.flatMap((mover) => (obstacle.minY - mover.maxY <= limit && pinchBetween(mover, obstacle, lane)) || []);
+    const pinches = profiles.flatMap(
+      (mover) => (obstacle.minY - mover.maxY <= limit && pinchBetween(mover, obstacle, lane)) || [],
+    );
     // What is behind one arm of a U can still be ahead of the other.
     const cutoff = pinches.some(({ run }) => run < least) ? TOUCHING_MM : least;
-    first = lowest(pinches.filter(({ run }) => run >= cutoff), ({ run }) => run, limit) ?? first;
+    first =
+      lowest(
+        pinches.filter(({ run }) => run >= cutoff),
+        ({ run }) => run,
+        limit,
+      ) ?? first;
   }
   if (!first) return null;
   const from = advance(scale(across, first.x), direction, first.y);

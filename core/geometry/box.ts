@@ -33,7 +33,8 @@ export const growBox = (box: Box, by: number): Box => ({
   maxY: box.maxY + by,
 });
 
-export const boxAround = ({ x, y }: Point, reach: number): Box => growBox({ minX: x, minY: y, maxX: x, maxY: y }, reach);
+export const boxAround = ({ x, y }: Point, reach: number): Box =>
+  growBox({ minX: x, minY: y, maxX: x, maxY: y }, reach);
 
 export const boxesTouch = (a: Box, b: Box): boolean =>
   a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
@@ -59,5 +60,10 @@ export const boxCorners = ({ minX, minY, maxX, maxY }: Box): Point[] => [
 /** The part that two boxes share. */
 export const overlapOf = (a: Box, b: Box): Box =>
   boxesTouch(a, b)
-    ? { minX: Math.max(a.minX, b.minX), minY: Math.max(a.minY, b.minY), maxX: Math.min(a.maxX, b.maxX), maxY: Math.min(a.maxY, b.maxY) }
+    ? {
+        minX: Math.max(a.minX, b.minX),
+        minY: Math.max(a.minY, b.minY),
+        maxX: Math.min(a.maxX, b.maxX),
+        maxY: Math.min(a.maxY, b.maxY),
+      }
     : EMPTY_BOX;

@@ -2,7 +2,19 @@
 import type { Box, Curve, Point } from '@/types/geometry';
 
 import { boxOf } from './box';
-import { advance, clamp, directionOf, distance, dot, intersectLines, leftOf, midpoint, scale, sub, turnBetween } from './vector';
+import {
+  advance,
+  clamp,
+  directionOf,
+  distance,
+  dot,
+  intersectLines,
+  leftOf,
+  midpoint,
+  scale,
+  sub,
+  turnBetween,
+} from './vector';
 
 /** How far a chord of a flattened arc may stray from it. */
 const FLATTEN_MM = 0.2;

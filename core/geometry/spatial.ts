@@ -17,7 +17,11 @@ interface Lookup {
 
 /** Makes a search whose results keep the list's order. `boxOfItem` should be cached. */
 export function spatialSearch<Item>(boxOfItem: (item: Item) => Box): (items: readonly Item[], box: Box) => Item[] {
-  const lookupOf = memoByIdentity((items: readonly Item[]): Lookup => ({ boxes: items.map(boxOfItem), scans: 0, tree: null }));
+  const lookupOf = memoByIdentity((items: readonly Item[]): Lookup => ({
+    boxes: items.map(boxOfItem),
+    scans: 0,
+    tree: null,
+  }));
   return (items, box) => {
     const lookup = lookupOf(items);
     const { boxes } = lookup;
@@ -37,7 +41,11 @@ export function spatialSearch<Item>(boxOfItem: (item: Item) => Box): (items: rea
 }
 
 /** The item with the lowest score, if any scores `limit` or less. */
-export function lowest<Item>(items: Iterable<Item>, score: (item: Item) => number, limit = Number.MAX_VALUE): Item | null {
+export function lowest<Item>(
+  items: Iterable<Item>,
+  score: (item: Item) => number,
+  limit = Number.MAX_VALUE,
+): Item | null {
   let best: Item | null = null;
   let bestScore = Infinity;
   for (const item of items) {

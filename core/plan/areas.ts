@@ -1,13 +1,16 @@
 /** Areas in mm², unrounded. No floor is counted twice: a zone's area comes out of whatever lies under it. */
+
+import { growBox, joinAll } from '@/core/geometry/box';
+import { inflate, intersect, overlapArea, regionArea, unite, withoutHoles } from '@/core/geometry/clip';
+import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
 import type { Floor, Room } from '@/types/plan';
 
-import { growBox, joinAll } from '../geometry/box';
-import { inflate, intersect, overlapArea, regionArea, unite, withoutHoles } from '../geometry/clip';
-import { memoByIdentity, memoByPair } from '../geometry/memo';
 import { isInvalid, isPresent, outlineArea, regionOf, roomBox, roomsNear } from './roomShape';
 import { solidNear, wallBox } from './wallBodies';
 
-const validZones = memoByIdentity((rooms: readonly Room[]) => rooms.filter((room) => room.kind === 'zone' && !isInvalid(room)));
+const validZones = memoByIdentity((rooms: readonly Room[]) =>
+  rooms.filter((room) => room.kind === 'zone' && !isInvalid(room)),
+);
 
 const areaLessOverlaps = memoByPair((floor: Floor, room: Room): number => {
   const zones = roomsNear(validZones(floor.rooms), roomBox(room));
@@ -22,9 +25,15 @@ export function roomArea(floor: Floor, room: Room): number | null {
   return validZones(floor.rooms).length ? areaLessOverlaps(floor, room) : outlineArea(room);
 }
 
-const sumOf = (floor: Floor, rooms: Room[]): number => rooms.reduce((sum, room) => sum + (roomArea(floor, room) ?? 0), 0);
+const sumOf = (floor: Floor, rooms: Room[]): number =>
+  rooms.reduce((sum, room) => sum + (roomArea(floor, room) ?? 0), 0);
 
-export const netArea = memoByIdentity((floor: Floor): number => sumOf(floor, floor.rooms.filter(({ excluded }) => !excluded)));
+export const netArea = memoByIdentity((floor: Floor): number =>
+  sumOf(
+    floor,
+    floor.rooms.filter(({ excluded }) => !excluded),
+  ),
+);
 
 export interface GrossAreas {
   /** To the inside faces of the outer walls, partitions included. */
@@ -50,6 +59,10 @@ export const grossAreas = memoByIdentity((floor: Floor): GrossAreas => {
 
   const leftOut = floor.rooms.filter((room) => room.excluded && roomArea(floor, room) !== null);
   const zonesOut = leftOut.filter(({ kind }) => kind === 'zone').flatMap(regionOf);
-  const excluded = sumOf(floor, leftOut.filter(({ kind }) => kind === 'enclosed')) + overlapArea(floors, zonesOut);
+  const excluded =
+    sumOf(
+      floor,
+      leftOut.filter(({ kind }) => kind === 'enclosed'),
+    ) + overlapArea(floors, zonesOut);
   return { inside: regionArea(inside) - excluded, outside: regionArea(outside) - excluded };
 });

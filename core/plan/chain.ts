@@ -1,13 +1,27 @@
 /** Lays out a chain of walls so that each one's inside face has its clear length, whichever way the chain turns. */
 import { DEFAULT_HUE } from '@/config/plan.config';
+import { boxAround } from '@/core/geometry/box';
+import { distanceTo, locate, meetLine, tangentAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import {
+  add,
+  advance,
+  directionOf,
+  distance,
+  dot,
+  intersectLines,
+  leftOf,
+  rotate,
+  roundPoint,
+  scale,
+  sub,
+  toDegrees,
+  turnBetween,
+} from '@/core/geometry/vector';
 import type { ChainDraft, ChainLeg } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 import type { Wall } from '@/types/plan';
 
-import { boxAround } from '../geometry/box';
-import { distanceTo, locate, meetLine, tangentAlong } from '../geometry/curve';
-import { lowest } from '../geometry/spatial';
-import { add, advance, directionOf, distance, dot, intersectLines, leftOf, rotate, roundPoint, scale, sub, toDegrees, turnBetween } from '../geometry/vector';
 import { armAt, MITRE_REACH, wallsNear } from './wallBodies';
 
 const FULL_TURN = 2 * Math.PI;
@@ -27,7 +41,9 @@ const sweepOf = ({ bend }: ChainLeg): number => 4 * Math.atan(2 * bend);
 
 /** A leg's direction as it leaves one of its ends. */
 const leaving = (leg: ChainLeg, end: 'start' | 'end'): Point =>
-  end === 'start' ? rotate(leg.direction, -toDegrees(sweepOf(leg)) / 2) : scale(rotate(leg.direction, toDegrees(sweepOf(leg)) / 2), -1);
+  end === 'start'
+    ? rotate(leg.direction, -toDegrees(sweepOf(leg)) / 2)
+    : scale(rotate(leg.direction, toDegrees(sweepOf(leg)) / 2), -1);
 
 function spokesAt(walls: readonly Wall[], point: Point): Spoke[] {
   return wallsNear(walls, boxAround(point, 1))
@@ -35,13 +51,17 @@ function spokesAt(walls: readonly Wall[], point: Point): Spoke[] {
     .flatMap((wall) => {
       const tangent = tangentAlong(wall, locate(wall, point).along);
       const end = (['start', 'end'] as const).find((which) => distance(wall[which], point) <= 1);
-      return (end ? [armAt(wall, end).direction] : [tangent, scale(tangent, -1)]).map((direction) => ({ direction, half: wall.thickness / 2 }));
+      return (end ? [armAt(wall, end).direction] : [tangent, scale(tangent, -1)]).map((direction) => ({
+        direction,
+        half: wall.thickness / 2,
+      }));
     });
 }
 
 /** How far from a corner the face on one hand of `own` begins. Negative where it reaches past the corner. */
 function setback(own: Spoke, hand: number, others: Spoke[]): number {
-  const angleTo = ({ direction }: Spoke): number => (hand * turnBetween(own.direction, direction) + FULL_TURN) % FULL_TURN;
+  const angleTo = ({ direction }: Spoke): number =>
+    (hand * turnBetween(own.direction, direction) + FULL_TURN) % FULL_TURN;
   const next = lowest(others, angleTo);
   if (!next || Math.abs(Math.sin(angleTo(next))) < 1e-3) return 0;
   const along = (next.half + own.half * Math.cos(angleTo(next))) / Math.sin(angleTo(next));
@@ -50,7 +70,10 @@ function setback(own: Spoke, hand: number, others: Spoke[]): number {
 }
 
 function insideHand({ legs, base, start, thickness }: ChainDraft): Hand {
-  const turns = legs.flatMap((leg, i) => [i ? turnBetween(scale(leaving(legs[i - 1], 'end'), -1), leaving(leg, 'start')) : 0, sweepOf(leg)]);
+  const turns = legs.flatMap((leg, i) => [
+    i ? turnBetween(scale(leaving(legs[i - 1], 'end'), -1), leaving(leg, 'start')) : 0,
+    sweepOf(leg),
+  ]);
   const total = turns.reduce((sum, turn) => sum + turn, 0);
   const turn = Math.abs(total) > 0.01 ? total : turns.find((each) => Math.abs(each) > 0.01);
   if (turn) return turn > 0 ? 1 : -1;
@@ -69,18 +92,27 @@ function lossesOf(chain: ChainDraft, legs: ChainLeg[], hand: Hand): [number, num
   const loss = (own: Spoke, side: number, others: Spoke[], chord: Point): number =>
     dot(add(scale(own.direction, setback(own, side, others)), scale(leftOf(own.direction), -side * half)), chord);
   return legs.map((leg, i) => {
-    const before = i ? [spoke(legs[i - 1], 'end')] : [...spokesAt(base, start), ...(closed ? [spoke(legs[last], 'end')] : [])];
+    const before = i
+      ? [spoke(legs[i - 1], 'end')]
+      : [...spokesAt(base, start), ...(closed ? [spoke(legs[last], 'end')] : [])];
     const held = isPinned(leg) || (closed && i === last) ? spokesAt(base, leg.end) : [];
     const after = i < last || closed ? [spoke(legs[(i + 1) % legs.length], 'start'), ...held] : held;
-    return [loss(spoke(leg, 'start'), hand, before, leg.direction), loss(spoke(leg, 'end'), -hand, after, scale(leg.direction, -1))];
+    return [
+      loss(spoke(leg, 'start'), hand, before, leg.direction),
+      loss(spoke(leg, 'end'), -hand, after, scale(leg.direction, -1)),
+    ];
   });
 }
 
 /** Where a leg without a length of its own ends: on the wall that it was drawn to, or level with where it was drawn. */
 function drawnEnd(leg: ChainLeg, from: Point, base: readonly Wall[]): Point {
   if (leg.hold === 'corner') return leg.end;
-  const walls = leg.hold === 'wall' ? wallsNear(base, boxAround(leg.end, 1)).filter((wall) => distanceTo(wall, leg.end) <= 1) : [];
-  const landing = lowest(walls.flatMap((wall) => meetLine(wall, from, leg.direction)), (point) => distance(point, leg.end));
+  const walls =
+    leg.hold === 'wall' ? wallsNear(base, boxAround(leg.end, 1)).filter((wall) => distanceTo(wall, leg.end) <= 1) : [];
+  const landing = lowest(
+    walls.flatMap((wall) => meetLine(wall, from, leg.direction)),
+    (point) => distance(point, leg.end),
+  );
   return landing ?? advance(from, leg.direction, dot(sub(leg.end, from), leg.direction));
 }
 
@@ -91,13 +123,16 @@ function cornersOf(chain: ChainDraft, losses: [number, number][]): Point[] {
   const corners = [givesWay ? advance(chain.start, legs[0].direction, -losses[0][0]) : chain.start];
   legs.forEach((leg, i) => {
     const closes = closed && i === legs.length - 1;
-    const byLength = leg.clear === null ? null : advance(corners[i], leg.direction, leg.clear + losses[i][0] + losses[i][1]);
+    const byLength =
+      leg.clear === null ? null : advance(corners[i], leg.direction, leg.clear + losses[i][0] + losses[i][1]);
     const end = closes ? corners[0] : (byLength ?? drawnEnd(leg, corners[i], base));
     corners.push(end);
     // A wall tied to a corner keeps its direction if the wall before it has a length to spare.
     const before = legs[i - 1];
     if ((closes || (leg.hold === 'corner' && !leg.typed)) && before && !before.typed && !isPinned(before)) {
-      const met = Math.abs(dot(before.direction, leg.direction)) < 0.97 && intersectLines(corners[i - 1], before.direction, end, leg.direction);
+      const met =
+        Math.abs(dot(before.direction, leg.direction)) < 0.97 &&
+        intersectLines(corners[i - 1], before.direction, end, leg.direction);
       if (met && dot(sub(met, corners[i - 1]), before.direction) > 0) corners[i] = met;
     }
   });
@@ -119,7 +154,11 @@ export function layOutChain(chain: ChainDraft): ChainLayout {
   let corners = cornersOf(chain, losses);
   for (let pass = 1; pass < PASSES; pass++) {
     const placed = corners;
-    losses = lossesOf(chain, chain.legs.map((leg, i) => ({ ...leg, direction: directionOf(placed[i], placed[i + 1]) })), hand);
+    losses = lossesOf(
+      chain,
+      chain.legs.map((leg, i) => ({ ...leg, direction: directionOf(placed[i], placed[i + 1]) })),
+      hand,
+    );
     corners = cornersOf(chain, losses);
   }
   const clears = losses.map(([atStart, atEnd], i) => distance(corners[i], corners[i + 1]) - atStart - atEnd);
@@ -134,7 +173,8 @@ function roundedCorners({ legs, closed }: ChainDraft, exact: Point[]): Point[] {
     if (clear === null || !isSlanted || (closed && i === legs.length - 1)) return;
     const length = distance(exact[i], exact[i + 1]);
     const nearby = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => add(corners[i + 1], { x, y })));
-    const miss = (point: Point): number => Math.abs(distance(corners[i], point) - length) + distance(point, exact[i + 1]) / 5;
+    const miss = (point: Point): number =>
+      Math.abs(distance(corners[i], point) - length) + distance(point, exact[i + 1]) / 5;
     corners[i + 1] = lowest(nearby, miss) ?? corners[i + 1];
   });
   return corners;

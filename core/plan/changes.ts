@@ -20,11 +20,17 @@ export function sameValue(a: unknown, b: unknown): boolean {
   if (a === b) return true;
   if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
   const entries = Object.entries(a);
-  return entries.length === Object.keys(b).length && entries.every(([key, value]) => sameValue(value, Reflect.get(b, key)));
+  return (
+    entries.length === Object.keys(b).length && entries.every(([key, value]) => sameValue(value, Reflect.get(b, key)))
+  );
 }
 
 /** The list with `change` applied to the objects that have one of the ids. */
-export function updateById<Item extends { id: string }>(items: Item[], ids: readonly string[], change: (item: Item) => Item): Item[] {
+export function updateById<Item extends { id: string }>(
+  items: Item[],
+  ids: readonly string[],
+  change: (item: Item) => Item,
+): Item[] {
   const wanted = new Set(ids);
   return items.map((item) => (wanted.has(item.id) ? change(item) : item));
 }

@@ -1,9 +1,9 @@
 /** Decides which stored room each freshly traced space is, so that names and settings follow the floor. */
 import { ROOM_HUES } from '@/config/plan.config';
+import { overlapArea } from '@/core/geometry/clip';
+import { spatialSearch } from '@/core/geometry/spatial';
 import type { Room } from '@/types/plan';
 
-import { overlapArea } from '../geometry/clip';
-import { spatialSearch } from '../geometry/spatial';
 import { sameValue } from './changes';
 import { newId } from './ids';
 import { outlineArea, regionOf, roomBox, type Outlined } from './roomShape';
@@ -17,7 +17,8 @@ const NUMBERED_NAME = /^(?:Room|Zone) (\d+)$/;
 
 const spacesNear = spatialSearch<Outlined>(roomBox);
 
-const sameOutline = (a: Outlined, b: Outlined): boolean => sameValue(a.polygon, b.polygon) && sameValue(a.holes, b.holes);
+const sameOutline = (a: Outlined, b: Outlined): boolean =>
+  sameValue(a.polygon, b.polygon) && sameValue(a.holes, b.holes);
 
 interface Overlap {
   space: Outlined;
@@ -42,10 +43,14 @@ const isSamePlace = (room: Room, { space, area }: Overlap): boolean =>
   area > SAME_PLACE_SHARE * Math.max(outlineArea(room), outlineArea(space));
 
 /** Makes rooms with the next free numbers. */
-export function roomMaker(floorId: string, rooms: readonly Room[]): (outline: Outlined, kind: 'enclosed' | 'zone') => Room {
+export function roomMaker(
+  floorId: string,
+  rooms: readonly Room[],
+): (outline: Outlined, kind: 'enclosed' | 'zone') => Room {
   let number: number | undefined;
   return ({ polygon, holes }, kind) => {
-    number = 1 + (number ?? rooms.reduce((most, { name }) => Math.max(most, Number(NUMBERED_NAME.exec(name)?.[1] ?? 0)), 0));
+    number =
+      1 + (number ?? rooms.reduce((most, { name }) => Math.max(most, Number(NUMBERED_NAME.exec(name)?.[1] ?? 0)), 0));
     const name = `${kind === 'zone' ? 'Zone' : 'Room'} ${number}`;
     const hue = ROOM_HUES[(number - 1) % ROOM_HUES.length];
     return { id: newId(), floorId, name, polygon, holes, hue, labelVisible: true, kind, excluded: false };
@@ -61,11 +66,18 @@ function isCustomised({ name, hue, excluded, labelVisible }: Room): boolean {
 export function matchRooms(floorId: string, all: Room[], stale: Room[], spaces: Outlined[]): Room[] {
   const claims = stale.map((room) => ({ room, overlaps: overlapsOf(room, spaces), area: outlineArea(room) }));
   const waiting = claims.filter(({ room }) => room.kind !== 'enclosed');
-  const awaited = new Set(waiting.flatMap(({ room, overlaps }) => overlaps.filter((o) => isSamePlace(room, o)).map((o) => o.space)));
+  const awaited = new Set(
+    waiting.flatMap(({ room, overlaps }) => overlaps.filter((o) => isSamePlace(room, o)).map((o) => o.space)),
+  );
   // A room with one choice goes first, so that a far-dragged partition can't swap two names. In a merge the larger wins.
   const current = claims
     .filter(({ room }) => room.kind === 'enclosed')
-    .sort((a, b) => Math.min(a.overlaps.length, 2) - Math.min(b.overlaps.length, 2) || b.area - a.area || +isCustomised(b.room) - +isCustomised(a.room));
+    .sort(
+      (a, b) =>
+        Math.min(a.overlaps.length, 2) - Math.min(b.overlaps.length, 2) ||
+        b.area - a.area ||
+        +isCustomised(b.room) - +isCustomised(a.room),
+    );
 
   const taken = new Set<Outlined>();
   const outcome = new Map<Room, Room | null>();
@@ -78,7 +90,10 @@ export function matchRooms(floorId: string, all: Room[], stale: Room[], spaces: 
       outcome.set(room, isUnchanged ? room : { ...room, polygon: space.polygon, holes: space.holes, kind: 'enclosed' });
     } else {
       const kind = overlaps.length || room.kind === 'merged' ? 'merged' : 'open';
-      outcome.set(room, kind === 'merged' && !isCustomised(room) ? null : kind === room.kind ? room : { ...room, kind });
+      outcome.set(
+        room,
+        kind === 'merged' && !isCustomised(room) ? null : kind === room.kind ? room : { ...room, kind },
+      );
     }
   }
 
@@ -88,6 +103,7 @@ export function matchRooms(floorId: string, all: Room[], stale: Room[], spaces: 
     if (matched !== null) rooms.push(matched ?? room);
   }
   const makeRoom = roomMaker(floorId, rooms);
-  for (const space of spaces) if (!taken.has(space) && outlineArea(space) >= MIN_ROOM_MM2) rooms.push(makeRoom(space, 'enclosed'));
+  for (const space of spaces)
+    if (!taken.has(space) && outlineArea(space) >= MIN_ROOM_MM2) rooms.push(makeRoom(space, 'enclosed'));
   return rooms.length === all.length && rooms.every((room, i) => room === all[i]) ? all : rooms;
 }

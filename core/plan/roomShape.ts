@@ -1,13 +1,13 @@
 /** What follows from a room's stored outline alone. */
+
+import type { Region } from '@/core/geometry/clip';
+import { curveLength } from '@/core/geometry/curve';
+import { memoByIdentity } from '@/core/geometry/memo';
+import { crossesItself, edgesOf, encloses, flattenRing, ringArea, ringBox } from '@/core/geometry/polygon';
+import { spatialSearch } from '@/core/geometry/spatial';
+import { directionOf, distance, dot, sub } from '@/core/geometry/vector';
 import type { Box, Curve, Point } from '@/types/geometry';
 import type { Room } from '@/types/plan';
-
-import type { Region } from '../geometry/clip';
-import { curveLength } from '../geometry/curve';
-import { memoByIdentity } from '../geometry/memo';
-import { crossesItself, edgesOf, encloses, flattenRing, ringArea, ringBox } from '../geometry/polygon';
-import { spatialSearch } from '../geometry/spatial';
-import { directionOf, distance, dot, sub } from '../geometry/vector';
 
 export type Outlined = Pick<Room, 'polygon' | 'holes'>;
 
@@ -23,13 +23,16 @@ export const outlineArea = ({ polygon, holes }: Outlined): number =>
 /** The room lies to the right of each. */
 export const sidesOf = memoByIdentity(({ polygon, holes }: Outlined): Curve[] => [polygon, ...holes].flatMap(edgesOf));
 
-export const perimeterOf = ({ polygon }: Outlined): number => edgesOf(polygon).reduce((sum, side) => sum + curveLength(side), 0);
+export const perimeterOf = ({ polygon }: Outlined): number =>
+  edgesOf(polygon).reduce((sum, side) => sum + curveLength(side), 0);
 
 export const roomHolds = ({ polygon, holes }: Outlined, point: Point): boolean =>
   encloses(flattenRing(polygon), point) && !holes.some((hole) => encloses(flattenRing(hole), point));
 
 /** Only a zone can cross itself: an enclosed room's outline is traced. */
-export const isInvalid = memoByIdentity((room: Room): boolean => room.kind === 'zone' && crossesItself(flattenRing(room.polygon)));
+export const isInvalid = memoByIdentity(
+  (room: Room): boolean => room.kind === 'zone' && crossesItself(flattenRing(room.polygon)),
+);
 
 /** Whether the room is on the plan now, not just remembered. */
 export const isPresent = ({ kind }: Room): boolean => kind === 'enclosed' || kind === 'zone';

@@ -1,15 +1,15 @@
 /** Builds a room from its clear floor: walls go outside it, and a side laid on an existing wall shares that wall. */
 import { WALL_LENGTH } from '@/config/limits.config';
 import { DEFAULT_HUE } from '@/config/plan.config';
+import { growBox } from '@/core/geometry/box';
+import { overlapArea } from '@/core/geometry/clip';
+import { curveBox, curveLength, line, locate, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { clockwise, crossesItself, dropStraightCorners, edgesOf, toVertices } from '@/core/geometry/polygon';
+import { lowest } from '@/core/geometry/spatial';
+import { intersectLines } from '@/core/geometry/vector';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { growBox } from '../geometry/box';
-import { overlapArea } from '../geometry/clip';
-import { curveBox, curveLength, line, locate, partOf, pointAlong, tangentAlong } from '../geometry/curve';
-import { clockwise, crossesItself, dropStraightCorners, edgesOf, toVertices } from '../geometry/polygon';
-import { lowest } from '../geometry/spatial';
-import { intersectLines } from '../geometry/vector';
 import { newId } from './ids';
 import { roomMaker } from './roomIdentity';
 import { outlineArea, regionOf, roomBox, roomsNear } from './roomShape';
@@ -30,13 +30,20 @@ function runBeside(side: Curve, wall: Wall): { wall: Wall; from: number; to: num
 }
 
 const runsBeside = (walls: readonly Wall[], side: Curve, reach: number) =>
-  wallsNear(walls, growBox(curveBox(side), reach)).map((wall) => runBeside(side, wall)).filter((run) => run !== null);
+  wallsNear(walls, growBox(curveBox(side), reach))
+    .map((wall) => runBeside(side, wall))
+    .filter((run) => run !== null);
 
 /** The centre line and thickness of the wall for one side. */
 function wallLineFor(walls: readonly Wall[], side: Curve, thickness: number): { centre: Curve; thickness: number } {
-  const touching = runsBeside(walls, side, PARALLEL_MM).filter(({ wall, left }) => Math.abs(left) <= wall.thickness / 2 + PARALLEL_MM);
+  const touching = runsBeside(walls, side, PARALLEL_MM).filter(
+    ({ wall, left }) => Math.abs(left) <= wall.thickness / 2 + PARALLEL_MM,
+  );
   const shared = lowest(touching, ({ from, to }) => from - to);
-  return { centre: partOf(side, 0, curveLength(side), shared?.left ?? thickness / 2), thickness: shared?.wall.thickness ?? thickness };
+  return {
+    centre: partOf(side, 0, curveLength(side), shared?.left ?? thickness / 2),
+    thickness: shared?.wall.thickness ?? thickness,
+  };
 }
 
 /** The parts of a centre line that no existing wall covers. */
@@ -79,7 +86,12 @@ function roomWaitingAt(floor: Floor, drawn: Room): Room | undefined {
 }
 
 /** Without a thickness, or where the outline crosses itself, the room is a zone and no walls are built. */
-export function addRoom(floor: Floor, corners: readonly Point[], thickness: number | null, id: string): { floor: Floor; room: Room } {
+export function addRoom(
+  floor: Floor,
+  corners: readonly Point[],
+  thickness: number | null,
+  id: string,
+): { floor: Floor; room: Room } {
   const polygon = clockwise(toVertices(dropStraightCorners(corners, 1)));
   const isZone = thickness === null || crossesItself(polygon);
   const drawn = { ...roomMaker(floor.id, floor.rooms)({ polygon, holes: [] }, isZone ? 'zone' : 'enclosed'), id };

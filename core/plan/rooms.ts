@@ -1,11 +1,20 @@
 /** Keeps a floor's enclosed rooms in step with its walls. */
 import { WALL_THICKNESS } from '@/config/limits.config';
+import {
+  boxAround,
+  boxesTouch,
+  boxHeight,
+  boxHolds,
+  boxWidth,
+  growBox,
+  isEmptyBox,
+  joinAll,
+} from '@/core/geometry/box';
+import { edgesOf } from '@/core/geometry/polygon';
+import { midpoint } from '@/core/geometry/vector';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { boxAround, boxesTouch, boxHeight, boxHolds, boxWidth, growBox, isEmptyBox, joinAll } from '../geometry/box';
-import { edgesOf } from '../geometry/polygon';
-import { midpoint } from '../geometry/vector';
 import { matchRooms, roomMaker } from './roomIdentity';
 import { roomBox, roomHolds, roomsNear } from './roomShape';
 import { traceSpaces, type Space } from './spaces';
@@ -35,7 +44,10 @@ function enclosedSpaces(walls: readonly Wall[], dirty: Box, known: Box): Space[]
   for (;;) {
     const spaces = traceSpaces(walls, window).filter((space) => boxesTouch(roomBox(space), dirty));
     const isSettled = spaces.every((space) => !space.cut || isOutdoors(space, window, walls));
-    if (isSettled || walls.every((wall) => boxHolds(window, growBox(wallBox(wall), MITRE_REACH * WALL_THICKNESS.max)))) {
+    if (
+      isSettled ||
+      walls.every((wall) => boxHolds(window, growBox(wallBox(wall), MITRE_REACH * WALL_THICKNESS.max)))
+    ) {
       return spaces.filter(({ cut }) => !cut);
     }
     window = growBox(window, Math.ceil(Math.max(boxWidth(window), boxHeight(window)) / 2));
@@ -60,7 +72,9 @@ export function refreshRooms(floor: Floor, dirty: Box): Floor {
 /** The part of the floor in which these walls, or their mitres with any wall of `all`, can change a room. */
 export function reachOf(changed: readonly Wall[], all: readonly Wall[]): Box {
   const box = joinAll(changed.map(wallBox));
-  const thickest = changed.concat(wallsNear(all, growBox(box, 1))).reduce((most, wall) => Math.max(most, wall.thickness), 0);
+  const thickest = changed
+    .concat(wallsNear(all, growBox(box, 1)))
+    .reduce((most, wall) => Math.max(most, wall.thickness), 0);
   return growBox(box, MITRE_REACH * thickest + 5);
 }
 

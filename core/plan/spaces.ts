@@ -1,13 +1,14 @@
 /** Traces the free floor between wall bodies, and gives its edges back as exact lines and arcs. */
+
+import { boxCorners, boxHolds, boxOf, growBox } from '@/core/geometry/box';
+import { subtract } from '@/core/geometry/clip';
+import { arcOf, bulgeTowards, curveLength, locate, pointAlong } from '@/core/geometry/curve';
+import { dropStraightCorners, encloses, fromTopLeft, growRing, shoelace } from '@/core/geometry/polygon';
+import { lowest, spatialSearch } from '@/core/geometry/spatial';
+import { midpoint, roundMm, roundPoint, samePoint } from '@/core/geometry/vector';
 import type { Box, Point, Vertex } from '@/types/geometry';
 import type { Wall } from '@/types/plan';
 
-import { boxCorners, boxHolds, boxOf, growBox } from '../geometry/box';
-import { subtract } from '../geometry/clip';
-import { arcOf, bulgeTowards, curveLength, locate, pointAlong } from '../geometry/curve';
-import { dropStraightCorners, encloses, fromTopLeft, growRing, shoelace } from '../geometry/polygon';
-import { lowest, spatialSearch } from '../geometry/spatial';
-import { midpoint, roundMm, roundPoint, samePoint } from '../geometry/vector';
 import { solidNear, wallsNear } from './wallBodies';
 
 /** Bodies grow by this much for the trace, so that gaps of up to 2 mm close. The outline then grows back. */
@@ -62,7 +63,9 @@ function restoreArcs(points: Point[], faces: CurvedFace[]): Vertex[] {
   if (starts.length < 2) return restoreArcs(points, []);
   return starts.flatMap((index, i) => {
     const face = under[index];
-    return face ? arcVertices(face, points[index], points[starts[(i + 1) % starts.length]]) : [{ ...points[index], bulge: 0 }];
+    return face
+      ? arcVertices(face, points[index], points[starts[(i + 1) % starts.length]])
+      : [{ ...points[index], bulge: 0 }];
   });
 }
 
@@ -71,10 +74,15 @@ function exactRing(traced: Point[], curved: readonly Wall[]): Vertex[] {
   if (corners.length < 3) return [];
   const points = growRing(corners, WELD_MM, SHARPEST_TIP);
   const faces = curved.length
-    ? wallsNear(curved, growBox(boxOf(points), 2)).flatMap((wall) => [-1, 1].map((side) => ({ wall, left: (side * wall.thickness) / 2 })))
+    ? wallsNear(curved, growBox(boxOf(points), 2)).flatMap((wall) =>
+        [-1, 1].map((side) => ({ wall, left: (side * wall.thickness) / 2 })),
+      )
     : [];
-  const ring = dropStraightCorners(restoreArcs(points, faces), STRAIGHT_MM, (before, corner) => !before.bulge && !corner.bulge)
-    .map(({ x, y, bulge }) => ({ x: roundMm(x), y: roundMm(y), bulge }));
+  const ring = dropStraightCorners(
+    restoreArcs(points, faces),
+    STRAIGHT_MM,
+    (before, corner) => !before.bulge && !corner.bulge,
+  ).map(({ x, y, bulge }) => ({ x: roundMm(x), y: roundMm(y), bulge }));
   return fromTopLeft(ring.filter((vertex, i) => !samePoint(vertex, ring[(i + 1) % ring.length])));
 }
 
@@ -91,9 +99,12 @@ const byTopLeft = ([a]: Vertex[], [b]: Vertex[]): number => a.y - b.y || a.x - b
 
 /** Every connected piece of free floor within a window, in reading order. */
 export function traceSpaces(walls: readonly Wall[], window: Box): Space[] {
-  const rings = subtract([boxCorners(window)], solidNear(walls, window, WELD_MM)).map(
-    (points): Outline => ({ points, box: boxOf(points), area: shoelace(points), islands: [] }),
-  );
+  const rings = subtract([boxCorners(window)], solidNear(walls, window, WELD_MM)).map((points): Outline => ({
+    points,
+    box: boxOf(points),
+    area: shoelace(points),
+    islands: [],
+  }));
   const outlines = rings.filter(({ area }) => area > 0);
   for (const island of rings.filter(({ area }) => area < 0)) {
     const around = outlinesNear(outlines, island.box).filter(
@@ -106,7 +117,10 @@ export function traceSpaces(walls: readonly Wall[], window: Box): Space[] {
   return outlines
     .map(({ points, box, islands }) => ({
       polygon: exactRing(points, curved),
-      holes: islands.map((island) => exactRing(island, curved)).filter((ring) => ring.length > 1).sort(byTopLeft),
+      holes: islands
+        .map((island) => exactRing(island, curved))
+        .filter((ring) => ring.length > 1)
+        .sort(byTopLeft),
       cut: !boxHolds(inner, box),
     }))
     .filter(({ polygon }) => polygon.length > 1)

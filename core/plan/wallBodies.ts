@@ -1,14 +1,13 @@
 /** The solid that walls take up: a band along each centre line, and a mitre outside each shared corner. */
 import { WALL_THICKNESS } from '@/config/limits.config';
+import { boxAround, boxHasPoint, boxOf, growBox } from '@/core/geometry/box';
+import { band, curveLength, tangentAlong } from '@/core/geometry/curve';
+import { memoByIdentity } from '@/core/geometry/memo';
+import { dropStraightCorners, growRing } from '@/core/geometry/polygon';
+import { spatialSearch } from '@/core/geometry/spatial';
+import { advance, cross, distance, dot, intersectLines, leftOf, samePoint, scale, sub } from '@/core/geometry/vector';
 import type { Box, Point } from '@/types/geometry';
 import type { Wall } from '@/types/plan';
-
-import { boxAround, boxHasPoint, boxOf, growBox } from '../geometry/box';
-import { band, curveLength, tangentAlong } from '../geometry/curve';
-import { memoByIdentity } from '../geometry/memo';
-import { dropStraightCorners, growRing } from '../geometry/polygon';
-import { spatialSearch } from '../geometry/spatial';
-import { advance, cross, distance, dot, intersectLines, leftOf, samePoint, scale, sub } from '../geometry/vector';
 
 /** A mitre tip further from its corner than this many thicknesses of the thicker wall is bevelled. */
 export const MITRE_REACH = 2;

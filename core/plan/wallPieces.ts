@@ -1,8 +1,8 @@
 /** A wall's body with its openings cut out. */
+import { band, curveLength } from '@/core/geometry/curve';
 import type { Point } from '@/types/geometry';
 import type { Opening, Wall } from '@/types/plan';
 
-import { band, curveLength } from '../geometry/curve';
 import { jambsOf } from './openingShape';
 
 /** The solid stretches, as clockwise rings. `openings` are in order along the wall. */

@@ -1,7 +1,4 @@
 /** The one way in for new pieces: from the catalog, My furniture, Duplicate and Repeat. */
-import type { Selection } from '@/types/editor';
-import type { Box } from '@/types/geometry';
-import type { FurnitureItem } from '@/types/plan';
 
 import { newPiece, withPiecesAdded, type PieceTemplate } from '@/core/furniture/edits';
 import { placedInView } from '@/core/furniture/placing';
@@ -10,13 +7,24 @@ import { restingPlace } from '@/core/furniture/snapping';
 import { roundPoint } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
 import { isRefusal, type Refusal } from '@/core/plan/refusal';
+import type { Selection } from '@/types/editor';
+import type { Box } from '@/types/geometry';
+import type { FurnitureItem } from '@/types/plan';
+
 import { pullOf, restMarks } from './selectables/furnitureDrags';
 import type { Drag, Outcome, ToolContext } from './types';
 
-const selectionOf = (pieces: readonly FurnitureItem[]): Selection => ({ kind: 'furniture', ids: pieces.map(({ id }) => id) });
+const selectionOf = (pieces: readonly FurnitureItem[]): Selection => ({
+  kind: 'furniture',
+  ids: pieces.map(({ id }) => id),
+});
 
 /** Adds the pieces and selects them, along with `alongside`. */
-function piecesAdded({ floor }: ToolContext, pieces: FurnitureItem[] | Refusal, alongside: readonly FurnitureItem[] = []): Outcome {
+function piecesAdded(
+  { floor }: ToolContext,
+  pieces: FurnitureItem[] | Refusal,
+  alongside: readonly FurnitureItem[] = [],
+): Outcome {
   if (isRefusal(pieces)) return { floor: pieces };
   return { floor: withPiecesAdded(floor, pieces), tool: 'select', selection: selectionOf([...alongside, ...pieces]) };
 }

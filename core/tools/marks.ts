@@ -1,10 +1,11 @@
 /** Draws the tools' marks as a display list. */
+
+import { polygon, polyline, type DisplayList, type Paint } from '@/core/drawing/displayList';
+import type { PlanPalette } from '@/core/drawing/palette';
+import { textWidthPx } from '@/core/drawing/text';
+import { add, advance, rotate, scale } from '@/core/geometry/vector';
 import type { Point } from '@/types/geometry';
 
-import { polygon, polyline, type DisplayList, type Paint } from '../drawing/displayList';
-import type { PlanPalette } from '../drawing/palette';
-import { textWidthPx } from '../drawing/text';
-import { add, advance, rotate, scale } from '../geometry/vector';
 import type { Mark, MarkTone } from './types';
 
 const TAG_TEXT_PX = 12;
@@ -35,14 +36,53 @@ const TURN_ARC = Array.from({ length: 10 }, (_, i) => [5.5 * Math.cos(i * 0.55 -
 const HANDLES: Record<Extract<Mark, { kind: 'handle' }>['shape'], { radius: number; glyph?: number[][][] }> = {
   corner: { radius: 8 },
   edge: { radius: 6.5 },
-  bend: { radius: 10, glyph: [[[-5, 2.5], [-3.2, -1], [0, -2.5], [3.2, -1], [5, 2.5]]] },
-  turn: { radius: 12, glyph: [TURN_ARC, [[-2.5, -8.5], [0.8, -5.5], [-2.5, -2.5]]] },
-  arrow: { radius: 12, glyph: [[[-6, 0], [6, 0]], [[1.5, -4.5], [6, 0], [1.5, 4.5]]] },
+  bend: {
+    radius: 10,
+    glyph: [
+      [
+        [-5, 2.5],
+        [-3.2, -1],
+        [0, -2.5],
+        [3.2, -1],
+        [5, 2.5],
+      ],
+    ],
+  },
+  turn: {
+    radius: 12,
+    glyph: [
+      TURN_ARC,
+      [
+        [-2.5, -8.5],
+        [0.8, -5.5],
+        [-2.5, -2.5],
+      ],
+    ],
+  },
+  arrow: {
+    radius: 12,
+    glyph: [
+      [
+        [-6, 0],
+        [6, 0],
+      ],
+      [
+        [1.5, -4.5],
+        [6, 0],
+        [1.5, 4.5],
+      ],
+    ],
+  },
 };
 
 export function drawMarks(marks: readonly Mark[], palette: PlanPalette, mmPerPx: number): DisplayList {
   const list: DisplayList = { shapes: [], labels: [] };
-  const colours: Record<MarkTone, string> = { accent: palette.accent, danger: palette.danger, warning: palette.warning, muted: palette.faintText };
+  const colours: Record<MarkTone, string> = {
+    accent: palette.accent,
+    danger: palette.danger,
+    warning: palette.warning,
+    muted: palette.faintText,
+  };
   const paint = (d: string, how: Paint): number => list.shapes.push({ key: String(list.shapes.length), d, paint: how });
   const disc = (at: Point, radiusPx: number): string => capsule(at, scale({ x: radiusPx, y: radiusPx }, mmPerPx));
 
@@ -50,22 +90,35 @@ export function drawMarks(marks: readonly Mark[], palette: PlanPalette, mmPerPx:
   for (const mark of marks) {
     if (mark.kind === 'area') paint(mark.rings.map(polygon).join(''), { fill: colours[mark.tone], fillOpacity: 0.14 });
     if (mark.kind === 'line') {
-      const how = { stroke: colours[mark.tone], widthPx: mark.bold ? 3.5 : 1.5, dashPx: mark.dashed ? [5, 4] : undefined };
+      const how = {
+        stroke: colours[mark.tone],
+        widthPx: mark.bold ? 3.5 : 1.5,
+        dashPx: mark.dashed ? [5, 4] : undefined,
+      };
       paint((mark.closed ? polygon : polyline)(mark.points), how);
     }
   }
   for (const mark of marks) {
-    if (mark.kind === 'snap') paint(disc(mark.at, 13), { fill: palette.accent, fillOpacity: 0.2, stroke: palette.accent, widthPx: 1.5 });
+    if (mark.kind === 'snap')
+      paint(disc(mark.at, 13), { fill: palette.accent, fillOpacity: 0.2, stroke: palette.accent, widthPx: 1.5 });
     if (mark.kind === 'tag') {
       const { centre, half } = markFrame(mark, mmPerPx);
       paint(capsule(centre, half), { fill: colours[mark.tone] });
-      list.labels.push({ text: mark.text, at: centre, angle: 0, sizePx: TAG_TEXT_PX, bold: true, color: palette.onMark });
+      list.labels.push({
+        text: mark.text,
+        at: centre,
+        angle: 0,
+        sizePx: TAG_TEXT_PX,
+        bold: true,
+        color: palette.onMark,
+      });
     }
     if (mark.kind === 'handle') {
       const { radius, glyph = [] } = HANDLES[mark.shape];
       const place = ([x, y]: number[]): Point => add(mark.at, rotate(scale({ x, y }, mmPerPx), mark.heading ?? 0));
       paint(disc(mark.at, radius), { fill: palette.paper, stroke: palette.accent, widthPx: 2 });
-      if (glyph.length) paint(glyph.map((stroke) => polyline(stroke.map(place))).join(''), { stroke: palette.accent, widthPx: 1.75 });
+      if (glyph.length)
+        paint(glyph.map((stroke) => polyline(stroke.map(place))).join(''), { stroke: palette.accent, widthPx: 1.75 });
     }
   }
   return list;

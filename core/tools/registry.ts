@@ -1,8 +1,8 @@
 /** The tools by name, and what every tool shares: the selection's grips and the Lock. */
+import { LOCKED } from '@/core/plan/gate';
 import type { ToolName } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 
-import { LOCKED } from '../plan/gate';
 import { furnitureTool } from './furnitureTool';
 import { openingTool } from './openingTool';
 import { roomTool } from './roomTool';

@@ -1,17 +1,28 @@
 /** The Room tool: drag a rectangle, or tap corners. What is drawn is the clear floor. */
+
+import { boxCorners, boxOf, growBox } from '@/core/geometry/box';
+import { shoelace, crossesItself } from '@/core/geometry/polygon';
+import { lowest } from '@/core/geometry/spatial';
+import { advance, directionOf, distance, leftOf, midpoint, roundMm, roundPoint, scale } from '@/core/geometry/vector';
+import { newId } from '@/core/plan/ids';
+import { refuse } from '@/core/plan/refusal';
+import { rectangleSides, roomsNear } from '@/core/plan/roomShape';
+import { addRoom } from '@/core/plan/roomWalls';
+import { wallsNear } from '@/core/plan/wallBodies';
+import { lengthLabel } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
 
-import { boxCorners, boxOf, growBox } from '../geometry/box';
-import { shoelace, crossesItself } from '../geometry/polygon';
-import { lowest } from '../geometry/spatial';
-import { advance, directionOf, distance, leftOf, midpoint, roundMm, roundPoint, scale } from '../geometry/vector';
-import { newId } from '../plan/ids';
-import { refuse } from '../plan/refusal';
-import { rectangleSides, roomsNear } from '../plan/roomShape';
-import { addRoom } from '../plan/roomWalls';
-import { wallsNear } from '../plan/wallBodies';
-import { lengthLabel } from '../units/format';
-import { faceTargets, gridStep, roundLength, roundToStep, SNAP_PX, snapPoint, snapRay, TOUCH_PX, withCorners } from './snap';
+import {
+  faceTargets,
+  gridStep,
+  roundLength,
+  roundToStep,
+  SNAP_PX,
+  snapPoint,
+  snapRay,
+  TOUCH_PX,
+  withCorners,
+} from './snap';
 import type { Mark, Outcome, Tool, ToolContext } from './types';
 
 type Axis = 'x' | 'y';
@@ -23,26 +34,39 @@ const GUIDE_RANGE_PX = 300;
 const cornersOf = ({ draft }: ToolContext): Point[] => (draft?.kind === 'polygon' ? draft.corners : []);
 
 function finish(corners: Point[], id: string, { floor, options, settings }: ToolContext): Outcome {
-  if (Math.abs(shoelace(corners)) < SMALLEST_ROOM_MM ** 2 && !crossesItself(corners)) return { floor: refuse('A room needs a width and a depth') };
+  if (Math.abs(shoelace(corners)) < SMALLEST_ROOM_MM ** 2 && !crossesItself(corners))
+    return { floor: refuse('A room needs a width and a depth') };
   const added = addRoom(floor, corners, options.roomWalls ? settings.defaultWallMm : null, id);
   const focus = rectangleSides(added.room) ? 'width' : undefined;
   return { floor: added.floor, draft: null, selection: { kind: 'room', ids: [added.room.id] }, focus };
 }
 
 /** The wall face or zone edge that one edge of a dragged rectangle lies on or lines up with. `inward` points into the room. */
-function faceAt(axis: Axis, value: number, inward: number, span: [number, number], { floor, mmPerPx, settings }: ToolContext): number | null {
+function faceAt(
+  axis: Axis,
+  value: number,
+  inward: number,
+  span: [number, number],
+  { floor, mmPerPx, settings }: ToolContext,
+): number | null {
   const across: Axis = axis === 'x' ? 'y' : 'x';
   const [low, high] = [Math.min(...span), Math.max(...span)];
-  const around = growBox(boxOf(span.map((along) => (axis === 'x' ? { x: value, y: along } : { x: along, y: value }))), GUIDE_RANGE_PX * mmPerPx);
+  const around = growBox(
+    boxOf(span.map((along) => (axis === 'x' ? { x: value, y: along } : { x: along, y: value }))),
+    GUIDE_RANGE_PX * mmPerPx,
+  );
   const faces = wallsNear(floor.walls, around)
     .filter(({ start, end, bulge }) => !bulge && start[axis] === end[axis])
     .flatMap(({ start, end, thickness }) => {
-      const shared = Math.min(high, Math.max(start[across], end[across])) - Math.max(low, Math.min(start[across], end[across]));
+      const shared =
+        Math.min(high, Math.max(start[across], end[across])) - Math.max(low, Math.min(start[across], end[across]));
       const isBeside = shared > SNAP_PX * mmPerPx + thickness;
       // Closer than a wall's thickness, a new wall would stand in the old one.
       const reach = Math.max(SNAP_PX * mmPerPx, isBeside ? settings.defaultWallMm : 0);
       const miss = Math.abs(start[axis] - value) - thickness / 2;
-      return miss > reach ? [] : [{ at: start[axis] + (inward * thickness) / 2, rank: isBeside ? miss - 1e6 : miss - shared / 100 }];
+      return miss > reach
+        ? []
+        : [{ at: start[axis] + (inward * thickness) / 2, rank: isBeside ? miss - 1e6 : miss - shared / 100 }];
     });
   const zoneEdges = roomsNear(floor.rooms, around)
     .flatMap(({ kind, polygon }) => (kind === 'zone' ? polygon : []))
@@ -51,7 +75,12 @@ function faceAt(axis: Axis, value: number, inward: number, span: [number, number
   return lowest([...faces, ...zoneEdges], ({ rank }) => rank)?.at ?? null;
 }
 
-function snapSpan(axis: Axis, from: Point, to: Point, context: ToolContext): { first: number; last: number; isHeld: [boolean, boolean] } {
+function snapSpan(
+  axis: Axis,
+  from: Point,
+  to: Point,
+  context: ToolContext,
+): { first: number; last: number; isHeld: [boolean, boolean] } {
   const across: Axis = axis === 'x' ? 'y' : 'x';
   const way = Math.sign(to[axis] - from[axis]) || 1;
   const step = gridStep(context);
@@ -59,24 +88,54 @@ function snapSpan(axis: Axis, from: Point, to: Point, context: ToolContext): { f
   const found = faceAt(axis, to[axis], -way, [from[across], to[across]], context);
   const size = roundMm(roundLength(Math.abs(to[axis] - (near ?? from[axis])), step));
   const far = found !== null && (found - (near ?? from[axis])) * way >= SMALLEST_ROOM_MM ? found : null;
-  const first = near ?? (far === null ? roundMm(roundToStep(from[axis], step)) : far - way * roundMm(roundLength(Math.abs(far - from[axis]), step)));
+  const first =
+    near ??
+    (far === null
+      ? roundMm(roundToStep(from[axis], step))
+      : far - way * roundMm(roundLength(Math.abs(far - from[axis]), step)));
   return { first, last: far ?? first + way * size, isHeld: [near !== null, far !== null] };
 }
 
 function dragRectangle(from: Point, to: Point, id: string, context: ToolContext): Outcome {
   const { mmPerPx, settings } = context;
   if (Math.min(Math.abs(to.x - from.x), Math.abs(to.y - from.y)) < SNAP_PX * mmPerPx) {
-    const outline: Mark = { kind: 'line', points: boxCorners(boxOf([from, to])), closed: true, dashed: true, tone: 'accent' };
+    const outline: Mark = {
+      kind: 'line',
+      points: boxCorners(boxOf([from, to])),
+      closed: true,
+      dashed: true,
+      tone: 'accent',
+    };
     return { marks: [outline], notice: 'Drag across the room, from corner to corner' };
   }
   const [x, y] = [snapSpan('x', from, to, context), snapSpan('y', from, to, context)];
-  const [start, end] = [{ x: x.first, y: y.first }, { x: x.last, y: y.last }];
-  const [width, depth] = [Math.abs(end.x - start.x), Math.abs(end.y - start.y)].map((mm) => lengthLabel(roundMm(mm), settings.units));
+  const [start, end] = [
+    { x: x.first, y: y.first },
+    { x: x.last, y: y.last },
+  ];
+  const [width, depth] = [Math.abs(end.x - start.x), Math.abs(end.y - start.y)].map((mm) =>
+    lengthLabel(roundMm(mm), settings.units),
+  );
   // The figures stand outside the two sides that are furthest from the finger.
-  const [sideways, upways] = [{ x: Math.sign(start.x - end.x), y: 0 }, { x: 0, y: Math.sign(start.y - end.y) }];
+  const [sideways, upways] = [
+    { x: Math.sign(start.x - end.x), y: 0 },
+    { x: 0, y: Math.sign(start.y - end.y) },
+  ];
   const marks: Mark[] = [
-    { kind: 'tag', at: advance(midpoint(start, { x: end.x, y: start.y }), upways, settings.defaultWallMm), away: upways, text: width, tone: 'accent' },
-    { kind: 'tag', at: advance(midpoint(start, { x: start.x, y: end.y }), sideways, settings.defaultWallMm), away: sideways, text: depth, tone: 'accent' },
+    {
+      kind: 'tag',
+      at: advance(midpoint(start, { x: end.x, y: start.y }), upways, settings.defaultWallMm),
+      away: upways,
+      text: width,
+      tone: 'accent',
+    },
+    {
+      kind: 'tag',
+      at: advance(midpoint(start, { x: start.x, y: end.y }), sideways, settings.defaultWallMm),
+      away: sideways,
+      text: depth,
+      tone: 'accent',
+    },
   ];
   if (x.isHeld[0] || y.isHeld[0]) marks.push({ kind: 'snap', at: start });
   if (x.isHeld[1]) marks.push({ kind: 'snap', at: { x: end.x, y: start.y } });
@@ -88,16 +147,25 @@ function addCorner(at: Point, context: ToolContext): Outcome {
   const corners = cornersOf(context);
   const targets = withCorners(faceTargets(context.floor), corners);
   const last = corners.at(-1);
-  if (!last) return { draft: { kind: 'polygon', corners: [roundPoint(snapPoint(at, targets, context).point)] }, selection: null };
+  if (!last)
+    return {
+      draft: { kind: 'polygon', corners: [roundPoint(snapPoint(at, targets, context).point)] },
+      selection: null,
+    };
 
   const reach = TOUCH_PX * context.mmPerPx;
-  if (corners.length > 2 && distance(at, corners[0]) <= reach) return { ...finish(corners, newId(), context), marks: [{ kind: 'snap', at: corners[0] }] };
+  if (corners.length > 2 && distance(at, corners[0]) <= reach)
+    return { ...finish(corners, newId(), context), marks: [{ kind: 'snap', at: corners[0] }] };
   // Tapping the last corner again takes it back.
-  if (distance(at, last) <= reach / 2) return { draft: corners.length > 1 ? { kind: 'polygon', corners: corners.slice(0, -1) } : null };
+  if (distance(at, last) <= reach / 2)
+    return { draft: corners.length > 1 ? { kind: 'polygon', corners: corners.slice(0, -1) } : null };
 
   const square = corners.length > 1 ? directionOf(corners[corners.length - 2], last) : undefined;
   const snap = snapRay(last, at, targets, context, square);
-  const point = snap.hold === 'nothing' ? advance(last, snap.direction, roundLength(distance(last, snap.point), gridStep(context))) : snap.point;
+  const point =
+    snap.hold === 'nothing'
+      ? advance(last, snap.direction, roundLength(distance(last, snap.point), gridStep(context)))
+      : snap.point;
   return { draft: { kind: 'polygon', corners: [...corners, roundPoint(point)] }, marks: snap.marks };
 }
 
@@ -122,6 +190,10 @@ export const roomTool: Tool = {
       text: lengthLabel(roundMm(distance(corners[i], corner)), context.settings.units),
       tone: 'muted',
     }));
-    return [{ kind: 'line', points: corners, tone: 'accent', bold: true }, ...lengths, ...corners.map((at): Mark => ({ kind: 'handle', at, shape: 'corner' }))];
+    return [
+      { kind: 'line', points: corners, tone: 'accent', bold: true },
+      ...lengths,
+      ...corners.map((at): Mark => ({ kind: 'handle', at, shape: 'corner' })),
+    ];
   },
 };

@@ -1,16 +1,17 @@
 /** The Select tool: finds what a finger means, and hands the gesture to that kind of object. */
+
+import { annotationsIn } from '@/core/drawing/drawRooms';
+import { boxAround, boxCorners, boxHasPoint, boxOf, growBox } from '@/core/geometry/box';
+import { distanceTo, nearestOn } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { wallsBehind } from '@/core/plan/faces';
+import { LOCKED } from '@/core/plan/gate';
+import { claimSpace } from '@/core/plan/rooms';
+import { outlineArea } from '@/core/plan/roomShape';
+import { areaLabel } from '@/core/units/format';
 import type { ObjectKind, Selection } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 
-import { annotationsIn } from '../drawing/drawRooms';
-import { boxAround, boxCorners, boxHasPoint, boxOf, growBox } from '../geometry/box';
-import { distanceTo, nearestOn } from '../geometry/curve';
-import { lowest } from '../geometry/spatial';
-import { wallsBehind } from '../plan/faces';
-import { LOCKED } from '../plan/gate';
-import { claimSpace } from '../plan/rooms';
-import { outlineArea } from '../plan/roomShape';
-import { areaLabel } from '../units/format';
 import { markFrame } from './marks';
 import { LAYOUT_KINDS, SELECTABLES } from './selectables/kinds';
 import { TOUCH_PX } from './snap';
@@ -31,22 +32,40 @@ export function gripsOf(context: ToolContext): Grip[] {
 export function gripAt(at: Point, gesture: 'tap' | 'drag', context: ToolContext): Grip | null {
   const reachPx = ({ mark }: Grip): number => {
     const { centre, half } = markFrame(mark, context.mmPerPx);
-    const outside = Math.hypot(Math.max(0, Math.abs(at.x - centre.x) - half.x), Math.max(0, Math.abs(at.y - centre.y) - half.y));
+    const outside = Math.hypot(
+      Math.max(0, Math.abs(at.x - centre.x) - half.x),
+      Math.max(0, Math.abs(at.y - centre.y) - half.y),
+    );
     return outside / context.mmPerPx + (mark.kind === 'tag' ? TOUCH_PX / 2 : 0);
   };
-  return lowest(gripsOf(context).filter((grip) => grip[gesture]), reachPx, TOUCH_PX);
+  return lowest(
+    gripsOf(context).filter((grip) => grip[gesture]),
+    reachPx,
+    TOUCH_PX,
+  );
 }
 
 /** A room is what a finger means only when nothing else is near. */
 function hitAt(at: Point, context: ToolContext): Hit | null {
-  const hits = Object.values(SELECTABLES).map((kind) => kind.hit(at, context)).filter((hit) => hit !== null);
-  return lowest(hits, ({ selection, distance }) => distance + (selection.kind === 'room' ? GRAB_PX * 1.5 * context.mmPerPx : 0));
+  const hits = Object.values(SELECTABLES)
+    .map((kind) => kind.hit(at, context))
+    .filter((hit) => hit !== null);
+  return lowest(
+    hits,
+    ({ selection, distance }) => distance + (selection.kind === 'room' ? GRAB_PX * 1.5 * context.mmPerPx : 0),
+  );
 }
 
 /** A length written on the plan selects its face, ready for typing. */
 function lengthAt(at: Point, { floor, settings, mmPerPx }: ToolContext): Selection | null {
-  const annotations = annotationsIn(floor, { units: settings.units, mmPerPx, window: boxAround(at, 2 * TOUCH_PX * mmPerPx) });
-  const side = annotations.find(({ box, dimension }) => dimension && boxHasPoint(growBox(box, LABEL_SLACK_PX * mmPerPx), at))?.dimension?.side;
+  const annotations = annotationsIn(floor, {
+    units: settings.units,
+    mmPerPx,
+    window: boxAround(at, 2 * TOUCH_PX * mmPerPx),
+  });
+  const side = annotations.find(
+    ({ box, dimension }) => dimension && boxHasPoint(growBox(box, LABEL_SLACK_PX * mmPerPx), at),
+  )?.dimension?.side;
   if (!side) return null;
   const wall = lowest(wallsBehind(floor.walls, side), (behind) => distanceTo(behind, at));
   const isRoomSide = !('room' in side);
@@ -58,7 +77,11 @@ function offerVoid(at: Point, { floor, settings, locked }: ToolContext): Outcome
   const room = claimed?.rooms.at(-1);
   if (!claimed || !room) return null;
   const message = `This space of ${areaLabel(outlineArea(room), settings.units)} is not counted, like a shaft or a gap between walls.`;
-  return { floor: claimed, selection: { kind: 'room', ids: [room.id] }, question: { title: 'Make it a room?', message, confirmLabel: 'Make a room' } };
+  return {
+    floor: claimed,
+    selection: { kind: 'room', ids: [room.id] },
+    question: { title: 'Make it a room?', message, confirmLabel: 'Make a room' },
+  };
 }
 
 function toggled(current: Selection | null, tapped: Selection): Selection | null {
@@ -73,11 +96,16 @@ function dragBox(from: Point, { floor, selection }: ToolContext): Drag {
   const kinds: ObjectKind[] = [...(selection ? [selection.kind] : []), 'furniture', 'wall'];
   return (to) => {
     const box = boxOf([from, to]);
-    const found = kinds.map((kind) => ({ kind, ids: SELECTABLES[kind].within?.(box, floor) ?? [] })).find(({ ids }) => ids.length);
+    const found = kinds
+      .map((kind) => ({ kind, ids: SELECTABLES[kind].within?.(box, floor) ?? [] }))
+      .find(({ ids }) => ids.length);
     const kept = found && found.kind === selection?.kind ? selection.ids : [];
     return {
       selection: found ? { kind: found.kind, ids: [...new Set([...kept, ...found.ids])] } : selection,
-      marks: [{ kind: 'area', rings: [boxCorners(box)], tone: 'accent' }, { kind: 'line', points: boxCorners(box), closed: true, dashed: true, tone: 'accent' }],
+      marks: [
+        { kind: 'area', rings: [boxCorners(box)], tone: 'accent' },
+        { kind: 'line', points: boxCorners(box), closed: true, dashed: true, tone: 'accent' },
+      ],
     };
   };
 }

@@ -1,13 +1,23 @@
 /** Snapping, strongest first: an end point, a wall or alignment guide, 45°, the grid. */
+
+import { boxAround } from '@/core/geometry/box';
+import { curveLength, distanceTo, locate, meetLine, nearestOn, partOf } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import {
+  advance,
+  directionOf,
+  distance,
+  dot,
+  fromHeading,
+  headingOf,
+  intersectLines,
+  sub,
+} from '@/core/geometry/vector';
+import { roomsNear, isPresent, sidesOf } from '@/core/plan/roomShape';
+import { wallsNear } from '@/core/plan/wallBodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { boxAround } from '../geometry/box';
-import { curveLength, distanceTo, locate, meetLine, nearestOn, partOf } from '../geometry/curve';
-import { lowest } from '../geometry/spatial';
-import { advance, directionOf, distance, dot, fromHeading, headingOf, intersectLines, sub } from '../geometry/vector';
-import { roomsNear, isPresent, sidesOf } from '../plan/roomShape';
-import { wallsNear } from '../plan/wallBodies';
 import type { Mark, ToolContext } from './types';
 
 export const SNAP_PX = 12;
@@ -33,7 +43,8 @@ export interface SnapTargets {
 
 /** Wall ends and centre lines, for drawing and moving walls. */
 export function centreLineTargets(floor: Floor, isIgnored: (wall: Wall) => boolean = () => false): SnapTargets {
-  const edges = (near: Point, reach: number): Wall[] => wallsNear(floor.walls, boxAround(near, reach)).filter((wall) => !isIgnored(wall));
+  const edges = (near: Point, reach: number): Wall[] =>
+    wallsNear(floor.walls, boxAround(near, reach)).filter((wall) => !isIgnored(wall));
   return { edges, corners: (near, reach) => edges(near, reach).flatMap(({ start, end }) => [start, end]) };
 }
 
@@ -71,16 +82,26 @@ export const roundLength = (length: number, step: number): number => Math.max(st
 const held = (point: Point, hold: Snap['hold'], guides: Point[] = []): Snap => ({
   point,
   hold,
-  marks: [...guides.map((guide): Mark => ({ kind: 'line', points: [guide, point], tone: 'accent', dashed: true })), { kind: 'snap', at: point }],
+  marks: [
+    ...guides.map((guide): Mark => ({ kind: 'line', points: [guide, point], tone: 'accent', dashed: true })),
+    { kind: 'snap', at: point },
+  ],
 });
 
-const cornerAt = (at: Point, targets: SnapTargets, reach: number, isUsable: (corner: Point) => boolean = () => true): Point | null =>
-  lowest(targets.corners(at, reach).filter(isUsable), (corner) => distance(corner, at), reach);
+const cornerAt = (
+  at: Point,
+  targets: SnapTargets,
+  reach: number,
+  isUsable: (corner: Point) => boolean = () => true,
+): Point | null => lowest(targets.corners(at, reach).filter(isUsable), (corner) => distance(corner, at), reach);
 
 /** For each axis, the nearest corner that lines up with a point. */
 function guidesAt(at: Point, corners: Point[], mmPerPx: number): Record<'x' | 'y', Point | null> {
   const guide = (axis: 'x' | 'y'): Point | null =>
-    lowest(corners.filter((corner) => Math.abs(corner[axis] - at[axis]) <= GUIDE_PX * mmPerPx), (corner) => Math.abs(corner[axis] - at[axis]) + distance(corner, at) / 1e4);
+    lowest(
+      corners.filter((corner) => Math.abs(corner[axis] - at[axis]) <= GUIDE_PX * mmPerPx),
+      (corner) => Math.abs(corner[axis] - at[axis]) + distance(corner, at) / 1e4,
+    );
   return { x: guide('x'), y: guide('y') };
 }
 
@@ -124,7 +145,9 @@ export function snapRay(from: Point, to: Point, targets: SnapTargets, context: T
   const point = advance(from, direction, dot(sub(to, from), direction));
   const landings = targets.edges(point, reach).flatMap((edge) =>
     meetLine(edge, from, direction)
-      .filter((met) => isAhead(met) && Math.abs(locate(edge, met).along - curveLength(edge) / 2) <= curveLength(edge) / 2 + 1)
+      .filter(
+        (met) => isAhead(met) && Math.abs(locate(edge, met).along - curveLength(edge) / 2) <= curveLength(edge) / 2 + 1,
+      )
       .map((met) => ({ met, miss: distance(met, point) - edge.thickness / 2 })),
   );
   const landing = lowest(landings, ({ miss }) => miss, reach);

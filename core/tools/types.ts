@@ -1,11 +1,10 @@
 /** What a tool is. Tools are pure: they turn gestures, in plan millimetres, into outcomes. */
+import type { Refusal } from '@/core/plan/refusal';
 import type { PackId } from '@/types/catalog';
 import type { Draft, Selection, ToolName, ToolOptions } from '@/types/editor';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 import type { Settings } from '@/types/settings';
-
-import type { Refusal } from '../plan/refusal';
 
 export interface ToolContext {
   floor: Floor;

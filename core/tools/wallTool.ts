@@ -1,15 +1,40 @@
 /** The Wall tool: one swipe is one wall, swipes and taps chain, and the last wall's size can be typed. */
+
+import { bulgeTowards, curveMiddle } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import {
+  advance,
+  clamp,
+  directionOf,
+  distance,
+  dot,
+  fromHeading,
+  headingOf,
+  leftOf,
+  roundMm,
+  roundPoint,
+  samePoint,
+  scale,
+  sub,
+} from '@/core/geometry/vector';
+import { chainWalls, layOutChain } from '@/core/plan/chain';
+import { newId } from '@/core/plan/ids';
+import { wallsEndingAt, armAt } from '@/core/plan/wallBodies';
+import { lengthLabel } from '@/core/units/format';
 import type { ChainDraft, ChainLeg } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 
-import { bulgeTowards, curveMiddle } from '../geometry/curve';
-import { lowest } from '../geometry/spatial';
-import { advance, clamp, directionOf, distance, dot, fromHeading, headingOf, leftOf, roundMm, roundPoint, samePoint, scale, sub } from '../geometry/vector';
-import { chainWalls, layOutChain } from '../plan/chain';
-import { newId } from '../plan/ids';
-import { wallsEndingAt, armAt } from '../plan/wallBodies';
-import { lengthLabel } from '../units/format';
-import { centreLineTargets, gridStep, roundLength, SNAP_PX, snapDirection, snapPoint, snapRay, TOUCH_PX, withCorners } from './snap';
+import {
+  centreLineTargets,
+  gridStep,
+  roundLength,
+  SNAP_PX,
+  snapDirection,
+  snapPoint,
+  snapRay,
+  TOUCH_PX,
+  withCorners,
+} from './snap';
 import type { Mark, Outcome, Tool, ToolContext } from './types';
 
 /** A swipe that begins this near the chain's end goes on from it. */
@@ -31,7 +56,14 @@ function isOpen({ closed, legs }: ChainDraft): boolean {
 
 function beginChain(at: Point, context: ToolContext): ChainDraft {
   const start = roundPoint(snapPoint(at, centreLineTargets(context.floor), context).point);
-  return { kind: 'chain', base: context.floor.walls, start, thickness: context.settings.defaultWallMm, legs: [], closed: false };
+  return {
+    kind: 'chain',
+    base: context.floor.walls,
+    start,
+    thickness: context.settings.defaultWallMm,
+    legs: [],
+    closed: false,
+  };
 }
 
 const withLastLeg = (chain: ChainDraft, change: Partial<ChainLeg>): ChainDraft => ({
@@ -49,11 +81,21 @@ export function lastWallOf(chain: ChainDraft): { clear: number; heading: number;
 }
 
 function built(chain: ChainDraft, { floor }: ToolContext): Outcome {
-  return { floor: { ...floor, walls: [...chain.base, ...chainWalls(chain, layOutChain(chain), floor.id)] }, draft: chain, selection: null };
+  return {
+    floor: { ...floor, walls: [...chain.base, ...chainWalls(chain, layOutChain(chain), floor.id)] },
+    draft: chain,
+    selection: null,
+  };
 }
 
 /** An arc follows the swipe's furthest swerve. A straight swipe or a tap bows outwards. */
-function bendOf(chain: ChainDraft, from: Point, to: Point, trail: readonly Point[], { options, mmPerPx }: ToolContext): number {
+function bendOf(
+  chain: ChainDraft,
+  from: Point,
+  to: Point,
+  trail: readonly Point[],
+  { options, mmPerPx }: ToolContext,
+): number {
   if (!options.arc) return 0;
   const swerves = trail.map((point) => bulgeTowards(trail[0], trail[trail.length - 1], point));
   const swerve = lowest(swerves, (each) => -Math.abs(each)) ?? 0;
@@ -68,7 +110,10 @@ function extend(chain: ChainDraft, to: Point, trail: readonly Point[], wallId: s
   const previous = chain.legs.at(-1);
   const [joined] = wallsEndingAt(floor.walls, from);
   const square = joined && armAt(joined, samePoint(joined.start, from) ? 'start' : 'end').direction;
-  const targets = withCorners(centreLineTargets(floor, ({ id }) => id === previous?.wallId), previous ? [chain.start] : []);
+  const targets = withCorners(
+    centreLineTargets(floor, ({ id }) => id === previous?.wallId),
+    previous ? [chain.start] : [],
+  );
   const snap = snapRay(from, to, targets, context, square);
 
   // A wall drawn nearly square to a corner is made square, where that moves its start only a little.
@@ -83,9 +128,15 @@ function extend(chain: ChainDraft, to: Point, trail: readonly Point[], wallId: s
     hold: snap.hold,
     bend: bendOf(chain, from, snap.point, trail, context),
   };
-  let longer = { ...chain, legs: [...chain.legs, leg], closed: !!previous && snap.hold === 'corner' && samePoint(snap.point, chain.start) };
+  let longer = {
+    ...chain,
+    legs: [...chain.legs, leg],
+    closed: !!previous && snap.hold === 'corner' && samePoint(snap.point, chain.start),
+  };
   if (snap.hold === 'nothing' && gridStep(context)) {
-    longer = withLastLeg(longer, { clear: roundMm(roundLength(layOutChain(longer).clears[chain.legs.length], gridStep(context))) });
+    longer = withLastLeg(longer, {
+      clear: roundMm(roundLength(layOutChain(longer).clears[chain.legs.length], gridStep(context))),
+    });
   }
 
   const last = lastWallOf(longer);
@@ -94,8 +145,16 @@ function extend(chain: ChainDraft, to: Point, trail: readonly Point[], wallId: s
   // A short wall's middle is under the finger, so its figures stand behind its start.
   const isShort = distance(middle, to) < 3 * TOUCH_PX * mmPerPx;
   const text = last ? `${lengthLabel(last.clear, settings.units)} · ${Math.round(last.heading) % 360}°` : '';
-  const at = advance(isShort ? advance(from, leg.direction, -TOUCH_PX * mmPerPx) : middle, away, chain.thickness / 2 + 8 * mmPerPx);
-  return { ...built(longer, context), marks: [...snap.marks, { kind: 'tag', at, away, text, tone: 'accent' }], focus: 'length' };
+  const at = advance(
+    isShort ? advance(from, leg.direction, -TOUCH_PX * mmPerPx) : middle,
+    away,
+    chain.thickness / 2 + 8 * mmPerPx,
+  );
+  return {
+    ...built(longer, context),
+    marks: [...snap.marks, { kind: 'tag', at, away, text, tone: 'accent' }],
+    focus: 'length',
+  };
 }
 
 /** Gives the last wall a clear length. In a closed loop it takes the difference instead, and says so. */
@@ -111,13 +170,18 @@ export function typeLength(chain: ChainDraft, clear: number, context: ToolContex
   const spare = typed.legs.findIndex((leg) => !leg.typed && dot(leg.direction, last.direction) < -0.999);
   if (spare >= 0) {
     const { clears } = layOutChain(typed);
-    const legs = typed.legs.map((leg, i) => (i < clears.length - 1 ? { ...leg, clear: clears[i], hold: 'nothing' as const } : leg));
+    const legs = typed.legs.map((leg, i) =>
+      i < clears.length - 1 ? { ...leg, clear: clears[i], hold: 'nothing' as const } : leg,
+    );
     legs[spare].clear = clears[spare] + clear - clears[clears.length - 1];
     typed = { ...typed, legs };
   }
   const actual = lastWallOf(typed)?.clear ?? clear;
   const [shown, off] = [actual, Math.abs(actual - clear)].map((mm) => lengthLabel(mm, context.settings.units));
-  const notice = actual === clear ? undefined : `The last wall closes the room at ${shown}, ${off} ${actual > clear ? 'more' : 'less'} than typed`;
+  const notice =
+    actual === clear
+      ? undefined
+      : `The last wall closes the room at ${shown}, ${off} ${actual > clear ? 'more' : 'less'} than typed`;
   return { ...built(typed, context), notice };
 }
 
@@ -125,7 +189,10 @@ export function typeLength(chain: ChainDraft, clear: number, context: ToolContex
 export function typeAngle(chain: ChainDraft, degrees: number, context: ToolContext): Outcome {
   const last = lastWallOf(chain);
   if (!last || last.heading === degrees) return {};
-  return built({ ...withLastLeg(chain, { direction: fromHeading(degrees), clear: last.clear, typed: true }), closed: false }, context);
+  return built(
+    { ...withLastLeg(chain, { direction: fromHeading(degrees), clear: last.clear, typed: true }), closed: false },
+    context,
+  );
 }
 
 export const wallTool: Tool = {

@@ -89,14 +89,18 @@ export function judgeLength(text: string, rules: LengthRules): Verdict {
 /** How the text is being read, for the line above the keypad. */
 export function describeLength(text: string | null, { units, role }: LengthRules): string {
   const [ownUnit] = FIELD_UNITS[units][role];
-  if (!text) return `type in ${{ m: 'metres', cm: 'centimetres', mm: 'millimetres', ft: 'feet', in: 'inches' }[ownUnit]}`;
+  if (!text)
+    return `type in ${{ m: 'metres', cm: 'centimetres', mm: 'millimetres', ft: 'feet', in: 'inches' }[ownUnit]}`;
   const parsed = parseLength(text, ownUnit);
   return parsed.ok ? lengthFieldText(parsed.mm, units, role) : `${text.trim()} …`;
 }
 
 export const numberText = (value: number, suffix = ''): string => `${Number(value.toFixed(2))}${suffix}`;
 
-export function judgeNumber(text: string, { min = -Infinity, max = Infinity, integer, suffix = '' }: NumberRules): Verdict {
+export function judgeNumber(
+  text: string,
+  { min = -Infinity, max = Infinity, integer, suffix = '' }: NumberRules,
+): Verdict {
   const digits = plainText(text.replace(suffix.trim(), '')).replace(',', '.');
   if (!/^[-+]?(\d+\.?\d*|\.\d+)$/.test(digits)) return refused(digits ? 'That is not a number.' : 'Type a number.');
   const value = Number(digits) + 0;

@@ -28,7 +28,8 @@ const centimetres = (mm: number): string => `${(Math.round(mm) / 10).toFixed(1)}
 // Rounded as an integer first: (1.005).toFixed(2) is "1.00".
 const metres = (mm: number): string => `${(Math.round(mm / 10) / 100).toFixed(2)} m`;
 
-const signed = (mm: number, show: (size: number) => string): string => (Math.round(mm) < 0 ? '-' : '') + show(Math.abs(mm));
+const signed = (mm: number, show: (size: number) => string): string =>
+  (Math.round(mm) < 0 ? '-' : '') + show(Math.abs(mm));
 
 /** A length on the plan: "3.46 m", "91.4 cm" or 11' 4 1/8". */
 export function lengthLabel(mm: number, units: Units): string {

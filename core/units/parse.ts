@@ -50,7 +50,7 @@ export function plainText(text: string): string {
 
 function splitTerms(text: string): Term[] | null {
   const terms: Term[] = [];
-  for (let rest = text; rest; ) {
+  for (let rest = text; rest;) {
     const match = TERM.exec(rest);
     if (!match) return null;
     const word = match[2] ?? match[3];

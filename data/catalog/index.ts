@@ -1,5 +1,6 @@
 /** The catalog's categories, in the order that they are offered. */
 import type { CatalogSection, PieceDefinition } from '@/types/catalog';
+
 import { ACCESSIBILITY } from './accessibility';
 import { APPLIANCES } from './appliances';
 import { BATHROOM } from './bathroom';

@@ -1,5 +1,6 @@
 /** Standard mattress sizes, and the beds that hold them. */
 import type { SizePreset } from '@/types/catalog';
+
 import { sizes } from './define';
 
 type Mattresses = Record<string, [width: number, length: number]>;

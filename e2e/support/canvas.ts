@@ -7,18 +7,21 @@ export type Mm = [number, number];
 
 /** Where a plan point is in the window, once the view has stopped moving. */
 export function onScreen(page: Page, [x, y]: Mm): Promise<Point> {
-  return page.evaluate(async (point) => {
-    let last = '';
-    for (let still = 0; ; ) {
-      await new Promise(requestAnimationFrame);
-      const matrix = document.querySelector<SVGGraphicsElement>('[data-testid="plan-picture"] g g')?.getScreenCTM();
-      const at = matrix && new DOMPoint(point.x, point.y).matrixTransform(matrix);
-      const now = at ? `${at.x} ${at.y}` : '';
-      still = now && now === last ? still + 1 : 0;
-      last = now;
-      if (at && still > 2) return { x: at.x, y: at.y };
-    }
-  }, { x, y });
+  return page.evaluate(
+    async (point) => {
+      let last = '';
+      for (let still = 0; ;) {
+        await new Promise(requestAnimationFrame);
+        const matrix = document.querySelector<SVGGraphicsElement>('[data-testid="plan-picture"] g g')?.getScreenCTM();
+        const at = matrix && new DOMPoint(point.x, point.y).matrixTransform(matrix);
+        const now = at ? `${at.x} ${at.y}` : '';
+        still = now && now === last ? still + 1 : 0;
+        last = now;
+        if (at && still > 2) return { x: at.x, y: at.y };
+      }
+    },
+    { x, y },
+  );
 }
 
 export const tapAt = async (page: Page, at: Mm) => tap(page, await onScreen(page, at));

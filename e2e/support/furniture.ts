@@ -5,7 +5,12 @@ import { openFloor, wallLoop } from './plans';
 import { button, tap, tapButton, typeOnKeypad, type Point } from './touch';
 
 /** 4000 × 3000 clear, from the origin. */
-export const LOUNGE = wallLoop([[-50, -50], [4050, -50], [4050, 3050], [-50, 3050]]);
+export const LOUNGE = wallLoop([
+  [-50, -50],
+  [4050, -50],
+  [4050, 3050],
+  [-50, 3050],
+]);
 
 export async function openFurnished(page: Page, walls: object[], furniture: object[] = []) {
   await page.goto('/');
@@ -15,10 +20,15 @@ export async function openFurnished(page: Page, walls: object[], furniture: obje
 /** Where a point of the plan is in the window, once the view has come to rest. */
 export async function onScreen(page: Page, x: number, y: number): Promise<Point> {
   await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
-  return page.getByTestId('plan-overlay').evaluate((svg, at) => {
-    const point = new DOMPoint(at.x, at.y).matrixTransform(svg.querySelector<SVGGElement>('g[transform^="scale"]')!.getScreenCTM()!);
-    return { x: point.x, y: point.y };
-  }, { x, y });
+  return page.getByTestId('plan-overlay').evaluate(
+    (svg, at) => {
+      const point = new DOMPoint(at.x, at.y).matrixTransform(
+        svg.querySelector<SVGGElement>('g[transform^="scale"]')!.getScreenCTM()!,
+      );
+      return { x: point.x, y: point.y };
+    },
+    { x, y },
+  );
 }
 
 /** The corners of the selected piece as drawn, in plan millimetres: its outline is the boldest line over the plan. */
@@ -26,7 +36,10 @@ export function selectedOutline(page: Page): Promise<Point[]> {
   return page.getByTestId('plan-overlay').evaluate((svg) => {
     const weight = (path: Element) => Number(path.getAttribute('stroke-width'));
     const [outline] = [...svg.querySelectorAll('path')].sort((a, b) => weight(b) - weight(a));
-    return [...outline.getAttribute('d')!.matchAll(/[ML](\S+) ([^MLZ]+)/g)].map(([, x, y]) => ({ x: Number(x), y: Number(y) }));
+    return [...outline.getAttribute('d')!.matchAll(/[ML](\S+) ([^MLZ]+)/g)].map(([, x, y]) => ({
+      x: Number(x),
+      y: Number(y),
+    }));
   });
 }
 

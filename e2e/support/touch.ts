@@ -31,7 +31,11 @@ const between = (a: Point, b: Point, share: number) => ({ x: a.x + (b.x - a.x) *
 
 async function slide(page: Page, from: Point[], to: Point[]) {
   for (let step = 1; step <= STEPS_PER_LEG; step++) {
-    await sendTouch(page, 'touchMove', from.map((start, finger) => between(start, to[finger], step / STEPS_PER_LEG)));
+    await sendTouch(
+      page,
+      'touchMove',
+      from.map((start, finger) => between(start, to[finger], step / STEPS_PER_LEG)),
+    );
   }
 }
 
@@ -59,7 +63,10 @@ export async function drag(page: Page, points: Point[], { hold = false } = {}) {
 
 /** Spreads two fingers from one gap to another about a centre, which may travel to `endCentre`. */
 export async function pinch(page: Page, centre: Point, fromGap: number, toGap: number, endCentre = centre) {
-  const fingers = ({ x, y }: Point, gap: number) => [{ x: x - gap / 2, y }, { x: x + gap / 2, y }];
+  const fingers = ({ x, y }: Point, gap: number) => [
+    { x: x - gap / 2, y },
+    { x: x + gap / 2, y },
+  ];
   const start = fingers(centre, fromGap);
   countAction(page);
   await sendTouch(page, 'touchStart', start.slice(0, 1));

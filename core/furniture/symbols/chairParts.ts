@@ -1,5 +1,6 @@
 /** Chairs, alone or set around a table. */
 import type { ChairStyle } from '@/types/symbols';
+
 import { SMOOTH } from './contour';
 import type { Pen, Side } from './pen';
 import { cells } from './repeat';

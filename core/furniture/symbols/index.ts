@@ -3,6 +3,7 @@ import { DEFINITIONS } from '@/data/catalog';
 import type { PieceSymbol } from '@/types/catalog';
 import type { PieceShape } from '@/types/plan';
 import type { FamilyName, FamilyOptions, SymbolRecipe } from '@/types/symbols';
+
 import { rectCorners } from './contour';
 import { FAMILIES } from './families';
 import { Pen } from './pen';

@@ -1,6 +1,7 @@
 /** The shapes that a family can put on one paint layer. Boxes are x, y, width, height from the top left. */
 import type { PathStep } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
+
 import {
   arcContour,
   type Contour,

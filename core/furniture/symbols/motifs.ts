@@ -1,5 +1,6 @@
 /** Small things that many families share: what stands on a shelf, a tap, a flame. */
 import type { Contents } from '@/types/symbols';
+
 import { SMOOTH } from './contour';
 import type { Ink } from './ink';
 import type { Pen } from './pen';

@@ -5,6 +5,7 @@ import type { PieceSymbol } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
 import type { PieceShape } from '@/types/plan';
 import type { FamilyName, FamilyOptions } from '@/types/symbols';
+
 import { arcCorners, pointsOf, polar, rectCorners, RIM_STEP } from './contour';
 import { Ink } from './ink';
 

@@ -1,7 +1,4 @@
 /** How furniture answers to selecting. */
-import type { Selection } from '@/types/editor';
-import type { Point } from '@/types/geometry';
-import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { groupBox, shifted } from '@/core/furniture/arranging';
 import { freeSpaceOf } from '@/core/furniture/clearance';
@@ -19,6 +16,10 @@ import { lowest } from '@/core/geometry/spatial';
 import { pickById, removeById } from '@/core/plan/changes';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Mark, Selectable, ToolContext } from '@/core/tools/types';
+import type { Selection } from '@/types/editor';
+import type { Point } from '@/types/geometry';
+import type { Floor, FurnitureItem } from '@/types/plan';
+
 import { moveDrag } from './furnitureDrags';
 import { gripsOn } from './furnitureGrips';
 
@@ -33,7 +34,9 @@ const selectedIn = (floor: Floor, { ids }: Selection): FurnitureItem[] => pickOn
 function distanceFrom(piece: FurnitureItem, at: Point): number {
   const solids = pieceSolids(piece);
   if (solids.some((solid) => encloses(solid, at))) return 0;
-  return Math.min(...solids.flatMap((solid) => solid.map((corner, i) => distanceTo(line(corner, solid[(i + 1) % solid.length]), at))));
+  return Math.min(
+    ...solids.flatMap((solid) => solid.map((corner, i) => distanceTo(line(corner, solid[(i + 1) % solid.length]), at))),
+  );
 }
 
 function fitMarks(piece: FurnitureItem, { floor }: ToolContext): Mark[] {
@@ -41,7 +44,10 @@ function fitMarks(piece: FurnitureItem, { floor }: ToolContext): Mark[] {
   return [
     ...freeSpaceOf(floor, piece).flatMap(({ ring, isTight }): Mark[] =>
       isTight
-        ? [{ kind: 'area', rings: [ring], tone: 'warning' }, { kind: 'line', points: ring, tone: 'warning', closed: true, dashed: true }]
+        ? [
+            { kind: 'area', rings: [ring], tone: 'warning' },
+            { kind: 'line', points: ring, tone: 'warning', closed: true, dashed: true },
+          ]
         : [{ kind: 'area', rings: [ring], tone: 'accent' }],
     ),
     ...SIDES.flatMap((side): Mark[] => {
@@ -64,7 +70,11 @@ export const furnitureSelectable: Selectable = {
     const reach = TOUCH_PX * mmPerPx;
     const topFirst = piecesNear(floor.furniture, boxAround(at, reach)).reverse();
     // A near miss of something small means it, not the rug beneath.
-    const piece = lowest(topFirst, (each) => distanceFrom(each, at) + (levelOf(each) === 'under' ? reach / 3 : 0), reach);
+    const piece = lowest(
+      topFirst,
+      (each) => distanceFrom(each, at) + (levelOf(each) === 'under' ? reach / 3 : 0),
+      reach,
+    );
     return piece && { selection: { kind: 'furniture', ids: [piece.id] }, distance: distanceFrom(piece, at) };
   },
 
@@ -75,7 +85,8 @@ export const furnitureSelectable: Selectable = {
 
   marks(selection, context) {
     const pieces = selectedIn(context.floor, selection);
-    if (pieces.length === 1) return [...fitMarks(pieces[0], context), outlineMark(pieces[0], collisionOf(context.floor, pieces[0]) !== null)];
+    if (pieces.length === 1)
+      return [...fitMarks(pieces[0], context), outlineMark(pieces[0], collisionOf(context.floor, pieces[0]) !== null)];
     if (!pieces.length) return [];
     const frame = boxCorners(growBox(groupBox(pieces), GROUP_MARGIN_PX * context.mmPerPx));
     return [

@@ -1,8 +1,5 @@
 /** Moving, turning and sizing pieces under a finger. */
 import { PIECE_SIZE } from '@/config/limits.config';
-import type { Point } from '@/types/geometry';
-import type { FurnitureItem } from '@/types/plan';
-
 import { groupBox, pivotOf, shifted, turned } from '@/core/furniture/arranging';
 import { collisionOf } from '@/core/furniture/collisions';
 import { wallContacts } from '@/core/furniture/contacts';
@@ -16,13 +13,26 @@ import { symbolOf } from '@/core/furniture/symbols';
 import { boxCorners, growBox } from '@/core/geometry/box';
 import { locate, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { add, clamp, distance, dot, roundPoint, samePoint, sub, toDegrees, turnBetween, wrapDegrees } from '@/core/geometry/vector';
+import {
+  add,
+  clamp,
+  distance,
+  dot,
+  roundPoint,
+  samePoint,
+  sub,
+  toDegrees,
+  turnBetween,
+  wrapDegrees,
+} from '@/core/geometry/vector';
 import { wallsNear } from '@/core/plan/wallBodies';
+import { roundToStep, SNAP_PX } from '@/core/tools/snap';
+import type { Drag, Mark, ToolContext } from '@/core/tools/types';
 import { numberText } from '@/core/units/entry';
 import { sizeLabel } from '@/core/units/format';
 import { MM_PER } from '@/core/units/scale';
-import { roundToStep, SNAP_PX } from '@/core/tools/snap';
-import type { Drag, Mark, ToolContext } from '@/core/tools/types';
+import type { Point } from '@/types/geometry';
+import type { FurnitureItem } from '@/types/plan';
 
 /** Zoomed far out, a pull of a fingertip would reach across a corridor. */
 const STRONGEST_PULL_MM = 350;
@@ -61,7 +71,11 @@ export function moveDrag(pieces: readonly FurnitureItem[], from: Point, context:
   const corners = boxCorners(groupBox(pieces));
   return (to) => {
     const by = roundPoint(sub(to, from));
-    const pull = pullOnGroup(context.floor, corners.map((corner) => add(corner, by)), pullOf(context));
+    const pull = pullOnGroup(
+      context.floor,
+      corners.map((corner) => add(corner, by)),
+      pullOf(context),
+    );
     const snapped = add(by, pull);
     return { floor: withPieces(context.floor, shifted(pieces, snapped.x || snapped.y ? snapped : by)) };
   };
@@ -103,12 +117,20 @@ export function sizeDrag(piece: FurnitureItem, side: PieceSide, from: Point, con
     const shape = withSize(piece, dimension, fills ? filling : steppedSize(free, context), options.keepProportions);
     const sized = reshaped(floor, piece, shape, side);
     const marks = [liveTag(sized, footprintLabel(sized, settings.units))];
-    return { floor: withPieces(floor, [sized]), marks: fills ? [...marks, { kind: 'snap', at: middleOfSide(sized, side) }] : marks };
+    return {
+      floor: withPieces(floor, [sized]),
+      marks: fills ? [...marks, { kind: 'snap', at: middleOfSide(sized, side) }] : marks,
+    };
   };
 }
 
 /** The inner corner of an L or U sets both legs. */
-export function legsDrag(piece: FurnitureItem, legs: { back: number; side: number }, from: Point, context: ToolContext): Drag {
+export function legsDrag(
+  piece: FurnitureItem,
+  legs: { back: number; side: number },
+  from: Point,
+  context: ToolContext,
+): Drag {
   const inward = outwardOf(piece, piece.mirrored ? 'left' : 'right');
   return (to) => {
     const moved = sub(to, from);

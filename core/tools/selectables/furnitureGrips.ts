@@ -1,6 +1,4 @@
 /** The handles and gap tags round selected pieces. */
-import type { Point } from '@/types/geometry';
-import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { groupBox } from '@/core/furniture/arranging';
 import { isAgainstWall } from '@/core/furniture/contacts';
@@ -9,9 +7,12 @@ import { gapsOf } from '@/core/furniture/gaps';
 import { dimensionOf, OPPOSITE, outwardOf, SIDES, type PieceSide } from '@/core/furniture/sides';
 import { symbolOf } from '@/core/furniture/symbols';
 import { advance, distance, dot, headingOf, sub } from '@/core/geometry/vector';
-import { lengthLabel } from '@/core/units/format';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Grip, ToolContext } from '@/core/tools/types';
+import { lengthLabel } from '@/core/units/format';
+import type { Point } from '@/types/geometry';
+import type { Floor, FurnitureItem } from '@/types/plan';
+
 import { legsDrag, sizeDrag, turnDrag } from './furnitureDrags';
 
 /** Handles keep this far from the centre, which leaves the middle of the smallest piece free to drag. */
@@ -35,7 +36,12 @@ function sizeGrips(piece: FurnitureItem, context: ToolContext): Grip[] {
   return SIDES.filter((side) => hasHandle(floor, piece, side)).map((side) => {
     const outward = outwardOf(piece, side);
     return {
-      mark: { kind: 'handle', shape: 'edge', at: advance(piece, outward, handleReach(piece, side, mmPerPx)), heading: headingOf(outward) },
+      mark: {
+        kind: 'handle',
+        shape: 'edge',
+        at: advance(piece, outward, handleReach(piece, side, mmPerPx)),
+        heading: headingOf(outward),
+      },
       drag: (from) => sizeDrag(piece, side, from, context),
       tap: () => ({ focus: dimensionOf(side) }),
     };
@@ -46,7 +52,9 @@ function legGrips(piece: FurnitureItem, context: ToolContext): Grip[] {
   const { legs } = symbolOf(piece);
   // The inner corner lies near the middle, so it needs legs that are easy to drag the piece by.
   if (!legs || Math.min(legs.back, legs.side) < 1.5 * CLEAR_PX * context.mmPerPx) return [];
-  const [at] = toPlan(piece, [{ x: (legs.side - piece.width / 2) * (piece.mirrored ? -1 : 1), y: legs.back - piece.depth / 2 }]);
+  const [at] = toPlan(piece, [
+    { x: (legs.side - piece.width / 2) * (piece.mirrored ? -1 : 1), y: legs.back - piece.depth / 2 },
+  ]);
   if (distance(at, piece) < TOUCH_PX * context.mmPerPx) return [];
   return [{ mark: { kind: 'handle', shape: 'corner', at }, drag: (from) => legsDrag(piece, legs, from, context) }];
 }
@@ -57,7 +65,9 @@ function gapGrips(piece: FurnitureItem, { floor, mmPerPx, settings }: ToolContex
     const gap = gaps[side];
     if (!gap) return [];
     const outward = outwardOf(piece, side);
-    const handle = hasHandle(floor, piece, side) ? handleReach(piece, side, mmPerPx) - dot(sub(gap.from, piece), outward) : 0;
+    const handle = hasHandle(floor, piece, side)
+      ? handleReach(piece, side, mmPerPx) - dot(sub(gap.from, piece), outward)
+      : 0;
     const nearest = handle + TAG_PX.nearest * mmPerPx;
     const middle = Math.min(gap.run / 2, TAG_PX.furthest * mmPerPx);
     const place =
@@ -65,7 +75,12 @@ function gapGrips(piece: FurnitureItem, { floor, mmPerPx, settings }: ToolContex
         ? { at: advance(gap.from, outward, middle) }
         : { at: advance(gap.from, outward, nearest), away: outward };
     const tone = gap.mm < 0 ? 'danger' : gap.mm === 0 ? 'muted' : 'accent';
-    return [{ mark: { kind: 'tag', text: lengthLabel(gap.mm, settings.units), tone, ...place }, tap: () => ({ focus: `gap-${side}` }) }];
+    return [
+      {
+        mark: { kind: 'tag', text: lengthLabel(gap.mm, settings.units), tone, ...place },
+        tap: () => ({ focus: `gap-${side}` }),
+      },
+    ];
   });
 }
 
@@ -74,7 +89,9 @@ function turnPlace(pieces: readonly FurnitureItem[], { floor, mmPerPx }: ToolCon
   if (pieces.length > 1) return { x: groupBox(pieces).maxX + out, y: groupBox(pieces).maxY + out };
   const [piece] = pieces;
   const across = isAgainstWall(floor, piece, 'right') ? -1 : 1;
-  return toPlan(piece, [{ x: across * (handleReach(piece, 'right', mmPerPx) + out), y: handleReach(piece, 'front', mmPerPx) + out }])[0];
+  return toPlan(piece, [
+    { x: across * (handleReach(piece, 'right', mmPerPx) + out), y: handleReach(piece, 'front', mmPerPx) + out },
+  ])[0];
 }
 
 export function gripsOn(pieces: readonly FurnitureItem[], context: ToolContext): Grip[] {

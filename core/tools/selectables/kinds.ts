@@ -1,7 +1,7 @@
 /** How each kind of object answers to selecting. Where a tap is equally near two, the earlier kind wins. */
+import type { Selectable } from '@/core/tools/types';
 import type { ObjectKind } from '@/types/editor';
 
-import type { Selectable } from '../types';
 import { furnitureSelectable } from './furniture';
 import { openingSelectable } from './opening';
 import { roomSelectable } from './room';

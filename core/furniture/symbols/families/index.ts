@@ -1,6 +1,7 @@
 /** Every family by name. The type makes a missing or mistyped one a compile error. */
 import type { Family } from '@/core/furniture/symbols/pen';
 import type { FamilyName } from '@/types/symbols';
+
 import * as appliances from './appliances';
 import * as bathrooms from './bathrooms';
 import * as beds from './beds';
