@@ -1,10 +1,11 @@
 /** Joins the viewport, the fingers and the tools to the store, and keeps what is being worked on in sight. */
 import type { CanvasHandle, Carry } from '@/contexts/CanvasContext';
 import { floorBounds } from '@/core/drawing/drawFloor';
-import { boxHasPoint, boxHolds, boxOf, EMPTY_BOX, growBox, overlapOf } from '@/core/geometry/box';
+import { boxHasPoint, boxHolds, boxOf, EMPTY_BOX, growBox, joinAll, overlapOf } from '@/core/geometry/box';
 import type { Size } from '@/core/geometry/camera';
 import { sub } from '@/core/geometry/vector';
 import { layOutChain } from '@/core/plan/chain';
+import { underlayCorners } from '@/core/plan/underlayShape';
 import { SELECTABLES } from '@/core/tools/selectables/kinds';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import type { AppStore } from '@/store';
@@ -76,7 +77,10 @@ export class CanvasController implements CanvasHandle {
     this.locate = locate;
   }
 
-  fit = (): void => this.frame(floorBounds(this.toolContext().floor));
+  fit = (): void => {
+    const { floor } = this.toolContext();
+    this.frame(joinAll([floorBounds(floor), boxOf(floor.underlay ? underlayCorners(floor.underlay) : [])]));
+  };
 
   /** The view stays anchored at its top left, and moves only if a panel would hide the selection. */
   resize(size: Size): void {
