@@ -10,10 +10,16 @@ import type { TabRoutes } from '@/types/navigation';
 import { EditorScreen } from './editor';
 import { PlansScreen } from './plans';
 import { SettingsScreen } from './settings';
+import { StoreScreen } from './store';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const TAB_ICONS: Record<keyof TabRoutes, TabIcon> = { Plans: 'albums', Editor: 'create', Settings: 'settings' };
+const TAB_ICONS: Record<keyof TabRoutes, TabIcon> = {
+  Plans: 'albums',
+  Editor: 'create',
+  Store: 'bag-handle',
+  Settings: 'settings',
+};
 
 export function Tabs(): ReactElement {
   const palette = usePalette();
@@ -25,6 +31,7 @@ export function Tabs(): ReactElement {
       >
         <Tab.Screen name="Plans" component={PlansScreen} />
         <Tab.Screen name="Editor" component={EditorScreen} />
+        <Tab.Screen name="Store" component={StoreScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
     </NavigationContainer>

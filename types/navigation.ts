@@ -1,8 +1,11 @@
 /** The app's routes. Declaring them globally types every useNavigation(). */
+import type { ProductId } from './purchases';
 
 export type TabRoutes = {
   Plans: undefined;
   Editor: undefined;
+  /** `wanted` is the add-on whose lock sent the user here. */
+  Store: { wanted?: ProductId } | undefined;
   Settings: undefined;
 };
 

@@ -6,7 +6,12 @@ import { savingActions, type StoreTrouble } from '@/store/savingSlice';
 
 import { Notice } from './Notice';
 
-const SLICE_NAMES: Record<string, string> = { settings: 'Settings', library: 'My furniture' };
+const SLICE_NAMES: Record<string, string> = {
+  settings: 'Settings',
+  library: 'My furniture',
+  purchases: 'Your purchases',
+  backup: 'The backup queue',
+};
 
 const WORDING: Record<StoreTrouble, { title: string; message: string }> = {
   unread: {
