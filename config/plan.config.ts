@@ -2,6 +2,7 @@
 import type { Settings, Units } from '@/types/settings';
 
 export const DEFAULT_HUE = 220;
+export const NOTE_HUE = 16;
 
 export const DEFAULT_GRID_MM: Record<Units, number> = { metric: 100, imperial: 152.4 };
 

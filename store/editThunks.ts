@@ -1,13 +1,23 @@
 /** Applies edits to the open plan. Each returns the message of its refusal, or null. */
-import { layoutDiffers, LOCKED, passGate } from '@/core/plan/gate';
+import { countRefusal, layoutDiffers, LOCKED, passGate } from '@/core/plan/gate';
 import { isRefusal } from '@/core/plan/refusal';
 import type { Outcome } from '@/core/tools/types';
+import type { Floor } from '@/types/plan';
 
 import { selectFloor } from './editorSelectors';
 import { editorActions } from './editorSlice';
 import type { AppThunk } from './index';
 
 const now = (): string => new Date().toISOString();
+
+/** Makes an undo step of floors whose content has passed the gate. */
+export const commitFloors =
+  (floors: Floor[], floorId: string, mergeKey?: string): AppThunk<string | null> =>
+  (dispatch, getState) => {
+    const tooMany = countRefusal(getState().editor.plan?.floors ?? [], floors);
+    if (!tooMany) dispatch(editorActions.floorsEdited({ floors, floorId, at: now(), mergeKey }));
+    return tooMany?.refusal ?? null;
+  };
 
 /** A refused outcome changes nothing at all. Outcomes in a row with one `mergeKey` are one undo step. */
 export const applyOutcome =
@@ -20,10 +30,9 @@ export const applyOutcome =
     if (outcome.floor) {
       const after = passGate(before, outcome.floor, { locked: plan.locked, units: state.settings.units });
       if (isRefusal(after)) return after.refusal;
-      if (after !== before) {
-        const floors = plan.floors.map((floor) => (floor === before ? after : floor));
-        dispatch(editorActions.floorsEdited({ floors, floorId: after.id, at: now(), mergeKey }));
-      }
+      const floors = plan.floors.map((floor) => (floor === before ? after : floor));
+      const refusal = after !== before && dispatch(commitFloors(floors, after.id, mergeKey));
+      if (refusal) return refusal;
     }
     if (outcome.tool) dispatch(editorActions.toolChosen(outcome.tool));
     if (outcome.draft !== undefined) dispatch(editorActions.draftChanged(outcome.draft));

@@ -5,10 +5,12 @@ import { UNDO_STEPS } from '@/config/limits.config';
 import type { Draft, PanelName, Selection, ToolName, ToolOptions } from '@/types/editor';
 import type { Floor, Plan } from '@/types/plan';
 
-/** The drawing as it stood, and the floor on which it then changed. */
+/** The drawing as it stood, and the floor that was showing. */
 interface HistoryStep {
   floors: Floor[];
   floorId: string;
+  /** The floor to show when this step is reversed again. */
+  otherFloorId: string;
 }
 
 export interface EditorState {
@@ -50,7 +52,7 @@ const CLOSED: EditorState = {
   focus: { field: null, count: 0 },
 };
 
-interface FloorsEdit extends HistoryStep {
+interface FloorsEdit extends Omit<HistoryStep, 'otherFloorId'> {
   at: string;
   mergeKey?: string;
 }
@@ -65,15 +67,27 @@ function plain<Payload = void>(reduce: (state: EditorState, payload: Payload) =>
 
 const unfocused = ({ focus }: EditorState): Partial<EditorState> => ({ focus: { ...focus, field: null } });
 
+/** What was in hand belongs to the floor that is left. */
+function onFloor(state: EditorState, floorId: string): Partial<EditorState> {
+  if (floorId === state.floorId) return {};
+  return {
+    ...unfocused(state),
+    floorId,
+    selection: null,
+    draft: null,
+    tool: state.tool === 'underlay' ? 'select' : state.tool,
+  };
+}
+
 function travel(state: EditorState, from: 'past' | 'future', at: string): Partial<EditorState> {
   const step = state[from].at(-1);
   if (!step || !state.plan) return {};
   const to = from === 'past' ? 'future' : 'past';
   return {
     plan: { ...state.plan, floors: step.floors, modifiedAt: at },
-    floorId: step.floorId,
+    ...onFloor(state, step.floorId),
     [from]: state[from].slice(0, -1),
-    [to]: [...state[to], { floors: state.plan.floors, floorId: state.floorId }],
+    [to]: [...state[to], { floors: state.plan.floors, floorId: step.otherFloorId, otherFloorId: step.floorId }],
     mergeKey: null,
     draft: null,
     ...unfocused(state),
@@ -105,16 +119,17 @@ export const editorSlice = createSlice({
     floorsEdited: plain<FloorsEdit>((state, { floors, floorId, at, mergeKey = null }) => {
       if (!state.plan) return {};
       const merges = mergeKey !== null && mergeKey === state.mergeKey;
-      const before = { floors: state.plan.floors, floorId: state.floorId };
+      const before = { floors: state.plan.floors, floorId: state.floorId, otherFloorId: floorId };
       return {
         plan: { ...state.plan, floors, modifiedAt: at },
-        floorId,
+        ...onFloor(state, floorId),
         past: merges ? state.past : [...state.past.slice(1 - UNDO_STEPS), before],
         future: [],
         mergeKey,
         draft: null,
       };
     }),
+    floorShown: plain<string>(onFloor),
     undone: plain<string>((state, at) => travel(state, 'past', at)),
     redone: plain<string>((state, at) => travel(state, 'future', at)),
     toolChosen: plain<ToolName>((state, tool) => ({

@@ -2,11 +2,11 @@
 import type { Point } from './geometry';
 import type { Opening, Wall } from './plan';
 
-export type ToolName = 'select' | 'wall' | 'room' | 'opening' | 'furniture' | 'underlay';
+export type ToolName = 'select' | 'wall' | 'room' | 'opening' | 'furniture' | 'measure' | 'note' | 'underlay';
 
 export type PanelName = 'area' | 'catalog' | 'pieces';
 
-export type ObjectKind = 'wall' | 'room' | 'opening' | 'furniture';
+export type ObjectKind = 'wall' | 'room' | 'opening' | 'furniture' | 'measurement' | 'note';
 
 export interface Selection {
   kind: ObjectKind;
@@ -67,5 +67,11 @@ export interface CalibrationDraft {
   points: Point[];
 }
 
+/** The first of a measurement's two taps. */
+interface TapeDraft {
+  kind: 'tape';
+  from: Point;
+}
+
 /** A tool's unfinished work between two gestures. */
-export type Draft = ChainDraft | PolygonDraft | CalibrationDraft;
+export type Draft = ChainDraft | PolygonDraft | CalibrationDraft | TapeDraft;

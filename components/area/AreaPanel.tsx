@@ -1,15 +1,16 @@
 /** Each room's net area, the floor's total, and the areas inside and outside the outer walls. */
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Segmented } from '@/components/ui/Segmented';
+import { SwitchRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { grossAreas, netArea } from '@/core/plan/areas';
 import { areaLabel } from '@/core/units/format';
 import { useSettings } from '@/hooks/useSettings';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { settingsActions } from '@/store/settingsSlice';
 import type { Floor } from '@/types/plan';
 
@@ -72,16 +73,42 @@ function Totals({ floors }: { floors: Floor[] }): ReactElement {
   );
 }
 
+function FloorHeading({ floor }: { floor: Floor }): ReactElement {
+  const { units } = useSettings();
+  return (
+    <View style={[styles.line, styles.floor]} testID="area-floor">
+      <Text variant="overline" tone="muted" numberOfLines={1} style={styles.grow}>
+        {floor.name}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {areaLabel(netArea(floor), units)}
+      </Text>
+    </View>
+  );
+}
+
 export function AreaPanel({ floor }: { floor: Floor }): ReactElement {
-  const rooms = floor.rooms.filter(({ kind }) => kind !== 'merged');
+  const allFloors = useAppSelector(({ editor }) => editor.plan?.floors) ?? [floor];
+  const [showsAll, setShowsAll] = useState(false);
+  const floors = showsAll ? allFloors : [floor];
+  const rows = floors.flatMap((each) => {
+    const rooms = each.rooms.filter(({ kind }) => kind !== 'merged');
+    return [...(floors.length > 1 ? [null] : []), ...rooms].map((room) => ({ floor: each, room }));
+  });
   return (
     <FlatList
-      data={rooms}
-      extraData={floor}
-      keyExtractor={({ id }) => id}
+      data={rows}
+      keyExtractor={(row) => (row.room ?? row.floor).id}
       initialNumToRender={40}
-      renderItem={({ item }) => <AreaRow floor={floor} room={item} />}
-      ListHeaderComponent={<Totals floors={[floor]} />}
+      renderItem={({ item }) =>
+        item.room ? <AreaRow floor={item.floor} room={item.room} /> : <FloorHeading floor={item.floor} />
+      }
+      ListHeaderComponent={
+        <>
+          {allFloors.length > 1 && <SwitchRow label="All floors" value={showsAll} onChange={setShowsAll} />}
+          <Totals floors={floors} />
+        </>
+      }
       ListEmptyComponent={
         <Text tone="muted" variant="caption">
           No rooms yet. A room appears wherever walls enclose a space.
@@ -96,6 +123,7 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   totals: { gap: SPACE.sm, padding: SPACE.md, marginBottom: SPACE.sm, borderRadius: RADIUS.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  floor: { paddingTop: SPACE.md },
   grow: { flex: 1 },
   units: { width: 104 },
 });

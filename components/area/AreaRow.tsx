@@ -15,6 +15,8 @@ import { perimeterOf, regionOf, roomBox } from '@/core/plan/roomShape';
 import { areaLabel, lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
+import { useAppDispatch } from '@/hooks/useStore';
+import { editorActions } from '@/store/editorSlice';
 import type { Floor, Room } from '@/types/plan';
 
 interface AreaRowProps {
@@ -24,13 +26,16 @@ interface AreaRowProps {
 
 export function AreaRow({ floor, room }: AreaRowProps): ReactElement {
   const { units } = useSettings();
+  const dispatch = useAppDispatch();
   const canvas = useCanvas();
   const { apply } = useEdit();
   const area = roomArea(floor, room);
   const fault = room.kind === 'open' ? 'Not closed' : 'Invalid shape';
   const isCounted = area !== null && !room.excluded;
 
+  const showFloor = (): void => void dispatch(editorActions.floorShown(floor.id));
   const handleShow = (): void => {
+    showFloor();
     canvas.frame(roomBox(room));
     canvas.flash([
       { kind: 'area', rings: regionOf(room), tone: 'accent' },
@@ -43,10 +48,12 @@ export function AreaRow({ floor, room }: AreaRowProps): ReactElement {
       },
     ]);
   };
-  const handleEdit = (): void =>
-    void apply(
+  const handleEdit = (): void => {
+    showFloor();
+    apply(
       canvas.toolContext().locked ? { floor: LOCKED } : { tool: 'select', selection: { kind: 'room', ids: [room.id] } },
     );
+  };
 
   return (
     <View style={styles.row}>

@@ -1,4 +1,4 @@
-/** The panels of the Room and Wall tools. */
+/** The panels of the tools that draw. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -104,6 +104,12 @@ export function WallToolPanel(): ReactElement {
     </View>
   );
 }
+
+export const MeasureToolPanel = (): ReactElement => (
+  <Hint>Drag between two points, or tap one and then the other. Ends snap to corners, wall faces and furniture.</Hint>
+);
+
+export const NoteToolPanel = (): ReactElement => <Hint>Tap to write a note there. Drag to draw freehand.</Hint>;
 
 const styles = StyleSheet.create({
   stack: { gap: SPACE.md },

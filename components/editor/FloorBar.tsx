@@ -14,7 +14,7 @@ export function FloorBar({ floor }: { floor: Floor }): ReactElement {
   return (
     <View style={[styles.bar, { backgroundColor: card, borderColor: border }]}>
       <View style={styles.tabs}>
-        <FloorTabs floor={floor} />
+        <FloorTabs />
       </View>
       <UnderlayButton floor={floor} />
       <ViewerButton floor={floor} />

@@ -17,6 +17,8 @@ const TOOL_BUTTONS = [
   { tool: 'wall', label: 'Wall' },
   { tool: 'opening', label: 'Opening' },
   { tool: 'furniture', label: 'Furniture' },
+  { tool: 'measure', label: 'Measure' },
+  { tool: 'note', label: 'Note' },
 ] as const satisfies { tool: ToolName; label: string }[];
 
 export function Toolbar({ isRail }: { isRail: boolean }): ReactElement {

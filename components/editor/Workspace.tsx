@@ -43,9 +43,11 @@ function useCanvasController(floor: Floor): CanvasController {
       else if (outcome.floor && outcome.focus) haptics.success();
     };
     return new CanvasController(store, floor, (outcome) => {
-      if (!outcome.focus) leaveActiveField();
-      if (outcome.question) void dialogs.confirm(outcome.question).then((isYes) => isYes && apply(outcome));
+      const { focus, question, prompt } = outcome;
+      if (!focus) leaveActiveField();
+      if (question) void dialogs.confirm(question).then((isYes) => isYes && apply(outcome));
       else apply(outcome);
+      if (prompt) void dialogs.prompt(prompt.wording).then((text) => text && apply(prompt.answered(text)));
     });
   });
   useEffect(() => store.subscribe(controller.follow), [controller, store]);

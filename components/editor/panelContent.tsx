@@ -5,6 +5,8 @@ import { AreaPanel } from '@/components/area/AreaPanel';
 import { CatalogPanel } from '@/components/catalog/CatalogPanel';
 import { FurnitureInspector } from '@/components/furniture/FurnitureInspector';
 import { PieceList } from '@/components/furniture/PieceList';
+import { MeasurementInspector } from '@/components/inspector/MeasurementInspector';
+import { NoteInspector } from '@/components/inspector/NoteInspector';
 import { OpeningInspector } from '@/components/inspector/OpeningInspector';
 import { OpeningPanel } from '@/components/inspector/OpeningPanel';
 import { RoomInspector } from '@/components/inspector/RoomInspector';
@@ -13,7 +15,7 @@ import { UnderlayPanel } from '@/components/underlay/UnderlayPanel';
 import type { ObjectKind, PanelName, Selection, ToolName } from '@/types/editor';
 import type { Floor } from '@/types/plan';
 
-import { RoomToolPanel, WallToolPanel } from './DrawingPanels';
+import { MeasureToolPanel, NoteToolPanel, RoomToolPanel, WallToolPanel } from './DrawingPanels';
 
 export interface PanelEntry<Props> {
   title: string;
@@ -35,11 +37,15 @@ export const INSPECTORS: Partial<
   room: { title: 'Room', plural: 'rooms', Content: RoomInspector },
   opening: { title: 'Opening', plural: 'openings', Content: OpeningInspector },
   furniture: { title: 'Piece', plural: 'pieces', Content: FurnitureInspector },
+  measurement: { title: 'Measurement', plural: 'measurements', Content: MeasurementInspector },
+  note: { title: 'Note', plural: 'notes', Content: NoteInspector },
 };
 
 export const TOOL_PANELS: Partial<Record<ToolName, PanelEntry<{ floor: Floor }>>> = {
   room: { title: 'Draw a room', Content: RoomToolPanel },
   wall: { title: 'Draw walls', Content: WallToolPanel },
   opening: { title: 'Opening', Content: OpeningPanel },
+  measure: { title: 'Measure', Content: MeasureToolPanel },
+  note: { title: 'Notes', Content: NoteToolPanel },
   underlay: { title: 'Underlay', Content: UnderlayPanel },
 };

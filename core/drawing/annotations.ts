@@ -15,8 +15,8 @@ import { areaLabel, lengthLabel } from '@/core/units/format';
 import type { Box, Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import type { Label } from './displayList';
-import { frameAround, readableAngle, shortened, textWidthPx } from './text';
+import { markupBoxes } from './markupLayout';
+import { frameAround, LINE_HEIGHT_EM, readableAngle, shortened, textWidthPx, type Lettering } from './text';
 import type { PlanView } from './view';
 
 type Scale = Pick<PlanView, 'units' | 'mmPerPx'>;
@@ -27,13 +27,9 @@ const DIMENSION_SIZE_PX = 11;
 const SMALLEST_LABELLED_PX = 44;
 const SMALLEST_DIMENSIONED_PX = 64;
 const LARGE_TITLE_FROM_PX = 100;
-const LINE_HEIGHT_EM = 1.3;
 const SEARCH_STEPS = 9;
 
-export interface Annotation {
-  labels: Omit<Label, 'color'>[];
-  frame: Point[];
-  box: Box;
+export interface Annotation extends Lettering {
   /** It lies over furniture, and needs a plate behind it. */
   isCrowded: boolean;
   /** For a length: what it measures, and the stretch along it that the text takes. */
@@ -64,14 +60,14 @@ function spotsIn(box: Box): Point[] {
   );
 }
 
-function titleOf(floor: Floor, room: Room, clutter: Box[], { units, mmPerPx }: Scale): Annotation | null {
+function titleOf(floor: Floor, room: Room, clutter: Box[], cards: Box[], { units, mmPerPx }: Scale): Annotation | null {
   const box = roomBox(room);
   const area = roomArea(floor, room);
   const figure = area === null ? 'Invalid shape' : areaLabel(area, units);
   const zones = roomsNear(floor.rooms, box).filter((other) => other.kind === 'zone' && other !== room);
   const covering =
     room.kind === 'zone' ? zones.filter((zone) => floor.rooms.indexOf(zone) > floor.rooms.indexOf(room)) : zones;
-  const avoided = [...clutter, ...covering.map(roomBox)];
+  const avoided = [...clutter, ...cards, ...covering.map(roomBox)];
   const centre = roomCentre(room);
   const forms = [
     [13, 0, true],
@@ -94,9 +90,13 @@ function titleOf(floor: Floor, room: Room, clutter: Box[], { units, mmPerPx }: S
       area === null || [spot, ...frameAt(spot)].every((point) => roomHolds(room, point));
     if (!fits(centre)) continue;
 
-    const isFree = (spot: Point): boolean => isClear(boxOf(frameAt(spot)), avoided) && fits(spot);
-    const free = isFree(centre) ? centre : lowest(spotsIn(box).filter(isFree), (spot) => distance(spot, centre));
-    const at = free ?? centre;
+    const spotClearOf = (others: Box[]): Point | null => {
+      const isFree = (spot: Point): boolean => isClear(boxOf(frameAt(spot)), others) && fits(spot);
+      return isFree(centre) ? centre : lowest(spotsIn(box).filter(isFree), (spot) => distance(spot, centre));
+    };
+    const free = spotClearOf(avoided);
+    const at = free ?? spotClearOf(cards);
+    if (!at) continue;
     const labels = lines.map((text, i) => ({
       text,
       at: add(at, rotate({ x: 0, y: (i - (lines.length - 1) / 2) * lineHeight }, angle)),
@@ -148,20 +148,15 @@ export function annotateRoom(floor: Floor, room: Room, scale: Scale): Annotation
   const [shortPx, longPx] = [boxWidth(box), boxHeight(box)].sort((a, b) => a - b).map((size) => size / scale.mmPerPx);
   if (longPx < SMALLEST_LABELLED_PX) return [];
   const clutter = clutterIn(floor, growBox(box, -1));
-  const title = room.labelVisible ? titleOf(floor, room, clutter, scale) : null;
+  const { cards, lines } = markupBoxes(floor, box, scale.mmPerPx);
+  const title = room.labelVisible ? titleOf(floor, room, [...clutter, ...lines], cards, scale) : null;
   const annotations = title ? [title] : [];
   if (longPx < 1.5 * SMALLEST_DIMENSIONED_PX || shortPx < SMALLEST_DIMENSIONED_PX / 2 || isInvalid(room))
     return annotations;
 
   const sides = [...sidesOf(room)].sort((a, b) => curveLength(b) - curveLength(a));
   for (const side of sides) {
-    const dimension = dimensionOf(
-      side,
-      annotations.map((placed) => placed.box),
-      clutter,
-      scale,
-      room,
-    );
+    const dimension = dimensionOf(side, cards.concat(annotations.map((placed) => placed.box)), clutter, scale, room);
     // A length that only repeats the opposite side's is not worth covering furniture for.
     const isRepeat = annotations.some(
       ({ labels }) => labels[0].text === dimension?.labels[0].text && labels[0].angle === dimension.labels[0].angle,

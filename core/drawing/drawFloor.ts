@@ -9,9 +9,11 @@ import type { Box } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
 import { Painter, type DisplayList } from './displayList';
+import { drawMarkup } from './drawMarkup';
 import { drawPieces } from './drawPieces';
 import { annotationsIn, drawAnnotations, drawRooms } from './drawRooms';
 import { drawWalls, openingOutline } from './drawWalls';
+import { measurementBox, noteBox } from './markupLayout';
 import type { PlanView } from './view';
 
 export function drawFloor(floor: Floor, view: PlanView): DisplayList {
@@ -20,7 +22,9 @@ export function drawFloor(floor: Floor, view: PlanView): DisplayList {
   drawRooms(painter, floor, view);
   const pieceLabels = drawPieces(painter, floor, view, annotations);
   drawWalls(painter, floor, view);
-  drawAnnotations(painter, annotations.concat(pieceLabels), view);
+  const written = annotations.concat(pieceLabels);
+  drawAnnotations(painter, written, view);
+  drawMarkup(painter, floor, view, written);
   return painter.finish();
 }
 
@@ -34,6 +38,8 @@ export const floorBounds = memoByIdentity((floor: Floor): Box => {
     ...floor.walls.map(wallBox),
     ...floor.rooms.filter(isPresent).map(roomBox),
     ...floor.furniture.map(pieceBox),
+    ...floor.measurements.map(measurementBox),
+    ...floor.notes.map(noteBox),
     boxOf(openings),
   ]);
 });

@@ -45,6 +45,7 @@ interface Colours {
   wall: readonly [neutral: Tone, hued: Tone];
   pieceLine: readonly [neutral: Tone, hued: Tone];
   pieceFill: readonly [neutral: Tone, hued: Tone];
+  note: Tone;
   roomOpacity: number;
 }
 
@@ -68,6 +69,14 @@ function makePalette(colours: Colours) {
     invalidInk: { stroke: danger, widthPx: 1.5, dashPx: [6, 4] } satisfies Paint,
     openingInks: pieceInks(text, paper),
     dimensionInk: { stroke: faintText, widthPx: 0.6 } satisfies Paint,
+    measureInk: { stroke: colours.accent, widthPx: 1.1 } satisfies Paint,
+    noteInks: byHue((hue) => {
+      const stroke = hsl(hue, colours.note);
+      return { pen: { stroke, widthPx: 2 }, card: { fill: paper, stroke, widthPx: 0.75 } } satisfies Record<
+        string,
+        Paint
+      >;
+    }),
     plateInk: { fill: paper, fillOpacity: 0.88 } satisfies Paint,
     gridInks: colours.grid.map((stroke): Paint => ({ stroke, widthPx: 1 })),
   };
@@ -96,6 +105,7 @@ export const PAPER = makePalette({
     [0, 1],
     [0.75, 0.9],
   ],
+  note: [0.75, 0.27],
   roomOpacity: 0.1,
 });
 
@@ -120,6 +130,7 @@ export const NIGHT = makePalette({
     [0.1, 0.14],
     [0.4, 0.2],
   ],
+  note: [0.85, 0.75],
   roomOpacity: 0.13,
 });
 
@@ -144,5 +155,6 @@ export const BLUEPRINT = makePalette({
     [0.66, 0.33],
     [0.45, 0.32],
   ],
+  note: [1, 0.85],
   roomOpacity: 0.12,
 });

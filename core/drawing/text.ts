@@ -1,6 +1,17 @@
 /** The room that text takes, estimated without a font so that every reader lays it out alike. */
 import { add, headingOf, rotate } from '@/core/geometry/vector';
-import type { Point } from '@/types/geometry';
+import type { Box, Point } from '@/types/geometry';
+
+import type { Label } from './displayList';
+
+export const LINE_HEIGHT_EM = 1.3;
+
+/** Lines of text, and the ground that they cover. */
+export interface Lettering {
+  labels: Omit<Label, 'color'>[];
+  frame: Point[];
+  box: Box;
+}
 
 const NARROW = /[ .,:;'"!|ijlt1/²]/;
 const WIDE = /[mwMW]/;
@@ -27,6 +38,23 @@ export function shortened(text: string, sizePx: number, widthPx: number): string
     kept += character;
   }
   return `${kept.trimEnd()}…`;
+}
+
+/** Breaks text into lines: at its own line ends, between words, and within a word that is too long by itself. */
+export function wrapped(text: string, sizePx: number, widthPx: number): string[] {
+  return text.split(/\r?\n/).flatMap((paragraph) => {
+    const lines: string[] = [];
+    let line = '';
+    for (const character of paragraph) {
+      if (character !== ' ' && textWidthPx(line + character, sizePx) > widthPx) {
+        const cut = line.lastIndexOf(' ') + 1 || line.length;
+        lines.push(line.slice(0, cut));
+        line = line.slice(cut);
+      }
+      line += character;
+    }
+    return [...lines, line].map((each) => each.trim());
+  });
 }
 
 /** The angle of text along a direction. It reads from the bottom or from the right, as on an architect's sheet. */

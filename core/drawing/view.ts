@@ -28,6 +28,7 @@ export const LAYER = {
   pieces: 10,
   walls: 1000,
   openings: 1001,
+  markup: 1005,
   plates: 1010,
 } as const;
 

@@ -1,5 +1,5 @@
 /** Boolean operations on regions. A region is a list of rings: clockwise ones fill, anticlockwise ones are holes. */
-import { booleanOp, ClipType, EndType, FillRule, inflatePaths, JoinType } from 'clipper2-ts';
+import { booleanOp, ClipType, EndType, FillRule, inflatePaths, JoinType, ramerDouglasPeucker } from 'clipper2-ts';
 
 import type { Point } from '@/types/geometry';
 
@@ -27,6 +27,10 @@ export const intersect = (a: Region, b: Region): Point[][] => combine(ClipType.I
 /** Grows a region, or shrinks it for a negative distance. Corners stay sharp. */
 export const inflate = (region: Region, by: number): Point[][] =>
   toMm(inflatePaths(toSteps(region), by * STEPS_PER_MM, JoinType.Miter, EndType.Polygon, MITRE_LIMIT));
+
+/** An open path without the points that change it by less than `tolerance`. */
+export const simplified = (path: readonly Point[], tolerance: number): Point[] =>
+  toMm(toSteps([path]).map((steps) => ramerDouglasPeucker(steps, tolerance * STEPS_PER_MM)))[0];
 
 export const regionArea = (region: Region): number => region.reduce((sum, ring) => sum + shoelace(ring), 0);
 

@@ -86,8 +86,22 @@ function rangeRefusal(
   return refuse(`${what} must be between ${lengthLabel(range.min, units)} and ${lengthLabel(range.max, units)}`);
 }
 
-const objectCount = ({ walls, rooms, openings, furniture, measurements, notes }: Floor): number =>
-  walls.length + rooms.length + openings.length + furniture.length + measurements.length + notes.length;
+const objectCount = (floors: readonly Floor[]): number =>
+  floors
+    .flatMap(({ walls, rooms, openings, furniture, measurements, notes }) => [
+      walls,
+      rooms,
+      openings,
+      furniture,
+      measurements,
+      notes,
+    ])
+    .reduce((count, list) => count + list.length, 0);
+
+export const countRefusal = (before: readonly Floor[], after: readonly Floor[]): Refusal | null =>
+  objectCount(after) > Math.max(MAX_OBJECTS, objectCount(before))
+    ? refuse(`A plan holds at most ${MAX_OBJECTS} objects`)
+    : null;
 
 function limitRefusal(before: Floor, after: Floor, units: Units): Refusal | null {
   const walls = changesBetween(before.walls, after.walls).added;
@@ -102,9 +116,8 @@ function limitRefusal(before: Floor, after: Floor, units: Units): Refusal | null
   if (!points.every(({ x, y }) => Math.abs(x) <= MAX_COORDINATE && Math.abs(y) <= MAX_COORDINATE)) {
     return refuse('That lies too far from the rest of the plan');
   }
-  if (objectCount(after) > Math.max(MAX_OBJECTS, objectCount(before)))
-    return refuse(`A plan holds at most ${MAX_OBJECTS} objects`);
   return (
+    countRefusal([before], [after]) ??
     rangeRefusal(
       'Wall length',
       walls.flatMap((wall) => [distance(wall.start, wall.end), curveLength(wall)]),

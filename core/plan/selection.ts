@@ -4,10 +4,14 @@ import type { Floor } from '@/types/plan';
 
 import { pickById } from './changes';
 
-const LISTS = { wall: 'walls', room: 'rooms', opening: 'openings', furniture: 'furniture' } as const satisfies Record<
-  ObjectKind,
-  keyof Floor
->;
+const LISTS = {
+  wall: 'walls',
+  room: 'rooms',
+  opening: 'openings',
+  furniture: 'furniture',
+  measurement: 'measurements',
+  note: 'notes',
+} as const satisfies Record<ObjectKind, keyof Floor>;
 
 /** The selection without objects that are gone; null where none is left. */
 export function liveSelection(floor: Floor, selection: Selection): Selection | null {

@@ -4,6 +4,8 @@ import type { ToolName } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 
 import { furnitureTool } from './furnitureTool';
+import { measureTool } from './measureTool';
+import { noteTool } from './noteTool';
 import { openingTool } from './openingTool';
 import { roomTool } from './roomTool';
 import { SELECTABLES } from './selectables/kinds';
@@ -26,6 +28,8 @@ const TOOLS: Record<ToolName, ToolEntry> = {
   room: { tool: roomTool, buildsLayout: true, hasGrips: false },
   opening: { tool: openingTool, buildsLayout: true, hasGrips: true },
   furniture: { tool: furnitureTool, buildsLayout: true, hasGrips: true },
+  measure: { tool: measureTool, buildsLayout: false, hasGrips: false },
+  note: { tool: noteTool, buildsLayout: false, hasGrips: false },
   underlay: { tool: underlayTool, buildsLayout: true, hasGrips: false },
 };
 

@@ -26,7 +26,7 @@ export const TOUCH_PX = 22;
 const GUIDE_PX = 8;
 /** Guides come from corners about a screen away, no further. */
 const GUIDE_RANGE_PX = 900;
-const SNAP_DEGREES = 5;
+export const SNAP_DEGREES = 5;
 
 export interface Snap {
   point: Point;

@@ -46,6 +46,11 @@ export interface Outcome {
   notice?: string;
   /** Asked first; the outcome is applied only on a yes. */
   question?: { title: string; message: string; confirmLabel: string };
+  /** Asks for text, and applies what follows from it. */
+  prompt?: {
+    wording: { title: string; label: string; confirmLabel: string; maxLength: number };
+    answered: (text: string) => Outcome;
+  };
 }
 
 /** Computed from the floor at touch-down. `trail` is the finger's path so far. */

@@ -1,0 +1,57 @@
+/** Adds, renames, copies and deletes floors, each as one undo step. Each returns the message of its refusal, or null. */
+import { FILE_LIMITS } from '@/config/storage.config';
+import { withNewIds } from '@/core/formats/withNewIds';
+import { blankFloor } from '@/core/plan/blank';
+import { removeById, updateById } from '@/core/plan/changes';
+import { LOCKED } from '@/core/plan/gate';
+import type { Floor, Plan } from '@/types/plan';
+
+import { editorActions } from './editorSlice';
+import { commitFloors } from './editThunks';
+import type { AppThunk } from './index';
+
+type FloorThunk = AppThunk<string | null>;
+
+/** `change` gives the new floors, and the place of the one to show. */
+const changeFloors =
+  (change: (plan: Plan) => [floors: Floor[], shown: number]): FloorThunk =>
+  (dispatch, getState) => {
+    const { plan } = getState().editor;
+    if (!plan) return null;
+    const [floors, shown] = change(plan);
+    if (plan.locked && floors.length !== plan.floors.length) return LOCKED.refusal;
+    if (!floors.length) return 'A plan keeps at least one floor';
+    if (floors.length > FILE_LIMITS.floors) return `A plan holds at most ${FILE_LIMITS.floors} floors`;
+    const numbered = floors.map((floor, order) => (floor.order === order ? floor : { ...floor, order }));
+    return dispatch(commitFloors(numbered, floors[shown].id));
+  };
+
+const placeOf = ({ floors }: Plan, id: string): number => floors.findIndex((floor) => floor.id === id);
+
+function nextName(floors: Floor[]): string {
+  let number = floors.length;
+  while (floors.some(({ name }) => name === `Floor ${number}`)) number++;
+  return `Floor ${number}`;
+}
+
+export const addFloor = (): FloorThunk => (dispatch) => {
+  const refusal = dispatch(
+    changeFloors(({ id, floors }) => [[...floors, blankFloor(id, nextName(floors), floors.length)], floors.length]),
+  );
+  if (!refusal) dispatch(editorActions.toolChosen('room'));
+  return refusal;
+};
+
+export const renameFloor = (id: string, name: string): FloorThunk =>
+  changeFloors((plan) => [updateById(plan.floors, [id], (floor) => ({ ...floor, name })), placeOf(plan, id)]);
+
+export const duplicateFloor = (id: string): FloorThunk =>
+  changeFloors((plan) => [
+    plan.floors.flatMap((floor) =>
+      floor.id === id ? [floor, { ...withNewIds(floor), name: `${floor.name} copy` }] : floor,
+    ),
+    placeOf(plan, id) + 1,
+  ]);
+
+export const deleteFloor = (id: string): FloorThunk =>
+  changeFloors((plan) => [removeById(plan.floors, [id]), Math.max(0, placeOf(plan, id) - 1)]);
