@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { RasterHost } from '@/components/raster/RasterHost';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { StorageGate } from '@/components/storage/StorageGate';
 import { UiProvider } from '@/components/ui/UiProvider';
@@ -21,6 +22,7 @@ export function Root(): ReactElement {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: page }]}>
       <StatusBar style="auto" />
+      <RasterHost />
       <SafeAreaProvider>
         <Provider store={store}>
           <UiProvider>

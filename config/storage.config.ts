@@ -19,3 +19,5 @@ export const SAVE_DELAY_MS = 300;
 export const SAVE_RETRY_MS = 2000;
 /** How long the app waits for one stored item before it carries on without it. */
 export const READ_PATIENCE_MS = 3000;
+/** How long the rasteriser keeps a PDF open, and a device its web view, after the last job. */
+export const RASTER_IDLE_MS = 15_000;

@@ -1,0 +1,2 @@
+/** A browser rasterises in its own page and needs no web view. */
+export const RasterHost = (): null => null;

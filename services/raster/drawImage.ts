@@ -1,0 +1,17 @@
+/** A picture made upright, opaque and small enough for a tablet. */
+import type { ImageJob, Raster, RasterInputs } from '@/types/raster';
+
+import { drawSheet } from './sheet';
+
+export async function drawImage({ maxSidePx, format }: ImageJob, inputs: RasterInputs): Promise<Raster> {
+  const bitmap = await createImageBitmap(new Blob([await inputs.source()]));
+  const factor = Math.min(1, maxSidePx / Math.max(bitmap.width, bitmap.height));
+  return drawSheet({ width: bitmap.width * factor, height: bitmap.height * factor }, format, (pen) => {
+    const { width, height } = pen.canvas;
+    pen.fillStyle = 'white';
+    pen.fillRect(0, 0, width, height);
+    pen.imageSmoothingQuality = 'high';
+    pen.drawImage(bitmap, 0, 0, width, height);
+    bitmap.close();
+  });
+}

@@ -1,0 +1,29 @@
+/** A browser canvas to draw on once and encode. */
+import type { Size } from '@/core/geometry/camera';
+import type { Raster, RasterFormat } from '@/types/raster';
+
+import { RasterError } from './RasterError';
+
+const MIME_TYPES = { png: 'image/png', jpg: 'image/jpeg' } as const;
+const JPEG_QUALITY = 0.92;
+
+export async function drawSheet(
+  size: Size,
+  format: RasterFormat,
+  draw: (pen: CanvasRenderingContext2D) => void | Promise<void>,
+): Promise<Raster> {
+  const [width, height] = [size.width, size.height].map((side) => Math.max(1, Math.round(side)));
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  try {
+    // This keeps it off the GPU, whose textures are smaller than some imports.
+    const pen = canvas.getContext('2d', { willReadFrequently: true });
+    if (!pen) throw new RasterError('stopped');
+    await draw(pen);
+    const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, MIME_TYPES[format], JPEG_QUALITY));
+    if (!blob) throw new RasterError('stopped');
+    return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
+  } finally {
+    // Safari counts a canvas against a fixed allowance until it is emptied.
+    canvas.width = 0;
+  }
+}
