@@ -31,7 +31,7 @@ export function useActiveField(): FieldTracker {
 
 export function useKeypadOpen(): boolean {
   const tracker = useActiveField();
-  return useSyncExternalStore(tracker.subscribe, () => tracker.keypadView() !== null);
+  return useSyncExternalStore(tracker.subscribe, () => tracker.hasKeys && tracker.keypadView() !== null);
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

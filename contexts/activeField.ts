@@ -38,7 +38,8 @@ export class FieldTracker {
   private isTouchClaimed = false;
   private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly wantsKeypad: boolean) {}
+  /** Without a touch screen, a keypad's place shows no keys. */
+  constructor(readonly hasKeys: boolean) {}
 
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -94,7 +95,7 @@ export class FieldTracker {
 
   private refresh(): void {
     const { field, reading } = this;
-    const place = field && this.wantsKeypad ? this.places.find(({ dock }) => dock === field.dock) : undefined;
+    const place = field && this.places.find(({ dock }) => dock === field.dock);
     this.view = field && place ? { id: place.id, kind: field.kind, reading } : null;
     this.listeners.forEach((listener) => listener());
   }

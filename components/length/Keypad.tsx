@@ -2,6 +2,7 @@
 import { useContext, useEffect, useId, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { DemoReadingButton } from '@/components/meter/DemoReadingButton';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
@@ -91,6 +92,8 @@ export function Keypad({ isDefault = false }: KeypadProps): ReactElement | null 
   );
   useEffect(() => tracker.addKeypad({ id, dock, isDefault }), [tracker, id, dock, isDefault]);
   if (!view) return null;
+  const demoButton = view.kind === 'length' ? <DemoReadingButton /> : null;
+  if (!tracker.hasKeys) return demoButton;
 
   return (
     <View
@@ -99,16 +102,19 @@ export function Keypad({ isDefault = false }: KeypadProps): ReactElement | null 
       onTouchStart={tracker.claimTouch}
       style={[styles.keypad, { backgroundColor: palette.card, borderColor: palette.border }]}
     >
-      <Text
-        testID="keypad-reading"
-        variant="label"
-        tone="normal"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.reading}
-      >
-        {view.reading}
-      </Text>
+      <View style={styles.head}>
+        <Text
+          testID="keypad-reading"
+          variant="label"
+          tone="normal"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.reading}
+        >
+          {view.reading}
+        </Text>
+        {demoButton}
+      </View>
       <View style={styles.keys}>
         <KeyBlock rows={DIGIT_ROWS} flex={3} />
         <KeyBlock rows={SIDE_ROWS[view.kind]} flex={view.kind === 'length' ? 3 : 1.5} />
@@ -129,7 +135,8 @@ export function KeypadDock({ children }: { children: ReactNode }): ReactElement 
 
 const styles = StyleSheet.create({
   keypad: { alignItems: 'center', paddingHorizontal: 6, paddingBottom: SPACE.sm, borderTopWidth: 1 },
-  reading: { paddingVertical: SPACE.xs },
+  head: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  reading: { flexShrink: 1, paddingVertical: SPACE.xs },
   keys: { width: '100%', maxWidth: 480, height: 4 * TOUCH + 3 * SPACE.xs, flexDirection: 'row', gap: SPACE.xs },
   block: { gap: SPACE.xs },
   row: { flex: 1, flexDirection: 'row', gap: SPACE.xs },

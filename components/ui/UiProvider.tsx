@@ -1,9 +1,11 @@
 /** Everything that the base components need above them. */
 import type { ReactElement, ReactNode } from 'react';
 
+import { PairingSheet } from '@/components/meter/PairingSheet';
 import { ActiveFieldProvider } from '@/contexts/ActiveFieldContext';
 import { DialogProvider } from '@/contexts/DialogContext';
 import { LayerProvider } from '@/contexts/LayerContext';
+import { MeterProvider } from '@/contexts/MeterContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 
 import { DialogHost } from './DialogHost';
@@ -15,9 +17,12 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
       <ToastProvider>
         <DialogProvider>
           <ActiveFieldProvider>
-            {children}
-            <DialogHost />
-            <ToastHost />
+            <MeterProvider>
+              {children}
+              <PairingSheet />
+              <DialogHost />
+              <ToastHost />
+            </MeterProvider>
           </ActiveFieldProvider>
         </DialogProvider>
       </ToastProvider>

@@ -1,0 +1,3 @@
+/** A web page can open neither the system's settings nor the browser's. */
+
+export const openSystemSettings = null;
