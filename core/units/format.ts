@@ -37,6 +37,10 @@ export function lengthLabel(mm: number, units: Units): string {
   return signed(mm, Math.abs(Math.round(mm)) < MM_PER.m ? centimetres : metres);
 }
 
+/** A round length, as on a scale bar: "2 m" or 10'. */
+export const roundLengthLabel = (mm: number, units: Units): string =>
+  lengthLabel(mm, units).replace(/\.0+ /, ' ').replace(/ 0"$/, '');
+
 /** A length in a field. Metric text keeps every millimetre, and its unit never depends on the value. */
 export function lengthFieldText(mm: number, units: Units, role: LengthRole = 'length'): string {
   return signed(mm, (size) => {

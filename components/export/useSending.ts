@@ -1,0 +1,72 @@
+/** Makes the files of an export and hands them on, one job at a time. */
+import { useEffect, useRef, useState } from 'react';
+
+import { PLAN_FILE } from '@/config/storage.config';
+import { useDialogs } from '@/contexts/DialogContext';
+import type { ExportDraft } from '@/core/formats/exportDraft';
+import { PlanFileError } from '@/core/formats/PlanFileError';
+import { useAppDispatch } from '@/hooks/useStore';
+import { printPdf, shareFile } from '@/services/ShareService';
+import { packPlan } from '@/store/planThunks';
+import type { OutgoingFile } from '@/types/storage';
+
+/** Lets the spinner show before the work takes the thread. */
+const SPINNER_LEAD_MS = 20;
+const OTHER_FAULT = 'The file could not be made or handed on. Check that the device has free space, and try again.';
+
+const loadPdfService = () => import('@/services/PdfService');
+
+interface Sending {
+  isBusy: boolean;
+  share: (draft: ExportDraft) => void;
+  print: (draft: ExportDraft) => void;
+}
+
+export function useSending(): Sending {
+  const dispatch = useAppDispatch();
+  const dialogs = useDialogs();
+  const [isBusy, setBusy] = useState(false);
+  const isOpen = useRef(true);
+
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+
+  function makersOf(draft: ExportDraft): (() => Promise<OutgoingFile>)[] {
+    const { format, plan, layouts } = draft;
+    if (format === 'pdf') return [async () => (await loadPdfService()).makePdf(draft)];
+    if (format === 'jpg') return layouts.map((layout) => async () => (await loadPdfService()).makeJpg(draft, layout));
+    return [async () => ({ ...PLAN_FILE, title: plan.name, bytes: await dispatch(packPlan(plan)) })];
+  }
+
+  /** Closing Export drops what has not gone out yet. */
+  async function send(
+    draft: ExportDraft,
+    failure: string,
+    handOn: (file: OutgoingFile) => Promise<void>,
+  ): Promise<void> {
+    setBusy(true);
+    try {
+      await new Promise((resolve) => setTimeout(resolve, SPINNER_LEAD_MS));
+      for (const make of makersOf(draft)) {
+        const file = await make();
+        if (!isOpen.current) return;
+        await handOn(file);
+      }
+    } catch (error) {
+      const message = error instanceof PlanFileError ? error.message : OTHER_FAULT;
+      void dialogs.choose({ title: failure, message, options: [{ value: true, label: 'OK' }] });
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  return {
+    isBusy,
+    share: (draft) => void send(draft, "Couldn't export", shareFile),
+    print: (draft) => void send(draft, "Couldn't print", (file) => printPdf(file, draft.layouts[0].paper)),
+  };
+}

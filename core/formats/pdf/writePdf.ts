@@ -1,0 +1,107 @@
+/** Writes pages as a vector PDF. */
+import {
+  clip,
+  concatTransformationMatrix,
+  drawObject,
+  endPath,
+  PDFDocument,
+  popGraphicsState,
+  PrintScaling,
+  pushGraphicsState,
+  rectangle,
+  scale,
+  translate,
+  type PDFImage,
+  type PDFPage,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
+
+import { MAX_PNG_UNDERLAY_PIXELS, PAPER_MM_PER_PX } from '@/config/export.config';
+import type { Shape } from '@/core/drawing/displayList';
+import { imageSize } from '@/core/formats/imageSize';
+import { PlanFileError } from '@/core/formats/PlanFileError';
+import { boxHeight, boxWidth } from '@/core/geometry/box';
+import { sub } from '@/core/geometry/vector';
+import { underlayCorners } from '@/core/plan/underlayShape';
+import { MM_PER } from '@/core/units/scale';
+import type { Underlay } from '@/types/plan';
+
+import type { Page, PageMarks } from './page';
+import { shapeForm } from './shapeForm';
+import { Typesetter, type Lettering } from './Typesetter';
+
+const POINTS_PER_MM = 72 / MM_PER.in;
+
+interface PdfSources {
+  title: string;
+  lettering: Lettering;
+  /** The bytes of an underlay, by its `filePath`. */
+  readImage: (filePath: string) => Promise<Uint8Array | null>;
+}
+
+function refuseUnderlay(fault: string): never {
+  throw new PlanFileError(`An underlay ${fault}. Import it again, or turn off Include underlay.`);
+}
+
+function embedUnderlay(document: PDFDocument, bytes: Uint8Array | null): Promise<PDFImage> {
+  if (!bytes) refuseUnderlay('is no longer on this device');
+  const { extension, width, height } = imageSize(bytes) ?? refuseUnderlay('is damaged');
+  if (extension === 'png' && width * height > MAX_PNG_UNDERLAY_PIXELS) {
+    refuseUnderlay(`is a PNG of more than ${MAX_PNG_UNDERLAY_PIXELS / 1e6} megapixels`);
+  }
+  const embedding = extension === 'png' ? document.embedPng(bytes) : document.embedJpg(bytes);
+  return embedding.catch(() => refuseUnderlay('is damaged'));
+}
+
+function drawUnderlay(sheet: PDFPage, underlay: Underlay, image: PDFImage): void {
+  const [topLeft, , bottomRight, bottomLeft] = underlayCorners(underlay);
+  const [across, up] = [sub(bottomRight, bottomLeft), sub(topLeft, bottomLeft)];
+  sheet.pushOperators(
+    pushGraphicsState(),
+    concatTransformationMatrix(across.x, across.y, up.x, up.y, bottomLeft.x, bottomLeft.y),
+  );
+  sheet.drawImage(image, { width: 1, height: 1, opacity: underlay.opacity });
+  sheet.pushOperators(popGraphicsState());
+}
+
+export async function writePdf(
+  pages: readonly Page[],
+  { title, lettering, readImage }: PdfSources,
+): Promise<Uint8Array> {
+  const document = await PDFDocument.create();
+  document.setTitle(title);
+  document.setCreator('Floor Plan');
+  document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
+  const typesetter = await Typesetter.create(document, lettering);
+  const forms = new Map<Shape[], PDFRef>();
+  const images = new Map<string, PDFImage>();
+
+  async function drawList(sheet: PDFPage, { shapes, labels }: PageMarks, mmPerPx: number): Promise<void> {
+    if (shapes.length) {
+      const form = forms.get(shapes) ?? shapeForm(document, shapes, mmPerPx);
+      forms.set(shapes, form);
+      sheet.pushOperators(drawObject(sheet.node.newXObject('Shapes', form)));
+    }
+    for (const label of labels) await typesetter.write(sheet, label, mmPerPx);
+  }
+
+  for (const { paper, frame, origin, ratio, underlay, drawing, marks } of pages) {
+    const sheet = document.addPage([paper.width * POINTS_PER_MM, paper.height * POINTS_PER_MM]);
+    // First to paper millimetres with y down, and inside the frame on to plan millimetres.
+    sheet.pushOperators(translate(0, sheet.getHeight()), scale(POINTS_PER_MM, -POINTS_PER_MM), pushGraphicsState());
+    sheet.pushOperators(rectangle(frame.minX, frame.minY, boxWidth(frame), boxHeight(frame)), clip(), endPath());
+    sheet.pushOperators(scale(1 / ratio, 1 / ratio), translate(-origin.x, -origin.y));
+    if (underlay) {
+      const image =
+        images.get(underlay.filePath) ?? (await embedUnderlay(document, await readImage(underlay.filePath)));
+      images.set(underlay.filePath, image);
+      // Packing it now frees its pixels before the next floor's are unpacked.
+      await image.embed();
+      drawUnderlay(sheet, underlay, image);
+    }
+    await drawList(sheet, drawing, ratio * PAPER_MM_PER_PX);
+    sheet.pushOperators(popGraphicsState());
+    for (const list of marks) await drawList(sheet, list, PAPER_MM_PER_PX);
+  }
+  return document.save();
+}

@@ -1,0 +1,8 @@
+/** Reads a file that is bundled with the app. */
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+
+export async function readAsset(module: number): Promise<Uint8Array> {
+  const { localUri, uri } = await Asset.fromModule(module).downloadAsync();
+  return new File(localUri ?? uri).bytes();
+}

@@ -1,0 +1,38 @@
+/** Makes a plan's PDF and JPG files. It brings in pdf-lib and fontkit, so load it with `import()` when it is needed. */
+import './TextDecoderService';
+
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+
+import { JPG_FILE, JPG_LONG_SIDE_PX, PDF_FILE } from '@/config/export.config';
+import type { ExportDraft } from '@/core/formats/exportDraft';
+import { floorFileTitle } from '@/core/formats/fileName';
+import { documentPages, picturePage } from '@/core/formats/pdf/composePages';
+import type { FloorLayout } from '@/core/formats/pdf/floorLayout';
+import type { Page } from '@/core/formats/pdf/page';
+import { writePdf } from '@/core/formats/pdf/writePdf';
+import type { Plan } from '@/types/plan';
+import type { OutgoingFile } from '@/types/storage';
+
+import { readAsset } from './AssetService';
+import { readUnderlay } from './PlanStorageService';
+import { pdfToJpeg, textToPng } from './RasterService';
+
+async function pdfOf({ id, name }: Plan, pages: Page[]): Promise<Uint8Array> {
+  const [regular, bold] = await Promise.all([Inter_400Regular, Inter_600SemiBold].map(readAsset));
+  return writePdf(pages, {
+    title: name,
+    lettering: { regular, bold, textToPng },
+    readImage: (filePath) => readUnderlay(id, filePath),
+  });
+}
+
+export async function makePdf({ plan, layouts, units }: ExportDraft): Promise<OutgoingFile> {
+  return { ...PDF_FILE, title: plan.name, bytes: await pdfOf(plan, documentPages(layouts, plan.name, units)) };
+}
+
+export async function makeJpg({ plan, units }: ExportDraft, layout: FloorLayout): Promise<OutgoingFile> {
+  const pdf = await pdfOf(plan, [picturePage(layout, plan.name, units)]);
+  const title = floorFileTitle(plan.name, layout.floor.name);
+  return { ...JPG_FILE, title, bytes: await pdfToJpeg(pdf, JPG_LONG_SIDE_PX) };
+}

@@ -1,0 +1,2 @@
+/** A browser's own TextDecoder reads all that fontkit asks for. */
+export {};
