@@ -1,6 +1,7 @@
 /** The Settings tab. */
 import type { ReactElement } from 'react';
 
+import { BackupSettings } from '@/components/backup/BackupSettings';
 import { DrawingSettings } from '@/components/settings/DrawingSettings';
 import { Screen } from '@/components/ui/Screen';
 
@@ -8,6 +9,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" scroll>
       <DrawingSettings />
+      <BackupSettings />
     </Screen>
   );
 }

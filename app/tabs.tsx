@@ -1,10 +1,11 @@
 /** The navigator. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { TabBar, type TabIcon } from '@/components/shell/TabBar';
 import { usePalette } from '@/components/ui/usePalette';
+import { useBackupQueue } from '@/hooks/useBackupQueue';
 import type { TabRoutes } from '@/types/navigation';
 
 import { EditorScreen } from './editor';
@@ -23,8 +24,14 @@ const TAB_ICONS: Record<keyof TabRoutes, TabIcon> = {
 
 export function Tabs(): ReactElement {
   const palette = usePalette();
+  const [isOnEditor, setOnEditor] = useState(false);
+  useBackupQueue(isOnEditor);
   return (
-    <NavigationContainer theme={palette.isDark ? DarkTheme : DefaultTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={palette.isDark ? DarkTheme : DefaultTheme}
+      documentTitle={{ enabled: false }}
+      onStateChange={(state) => setOnEditor(state?.routes[state.index].name === 'Editor')}
+    >
       <Tab.Navigator
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: palette.page } }}
         tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}

@@ -12,6 +12,7 @@ import { readPlanFile } from '@/core/formats/planFile';
 import { writeFile } from '@/services/FileService';
 import { libraryActions } from '@/store/librarySlice';
 import { createPlan, openPlan, packPlan } from '@/store/planThunks';
+import { selectPacks } from '@/store/purchasesSlice';
 import { settingsActions } from '@/store/settingsSlice';
 
 import { drawingOf, fixture } from '../support/plans';
@@ -118,7 +119,10 @@ test('what version 1 stored is read whole', async () => {
   expect(store.getState().saving.troubles).toEqual({});
   expect(store.getState().settings).toMatchObject({ units: 'imperial', snap45: false, defaultWallMm: 114 });
   expect(store.getState().library).toMatchObject({ saved: [{ name: 'Our sofa' }], favourites: ['desk'] });
+  expect(selectPacks(store.getState())).toEqual(['base', 'wiring']);
+  expect(store.getState().purchases.pending).toEqual(['viewer3d']);
   const [{ id }] = recordsOf(store);
+  expect(store.getState().backup).toMatchObject({ connection: 'refused', records: { [id]: { status: 'pending' } } });
   await store.dispatch(openPlan(id));
   expect(drawingOf(openedPlan(store))).toEqual(drawingOf((await readPlanFile(fixture('version-1.floorplan'))).plan));
   expect((await readPlanFile(await store.dispatch(packPlan(id)))).images.size).toBe(1);

@@ -1,0 +1,71 @@
+/**
+ * A stand-in for a file-storage service: a folder of the app's own. An upload writes its zip under a new name and
+ * then a numbered note that points to it, so the earlier copy counts until the new one is whole.
+ */
+import { PLAN_FILE } from '@/config/storage.config';
+import { newId } from '@/core/plan/ids';
+import type { BackupCopy, BackupStore } from '@/types/backup';
+
+import { BackupOfflineError, BackupRefusedError } from './backupErrors';
+import { createFile, listFiles, readBytes, readText, removeFile, writeFile } from './FileService';
+import { OutcomeScript } from './OutcomeScript';
+
+export const BACKUP_FOLDER = 'backups';
+const TOKEN = `${BACKUP_FOLDER}/connected`;
+
+/** 0 for a file that is not a note. */
+const numberOf = (path: string): number => Number(/\/(\d+)\.json$/.exec(path)?.[1] ?? 0);
+
+async function checkToken(): Promise<void> {
+  if ((await readText(TOKEN)) === null) throw new BackupRefusedError();
+}
+
+async function replaceCopy(planId: string, bytes: Uint8Array, name: string): Promise<BackupCopy> {
+  const folder = `${BACKUP_FOLDER}/${planId}`;
+  const earlier = await listFiles(folder);
+  const remotePath = `${folder}/${newId()}.${PLAN_FILE.extension}`;
+  const copy = { planId, name, remotePath, uploadedAt: new Date().toISOString() };
+  await writeFile(remotePath, bytes);
+  const note = `${folder}/${Math.max(0, ...earlier.map(numberOf)) + 1}.json`;
+  // Another browser tab may have taken the number.
+  if (!(await createFile(note, JSON.stringify(copy)))) return replaceCopy(planId, bytes, name);
+  await Promise.allSettled(earlier.map(removeFile));
+  return copy;
+}
+
+export class LocalBackupStore implements BackupStore {
+  readonly script = new OutcomeScript(['success', 'offline', 'timeout', 'error', 'token refused']);
+
+  connect(): Promise<void> {
+    return writeFile(TOKEN, new Date().toISOString());
+  }
+
+  async upload(planId: string, bytes: Uint8Array, name: string): Promise<BackupCopy> {
+    const outcome = this.script.take();
+    if (outcome === 'offline') throw new BackupOfflineError();
+    if (outcome === 'timeout') return new Promise(() => undefined);
+    if (outcome === 'error') throw new Error('The stand-in was set to fail.');
+    if (outcome === 'token refused') await this.revoke();
+    await checkToken();
+    return replaceCopy(planId, bytes, name);
+  }
+
+  async download(remotePath: string): Promise<Uint8Array> {
+    await checkToken();
+    const bytes = await readBytes(remotePath);
+    if (!bytes) throw new Error('This copy is no longer in the backup.');
+    return bytes;
+  }
+
+  async list(): Promise<BackupCopy[]> {
+    await checkToken();
+    const notes = (await listFiles(BACKUP_FOLDER)).filter(numberOf).sort((a, b) => numberOf(a) - numberOf(b));
+    const texts = await Promise.all(notes.map(readText));
+    const copies = texts.flatMap((text): BackupCopy[] => (text ? [JSON.parse(text)] : []));
+    return [...new Map(copies.map((copy) => [copy.planId, copy])).values()];
+  }
+
+  revoke(): Promise<void> {
+    return removeFile(TOKEN);
+  }
+}

@@ -1,0 +1,77 @@
+/** What the user can ask of the backup. A thunk rejects with an error whose message names the cause. */
+import { BackupRefusedError, BackupTimeoutError } from '@/services/backupErrors';
+import { backupStore } from '@/services/BackupService';
+import type { BackupCopy } from '@/types/backup';
+import type { Plan } from '@/types/plan';
+import type { PlanRecord } from '@/types/storage';
+
+import { backupActions } from './backupSlice';
+import type { AppThunk } from './index';
+import { addPlanFromFile, packPlan } from './planThunks';
+import { settingsActions } from './settingsSlice';
+
+export const BACKUP_TIMEOUT_MS = 30_000;
+
+/** Waits for the service until the timeout, and takes note if it refuses the token. */
+const answerTo =
+  <Value>(call: Promise<Value>): AppThunk<Promise<Value>> =>
+  async (dispatch) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const expiry = new Promise<never>((_, reject) => {
+      timer = setTimeout(() => reject(new BackupTimeoutError()), BACKUP_TIMEOUT_MS);
+    });
+    try {
+      return await Promise.race([call, expiry]);
+    } catch (error) {
+      if (error instanceof BackupRefusedError) dispatch(backupActions.refused());
+      throw error;
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+
+export const connectBackup = (): AppThunk<Promise<void>> => async (dispatch) => {
+  await backupStore.connect();
+  dispatch(backupActions.connected());
+};
+
+/** Uploads stop at once, even if the service can't be told. */
+export const disconnectBackup = (): AppThunk<Promise<void>> => (dispatch) => {
+  dispatch(backupActions.disconnected());
+  dispatch(settingsActions.changed({ autoBackup: false }));
+  return dispatch(answerTo(backupStore.revoke()));
+};
+
+const connectIfNeeded = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  if (getState().backup.connection === 'none') await dispatch(connectBackup());
+};
+
+/** Queues every plan. BackupQueue does the uploading. */
+export const backUpNow = (): AppThunk<Promise<void>> => (dispatch, getState) => {
+  dispatch(backupActions.queued(Object.keys(getState().plans.records)));
+  return dispatch(connectIfNeeded());
+};
+
+export const setAutoBackup =
+  (autoBackup: boolean): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    dispatch(settingsActions.changed({ autoBackup }));
+    if (autoBackup) await dispatch(connectIfNeeded());
+  };
+
+export const uploadPlan =
+  ({ id, name }: PlanRecord): AppThunk<Promise<BackupCopy>> =>
+  async (dispatch) =>
+    dispatch(answerTo(backupStore.upload(id, await dispatch(packPlan(id)), name)));
+
+/** The latest first. */
+export const listBackups = (): AppThunk<Promise<BackupCopy[]>> => async (dispatch) => {
+  const copies = await dispatch(answerTo(backupStore.list()));
+  return copies.sort((a, b) => Date.parse(b.uploadedAt) - Date.parse(a.uploadedAt));
+};
+
+/** Adds the copy as a new plan. */
+export const restoreBackup =
+  (remotePath: string): AppThunk<Promise<Plan>> =>
+  async (dispatch) =>
+    dispatch(addPlanFromFile(await dispatch(answerTo(backupStore.download(remotePath)))));
