@@ -18,6 +18,8 @@ export interface CanvasHandle {
   reveal(box: Box): void;
   /** Centres a box and zooms to it. */
   frame(box: Box): void;
+  /** Shows `factor` times as much, with `about` staying where it is on the screen. */
+  zoomOut(about: Point, factor: number): void;
   carry(drag: Drag): Carry;
   /** Shows marks for a few seconds. */
   flash(marks: Mark[]): void;

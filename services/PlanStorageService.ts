@@ -35,7 +35,7 @@ export class DamagedPlanError extends PlanFileError {
   }
 }
 
-const pathIn = (planId: string, name: string): string => `${ROOT}/${planId}/${name}`;
+export const pathIn = (planId: string, name: string): string => `${ROOT}/${planId}/${name}`;
 const drawingPath = (planId: string, revision: number): string => pathIn(planId, `drawing-${revision}.json`);
 const filesOf = (planId: string): Promise<string[]> => listFiles(`${ROOT}/${planId}`);
 const revisionOf = (path: string): number => Number(DRAWING_NAME.exec(path)?.[1] ?? 0);

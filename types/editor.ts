@@ -61,7 +61,7 @@ export interface PolygonDraft {
   corners: Point[];
 }
 
-/** The ends of a known distance, tapped on the underlay. */
+/** The ends of a known distance, in pixels of the underlay's image. */
 export interface CalibrationDraft {
   kind: 'calibration';
   points: Point[];

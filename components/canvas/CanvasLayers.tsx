@@ -38,7 +38,7 @@ export function StillLayer({ controller, floor, surface, palette }: LayerProps):
   const lists = useMemo(() => {
     const view = viewOf(surface, palette, units);
     const plan = drawFloor(floor, { ...view, includes: lifted.size ? (id) => !lifted.has(id) : undefined });
-    return [gridMm ? drawGrid(view, gridMm) : { shapes: [], labels: [] }, plan];
+    return [gridMm && !floor.underlay ? drawGrid(view, gridMm) : { shapes: [], labels: [] }, plan];
   }, [floor, gridMm, lifted, palette, surface, units]);
   return <DrawingSurface surface={surface} lists={lists} isStill testID="plan-picture" />;
 }

@@ -35,6 +35,7 @@ export class CanvasController implements CanvasHandle {
   visibleBox = this.viewport.visibleBox;
   reveal = this.viewport.reveal;
   frame = this.viewport.frame;
+  zoomOut = this.viewport.zoomOut;
 
   private floor: Floor;
   private subject = { key: '', box: EMPTY_BOX };
@@ -106,6 +107,8 @@ export class CanvasController implements CanvasHandle {
     else if (draft?.kind === 'chain') {
       const { corners } = layOutChain(draft);
       this.subject.box = growBox(boxOf(corners.slice(-2)), CHAIN_END_PX * mmPerPx);
+    } else if (!draft && floor.underlay?.pxPerMm === null && this.store.getState().editor.tool === 'underlay') {
+      this.subject = { key: floor.underlay.id, box: boxOf(underlayCorners(floor.underlay)) };
     }
     if (!this.viewport.picture.get()) return;
     if (isNewFloor) return this.fit();

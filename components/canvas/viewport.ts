@@ -53,6 +53,12 @@ export class Viewport {
     this.settle();
   };
 
+  zoomOut = (about: Point, factor: number): void => {
+    const { x, y, mmPerPx } = this.camera.get();
+    this.camera.set(holding(about, { x: (about.x - x) / mmPerPx, y: (about.y - y) / mmPerPx }, mmPerPx * factor));
+    this.settle();
+  };
+
   reveal = (box: Box): void => {
     const camera = this.camera.get();
     if (isEmptyBox(box) || boxHolds(growBox(this.visibleBox(), -8 * camera.mmPerPx), box)) return;
