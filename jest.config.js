@@ -18,6 +18,8 @@ const ESM_PACKAGES = [
   'tinyqueue',
   'robust-predicates',
   'earcut',
+  'three',
+  '@exodus/bytes',
 ];
 
 const common = {

@@ -26,7 +26,7 @@ export const METER_PROBLEM_WORDS: Record<MeterProblem, { title?: string; message
     title: 'The meter disconnected',
     message: 'It may be switched off or out of range. If not, open Settings to check Bluetooth. You can keep drawing.',
   },
-  unsupported: { message: "Bluetooth isn't available here. Use the tablet app, Chrome or Edge." },
+  unsupported: { message: "Bluetooth isn't available here. Use the installed app, or a browser with Web Bluetooth." },
   notMetres: { message: 'Set the meter to measure distance in metres, then measure again.' },
   garbled: { message: "The meter's reading couldn't be understood. Measure again." },
 };

@@ -1,5 +1,7 @@
-/** The libraries' own stand-ins for their native halves. */
+/** Stand-ins for the libraries' native halves: their own, where they have one. */
 import 'react-native-gesture-handler/jestSetup';
+
+import './blePlx';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock(

@@ -77,7 +77,7 @@ function MeterChoices(): ReactElement {
           icon="flask-outline"
           iconColor={warning}
           label={DEMO_METER.name}
-          detail="Made-up readings, to try it without a meter"
+          detail="Try it with made-up readings"
           onPress={() => connect(DEMO_METER)}
         />
       </View>

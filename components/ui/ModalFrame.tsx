@@ -1,5 +1,5 @@
 /** What sheets and dialogs share: a bottom sheet on a phone, a centred card on a tablet. */
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Appear } from '@/components/interactive/Appear';
 import { FieldScroll } from '@/components/length/FieldScroll';
 import { KeypadDock } from '@/components/length/Keypad';
+import { useActiveField } from '@/contexts/ActiveFieldContext';
 import { useWideLayout } from '@/hooks/useWideLayout';
 
 import { IconButton } from './IconButton';
@@ -39,6 +40,10 @@ export function ModalFrame(props: ModalFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useWideLayout();
   const shape = isWide ? [styles.card, { width }] : [styles.sheet, { paddingBottom: insets.bottom }];
+
+  // On Android a field keeps its focus behind a modal, where a meter's reading would change it unseen.
+  const { leaveActiveField } = useActiveField();
+  useLayoutEffect(() => leaveActiveField(), [leaveActiveField]);
 
   return (
     <Modal
