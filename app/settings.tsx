@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { BackupSettings } from '@/components/backup/BackupSettings';
+import { MeterSettings } from '@/components/meter/MeterSettings';
 import { DrawingSettings } from '@/components/settings/DrawingSettings';
 import { Screen } from '@/components/ui/Screen';
 
@@ -9,6 +10,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" scroll>
       <DrawingSettings />
+      <MeterSettings />
       <BackupSettings />
     </Screen>
   );

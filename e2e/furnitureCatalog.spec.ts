@@ -1,7 +1,8 @@
 /** Finding pieces, My furniture, and many pieces at once. */
 import { expect, test } from '@playwright/test';
 
-import { field, LOUNGE, middleOf, onScreen, openFurnished, placeFromCatalog, typeInto } from './support/furniture';
+import { onScreen } from './support/canvas';
+import { field, LOUNGE, middleOf, openFurnished, placeFromCatalog, typeInto } from './support/furniture';
 import { actionCounter, button, drag, goToTab, sendTouch, tap, tapButton, typeOnKeypad } from './support/touch';
 
 const cards = (page) => page.getByTestId('catalog-card');
@@ -109,7 +110,7 @@ test('a box selects several pieces, which align, space out, duplicate and delete
   ].map(([x, y]) => ({ catalogKey: 'plain-rectangle', x, y, width: 400, depth: 400 }));
   await openFurnished(page, LOUNGE, stools);
   await tapButton(page, 'Select several');
-  await drag(page, [await onScreen(page, 250, 1800), await onScreen(page, 3800, 300)], { hold: true });
+  await drag(page, [await onScreen(page, [250, 1800]), await onScreen(page, [3800, 300])], { hold: true });
   // The browser takes a tap straight after a flick as the way to stop it.
   await page.waitForTimeout(200);
   await sendTouch(page, 'touchEnd');
@@ -119,7 +120,7 @@ test('a box selects several pieces, which align, space out, duplicate and delete
   await expect(page.getByRole('heading', { name: '3 pieces' })).toBeVisible();
   await tapButton(page, 'Delete');
 
-  await tap(page, await onScreen(page, 2000, 700));
+  await tap(page, await onScreen(page, [2000, 700]));
   await expect(field(page, 'gap-back')).toHaveValue('0.50 m');
   await expect(field(page, 'gap-front')).toHaveValue('2.10 m');
   await expect(field(page, 'gap-left')).toHaveValue('1.00 m');

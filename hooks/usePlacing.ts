@@ -1,12 +1,15 @@
 /** Takes a card from the catalog to the plan, by a tap or under a finger. */
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useCanvas, type Carry } from '@/contexts/CanvasContext';
+import { missingPack } from '@/core/furniture/catalog';
 import type { Listing } from '@/core/furniture/listing';
 import { carryPiece, placePiece } from '@/core/tools/addPieces';
 import { haptics } from '@/services/HapticsService';
 import { selectFloor } from '@/store/editorSelectors';
 import { libraryActions } from '@/store/librarySlice';
+import { selectPacks } from '@/store/purchasesSlice';
 
 import { useEdit } from './useEdit';
 import { useAppStore } from './useStore';
@@ -19,6 +22,7 @@ interface Placing {
 export function usePlacing(): Placing {
   const canvas = useCanvas();
   const store = useAppStore();
+  const navigation = useNavigation();
   const { apply } = useEdit();
 
   return useMemo(() => {
@@ -32,8 +36,11 @@ export function usePlacing(): Placing {
     };
 
     return {
-      place: (listing) =>
-        noteUse(listing, () => apply(placePiece(canvas.toolContext(), listing.template, canvas.visibleBox()))),
+      place: (listing) => {
+        const wanted = missingPack(listing.template, selectPacks(store.getState()));
+        if (wanted) navigation.navigate('Store', { wanted });
+        else noteUse(listing, () => apply(placePiece(canvas.toolContext(), listing.template, canvas.visibleBox())));
+      },
       pickUp: (listing) => {
         const carried = canvas.carry(carryPiece(canvas.toolContext(), listing.template));
         return {
@@ -43,5 +50,5 @@ export function usePlacing(): Placing {
         };
       },
     };
-  }, [apply, canvas, store]);
+  }, [apply, canvas, navigation, store]);
 }

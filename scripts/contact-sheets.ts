@@ -1,6 +1,6 @@
 /**
  * Renders the catalog as PNG contact sheets, at default and at double width, to judge the symbols by eye.
- * Usage: tsx scripts/contact-sheets.ts <folder> [key ...]. With keys, it renders only those pieces.
+ * Usage: npm run sheets -- [key ...]. With keys of pieces or categories, it renders only those. It writes to sheets/.
  */
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -42,7 +42,8 @@ function sheet(entries: readonly CatalogEntry[], widening: number): string {
 }
 
 async function renderSheets(folder: string, keys: readonly string[]): Promise<void> {
-  const entries = CATALOG.filter(({ key }) => keys.length === 0 || keys.includes(key));
+  const entries = CATALOG.filter(({ key, category }) => !keys.length || keys.includes(key) || keys.includes(category));
+  if (!entries.length) throw new Error(`No piece or category has the key ${keys.join(' or ')}.`);
   mkdirSync(folder, { recursive: true });
   const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage({ viewport: { width: COLUMNS * CELL.width, height: CELL.height } });
@@ -58,6 +59,4 @@ async function renderSheets(folder: string, keys: readonly string[]): Promise<vo
   await browser.close();
 }
 
-const [folder, ...keys] = process.argv.slice(2);
-if (!folder) throw new Error('Name the folder to write the sheets to.');
-void renderSheets(folder, keys);
+void renderSheets('sheets', process.argv.slice(2));

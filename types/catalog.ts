@@ -1,6 +1,6 @@
 /** The bundled furniture catalog and the drawings that it yields. */
 import type { Point } from './geometry';
-import type { PieceShape } from './plan';
+import type { FurnitureItem, PieceShape } from './plan';
 import type { SymbolRecipe } from './symbols';
 
 export type PackId = 'base' | 'wiring' | 'crimeScene';
@@ -20,8 +20,8 @@ export interface Clearance {
   right: number;
 }
 
-/** Pieces collide only with pieces of their own level, and only `floor` pieces bound a gap. */
-export type PieceLevel = 'under' | 'floor' | 'surface' | 'wall' | 'ceiling';
+/** Pieces collide with, and measure gaps to, pieces of their own level. Marks do neither. */
+export type PieceLevel = 'under' | 'floor' | 'surface' | 'wall' | 'ceiling' | 'wallMark' | 'mark';
 
 export interface CatalogEntry {
   key: string;
@@ -39,6 +39,8 @@ export interface CatalogEntry {
   level: PieceLevel;
   /** Width and depth are one diameter. */
   round: boolean;
+  /** Width and depth always keep their proportion. */
+  rigid: boolean;
 }
 
 /** An entry as it is written down, before its category is known and its family has drawn it. */
@@ -77,7 +79,12 @@ export interface PieceSymbol {
   seats: number;
   /** The leg sizes in effect, for L and U shapes. */
   legs: PieceShape['legs'];
+  /** The piece's label is part of the drawing. */
+  showsLabel: boolean;
 }
+
+/** A mark's lettering also depends on how the piece is turned and labelled. */
+export type DrawnShape = PieceShape & Partial<Pick<FurnitureItem, 'rotation' | 'label'>>;
 
 /** An entry of My furniture. */
 export interface SavedPiece extends PieceShape {

@@ -25,6 +25,32 @@ export type Contents =
   | 'dishes'
   | 'tall';
 
+/** What is found at a crime scene. */
+export type Find =
+  | 'pistol'
+  | 'revolver'
+  | 'rifle'
+  | 'knife'
+  | 'club'
+  | 'cartridgeCase'
+  | 'bullet'
+  | 'shotgunShell'
+  | 'bloodPool'
+  | 'spatter'
+  | 'bareFoot'
+  | 'hand'
+  | 'fingerprint'
+  | 'glass'
+  | 'dna'
+  | 'fibres'
+  | 'syringe'
+  | 'drugs'
+  | 'cigarette'
+  | 'phone'
+  | 'paper'
+  | 'bottle'
+  | 'clothing';
+
 type TableTop = 'bare' | 'leaves' | 'glass' | 'slats' | 'cloth' | 'flowers' | 'cables' | 'parasol' | 'paper' | 'cake';
 
 interface OptionsByFamily {
@@ -66,6 +92,22 @@ interface OptionsByFamily {
   roof: { kind: 'marquee' | 'gazebo' | 'pergola' | 'shed' };
   stairs: { form: 'straight' | 'l' | 'u' };
   column: { section: 'square' | 'round' | 'steel' };
+  /** A `code` or `subscript` is written in capitals and digits. */
+  outlet: { kind: 'single' | 'duplex' | 'quad' | 'switched' | 'range' | 'special'; code?: string };
+  socket: { gangs: 1 | 2 };
+  wallSwitch: { subscript?: string };
+  leverSwitch: { levers: 1 | 2 | 4 };
+  jack: { carries: 'data' | 'voice' | 'both' };
+  codedDevice: { code: string; boxed?: boolean; stem?: boolean };
+  roomPoint: { kind: 'light' | 'lightingPoint' | 'recessed' | 'emergency' | 'fan' | 'extractor' | 'floorOutlet' };
+  wallPoint: { kind: 'light' | 'flood' | 'bellPush' | 'isolator' | 'earth' };
+  cable: { kind: 'switchLeg' | 'homeRun' };
+  figure: { pose: 'faceUp' | 'faceDown' | 'onSide' | 'standing' };
+  evidence: { find: Find };
+  evidenceMarker: { form: 'tent' | 'circle' };
+  sceneSign: { kind: 'datum' | 'north' | 'camera' | 'fire' | 'way' };
+  wallDamage: { kind: 'bulletHole' | 'forced' };
+  trail: { of: 'steps' | 'blood' | 'dragging' | 'tyre' | 'tape' | 'shot' };
 }
 
 /** Families that draw one kind of thing and need no options. */
@@ -189,7 +231,10 @@ type SimpleFamily =
   | 'stove'
   | 'radiator'
   | 'columnRadiator'
-  | 'airConditioner';
+  | 'airConditioner'
+  | 'stripLight'
+  | 'breakerPanel'
+  | 'shoePrint';
 
 export type FamilyName = keyof OptionsByFamily | SimpleFamily;
 

@@ -115,6 +115,7 @@ describe('the catalog’s cards', () => {
       allListings(library.saved),
       { query: '', shelf: 'all', mostWidth: null, mostDepth: null, ...filter },
       library,
+      ['base'],
     );
   const keys = (filter) => shown(filter).map(({ key }) => key);
 

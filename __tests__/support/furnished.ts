@@ -8,10 +8,12 @@ import { blankFloor } from '@/core/plan/blank';
 import { passGate } from '@/core/plan/gate';
 import { furnitureSelectable } from '@/core/tools/selectables/furniture';
 import { editorSlice } from '@/store/editorSlice';
+import type { PackId } from '@/types/catalog';
 
 import { wallLoop } from './planDocuments';
 
 export const EMPTY = blankFloor('plan', 'Ground', 0);
+export const ALL_PACKS: PackId[] = ['base', 'wiring', 'crimeScene'];
 export const SEEDED = { seed: 4, numRuns: 150 };
 
 export function gated(before, proposed) {
@@ -50,6 +52,7 @@ export const contextOf = (floor, more = {}) => ({
   selection: null,
   draft: null,
   locked: false,
+  packs: ALL_PACKS,
   mmPerPx: 5,
   ...more,
 });

@@ -8,11 +8,14 @@ import { selectedState } from '@/components/ui/selectedState';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
+import { ADD_ONS } from '@/config/addOns.config';
+import { missingPack } from '@/core/furniture/catalog';
 import { footprintLabel } from '@/core/furniture/inventory';
 import type { Listing } from '@/core/furniture/listing';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { libraryActions } from '@/store/librarySlice';
+import { selectPacks } from '@/store/purchasesSlice';
 
 const PICTURE_HEIGHT = 60;
 const FRAME_HEIGHT = 28;
@@ -36,9 +39,10 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
   const { units } = useSettings();
   const dispatch = useAppDispatch();
   const isFavourite = useAppSelector(({ library }) => library.favourites.includes(key));
+  const unbought = useAppSelector((state) => missingPack(template, selectPacks(state)));
   // One height for all: the list keeps a recycled row's old height, and rows would overlap after a search.
   const height = PICTURE_HEIGHT + FRAME_HEIGHT + WORDS_HEIGHT * Math.min(useWindowDimensions().fontScale, 1.6);
-  const size = footprintLabel(template, units);
+  const detail = unbought ? ADD_ONS[unbought].name : footprintLabel(template, units);
   const ground = isCarried
     ? { backgroundColor: palette.accentTint, borderColor: palette.accent }
     : { backgroundColor: palette.inset };
@@ -52,7 +56,7 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
       <Pressable
         role="button"
         aria-label={name}
-        accessibilityHint={size}
+        accessibilityHint={unbought ? 'Locked. Opens the Store.' : detail}
         testID="catalog-card"
         onPress={() => onPlace(listing)}
         style={({ pressed }) => [styles.card, ground, pressed && styles.pressed]}
@@ -61,9 +65,12 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
         <Text variant="caption" numberOfLines={2} style={styles.words}>
           {presetName ? `${name}, ${presetName}` : name}
         </Text>
-        <Text variant="tiny" tone="muted" numberOfLines={1} style={styles.words}>
-          {size}
-        </Text>
+        <View style={styles.detail}>
+          {unbought && <Icon name="lock-closed" color={palette.warningText} size={12} />}
+          <Text variant="tiny" tone={unbought ? 'warning' : 'muted'} numberOfLines={1} style={styles.words}>
+            {detail}
+          </Text>
+        </View>
       </Pressable>
       <Pressable
         role="button"
@@ -107,6 +114,7 @@ const styles = StyleSheet.create({
   pressed: { transform: [{ scale: 0.96 }] },
   dimmed: { opacity: 0.4 },
   words: { textAlign: 'center', userSelect: 'none' },
+  detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
   corner: { position: 'absolute', top: 0, width: TOUCH, height: TOUCH, padding: SPACE.md },
   left: { left: 0 },
   right: { right: 0, alignItems: 'flex-end' },

@@ -17,6 +17,7 @@ import { searchCatalog } from '@/core/furniture/search';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
+import { selectPacks } from '@/store/purchasesSlice';
 
 import { CatalogGrid } from './CatalogGrid';
 import { SavedPieceSheet } from './SavedPieceSheet';
@@ -42,11 +43,15 @@ function emptyWords({ query, shelf, mostWidth, mostDepth }: ListingFilter): stri
 export function CatalogPanel(): ReactElement {
   const dispatch = useAppDispatch();
   const library = useAppSelector((state) => state.library);
+  const packs = useAppSelector(selectPacks);
   const [filter, setFilter] = useState<ListingFilter>({ query: '', shelf: lastShelf, ...ANY_SIZE });
   const [isSizing, setSizing] = useState(false);
   const [editedId, setEditedId] = useState<string | null>(null);
   const everything = allListings(library.saved);
-  const listings = useMemo(() => filterListings(everything, filter, library), [everything, filter, library]);
+  const listings = useMemo(
+    () => filterListings(everything, filter, library, packs),
+    [everything, filter, library, packs],
+  );
   const isWide = useWideLayout();
   // Over a phone's keypad there is room for the size fields alone.
   const isCramped = useKeypadOpen() && isSizing && !isWide;

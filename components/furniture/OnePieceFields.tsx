@@ -10,6 +10,7 @@ import { turnedInPlace } from '@/core/furniture/arranging';
 import { defaultShape, entryOf } from '@/core/furniture/catalog';
 import { MAX_PIECE_NAME, pieceName } from '@/core/furniture/inventory';
 import { withPreset } from '@/core/furniture/listing';
+import { isMark } from '@/core/furniture/marks';
 import { reshaped, shapeOf } from '@/core/furniture/sizing';
 import { sameValue } from '@/core/plan/changes';
 import { isRefusal } from '@/core/plan/refusal';
@@ -61,7 +62,7 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
   return (
     <>
       <FootprintFields {...fields} />
-      <FitSummary floor={floor} pieces={[piece]} />
+      {!isMark(piece) && <FitSummary floor={floor} pieces={[piece]} />}
       {!!entry?.presets.length && (
         <ChipRow wrap={isWide && entry.presets.length <= MOST_WRAPPED}>
           {entry.presets.map((preset) => (
@@ -77,7 +78,7 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
       <PieceActions pieces={[piece]} onChange={onChange} />
       <GapFields floor={floor} piece={piece} onChange={onChange} />
       <FieldRow>
-        <SizeField {...fields} dimension="height" label="Height" />
+        {!isMark(piece) && <SizeField {...fields} dimension="height" label="Height" />}
         <NumberField
           label="Angle"
           testID="field-angle"
@@ -88,11 +89,13 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
         />
       </FieldRow>
       <PartFields {...fields} />
-      <SwitchRow
-        label="Keep proportions"
-        value={keepProportions}
-        onChange={(value) => dispatch(editorActions.optionsChanged({ keepProportions: value }))}
-      />
+      {!entry?.rigid && (
+        <SwitchRow
+          label="Keep proportions"
+          value={keepProportions}
+          onChange={(value) => dispatch(editorActions.optionsChanged({ keepProportions: value }))}
+        />
+      )}
       {usual && !sameValue(usual, shapeOf(piece)) && (
         <Button small tone="outlined" icon="arrow-undo-outline" label="Reset size" onPress={() => handleShape(usual)} />
       )}

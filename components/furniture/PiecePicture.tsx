@@ -19,7 +19,7 @@ interface PiecePictureProps {
 
 export const PiecePicture = memo(function PiecePicture({ shape, width, height }: PiecePictureProps): ReactElement {
   const palette = usePalette();
-  const symbol = symbolOf(shape);
+  const symbol = symbolOf({ ...shape, rotation: 0 });
   const box = ownBox(shape);
   const mmPerPx = Math.max(boxWidth(box) / (width - 2), boxHeight(box) / (height - 2));
   const { x, y } = boxCentre(box);

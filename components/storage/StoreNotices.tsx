@@ -1,6 +1,7 @@
 /** Says so when settings or other small stored data could not be read or written. */
 import type { ReactElement } from 'react';
 
+import { BackupNotice } from '@/components/backup/BackupNotice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { savingActions, type StoreTrouble } from '@/store/savingSlice';
 
@@ -32,11 +33,11 @@ const WORDING: Record<StoreTrouble, { title: string; message: string }> = {
   },
 };
 
-export function StoreNotices(): ReactElement[] {
+export function StoreNotices(): ReactElement {
   const dispatch = useAppDispatch();
   const troubles = useAppSelector((state) => state.saving.troubles);
   // Plan records are rebuilt from the plans' files, so their troubles cost the user nothing.
-  return Object.entries(troubles)
+  const notices = Object.entries(troubles)
     .filter(([slice]) => slice !== 'plans')
     .map(([slice, trouble]) => (
       <Notice
@@ -46,4 +47,10 @@ export function StoreNotices(): ReactElement[] {
         action={{ label: 'OK', onPress: () => dispatch(savingActions.troubled({ slice, trouble: null })) }}
       />
     ));
+  return (
+    <>
+      {notices}
+      <BackupNotice />
+    </>
+  );
 }

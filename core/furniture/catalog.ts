@@ -1,6 +1,6 @@
 /** The bundled catalog: its categories and its entries. */
 import { SECTIONS } from '@/data/catalog';
-import type { CatalogCategory, CatalogEntry } from '@/types/catalog';
+import type { CatalogCategory, CatalogEntry, PackId } from '@/types/catalog';
 import type { PieceShape } from '@/types/plan';
 
 import { pathData } from './path';
@@ -36,4 +36,10 @@ const ENTRIES = new Map(CATALOG.map((entry) => [entry.key, entry]));
 
 export function entryOf(key: string): CatalogEntry | undefined {
   return ENTRIES.get(key);
+}
+
+/** The pack that must be bought before this piece can be added, if any. */
+export function missingPack({ catalogKey }: PieceShape, packs: readonly PackId[]): Exclude<PackId, 'base'> | null {
+  const packId = entryOf(catalogKey)?.packId ?? 'base';
+  return packId === 'base' || packs.includes(packId) ? null : packId;
 }

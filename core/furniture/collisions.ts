@@ -8,17 +8,21 @@ import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { anyOverlap, convexBox } from './convex';
 import { pieceBox, pieceSolids, piecesNear } from './footprint';
+import { isMark } from './marks';
 import { allSwings, levelOf, neighboursOf, swingsNear, wallSolidsNear } from './obstacles';
 
 export type Collision = 'wall' | 'piece' | 'door';
 
-/** The piece need not be on the floor yet. */
-export function collisionOf(floor: Floor, piece: FurnitureItem): Collision | null {
+/** What the piece lies over, for finding it a clear spot. It need not be on the floor yet. */
+export function overlapOf(floor: Floor, piece: FurnitureItem): Collision | null {
   const [box, solids] = [pieceBox(piece), pieceSolids(piece)];
   if (anyOverlap(solids, wallSolidsNear(floor.walls, box))) return 'wall';
   if (neighboursOf(floor, piece, box).some((other) => anyOverlap(solids, pieceSolids(other)))) return 'piece';
   return levelOf(piece) === 'floor' && anyOverlap(solids, swingsNear(floor, box)) ? 'door' : null;
 }
+
+export const collisionOf = (floor: Floor, piece: FurnitureItem): Collision | null =>
+  isMark(piece) ? null : overlapOf(floor, piece);
 
 /** Past this many changes it is quicker to forget every answer. */
 const MOST_CHANGES = 60;

@@ -13,7 +13,7 @@ export interface PieceTemplate extends PieceShape {
   label: string;
 }
 
-const STACK: readonly PieceLevel[] = ['under', 'floor', 'surface', 'wall', 'ceiling'];
+const STACK: readonly PieceLevel[] = ['under', 'floor', 'surface', 'wall', 'ceiling', 'wallMark', 'mark'];
 
 export function newPiece(floor: Floor, template: PieceTemplate): FurnitureItem {
   return {

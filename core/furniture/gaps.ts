@@ -10,6 +10,7 @@ import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { anyOverlap, spanAlong, type Convex } from './convex';
 import { pieceBody, pieceBox, pieceOutline } from './footprint';
+import { isMark } from './marks';
 import { neighboursOf, wallSolidsNear } from './obstacles';
 import { dimensionOf, outwardOf, SIDES, type PieceSide } from './sides';
 import { firstMeeting, movedAlong, type Meeting } from './travel';
@@ -29,7 +30,7 @@ export type Gaps = Record<PieceSide, Gap | null>;
 
 const obstaclesIn = (floor: Floor, piece: FurnitureItem, box: Box): Convex[] => [
   ...wallSolidsNear(floor.walls, box),
-  ...neighboursOf(floor, piece, box).flatMap(pieceBody),
+  ...(isMark(piece) ? [] : neighboursOf(floor, piece, box).flatMap(pieceBody)),
 ];
 
 /** Each thing that the piece runs into counts against the side from which it would be freed soonest. */

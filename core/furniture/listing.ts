@@ -1,10 +1,10 @@
 /** The cards that the catalog panel shows, and which of them pass its filters. */
 import { memoByIdentity } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
-import type { CatalogEntry, SavedPiece, SizePreset } from '@/types/catalog';
+import type { CatalogEntry, PackId, SavedPiece, SizePreset } from '@/types/catalog';
 import type { PieceShape } from '@/types/plan';
 
-import { CATALOG, defaultShape, entryOf } from './catalog';
+import { CATALOG, defaultShape, entryOf, missingPack } from './catalog';
 import type { PieceTemplate } from './edits';
 import { searchCatalog } from './search';
 import { shapeOf } from './sizing';
@@ -81,8 +81,14 @@ function fitted(listing: Listing, { mostWidth, mostDepth }: ListingFilter): List
   return preset && { ...listing, template: withPreset(listing.template, preset), presetName: preset.name };
 }
 
-/** A search looks through everything, whichever shelf is open. */
-export function filterListings(listings: Listing[], filter: ListingFilter, library: Library): Listing[] {
+/** A search looks through everything, whichever shelf is open. What is still to be bought comes last. */
+export function filterListings(
+  listings: Listing[],
+  filter: ListingFilter,
+  library: Library,
+  packs: readonly PackId[],
+): Listing[] {
+  const lockOf = ({ template }: Listing): number => (missingPack(template, packs) ? 1 : 0);
   const found = filter.query.trim() ? searchCatalog(filter.query, listings) : onShelf(listings, filter.shelf, library);
-  return found.flatMap((listing) => fitted(listing, filter) ?? []);
+  return found.flatMap((listing) => fitted(listing, filter) ?? []).sort((a, b) => lockOf(a) - lockOf(b));
 }

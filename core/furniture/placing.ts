@@ -11,7 +11,7 @@ import type { Box } from '@/types/geometry';
 import type { Floor, FurnitureItem, Room } from '@/types/plan';
 
 import { freeSpaceOf } from './clearance';
-import { collisionOf } from './collisions';
+import { overlapOf } from './collisions';
 import { anyOverlap } from './convex';
 import { pieceBody, pieceBox, pieceSolids } from './footprint';
 import { levelOf } from './obstacles';
@@ -88,7 +88,7 @@ export function placedInView(floor: Floor, piece: FurnitureItem, view: Box, chos
   const best = (spots: Iterable<FurnitureItem>, area: Box): FurnitureItem | null => {
     let cramped: FurnitureItem | null = null;
     for (const spot of spots) {
-      if (!boxHasPoint(area, spot) || !inRoom(spot) || collisionOf(floor, spot) || blocksOpening(floor, spot)) continue;
+      if (!boxHasPoint(area, spot) || !inRoom(spot) || overlapOf(floor, spot) || blocksOpening(floor, spot)) continue;
       if (!freeSpaceOf(floor, spot).some(({ isTight }) => isTight)) return spot;
       cramped ??= spot;
     }

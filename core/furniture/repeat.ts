@@ -9,7 +9,7 @@ import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { groupBox } from './arranging';
-import { collisionOf } from './collisions';
+import { overlapOf } from './collisions';
 import { spanAlong } from './convex';
 import { pieceOutline, pieceSolids } from './footprint';
 import { clearanceOf, OPPOSITE, outwardOf, type PieceSide } from './sides';
@@ -84,7 +84,7 @@ function troubleAt(floor: Floor, pieces: readonly FurnitureItem[], steps: Steps,
   );
   const copies = cells.flatMap((cell) => copiesAt(pieces.slice(0, SAMPLE), steps, cell));
   return copies.reduce(
-    (sum, copy) => sum + (room && !roomHolds(room, copy) ? 2 : 0) + (collisionOf(floor, copy) ? 1 : 0),
+    (sum, copy) => sum + (room && !roomHolds(room, copy) ? 2 : 0) + (overlapOf(floor, copy) ? 1 : 0),
     0,
   );
 }

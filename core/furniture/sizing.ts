@@ -5,6 +5,7 @@ import { refuse, type Refusal } from '@/core/plan/refusal';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
+import { entryOf } from './catalog';
 import { isAgainstPiece, isAgainstWall, keptAgainstWalls } from './contacts';
 import { gapsOf } from './gaps';
 import { dimensionOf, isRound, middleOfSide, OPPOSITE, outwardOf, type Dimension, type PieceSide } from './sides';
@@ -25,7 +26,7 @@ export function withSize(
   keepProportions: boolean,
 ): PieceShape {
   const next = shapeOf(shape);
-  if (keepProportions) {
+  if (keepProportions || entryOf(shape.catalogKey)?.rigid) {
     const scaled = (size: number): number => Math.round((size * mm) / shape[dimension]);
     next.width = scaled(shape.width);
     next.depth = scaled(shape.depth);

@@ -40,7 +40,10 @@ interface SnapRules {
 export function backsOntoWalls(shape: PieceShape): boolean {
   const hasChairsBehind = ownBox(shape).minY < -shape.depth / 2 - 1;
   return (
-    ['floor', 'wall'].includes(levelOf(shape)) && !isRound(shape) && !clearanceOf(shape, 'back') && !hasChairsBehind
+    ['floor', 'wall', 'wallMark'].includes(levelOf(shape)) &&
+    !isRound(shape) &&
+    !clearanceOf(shape, 'back') &&
+    !hasChairsBehind
   );
 }
 
@@ -122,7 +125,9 @@ export function restingPlace(floor: Floor, wanted: FurnitureItem, rules: SnapRul
   const berths = wallsNear(floor.walls, boxAround(wanted, radius + reach)).flatMap(
     (wall) => berthAt(wall, wanted, rules) ?? [],
   );
-  const berth = lowest(berths, ({ score }) => score);
+  // A mark that isn't for a wall lies where it was found, across a doorway or on top of another.
+  const liesFree = levelOf(wanted) === 'mark';
+  const berth = liesFree ? null : lowest(berths, ({ score }) => score);
 
   const rest: Rest = { piece: wanted, touches: [], guides: [] };
   const held: Point[] = [];
@@ -135,6 +140,7 @@ export function restingPlace(floor: Floor, wanted: FurnitureItem, rules: SnapRul
 
   const axes = berth ? [leftOf(berth.direction)] : [outwardOf(wanted, 'right'), outwardOf(wanted, 'front')];
   const loose = axes.filter((axis) => {
+    if (liesFree) return true;
     const solids = pieceSolids(rest.piece);
     const box = growBox(pieceBox(rest.piece), reach);
     const walls = wallsNear(floor.walls, box)

@@ -1,12 +1,15 @@
 /** The one way in for new pieces: from the catalog, My furniture, Duplicate and Repeat. */
 
+import { ADD_ONS } from '@/config/addOns.config';
+import { missingPack } from '@/core/furniture/catalog';
 import { newPiece, withPiecesAdded, type PieceTemplate } from '@/core/furniture/edits';
+import { numbered } from '@/core/furniture/marks';
 import { placedInView } from '@/core/furniture/placing';
 import { duplicated, repeated, type RepeatGrid } from '@/core/furniture/repeat';
 import { restingPlace } from '@/core/furniture/snapping';
 import { roundPoint } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
-import { isRefusal, type Refusal } from '@/core/plan/refusal';
+import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
 import type { Selection } from '@/types/editor';
 import type { Box } from '@/types/geometry';
 import type { FurnitureItem } from '@/types/plan';
@@ -21,12 +24,18 @@ const selectionOf = (pieces: readonly FurnitureItem[]): Selection => ({
 
 /** Adds the pieces and selects them, along with `alongside`. */
 function piecesAdded(
-  { floor }: ToolContext,
+  { floor, packs }: ToolContext,
   pieces: FurnitureItem[] | Refusal,
   alongside: readonly FurnitureItem[] = [],
 ): Outcome {
   if (isRefusal(pieces)) return { floor: pieces };
-  return { floor: withPiecesAdded(floor, pieces), tool: 'select', selection: selectionOf([...alongside, ...pieces]) };
+  const [unbought] = pieces.flatMap((piece) => missingPack(piece, packs) ?? []);
+  if (unbought) return { floor: refuse(`Buy ${ADD_ONS[unbought].name} in the Store to add its symbols`) };
+  return {
+    floor: withPiecesAdded(floor, numbered(floor, pieces)),
+    tool: 'select',
+    selection: selectionOf([...alongside, ...pieces]),
+  };
 }
 
 /** Into the selected room, or else the one in the middle of the view. */

@@ -1,4 +1,5 @@
 /** Shorthand for writing catalog entries. All lengths are millimetres. */
+import { PIECE_SIZE } from '@/config/limits.config';
 import type { Clearance, PieceDefinition, SizePreset } from '@/types/catalog';
 import type { SymbolRecipe } from '@/types/symbols';
 
@@ -30,5 +31,33 @@ export function piece(key: string, name: string, size: Size, recipe: SymbolRecip
   const [defaultWidth, defaultDepth, defaultHeight] = round ? [size[0], ...size] : size;
   const { also, presets = [], clearance = allRound(0), level = 'floor' } = details;
   const synonyms = also.split(', ');
-  return { key, name, defaultWidth, defaultDepth, defaultHeight, round, recipe, synonyms, presets, clearance, level };
+  return {
+    key,
+    name,
+    defaultWidth,
+    defaultDepth,
+    defaultHeight,
+    round,
+    rigid: false,
+    recipe,
+    synonyms,
+    presets,
+    clearance,
+    level,
+  };
 }
+
+export type MarkSize = [width: number, depth: number];
+
+/** A mark has no height to speak of, so it takes the least. */
+const markOf =
+  (level: 'mark' | 'wallMark', rigid: boolean) =>
+  (key: string, name: string, size: MarkSize, recipe: SymbolRecipe, also: string): PieceDefinition => ({
+    ...piece(key, name, [...size, PIECE_SIZE.min], recipe, { also, level }),
+    rigid,
+  });
+
+export const mark = markOf('mark', true);
+export const wallMark = markOf('wallMark', true);
+/** A mark that is drawn out to any length, such as a cable or a trail. */
+export const runMark = markOf('mark', false);

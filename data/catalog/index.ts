@@ -6,6 +6,7 @@ import { APPLIANCES } from './appliances';
 import { BATHROOM } from './bathroom';
 import { BEDROOM } from './bedroom';
 import { CHILDREN } from './children';
+import { CRIME_SCENE } from './crimeScene';
 import { DECOR } from './decor';
 import { DINING } from './dining';
 import { EVENT } from './event';
@@ -18,6 +19,7 @@ import { OUTDOOR } from './outdoor';
 import { PLAIN } from './plain';
 import { STORAGE } from './storage';
 import { STRUCTURE } from './structure';
+import { WIRING } from './wiring';
 
 export const SECTIONS: readonly CatalogSection[] = [
   { key: 'living', name: 'Living', packId: 'base', pieces: LIVING },
@@ -37,6 +39,8 @@ export const SECTIONS: readonly CatalogSection[] = [
   { key: 'accessibility', name: 'Accessibility', packId: 'base', pieces: ACCESSIBILITY },
   { key: 'structure', name: 'Structure', packId: 'base', pieces: STRUCTURE },
   { key: 'plain', name: 'Plain shapes', packId: 'base', pieces: PLAIN },
+  { key: 'wiring', name: 'House wiring', packId: 'wiring', pieces: WIRING },
+  { key: 'crime-scene', name: 'Crime scene', packId: 'crimeScene', pieces: CRIME_SCENE },
 ];
 
 export const DEFINITIONS: ReadonlyMap<string, PieceDefinition> = new Map(

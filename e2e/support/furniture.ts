@@ -17,20 +17,6 @@ export async function openFurnished(page: Page, walls: object[], furniture: obje
   await openFloor(page, { name: 'Flat', walls, furniture: furniture.map((piece) => ({ rotation: 0, ...piece })) });
 }
 
-/** Where a point of the plan is in the window, once the view has come to rest. */
-export async function onScreen(page: Page, x: number, y: number): Promise<Point> {
-  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
-  return page.getByTestId('plan-overlay').evaluate(
-    (svg, at) => {
-      const point = new DOMPoint(at.x, at.y).matrixTransform(
-        svg.querySelector<SVGGElement>('g[transform^="scale"]')!.getScreenCTM()!,
-      );
-      return { x: point.x, y: point.y };
-    },
-    { x, y },
-  );
-}
-
 /** The corners of the selected piece as drawn, in plan millimetres: its outline is the boldest line over the plan. */
 export function selectedOutline(page: Page): Promise<Point[]> {
   return page.getByTestId('plan-overlay').evaluate((svg) => {

@@ -1,7 +1,7 @@
 /** Draws any piece at any size through its family. */
+import { isMark } from '@/core/furniture/marks';
 import { DEFINITIONS } from '@/data/catalog';
-import type { PieceSymbol } from '@/types/catalog';
-import type { PieceShape } from '@/types/plan';
+import type { DrawnShape, PieceSymbol } from '@/types/catalog';
 import type { FamilyName, FamilyOptions, SymbolRecipe } from '@/types/symbols';
 
 import { rectCorners } from './contour';
@@ -16,7 +16,7 @@ function runFamily<Name extends FamilyName>(pen: Pen, family: Name, options: Fam
   FAMILIES[family](pen, options);
 }
 
-function drawSymbol(shape: PieceShape): PieceSymbol {
+function drawSymbol(shape: DrawnShape): PieceSymbol {
   const { width, depth } = shape;
   const symbol: PieceSymbol = {
     outline: [],
@@ -29,6 +29,7 @@ function drawSymbol(shape: PieceShape): PieceSymbol {
     inked: [],
     seats: 0,
     legs: null,
+    showsLabel: false,
   };
   const pen = new Pen(shape, symbol, width, depth, ({ x, y }) => ({
     x: shape.mirrored ? width / 2 - x : x - width / 2,
@@ -41,9 +42,10 @@ function drawSymbol(shape: PieceShape): PieceSymbol {
 }
 
 /** Equal shapes share one symbol, so treat it as read-only. An unknown key gives a plain rectangle. */
-export function symbolOf(shape: PieceShape): PieceSymbol {
+export function symbolOf(shape: DrawnShape): PieceSymbol {
   const { catalogKey, width, depth, mirrored, seats, legs } = shape;
-  const key = `${width} ${depth} ${mirrored} ${seats} ${legs?.back} ${legs?.side} ${catalogKey}`;
+  const lettering = isMark(shape) ? ` ${shape.rotation ?? 0} ${shape.label ?? ''}` : '';
+  const key = `${width} ${depth} ${mirrored} ${seats} ${legs?.back} ${legs?.side} ${catalogKey}${lettering}`;
   let symbol = cache.get(key);
   if (!symbol) {
     // A resize drag makes a new size every frame. Starting afresh costs one redraw of the sizes still in use.

@@ -1,9 +1,8 @@
 /** What a family draws with: a frame of w × d millimetres, origin at the back left, that maps onto the piece. */
 import { shoelace } from '@/core/geometry/polygon';
 import { clamp } from '@/core/geometry/vector';
-import type { PieceSymbol } from '@/types/catalog';
+import type { DrawnShape, PieceSymbol } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
-import type { PieceShape } from '@/types/plan';
 import type { FamilyName, FamilyOptions } from '@/types/symbols';
 
 import { arcCorners, pointsOf, polar, rectCorners, RIM_STEP } from './contour';
@@ -31,7 +30,7 @@ export class Pen {
   shrink = 1;
 
   constructor(
-    private readonly shape: PieceShape,
+    private readonly shape: DrawnShape,
     private readonly symbol: PieceSymbol,
     public w: number,
     public d: number,
@@ -80,6 +79,11 @@ export class Pen {
     return pen;
   }
 
+  /** As `fitted`, but against the back of the frame, for what must reach a wall. */
+  fittedToBack(w: number, d: number): Pen {
+    return this.part(0, 0, this.w, Math.min(this.d, (this.w * d) / w)).fitted(w, d);
+  }
+
   /** A pen for a w × d part centred on a point and turned clockwise. */
   at(cx: number, cy: number, w: number, d: number, degrees = 0): Pen {
     const { toPiece } = this;
@@ -95,11 +99,29 @@ export class Pen {
     return this.at(x + w / 2, y + h / 2, sideways ? h : w, sideways ? w : h, TURN[back]);
   }
 
-  /** Draws once as given and once mirrored left to right. */
-  both(draw: (side: Pen) => void): void {
+  /** A pen for the same frame, mirrored left to right. */
+  flipped(): Pen {
     const { toPiece, w, d } = this;
-    draw(this.part(0, 0, w, d));
-    draw(new Pen(this.shape, this.symbol, w, d, ({ x, y }) => toPiece({ x: w - x, y })));
+    return new Pen(this.shape, this.symbol, w, d, ({ x, y }) => toPiece({ x: w - x, y }));
+  }
+
+  /** Draws once as given and once mirrored. */
+  both(draw: (side: Pen) => void): void {
+    draw(this.part(0, 0, this.w, this.d));
+    draw(this.flipped());
+  }
+
+  /** As `at`, but undoing a mark's turn and mirroring. */
+  upright(cx: number, cy: number, w: number, d: number): Pen {
+    const { rotation = 0, mirrored } = this.shape;
+    return mirrored ? this.at(cx, cy, w, d, rotation).flipped() : this.at(cx, cy, w, d, -rotation);
+  }
+
+  /** Hands a mark's label over to its drawing, if it is short enough to letter. A longer one stays a label. */
+  takeLabel(): string {
+    const { label = '' } = this.shape;
+    this.symbol.showsLabel = /^[a-z\d]{0,3}$/i.test(label);
+    return this.symbol.showsLabel ? label.toUpperCase() || '#' : '';
   }
 
   /** Sets the piece's edge. A concave edge also needs the convex polygons that cover it. */

@@ -10,6 +10,8 @@ import * as chairs from './chairs';
 import * as decor from './decor';
 import * as desks from './desks';
 import * as events from './events';
+import * as evidence from './evidence';
+import * as figures from './figures';
 import * as garden from './garden';
 import * as kitchens from './kitchens';
 import * as lights from './lights';
@@ -17,11 +19,13 @@ import * as music from './music';
 import * as nursery from './nursery';
 import * as plain from './plain';
 import * as plants from './plants';
+import * as sceneMarks from './sceneMarks';
 import * as sofas from './sofas';
 import * as sports from './sports';
 import * as structure from './structure';
 import * as tables from './tables';
 import * as vehicles from './vehicles';
+import * as wiring from './wiring';
 
 export const FAMILIES: { [Name in FamilyName]: Family<Name> } = {
   ...appliances,
@@ -32,6 +36,8 @@ export const FAMILIES: { [Name in FamilyName]: Family<Name> } = {
   ...decor,
   ...desks,
   ...events,
+  ...evidence,
+  ...figures,
   ...garden,
   ...kitchens,
   ...lights,
@@ -39,9 +45,11 @@ export const FAMILIES: { [Name in FamilyName]: Family<Name> } = {
   ...nursery,
   ...plain,
   ...plants,
+  ...sceneMarks,
   ...sofas,
   ...sports,
   ...structure,
   ...tables,
   ...vehicles,
+  ...wiring,
 };
