@@ -3,8 +3,8 @@ import { readdirSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { curveLength, partOf, reversed } from '@/core/geometry/curve';
-import { encloses } from '@/core/geometry/polygon';
-import { roundPoint } from '@/core/geometry/vector';
+import { encloses, growRing, shoelace } from '@/core/geometry/polygon';
+import { rotate, roundPoint } from '@/core/geometry/vector';
 import { grossAreas, netArea, roomArea } from '@/core/plan/areas';
 import { claimSpace, findRooms } from '@/core/plan/rooms';
 import { roomHolds } from '@/core/plan/roomShape';
@@ -210,6 +210,21 @@ test('gross areas count partitions, then outer walls, and leave out excluded roo
   expect(grossAreas(floor)).toEqual({ inside: 19.8e6, outside: 21.76e6 });
   const less = { ...floor, rooms: floor.rooms.map((room, i) => ({ ...room, excluded: i === 1 })) };
   expect([netArea(less), grossAreas(less)]).toEqual([12e6, { inside: 12.3e6, outside: 14.26e6 }]);
+});
+
+test('a long corridor has its true area at any angle', () => {
+  const isTrue = fc.property(fc.integer({ min: 1, max: 179 }), (degrees) => {
+    const corners = [
+      [0, 0],
+      [30_000, 0],
+      [30_000, 1300],
+      [0, 1300],
+    ].map(([x, y]) => roundPoint(rotate({ x, y }, degrees)));
+    const area = Math.abs(shoelace(growRing(corners, -50, 10))) / 1e6;
+    const [found] = areasOf(floorWithWalls(wallLoop(corners.map(({ x, y }) => [x, y]))));
+    expect(Math.abs(found - area)).toBeLessThan(0.01);
+  });
+  fc.assert(isTrue, { seed: 4, numRuns: 100 });
 });
 
 describe('areas stay the same under', () => {

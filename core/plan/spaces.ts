@@ -4,6 +4,7 @@ import { boxCorners, boxHolds, boxOf, growBox } from '@/core/geometry/box';
 import { subtract } from '@/core/geometry/clip';
 import { arcOf, bulgeTowards, curveLength, locate, pointAlong } from '@/core/geometry/curve';
 import { dropStraightCorners, encloses, fromTopLeft, growRing, shoelace } from '@/core/geometry/polygon';
+import { roundRing } from '@/core/geometry/roundRing';
 import { lowest, spatialSearch } from '@/core/geometry/spatial';
 import { midpoint, roundMm, roundPoint, samePoint } from '@/core/geometry/vector';
 import type { Box, Point, Vertex } from '@/types/geometry';
@@ -78,11 +79,9 @@ function exactRing(traced: Point[], curved: readonly Wall[]): Vertex[] {
         [-1, 1].map((side) => ({ wall, left: (side * wall.thickness) / 2 })),
       )
     : [];
-  const ring = dropStraightCorners(
-    restoreArcs(points, faces),
-    STRAIGHT_MM,
-    (before, corner) => !before.bulge && !corner.bulge,
-  ).map(({ x, y, bulge }) => ({ x: roundMm(x), y: roundMm(y), bulge }));
+  const ring = roundRing(
+    dropStraightCorners(restoreArcs(points, faces), STRAIGHT_MM, (before, corner) => !before.bulge && !corner.bulge),
+  );
   return fromTopLeft(ring.filter((vertex, i) => !samePoint(vertex, ring[(i + 1) % ring.length])));
 }
 
