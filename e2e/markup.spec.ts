@@ -52,7 +52,10 @@ test('under Lock a measurement is taken, changed, deleted and undone @phone', as
 
   await tapButton(page, 'Select');
   await tapAt(page, [1000, 750]);
-  await swipe(page, [[4000, 3000], [2250, 2980]]);
+  await swipe(page, [
+    [4000, 3000],
+    [2250, 2980],
+  ]);
   await expect(page.getByTestId('field-length')).toHaveValue(/^3\.7[45]/);
   await tapButton(page, 'Delete');
   await expect(written(page, '3.75 m')).toBeHidden();
@@ -67,12 +70,21 @@ test('text and freehand notes are written, moved, deleted and undone @phone', as
   await tapAt(page, [1200, 700]);
   await page.getByRole('textbox', { name: 'Text' }).fill(text);
   await tapButton(page, 'Add');
-  await swipe(page, [[2800, 600], [3400, 600], [3400, 1100]]);
+  await swipe(page, [
+    [2800, 600],
+    [3400, 600],
+    [3400, 1100],
+  ]);
 
   await tapButton(page, 'Select');
-  await swipe(page, [[1200, 700], [1200, 2300]]);
+  await swipe(page, [
+    [1200, 700],
+    [1200, 2300],
+  ]);
   await expect(page.getByRole('textbox', { name: 'Text' })).toHaveValue(text);
-  expect((await written(page, text).boundingBox()).y).toBeGreaterThan((await written(page, '12.00 m²').boundingBox()).y);
+  expect((await written(page, text).boundingBox()).y).toBeGreaterThan(
+    (await written(page, '12.00 m²').boundingBox()).y,
+  );
 
   const paths = page.getByTestId('plan-picture').locator('path');
   await tapAt(page, [3100, 600]);

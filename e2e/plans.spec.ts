@@ -55,7 +55,9 @@ test('a file that is no plan, or is from a newer version, says so and adds nothi
   await expect(page.getByTestId('plan-card')).toHaveCount(1);
 });
 
-test('with storage full the plan says that it is not saved, exports, and is saved later by itself', async ({ page }) => {
+test('with storage full the plan says that it is not saved, exports, and is saved later by itself', async ({
+  page,
+}) => {
   const freeSpace = await page.evaluateHandle(() => {
     const { add } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.add = () => {
@@ -96,6 +98,7 @@ test('one plan changed in two tabs keeps both versions, and says so', async ({ p
   await card(other, 'Flat').tap();
   await typeWidth(other, '5');
   await other.waitForTimeout(SAVED_WITHIN_MS);
+  await page.bringToFront();
   await typeWidth(page, '6');
   await expect(page.getByTestId('save-banner')).toContainText('Both versions are kept');
   await page.waitForTimeout(SAVED_WITHIN_MS);
@@ -108,7 +111,9 @@ test('a damaged plan offers the copy before it', async ({ page }) => {
   await page.waitForTimeout(SAVED_WITHIN_MS);
   await page.evaluate(async () => {
     const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const files = (await result(indexedDB.open('floor-plan-drawing'))).transaction('files', 'readwrite').objectStore('files');
+    const files = (await result(indexedDB.open('floor-plan-drawing')))
+      .transaction('files', 'readwrite')
+      .objectStore('files');
     const newest = (await result(files.getAllKeys())).find((path) => path.endsWith('drawing-2.json'));
     await result(files.put('{"schemaVersion":1,"wal', newest));
   });

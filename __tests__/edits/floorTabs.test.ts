@@ -16,7 +16,8 @@ function opened(ground = floorOf(twoRooms())) {
   const { dispatch, getState } = makeStore();
   dispatch(editorActions.planOpened({ ...blankPlan('Flat'), floors: [ground] }));
   /** The floor that is showing is in brackets. */
-  const tabs = () => getState().editor.plan.floors.map((floor) => (floor === selectFloor(getState()) ? `[${floor.name}]` : floor.name));
+  const tabs = () =>
+    getState().editor.plan.floors.map((floor) => (floor === selectFloor(getState()) ? `[${floor.name}]` : floor.name));
   return { dispatch, getState, tabs, id: ground.id };
 }
 
@@ -40,7 +41,11 @@ test('the last floor stays, and Lock allows only renaming', () => {
   const { dispatch, tabs, id } = opened();
   expect(dispatch(deleteFloor(id))).toBe('A plan keeps at least one floor');
   dispatch(toggleLock());
-  expect([addFloor(), duplicateFloor(id), renameFloor(id, 'Cellar')].map(dispatch)).toEqual(['Layout locked', 'Layout locked', null]);
+  expect([addFloor(), duplicateFloor(id), renameFloor(id, 'Cellar')].map(dispatch)).toEqual([
+    'Layout locked',
+    'Layout locked',
+    null,
+  ]);
   expect(tabs()).toEqual(['[Cellar]']);
 });
 

@@ -30,12 +30,30 @@ describe('a measurement', () => {
   });
 
   test('snaps to a free wall’s end and to a jamb', () => {
-    const door = { id: 'door', wallId: 'w0', kind: 'door', offsetAlongWall: 1500, width: 900, swing: 'left', side: 'left', leaf: 'single' };
+    const door = {
+      id: 'door',
+      wallId: 'w0',
+      kind: 'door',
+      offsetAlongWall: 1500,
+      width: 900,
+      swing: 'left',
+      side: 'left',
+      leaf: 'single',
+    };
     expect(measure(floorOf([wall(0, 0, 3000, 0)], { openings: [door] }), [-30, 90], [1020, 100])).toEqual([1050]);
   });
 
   test('snaps to a furniture edge', () => {
-    const shape = { catalogKey: 'desk', width: 1400, depth: 700, height: 750, mirrored: false, seats: null, legs: null, label: '' };
+    const shape = {
+      catalogKey: 'desk',
+      width: 1400,
+      depth: 700,
+      height: 750,
+      mirrored: false,
+      seats: null,
+      legs: null,
+      label: '',
+    };
     const floor = room();
     const furniture = [{ ...newPiece(floor, shape), x: 2000, y: 350 }];
     expect(measure({ ...floor, furniture }, [2760, 400], [3950, 430])).toEqual([1300]);
@@ -72,8 +90,15 @@ test('a note and two measurements through a room’s middle cover no label', () 
   const { context, drag } = hands('measure', { floor: writing.context.floor });
   drag([0, 0], [4000, 3000]);
   drag([0, 1500], [4000, 1500]);
-  const { labels } = drawFloor(context.floor, { palette: PAPER, units: 'metric', mmPerPx: 8, window: boxAround({ x: 0, y: 0 }, 9000) });
+  const { labels } = drawFloor(context.floor, {
+    palette: PAPER,
+    units: 'metric',
+    mmPerPx: 8,
+    window: boxAround({ x: 0, y: 0 }, 9000),
+  });
   expect(labels.map(({ text }) => text)).toEqual(expect.arrayContaining(['Damp', '12.00 m²', '5.00 m']));
-  const boxes = labels.map(({ text, at, sizePx, angle }) => boxOf(frameAround(at, textWidthPx(text, sizePx) * 8, sizePx * 8, angle)));
+  const boxes = labels.map(({ text, at, sizePx, angle }) =>
+    boxOf(frameAround(at, textWidthPx(text, sizePx) * 8, sizePx * 8, angle)),
+  );
   expect(labels.filter((_, i) => boxes.some((other, j) => j < i && boxesTouch(boxes[i], other)))).toEqual([]);
 });

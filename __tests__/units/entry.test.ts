@@ -6,7 +6,8 @@ import { parseLength } from '@/core/units/parse';
 
 import { hasShared, readSharedJson } from '../support/shared';
 
-const judge = (text, unit, oldMm = null) => judgeLength(text, { units: unit === 'm' ? 'metric' : 'imperial', role: 'length', oldMm });
+const judge = (text, unit, oldMm = null) =>
+  judgeLength(text, { units: unit === 'm' ? 'metric' : 'imperial', role: 'length', oldMm });
 
 (hasShared ? test : test.skip)('reads and refuses every reference length', () => {
   const { read, refused } = readSharedJson('lengths.json');

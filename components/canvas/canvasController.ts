@@ -5,13 +5,14 @@ import { boxHasPoint, boxHolds, boxOf, EMPTY_BOX, growBox, joinAll, overlapOf } 
 import type { Size } from '@/core/geometry/camera';
 import { sub } from '@/core/geometry/vector';
 import { layOutChain } from '@/core/plan/chain';
+import { isPresent, roomBox, roomsNear } from '@/core/plan/roomShape';
 import { underlayCorners } from '@/core/plan/underlayShape';
 import { SELECTABLES } from '@/core/tools/selectables/kinds';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import type { AppStore } from '@/store';
 import { selectFloor, selectSelection } from '@/store/editorSelectors';
 import { selectPacks } from '@/store/purchasesSlice';
-import type { Point } from '@/types/geometry';
+import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
 import { Fingers } from './fingers';
@@ -83,12 +84,12 @@ export class CanvasController implements CanvasHandle {
     this.frame(joinAll([floorBounds(floor), boxOf(floor.underlay ? underlayCorners(floor.underlay) : [])]));
   };
 
-  /** The view stays anchored at its top left, and moves only if a panel would hide the selection. */
+  /** The view stays anchored at its top left, and moves only if a panel would hide the selection or, with none, a room. */
   resize(size: Size): void {
     const { viewport } = this;
     if (!size.width || !size.height) return;
     const isFirst = !viewport.picture.get();
-    const wanted = overlapOf(this.subject.box, viewport.visibleBox());
+    const wanted = this.subject.key ? overlapOf(this.subject.box, this.visibleBox()) : this.roomsInSight();
     viewport.size = size;
     if (isFirst) return this.fit();
     if (!this.fingers.isBusy) viewport.reveal(wanted);
@@ -148,5 +149,11 @@ export class CanvasController implements CanvasHandle {
       },
       cancel: () => this.session.cancel(),
     };
+  }
+
+  private roomsInSight(): Box {
+    const view = this.visibleBox();
+    const boxes = roomsNear(this.floor.rooms, view).filter(isPresent).map(roomBox);
+    return joinAll(boxes.filter((box) => boxHolds(view, box)));
   }
 }

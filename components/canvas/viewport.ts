@@ -1,5 +1,5 @@
 /** The live camera, and the picture that was last drawn for it. A gesture moves that picture without redrawing it. */
-import { boxAround, boxHolds, growBox, isEmptyBox } from '@/core/geometry/box';
+import { boxAround, boxesTouch, boxHolds, growBox, isEmptyBox } from '@/core/geometry/box';
 import { fitted, holding, planPoint, revealing, viewedBox, type Camera, type Size } from '@/core/geometry/camera';
 import type { Box, Point } from '@/types/geometry';
 
@@ -11,6 +11,8 @@ const OVERSCAN = 0.25;
 const MOST_STRETCH = 2;
 const FIT_MARGIN_PX = 48;
 const REVEAL_MARGIN_PX = 44;
+/** The corner at the bottom right that the canvas's own buttons cover. */
+const BUTTONS: Size = { width: 124, height: 72 };
 const CLOSEST_FIT_MM_PER_PX = 4;
 /** An empty plan shows room for a flat. */
 const EMPTY_VIEW = boxAround({ x: 0, y: 0 }, 4500);
@@ -61,8 +63,15 @@ export class Viewport {
 
   reveal = (box: Box): void => {
     const camera = this.camera.get();
-    if (isEmptyBox(box) || boxHolds(growBox(this.visibleBox(), -8 * camera.mmPerPx), box)) return;
-    this.camera.set(revealing(camera, box, this.size, REVEAL_MARGIN_PX));
+    const { width, height } = this.size;
+    const buttons = viewedBox(
+      { ...camera, ...this.toPlan({ x: width - BUTTONS.width, y: height - BUTTONS.height }) },
+      BUTTONS,
+    );
+    const isInSight = boxHolds(growBox(this.visibleBox(), -8 * camera.mmPerPx), box) && !boxesTouch(box, buttons);
+    if (isEmptyBox(box) || isInSight) return;
+    const aboveButtons = { width, height: Math.max(height / 2, height - BUTTONS.height + REVEAL_MARGIN_PX - 1) };
+    this.camera.set(revealing(camera, box, aboveButtons, REVEAL_MARGIN_PX));
     this.settle();
   };
 
