@@ -9,6 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
+import { pieceName } from '@/core/furniture/inventory';
+import { pickById } from '@/core/plan/changes';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
@@ -83,6 +85,8 @@ export function EditorPanel({ floor }: { floor: Floor }): ReactElement | null {
 
   const inspector = selection && INSPECTORS[selection.kind];
   if (selection && inspector) {
+    const [piece] = selection.kind === 'furniture' ? pickById(floor.furniture, selection.ids) : [];
+    const name = piece ? pieceName(piece) : inspector.title;
     const actions = (
       <>
         <IconButton label="Delete" icon="trash-outline" danger onPress={removeSelection} />
@@ -91,7 +95,7 @@ export function EditorPanel({ floor }: { floor: Floor }): ReactElement | null {
     );
     return (
       <PanelFrame
-        title={selection.ids.length > 1 ? `${selection.ids.length} ${inspector.plural}` : inspector.title}
+        title={selection.ids.length > 1 ? `${selection.ids.length} ${inspector.plural}` : name}
         actions={actions}
       >
         <inspector.Content key={selection.ids[0]} floor={floor} selection={selection} />

@@ -3,6 +3,7 @@
 import { entryOf } from '@/core/furniture/catalog';
 import { collides } from '@/core/furniture/collisions';
 import { pieceBox, pieceOutline, piecesNear } from '@/core/furniture/footprint';
+import { isMark } from '@/core/furniture/marks';
 import { pathData } from '@/core/furniture/path';
 import { symbolOf } from '@/core/furniture/symbols';
 import { boxesTouch, boxOf, growBox } from '@/core/geometry/box';
@@ -44,7 +45,7 @@ function labelOf(piece: FurnitureItem, mmPerPx: number): Annotation | null {
     Math.max(piece.width, piece.depth) / mmPerPx,
     Math.min(piece.width, piece.depth) / mmPerPx,
   ];
-  if (!name || longPx < 3 * LABEL_PX || shortPx < LABEL_PX) return null;
+  if (!name || symbolOf(piece).showsLabel || longPx < 3 * LABEL_PX || shortPx < LABEL_PX) return null;
   const text = shortened(name, LABEL_PX, longPx - 6);
   const width = textWidthPx(text, LABEL_PX) + 4;
   const angle = readableAngle(fromHeading(piece.rotation + (width <= piece.width / mmPerPx ? 0 : 90)));
@@ -67,7 +68,8 @@ export function drawPieces(painter: Painter, floor: Floor, view: PlanView, taken
     const under = piecesNear(floor.furniture, growBox(pieceBox(piece), -1));
     const stack = Math.min(HIGHEST_STACK, 1 + Math.max(-1, ...under.map((other) => stackOf.get(other) ?? -1)));
     stackOf.set(piece, stack);
-    const inks = view.showsClashes && collides(floor, piece) ? palette.clashInks : palette.pieceInks(piece.hue);
+    const ownInks = isMark(piece) ? palette.markInks(piece.hue) : palette.pieceInks(piece.hue);
+    const inks = view.showsClashes && collides(floor, piece) ? palette.clashInks : ownInks;
     partPaths(piece).forEach((d, i) => painter.paint(LAYER.pieces + stack * PARTS.length + i, inks[PARTS[i][1]], d));
     const label = labelOf(piece, mmPerPx);
     if (label && ![taken, labels].some((others) => others.some(({ box }) => boxesTouch(box, label.box))))

@@ -1,6 +1,7 @@
 /** Raises a floor's own outlines into upright prisms, for the 3D View. */
 import { HEIGHTS } from '@/config/viewer.config';
 import { pieceBody, pieceOutline, pieceSolids, piecesNear } from '@/core/furniture/footprint';
+import { isMark } from '@/core/furniture/marks';
 import { levelOf } from '@/core/furniture/obstacles';
 import { boxAround } from '@/core/geometry/box';
 import type { Region } from '@/core/geometry/clip';
@@ -99,6 +100,6 @@ export function floorSolids(floor: Floor): Prism[] {
   return [
     ...rooms.map((room) => flooring(room.hue, regionOf(room))),
     ...wallSolids(floor),
-    ...floor.furniture.flatMap((piece) => pieceAndChairs(piece, floor)),
+    ...floor.furniture.flatMap((piece) => (isMark(piece) ? [] : pieceAndChairs(piece, floor))),
   ];
 }

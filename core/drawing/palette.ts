@@ -53,10 +53,10 @@ function makePalette(colours: Colours) {
   const { paper, text, faintText, danger } = colours;
   const pick = (hue: number, [neutral, hued]: readonly [Tone, Tone]): string =>
     hsl(hue, hue === DEFAULT_HUE ? neutral : hued);
-  const pieceInks = (stroke: string, fill: string): PieceInks => ({
-    filled: { fill, stroke, widthPx: 1 },
-    lines: { stroke, widthPx: 0.75 },
-    dashed: { stroke, widthPx: 0.75, dashPx: [4, 3] },
+  const pieceInks = (stroke: string, fill: string, weight = 1): PieceInks => ({
+    filled: { fill, stroke, widthPx: weight },
+    lines: { stroke, widthPx: 0.75 * weight },
+    dashed: { stroke, widthPx: 0.75 * weight, dashPx: [4, 3] },
     inked: { fill: stroke },
   });
   return {
@@ -65,6 +65,7 @@ function makePalette(colours: Colours) {
     roomInk: byHue((hue): Paint => ({ fill: hsl(hue, [0.75, 0.55]), fillOpacity: colours.roomOpacity })),
     zoneEdgeInk: byHue((hue): Paint => ({ stroke: hsl(hue, [0.5, 0.55]), widthPx: 1.25, dashPx: [6, 4] })),
     pieceInks: byHue((hue) => pieceInks(pick(hue, colours.pieceLine), pick(hue, colours.pieceFill))),
+    markInks: byHue((hue) => pieceInks(pick(hue, colours.wall), pick(hue, colours.pieceFill), 1.5)),
     clashInks: pieceInks(danger, hsl(0, colours.pieceFill[1])),
     invalidInk: { stroke: danger, widthPx: 1.5, dashPx: [6, 4] } satisfies Paint,
     openingInks: pieceInks(text, paper),
