@@ -1,5 +1,5 @@
 /** The Plans tab. */
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -11,9 +11,12 @@ import { StoreNotices } from '@/components/storage/StoreNotices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, useGutter } from '@/components/ui/Screen';
 import { SPACE } from '@/components/ui/theme';
+import { ImportSheet } from '@/components/underlay/ImportSheet';
+import { useImport } from '@/components/underlay/useImport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectPlanRecords } from '@/store/plansSlice';
 import { saveNow } from '@/store/planThunks';
+import { startPlanFromPicture } from '@/store/underlayThunks';
 
 export function PlansScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -22,9 +25,21 @@ export function PlansScreen(): ReactElement {
   const records = useAppSelector(selectPlanRecords, (a, b) => !isFocused || a === b);
   const isIndexed = useAppSelector((state) => state.saving.isIndexed);
   const { actions, busyId } = usePlanActions();
+  const navigation = useNavigation();
+  const importing = useImport(async (picture) => {
+    await dispatch(startPlanFromPicture(picture));
+    navigation.navigate('Editor');
+  });
   const gutter = useGutter();
   const isEmpty = records.length === 0;
-  const buttons = <StartButtons actions={actions} isReadingFile={busyId === PICKED_FILE} small={!isEmpty} />;
+  const buttons = (
+    <StartButtons
+      actions={actions}
+      onImport={importing.start}
+      isReadingFile={busyId === PICKED_FILE}
+      small={!isEmpty}
+    />
+  );
 
   useEffect(() => {
     if (isFocused) void dispatch(saveNow());
@@ -44,11 +59,12 @@ export function PlansScreen(): ReactElement {
         <EmptyState
           icon="map-outline"
           title="No plans yet"
-          message="Draw your first room, or open a plan that someone sent you."
+          message="Draw your first room, or import a PDF or photo to trace."
         >
           {buttons}
         </EmptyState>
       )}
+      <ImportSheet importing={importing} />
     </Screen>
   );
 }

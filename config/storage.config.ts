@@ -21,3 +21,10 @@ export const SAVE_RETRY_MS = 2000;
 export const READ_PATIENCE_MS = 3000;
 /** How long the rasteriser keeps a PDF open, and a device its web view, after the last job. */
 export const RASTER_IDLE_MS = 15_000;
+
+export const IMPORT_LIMITS = {
+  pdfBytes: 200 * MEGABYTE,
+  pdfPages: 200,
+  /** The stored picture's long side: what every tablet's graphics and web view can hold. */
+  storedSidePx: 4096,
+} as const;

@@ -1,26 +1,56 @@
-/** The system's file picker. */
+/** The system's file picker. Whatever fails here throws a PlanFileError. */
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
-export interface PickedFile {
-  name: string;
-  uri: string;
+import { PlanFileError } from '@/core/formats/PlanFileError';
+
+interface Content {
   /** Known before the file is read, so that one past a limit costs no memory. */
   size: number;
-  read: () => Promise<Uint8Array>;
+  /** The whole file, or only its first `count` bytes. */
+  read: (count?: number) => Promise<Uint8Array<ArrayBuffer>>;
+  /** Removes the picker's copy, which would otherwise outlive the plan. */
+  discard: () => void;
 }
+
+export interface PickedFile extends Content {
+  name: string;
+  uri: string;
+}
+
+function unreadable(): never {
+  throw new PlanFileError('It could not be read. If it is kept online, download it first.');
+}
+
+const inBrowser = (blob: Blob, uri: string): Content => ({
+  size: blob.size,
+  read: async (count) => new Uint8Array(await blob.slice(0, count).arrayBuffer()),
+  discard: () => URL.revokeObjectURL(uri),
+});
+
+const inCache = (file: File): Content => ({
+  size: file.size,
+  read: async (count) => {
+    if (count === undefined) return file.bytes();
+    // `slice` would read the whole file first.
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(Math.min(count, file.size));
+    } finally {
+      handle.close();
+    }
+  },
+  discard: () => {
+    if (file.exists) file.delete();
+  },
+});
 
 /** Resolves to null if the user cancels. */
 export async function pickFile(mimeTypes: string[] = ['*/*']): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
-  const asset = assets?.[0];
+  const options = { type: mimeTypes, base64: false, copyToCacheDirectory: true };
+  const asset = (await getDocumentAsync(options).catch(unreadable)).assets?.[0];
   if (!asset) return null;
-  // Only a browser hands over the file itself.
-  const file = asset.file ?? new File(asset.uri);
-  return {
-    name: asset.name,
-    uri: asset.uri,
-    size: file.size,
-    read: async () => new Uint8Array(await file.arrayBuffer()),
-  };
+  const { name, uri, file } = asset;
+  const content = file ? inBrowser(file, uri) : inCache(new File(uri));
+  return { ...content, name, uri, read: (count) => content.read(count).catch(unreadable) };
 }

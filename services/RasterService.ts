@@ -9,7 +9,8 @@ type PageRequest = Omit<Extract<PdfJob, { kind: 'page' }>, 'kind' | 'pdfId'>;
 
 export interface PdfPages {
   count(): Promise<number>;
-  draw(request: PageRequest): Promise<Raster>;
+  /** A page that is no longer wanted when its turn comes is not drawn. */
+  draw(request: PageRequest, isWanted?: () => boolean): Promise<Raster>;
 }
 
 let queue: Promise<unknown> = Promise.resolve();
@@ -19,12 +20,13 @@ function inTurn<Result extends Raster | number>(
   job: RasterJob,
   source: Uint8Array,
   signal?: AbortSignal,
+  isWanted = (): boolean => true,
 ): Promise<Result> {
   const result = queue.then(
     () =>
       new Promise<Raster | number>((resolve, reject) => {
         const cancel = (): void => reject(new RasterError('cancelled'));
-        if (signal?.aborted) return cancel();
+        if (signal?.aborted || !isWanted()) return cancel();
         signal?.addEventListener('abort', cancel);
         runJob(job, source, signal).then(resolve, reject);
       }),
@@ -37,7 +39,7 @@ export function pdfPages(pdf: Uint8Array, signal?: AbortSignal): PdfPages {
   const pdfId = newId();
   return {
     count: () => inTurn({ kind: 'count', pdfId }, pdf, signal),
-    draw: (request) => inTurn({ kind: 'page', pdfId, ...request }, pdf, signal),
+    draw: (request, isWanted) => inTurn({ kind: 'page', pdfId, ...request }, pdf, signal, isWanted),
   };
 }
 

@@ -3,7 +3,7 @@ import { thumbnailSvg } from '@/core/drawing/thumbnail';
 import { readPlanFile, writePlanFile } from '@/core/formats/planFile';
 import { withNewIds } from '@/core/formats/withNewIds';
 import { blankPlan } from '@/core/plan/blank';
-import { bundleOf, writeThumbnail } from '@/services/PlanStorageService';
+import { bundleOf, pathIn, writeThumbnail } from '@/services/PlanStorageService';
 import type { Plan } from '@/types/plan';
 
 import { editorActions } from './editorSlice';
@@ -113,7 +113,9 @@ export const drawThumbnail =
     const { floors } = await saver.read(id);
     const floor = floors.find(({ walls, rooms, furniture }) => walls.length + rooms.length + furniture.length > 0);
     const isCurrent = (): boolean => !!record && getState().plans.records[id] === record;
-    if (!floor || !isCurrent()) return;
-    const thumbnail = await writeThumbnail(id, thumbnailSvg(floor, THUMBNAIL_PX));
-    if (isCurrent()) dispatch(plansActions.recorded({ [id]: { ...record, thumbnail } }));
+    if (!isCurrent()) return;
+    // Until something is traced, the imported picture stands for the plan.
+    const [picture] = floors.flatMap(({ underlay }) => (underlay ? pathIn(id, underlay.filePath) : []));
+    const thumbnail = floor ? await writeThumbnail(id, thumbnailSvg(floor, THUMBNAIL_PX)) : picture;
+    if (thumbnail && isCurrent()) dispatch(plansActions.recorded({ [id]: { ...record, thumbnail } }));
   };

@@ -1,4 +1,5 @@
 /** What the rasteriser is asked and what it answers. A job is plain JSON, since on a device it crosses to a web view. */
+import type { Underlay } from './plan';
 
 export type RasterFormat = 'png' | 'jpg';
 
@@ -37,4 +38,9 @@ export interface RasterInputs {
   source(): Promise<Uint8Array<ArrayBuffer>>;
   resource(name: string): Promise<Uint8Array>;
   signal?: AbortSignal;
+}
+
+/** A picture that is ready to be stored as an underlay. */
+export interface ImportedPicture extends Raster, Pick<Underlay, 'sourceType' | 'pageIndex'> {
+  fileName: string;
 }

@@ -12,7 +12,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { UnderlayImage } from '@/components/underlay/UnderlayImage';
+import { UnderlayFlag } from '@/components/underlay/UnderlayFlag';
+import { UnderlayLayer } from '@/components/underlay/UnderlayLayer';
 import type { Floor } from '@/types/plan';
 
 import { attachBrowserInput, OWN_LAYER } from './browserInput';
@@ -78,13 +79,14 @@ export function PlanCanvas({ controller, floor, children }: PlanCanvasProps): Re
           style={[styles.canvas, { backgroundColor: palette.paper }]}
         >
           <Animated.View style={[styles.world, OWN_LAYER, world]}>
-            <UnderlayImage floor={floor} />
+            <UnderlayLayer controller={controller} floor={floor} />
             {picture && <StillLayer controller={controller} floor={floor} surface={picture.whole} palette={palette} />}
             {picture && <LiveLayer controller={controller} floor={floor} surface={picture.seen} palette={palette} />}
           </Animated.View>
         </View>
       </GestureDetector>
       <ScaleBar viewport={viewport} palette={palette} />
+      <UnderlayFlag floor={floor} />
       {children}
     </View>
   );

@@ -10,15 +10,17 @@ import type { PlanActions } from './usePlanActions';
 
 interface StartButtonsProps {
   actions: PlanActions;
+  onImport: () => void;
   isReadingFile: boolean;
   small?: boolean;
 }
 
-export function StartButtons({ actions, isReadingFile, small = false }: StartButtonsProps): ReactElement {
+export function StartButtons({ actions, onImport, isReadingFile, small = false }: StartButtonsProps): ReactElement {
   const palette = usePalette();
   return (
     <View style={[styles.row, !small && styles.centred]}>
       <Button label="New" icon="add" small={small} onPress={actions.create} />
+      <Button label="Import" icon="image-outline" tone="tinted" small={small} onPress={onImport} />
       <Button
         label="Open native file"
         icon="folder-open-outline"

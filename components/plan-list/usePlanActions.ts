@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 
 import { useDialogs } from '@/contexts/DialogContext';
-import { PlanFileError } from '@/core/formats/PlanFileError';
+import type { PlanFileError } from '@/core/formats/PlanFileError';
 import { checkPlanFileSize } from '@/core/formats/zipReader';
 import { useAppDispatch } from '@/hooks/useStore';
 import { haptics } from '@/services/HapticsService';
@@ -22,14 +22,13 @@ import type { Plan } from '@/types/plan';
 import type { PlanRecord } from '@/types/storage';
 
 import { dateLabel } from './dateLabel';
+import { failureWording } from './failureWording';
 
 const MENU = [
   { value: 'rename', label: 'Rename', icon: 'pencil-outline' },
   { value: 'duplicate', label: 'Duplicate', icon: 'copy-outline' },
   { value: 'delete', label: 'Delete', icon: 'trash-outline', danger: true },
 ] as const;
-
-const STORAGE_FAULT = "The device's storage is full or not available. Free some space and try again.";
 
 /** What `busyId` holds while a picked file is being read. */
 export const PICKED_FILE = 'picked-file';
@@ -59,8 +58,7 @@ export function usePlanActions(): { actions: PlanActions; busyId: string | null 
       setBusyId((current) => (current === id ? null : current));
       if (!error) return;
       if (error instanceof DamagedPlanError && error.previous) return offerRecovery(id, error, error.previous);
-      const { title, message } = error instanceof PlanFileError ? error : { title: failure, message: STORAGE_FAULT };
-      await dialogs.choose({ title, message, options: [{ value: true, label: 'OK' }] });
+      await dialogs.choose({ ...failureWording(error, failure), options: [{ value: true, label: 'OK' }] });
     }
 
     async function offerRecovery(id: string, { title, message }: PlanFileError, previous: Plan): Promise<void> {
@@ -82,12 +80,14 @@ export function usePlanActions(): { actions: PlanActions; busyId: string | null 
       const picking = pickFile();
       if ((await picking.catch(() => undefined)) === null) return;
       await attempt(PICKED_FILE, "Couldn't add the plan", async () => {
-        const unreadable = (): never => {
-          throw new PlanFileError('It could not be read. If it is kept online, download it first.');
-        };
-        const file = (await picking.catch(unreadable)) ?? unreadable();
-        checkPlanFileSize(file.size);
-        await show(async () => dispatch(addPlanFromFile(await file.read().catch(unreadable))));
+        const file = await picking;
+        if (!file) return;
+        try {
+          checkPlanFileSize(file.size);
+          await show(async () => dispatch(addPlanFromFile(await file.read())));
+        } finally {
+          file.discard();
+        }
       });
     }
 

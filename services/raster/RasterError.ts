@@ -6,3 +6,8 @@ export class RasterError extends Error {
     super(message);
   }
 }
+
+/** For a reader that the browser could not fetch, which is no fault of the file. */
+export function notLoaded(): never {
+  throw new RasterError('unloaded');
+}

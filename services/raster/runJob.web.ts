@@ -2,7 +2,7 @@
 import type { Raster, RasterInputs, RasterJob } from '@/types/raster';
 
 import { performJob } from './performJob';
-import { RasterError } from './RasterError';
+import { notLoaded } from './RasterError';
 import { bundledResource } from './resources';
 
 export function runJob(job: RasterJob, source: Uint8Array, signal?: AbortSignal): Promise<Raster | number> {
@@ -13,7 +13,7 @@ export function runJob(job: RasterJob, source: Uint8Array, signal?: AbortSignal)
     signal,
   };
   return performJob(job, inputs, async (pdfJob) => {
-    const { drawPdf } = await import('./drawPdf').catch(() => Promise.reject(new RasterError('unloaded')));
+    const { drawPdf } = await import('./drawPdf').catch(notLoaded);
     return drawPdf(pdfJob, inputs);
   });
 }
