@@ -2,6 +2,8 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const hermesLacks = require('./scripts/hermesLacks');
+
 /** A folder imports only from its own row and the rows below it. */
 const LAYERS = [
   ['app'],
@@ -47,6 +49,20 @@ const IMPORT_ORDER = {
 };
 
 const message = 'Hermes, the engine on devices, lacks this.';
+
+/** The few of a browser's and Node's globals that a device has too. */
+const ON_DEVICES =
+  /^(__DEV__|console|performance|queueMicrotask|AbortController|URL|Text(En|De)coder|(set|clear)(Timeout|Interval)|(request|cancel)AnimationFrame)$/;
+const HOST_GLOBALS = expo.flatMap(({ languageOptions }) => Object.keys(languageOptions?.globals ?? {}));
+const MISSING_GLOBALS = new Set([...hermesLacks.globals, ...HOST_GLOBALS.filter((name) => !ON_DEVICES.test(name))]);
+
+/** An array's method on an iterator, as in `map.values().filter(…)`. */
+const ITERATOR_HELPER =
+  'MemberExpression[object.callee.property.name=/^(entries|keys|values|matchAll)$/]' +
+  '[object.callee.object.name!="Object"][property.name!="next"]';
+
+/** These run in a browser, or in the web view of a device. */
+const DOM_FILES = ['**/*.web.{ts,tsx}', 'services/raster/{draw*,sheet}.ts'];
 const SOURCE = ['index.ts', ...LAYERS.flat().map((folder) => `${folder}/**/*.{ts,tsx}`)];
 
 module.exports = defineConfig([
@@ -71,18 +87,20 @@ module.exports = defineConfig([
   },
   {
     files: SOURCE,
-    ignores: ['**/*.web.{ts,tsx}'],
+    ignores: DOM_FILES,
     rules: {
-      'no-restricted-globals': [
-        'error',
-        ...['crypto', 'WebAssembly', 'structuredClone'].map((name) => ({ name, message })),
-      ],
+      'no-restricted-globals': ['error', ...[...MISSING_GLOBALS].map((name) => ({ name, message }))],
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'toReversed', 'toSpliced', 'with'].map((property) => ({ property, message })),
-        ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message })),
-        { object: 'Array', property: 'fromAsync', message },
+        ...Object.entries(hermesLacks.members).flatMap(([object, names]) =>
+          names.map((property) => ({ object, property, message })),
+        ),
+        // zod has a `union` of its own.
+        ...Object.values(hermesLacks.methods).flatMap((names) =>
+          names.map((property) => ({ property, allowObjects: ['z'], message })),
+        ),
       ],
+      'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER, message }],
     },
   },
   { files: ['scripts/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
