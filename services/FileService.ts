@@ -6,12 +6,14 @@ import { newId } from '@/core/plan/ids';
 const fileAt = (path: string): File => new File(Paths.document, path);
 
 /** `write` is not atomic, so the content gets its name only once it is whole. */
-async function writeThenName(target: File, content: string | Uint8Array, overwrite: boolean): Promise<void> {
+export async function writeWhole(target: File, content: string | Uint8Array, overwrite = true): Promise<void> {
   const folder = target.parentDirectory;
   folder.create({ intermediates: true, idempotent: true });
   const draft = new File(folder, `${newId()}.part`);
   try {
     draft.write(content);
+    // As the disk fills, Android writes the bytes that fit and reports no error.
+    if (typeof content !== 'string' && draft.size !== content.length) throw new Error('The storage is full.');
     await draft.move(target, { overwrite });
   } catch (error) {
     if (draft.exists) draft.delete();
@@ -23,13 +25,13 @@ async function writeThenName(target: File, content: string | Uint8Array, overwri
 export async function createFile(path: string, text: string): Promise<boolean> {
   const file = fileAt(path);
   if (file.exists) return false;
-  await writeThenName(file, text, false);
+  await writeWhole(file, text, false);
   return true;
 }
 
 /** Never leaves half a file, but replacing one deletes it first: what must survive a crash uses `createFile`. */
 export async function writeFile(path: string, content: string | Uint8Array): Promise<void> {
-  await writeThenName(fileAt(path), content, true);
+  await writeWhole(fileAt(path), content);
 }
 
 export async function readText(path: string): Promise<string | null> {

@@ -5,9 +5,12 @@
 export const disk = {
   files: new Map<string, Uint8Array>(),
   folders: new Set<string>(),
+  /** As on Android, a write of bytes stops silently where the space ends. */
+  freeBytes: Infinity,
   beforeStep: (_step: string, _path: string): void => undefined,
   beforeRead: async (_path: string): Promise<void> => undefined,
   heal() {
+    disk.freeBytes = Infinity;
     disk.beforeStep = () => undefined;
     disk.beforeRead = async () => undefined;
   },
@@ -72,7 +75,7 @@ export class File extends Entry {
 
   write(content: string | Uint8Array) {
     if (!this.parentDirectory.exists) throw new Error(`No folder for ${this.uri}`);
-    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content.subarray(0, disk.freeBytes);
     for (const share of [0, 0.5, 1]) {
       disk.beforeStep('write', this.uri);
       disk.files.set(this.uri, bytes.subarray(0, Math.floor(bytes.length * share)));
@@ -103,9 +106,15 @@ export class File extends Entry {
     return Uint8Array.from(await this.bytes()).buffer;
   }
 
+  open() {
+    return { readBytes: (count: number) => disk.files.get(this.uri)!.slice(0, count), close() {} };
+  }
+
   async text() {
     return new TextDecoder().decode(await this.bytes());
   }
 }
+
+export const FileMode = { ReadOnly: 'r' };
 
 export const Paths = { document: new Directory('document'), cache: new Directory('cache') };
