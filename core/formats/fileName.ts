@@ -9,6 +9,9 @@ const firstCharacters = (text: string, count: number): string => Array.from(text
 
 export function safeFileName(title: string, extension: string): string {
   const words = title
+    // Android can't parse a file address that has square brackets.
+    .replace(/\[/g, '(')
+    .replace(/]/g, ')')
     .replace(FORBIDDEN, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[. ]+/, '');

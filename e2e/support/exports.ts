@@ -9,7 +9,14 @@ const MM_PER_POINT = 25.4 / 72;
 /** How many numbers follow each step of a pdf.js path: move, line, curve, quadratic curve, close. */
 const STEP_SIZES = [2, 2, 6, 4, 0];
 
-// pdf.js needs this, and Node 20 lacks it.
+// pdf.js needs these, and Node 20 lacks them.
+if (!ArrayBuffer.prototype.transferToFixedLength) {
+  Object.assign(ArrayBuffer.prototype, {
+    transferToFixedLength(length: number) {
+      return this.slice(0, length);
+    },
+  });
+}
 Promise.withResolvers ??= () => {
   let resolve, reject;
   const promise = new Promise((...settlers) => ([resolve, reject] = settlers));
@@ -78,4 +85,20 @@ export async function readPdf({ bytes }: { bytes: Uint8Array }) {
   }
   await loading.destroy();
   return pages;
+}
+
+/** Decoded by the browser: its size, its first pixel, and the share of it that is dark. */
+export function readJpg(page: Page, { bytes }: { bytes: Buffer }) {
+  return page.evaluate(async (base64) => {
+    const picture = await createImageBitmap(await (await fetch(`data:image/jpeg;base64,${base64}`)).blob());
+    const pen = new OffscreenCanvas(200, 200).getContext('2d')!;
+    pen.drawImage(picture, 0, 0, 200, 200);
+    const { data } = pen.getImageData(0, 0, 200, 200);
+    const greens = data.filter((_, i) => i % 4 === 1);
+    return {
+      longSide: Math.max(picture.width, picture.height),
+      corner: [...data.slice(0, 4)],
+      darkShare: greens.filter((green) => green < 100).length / greens.length,
+    };
+  }, bytes.toString('base64'));
 }

@@ -5,9 +5,11 @@ import { PAPER } from '@/core/drawing/palette';
 import { shortened } from '@/core/drawing/text';
 import { boxWidth } from '@/core/geometry/box';
 import { netArea } from '@/core/plan/areas';
+import { isPresent } from '@/core/plan/roomShape';
 import { areaLabel, roundLengthLabel } from '@/core/units/format';
 import { MM_PER } from '@/core/units/scale';
 import type { Point } from '@/types/geometry';
+import type { Floor } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import { frameOf, hasScale, hasUncalibratedUnderlay, type FloorLayout } from './floorLayout';
@@ -58,6 +60,14 @@ function rulerShapes(end: Point, length: number, parts: number): Shape[] {
   ];
 }
 
+/** Names the rooms that are left out, so that a reader who adds up the others gets the same total. */
+function areaLine(floor: Floor, units: Units, roomPx: number): string | null {
+  if (netArea(floor) <= 0) return null;
+  const total = `Net area ${areaLabel(netArea(floor), units)}`;
+  const leftOut = floor.rooms.filter((room) => room.excluded && isPresent(room)).map(({ name }) => name);
+  return leftOut.length ? shortened(`${total}, without ${leftOut.join(', ')}`, LINES[2].sizePx, roomPx) : total;
+}
+
 export function titleBlock({ floor, paper, ratio }: FloorLayout, { planName, units, place }: Caption): PageMarks {
   const frame = frameOf(paper);
   const at = (align: PageLabel['align'], drop: number): Point => ({
@@ -73,7 +83,7 @@ export function titleBlock({ floor, paper, ratio }: FloorLayout, { planName, uni
   const rulerRoom = Math.min(RULER.longest, boxWidth(frame) * RULER.shareOfWidth);
   const nameRoomPx = (boxWidth(frame) - rulerRoom) / PAPER_MM_PER_PX / TEXT_SLACK;
   const names = [planName, floor.name].map((name, line) => shortened(name, LINES[line].sizePx, nameRoomPx));
-  const area = netArea(floor) > 0 ? `Net area ${areaLabel(netArea(floor), units)}` : null;
+  const area = areaLine(floor, units, nameRoomPx);
 
   const { real, parts } = rulerWithin(rulerRoom * ratio, units);
   const realLabel = roundLengthLabel(real, units);
