@@ -9,10 +9,12 @@ import {
   startApp,
 } from '../support/storedApp';
 import { readPlanFile } from '@/core/formats/planFile';
+import { backupStore } from '@/services/BackupService';
 import { writeFile } from '@/services/FileService';
 import { libraryActions } from '@/store/librarySlice';
 import { createPlan, openPlan, packPlan } from '@/store/planThunks';
 import { selectPacks } from '@/store/purchasesSlice';
+import { restoreAddOns } from '@/store/purchaseThunks';
 import { settingsActions } from '@/store/settingsSlice';
 
 import { drawingOf, fixture } from '../support/plans';
@@ -110,9 +112,9 @@ test('a failed write is reported and tried again', async () => {
 });
 
 test('what version 1 stored is read whole', async () => {
-  const { asyncStorage, drawings, images } = JSON.parse(fixture('version-1-storage.json').toString());
+  const { asyncStorage, jsonFiles, images } = JSON.parse(fixture('version-1-storage.json').toString());
   for (const [key, value] of Object.entries(asyncStorage)) keyStore.items.set(key, JSON.stringify(value));
-  for (const [path, drawing] of Object.entries(drawings)) await writeFile(path, JSON.stringify(drawing));
+  for (const [path, value] of Object.entries(jsonFiles)) await writeFile(path, JSON.stringify(value));
   for (const [path, base64] of Object.entries<string>(images)) await writeFile(path, Buffer.from(base64, 'base64'));
 
   const store = await startApp();
@@ -126,4 +128,11 @@ test('what version 1 stored is read whole', async () => {
   await store.dispatch(openPlan(id));
   expect(drawingOf(openedPlan(store))).toEqual(drawingOf((await readPlanFile(fixture('version-1.floorplan'))).plan));
   expect((await readPlanFile(await store.dispatch(packPlan(id)))).images.size).toBe(1);
+
+  const { records } = store.getState().backup;
+  expect(Object.values(records).map(({ status }) => status)).toEqual(['pending', 'done', 'failed']);
+  await backupStore.connect();
+  expect(await backupStore.list()).toMatchObject([{ name: 'Küche & Co', remotePath: records[id].remotePath }]);
+  await store.dispatch(restoreAddOns());
+  expect(selectPacks(store.getState())).toEqual(['base', 'wiring', 'crimeScene']);
 });

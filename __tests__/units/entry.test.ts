@@ -20,6 +20,10 @@ test.each([
   ['m', '3m40', 3400],
   ['m', '２．５', 2500],
   ['m', '2\u00a0400 MM', 2400],
+  ['m', '３。４５', 3450],
+  ['m', '\u200e210\u200b cm', 2100],
+  ['m', '\u202d3.45\u202c', 3450],
+  ['ft', '12 feet and 6 inches', 3810],
   ['m', '1.0005', 1001],
   ['ft', '9’ 3¾”', 2838],
   ['ft', '10 6', 3200],
@@ -35,6 +39,10 @@ test('what could mean two things is asked about, with each meaning one tap away'
   expect(offered(judge('1,200 cm', 'm'))).toEqual(['refused', 12, 12_000]);
   expect(offered(judge('90', 'm', 914))).toEqual(['question', 900, 90_000]);
   expect(offered(judge('36', 'ft', 914))).toEqual(['question', 914, 10_973]);
+});
+
+test('a pasted page of text is refused unread', () => {
+  expect(judge('1 '.repeat(1e6), 'm').message).toBe('That is too long to be a length.');
 });
 
 test('a number field takes a decimal comma and names its limit', () => {

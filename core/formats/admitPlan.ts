@@ -10,9 +10,11 @@ import type { Point } from '@/types/geometry';
 import type { Floor, Plan } from '@/types/plan';
 
 import { PlanFileError } from './PlanFileError';
-import type { ParsedPlan } from './planJson';
+import { checkCount, checkObjectCount, type ParsedPlan } from './planJson';
 
 const PX_PER_MM = { min: 1e-6, max: 1e6 };
+/** Far more than any field of the Editor takes. */
+const MAX_TEXT_LENGTH = 10_000;
 
 const isInRange = (length: number): boolean => Math.abs(length) <= MAX_COORDINATE;
 const isNear = ({ x, y }: Point): boolean => isInRange(x) && isInRange(y);
@@ -35,12 +37,26 @@ function hasSaneNumbers({ walls, rooms, openings, furniture, measurements, notes
   );
 }
 
-function admitFloor(floor: Floor, assumedRoomIds: Set<string>): Floor {
+function checkRanges(floor: Floor): void {
   if (!hasSaneNumbers(floor))
     throw new PlanFileError(`Something in it reaches further than ${MAX_COORDINATE / 1e6} km.`);
   if (floor.furniture.some(({ seats }) => (seats ?? 0) > FILE_LIMITS.seats)) {
     throw new PlanFileError(`A piece of furniture has more than ${FILE_LIMITS.seats} seats.`);
   }
+}
+
+function checkTexts({ name, floors }: Plan): void {
+  const check = (text: string): void => checkCount(text.length, MAX_TEXT_LENGTH, 'characters in one name or note');
+  check(name);
+  for (const floor of floors) {
+    check(floor.name);
+    floor.rooms.forEach((room) => check(room.name));
+    floor.furniture.forEach((piece) => check(piece.label || piece.catalogKey));
+    floor.notes.forEach((note) => check(note.text));
+  }
+}
+
+function admitFloor(floor: Floor, assumedRoomIds: Set<string>): Floor {
   // Openings go round the gate: one that doesn't fit its wall is no reason to refuse a whole plan.
   const before = blankFloor(floor.planId, floor.name, floor.order);
   const passed = passGate(before, { ...floor, openings: [] }, { locked: false, units: 'metric' });
@@ -60,7 +76,10 @@ function admitFloor(floor: Floor, assumedRoomIds: Set<string>): Floor {
 
 /** Throws a PlanFileError. */
 export function admitPlan({ plan, assumedRoomIds }: ParsedPlan): Plan {
-  if (plan.floors.length > FILE_LIMITS.floors)
-    throw new PlanFileError(`It has more than ${FILE_LIMITS.floors} floors.`);
-  return { ...plan, floors: plan.floors.map((floor) => admitFloor(floor, assumedRoomIds)) };
+  checkTexts(plan);
+  plan.floors.forEach(checkRanges);
+  const floors = plan.floors.map((floor) => admitFloor(floor, assumedRoomIds));
+  // The rooms that were found count too.
+  checkObjectCount(floors);
+  return { ...plan, floors };
 }

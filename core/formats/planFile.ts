@@ -10,7 +10,7 @@ import { imageSize, type ImageSize } from './imageSize';
 import { PlanFileError } from './PlanFileError';
 import { readPlanJson, writePlanJson } from './planJson';
 import { withNewIds } from './withNewIds';
-import { entryKey, listZip, unpackEntry, type ZipEntries } from './zipReader';
+import { checkSize, entryKey, listZip, unpackEntry, type ZipEntries } from './zipReader';
 
 const DRAWING = 'plan.json';
 const UNDERLAY_PATH = /^underlays\/(?!\.+$)[^/\\]+$/;
@@ -31,9 +31,14 @@ export const underlayPaths = (plan: Plan): string[] => [
   ...new Set(plan.floors.flatMap(({ underlay }) => underlay?.filePath ?? [])),
 ];
 
-export function writePlanFile({ plan, images }: PlanBundle): Promise<Uint8Array> {
+/** Refuses a plan that could not be opened again: such a file would pass for a backup until it was needed. */
+export async function writePlanFile({ plan, images }: PlanBundle): Promise<Uint8Array> {
+  const drawing = new TextEncoder().encode(writePlanJson(plan));
+  const total = [...images.values()].reduce((sum, { length }) => sum + length, drawing.length);
+  checkSize('The drawing is too large for one file. It', drawing.length, FILE_LIMITS.drawingBytes);
+  checkSize('The plan is too large for one file. With its underlays it', total, FILE_LIMITS.totalBytes);
   const zip = new JSZip();
-  zip.file(DRAWING, new TextEncoder().encode(writePlanJson(plan)), { compression: 'DEFLATE' });
+  zip.file(DRAWING, drawing, { compression: 'DEFLATE' });
   // Images are compressed already, and deflating is slow on a device.
   images.forEach((bytes, filePath) => zip.file(filePath, bytes, { compression: 'STORE' }));
   return zip.generateAsync({ type: 'uint8array' });

@@ -2,7 +2,7 @@
 import type { ZodType } from 'zod';
 
 import { MAX_OBJECTS } from '@/config/limits.config';
-import { SCHEMA_VERSION } from '@/config/storage.config';
+import { FILE_LIMITS, SCHEMA_VERSION } from '@/config/storage.config';
 import type { Floor, Plan } from '@/types/plan';
 
 import { NewerVersionError, PlanFileError } from './PlanFileError';
@@ -11,7 +11,8 @@ import * as schemas from './planSchema';
 const OBJECT_LISTS = ['walls', 'rooms', 'openings', 'furniture', 'measurements', 'notes'] as const;
 
 type Header = ReturnType<typeof schemas.headerSchema.parse>;
-type ListName = (typeof OBJECT_LISTS)[number] | 'floors' | 'underlays';
+type ObjectList = (typeof OBJECT_LISTS)[number];
+type ListName = ObjectList | 'floors' | 'underlays';
 
 export interface ParsedPlan {
   plan: Plan;
@@ -94,12 +95,21 @@ function readFloors(header: Header): Map<string, Floor> {
   );
 }
 
-/** A first look that costs nothing. The gate makes the exact count, floor by floor. */
+/** Comes before any row is read. The Editor keeps to the same counts, so a saved plan always passes. */
 function checkCounts(header: Header): void {
-  const drawn = OBJECT_LISTS.reduce((sum, list) => sum + (list === 'rooms' ? 0 : header[list].length), 0);
-  if (drawn > MAX_OBJECTS * Math.max(1, header.floors.length)) {
-    throw new PlanFileError(`It has more than ${MAX_OBJECTS.toLocaleString('en-US')} objects on a floor.`);
-  }
+  checkCount(header.floors.length, FILE_LIMITS.floors, 'floors');
+  checkCount(header.underlays.length, FILE_LIMITS.floors, 'underlays');
+  checkObjectCount([header]);
+}
+
+export function checkCount(count: number, limit: number, things: string): void {
+  if (count > limit) throw new PlanFileError(`It has more than ${limit.toLocaleString('en-US')} ${things}.`);
+}
+
+export function checkObjectCount(holders: readonly Record<ObjectList, unknown[]>[]): void {
+  const lengths = holders.flatMap((holder) => OBJECT_LISTS.map((list) => holder[list].length));
+  const count = lengths.reduce((sum, length) => sum + length, 0);
+  checkCount(count, MAX_OBJECTS, 'objects');
 }
 
 /** Checks types and references, and keeps the ids. Throws a PlanFileError. */

@@ -7,6 +7,8 @@ import { entryOf } from '@/core/furniture/catalog';
 const UNKNOWN_PIECE_HEIGHT = 750;
 
 const id = z.string();
+/** A card or tab without a name could be neither seen nor spoken. */
+const nameOr = (fallback: string) => z.string().transform((name) => (name.trim() ? name : fallback));
 const number = z.number();
 const hue = number.min(0).max(360).default(DEFAULT_HUE);
 const date = z
@@ -20,7 +22,7 @@ const rows = z.array(z.unknown()).default([]);
 export const headerSchema = z.object({
   schemaVersion: z.int().min(1),
   id,
-  name: z.string(),
+  name: nameOr('Plan'),
   createdAt: date,
   modifiedAt: date,
   locked: z.boolean().default(false),
@@ -35,7 +37,12 @@ export const headerSchema = z.object({
   notes: rows,
 });
 
-export const floorSchema = z.object({ id, name: z.string(), order: number, underlayId: id.nullable().default(null) });
+export const floorSchema = z.object({
+  id,
+  name: nameOr('Floor'),
+  order: number,
+  underlayId: id.nullable().default(null),
+});
 
 export const underlaySchema = z.object({
   id,

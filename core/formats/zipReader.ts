@@ -28,7 +28,7 @@ function crc32(bytes: Uint8Array): number {
 
 const statedSize = (entry: ZipEntry): number => (entry._data.uncompressedSize ?? 0) >>> 0;
 
-function checkSize(what: string, bytes: number, limit: number): void {
+export function checkSize(what: string, bytes: number, limit: number): void {
   if (bytes > limit) throw new PlanFileError(`${what} is larger than ${limit / MEGABYTE} MB.`);
 }
 

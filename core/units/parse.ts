@@ -25,10 +25,12 @@ const UNIT_WORDS: [LengthUnit, RegExp][] = [
 ];
 const SMALLER_UNITS: Record<LengthUnit, LengthUnit[]> = { m: ['cm', 'mm'], cm: ['mm'], mm: [], ft: ['in'], in: [] };
 
+/** Direction marks and zero-width spaces, which come along with text copied from a shop's page or a calculator. */
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
 const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
-const TERM = /^([\d.,](?:[\d.,/ -]*[\d.,])?) ?(?:([a-z]+)(?:\.(?!\d))?|(['"])|$)(?: ?[-+] ?(?=\d)|, | )?/;
+const TERM = /^([\d.,](?:[\d.,/ -]*[\d.,])?) ?(?:([a-z]+)(?:\.(?!\d))?|(['"])|$)(?: ?[-+] ?(?=\d)|, | and | )?/;
 const FEET_THEN_INCHES = /^(\d+)[ -](\d{1,2}(?:[.,]\d+|[ -]\d+\/\d+)?) ?"?$/;
 
 const refuse = (message: string): Refusal => ({ ok: false, message });
@@ -37,6 +39,8 @@ const NOT_A_LENGTH = refuse('That is not a length.');
 /** Plain characters for the quotes, dashes, spaces, fractions and wide digits that keyboards produce. */
 export function plainText(text: string): string {
   return text
+    .replace(INVISIBLE, '')
+    .replace(/。/g, '.')
     .replace(/[¼-¾⅐-⅞]/g, ' $&')
     .replace(/[’‘′´`ʼ]/g, "'")
     .replace(/[”“″„]|''/g, '"')
