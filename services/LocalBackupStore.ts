@@ -60,8 +60,9 @@ export class LocalBackupStore implements BackupStore {
   async list(): Promise<BackupCopy[]> {
     await checkToken();
     const notes = (await listFiles(BACKUP_FOLDER)).filter(numberOf).sort((a, b) => numberOf(a) - numberOf(b));
-    const texts = await Promise.all(notes.map(readText));
-    const copies = texts.flatMap((text): BackupCopy[] => (text ? [JSON.parse(text)] : []));
+    // One damaged note must not hide the other plans' copies.
+    const reads = await Promise.allSettled(notes.map(async (note) => JSON.parse((await readText(note)) ?? '')));
+    const copies = reads.flatMap((read): BackupCopy[] => (read.status === 'fulfilled' ? [read.value] : []));
     return [...new Map(copies.map((copy) => [copy.planId, copy])).values()];
   }
 

@@ -1,4 +1,5 @@
 import { momentsOf, pathsLike, restartApp } from '../support/storedApp';
+import { writeFile } from '@/services/FileService';
 import { LocalBackupStore } from '@/services/LocalBackupStore';
 
 import { backupStoreContract } from './backupStoreContract';
@@ -26,4 +27,13 @@ test('killed at any step of an upload, it holds the old copy or the new, and the
     expect(pathsLike(/backups\/plan\//)).toHaveLength(2);
   }
   expect([...found]).toEqual(['old', 'new']);
+});
+
+test("one plan's damaged note hides no other copy", async () => {
+  const store = new LocalBackupStore();
+  await store.connect();
+  await store.upload('a', Uint8Array.of(1), 'Attic');
+  const sound = await store.upload('b', Uint8Array.of(2), 'Barn');
+  await writeFile('backups/a/1.json', '{"planId":');
+  expect(await store.list()).toEqual([sound]);
 });

@@ -210,6 +210,7 @@ describe('refusing', () => {
     expect(await refusalOf(Buffer.from('%PDF-1.7'))).toContain('not a .floorplan file');
     expect(await refusalOf(SAMPLE.subarray(0, 900))).toContain('incomplete');
     expect(await refusalOf(await zipOf({ 'letter.txt': 'Dear' }))).toContain('holds no floor plan');
+    expect(await refusalOf(await zipOf({ 'Flat.floorplan': SAMPLE }))).toContain('Unzip it first');
     expect(await refusalOf(await zipOf({ 'a/plan.json': '{}', 'b/plan.json': '{}' }))).toContain('several plans');
   });
 

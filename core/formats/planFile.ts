@@ -1,7 +1,7 @@
 /** The .floorplan file: a zip of plan.json and the underlay images. */
 import JSZip from 'jszip';
 
-import { FILE_LIMITS } from '@/config/storage.config';
+import { FILE_LIMITS, PLAN_FILE } from '@/config/storage.config';
 import { newId } from '@/core/plan/ids';
 import type { Floor, Plan, Underlay } from '@/types/plan';
 
@@ -82,7 +82,12 @@ function withImage(underlay: Underlay, { filePath, width, height }: UnpackedImag
 export async function readPlanFile(bytes: Uint8Array): Promise<PlanBundle> {
   const entries = planEntries(await listZip(bytes));
   const drawing = entries.get(DRAWING);
-  if (!drawing) throw new PlanFileError('It is a zip file, but holds no floor plan.');
+  if (!drawing) {
+    const isWrapped = [...entries.keys()].some((path) => path.endsWith(`.${PLAN_FILE.extension}`));
+    throw new PlanFileError(
+      isWrapped ? 'It is a zip with a plan file inside. Unzip it first.' : 'It is a zip file, but holds no floor plan.',
+    );
+  }
   const text = new TextDecoder().decode(await unpackEntry(drawing, 'Its drawing', FILE_LIMITS.drawingBytes));
   const parsed = readPlanJson(text);
 
