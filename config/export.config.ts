@@ -26,8 +26,6 @@ export const PAPER_MM_PER_PX = 0.225;
 export const MAX_PDF_PAGES = 200;
 /** Each one opens the share sheet. */
 export const MAX_JPG_FILES = 20;
-/** A PNG is unpacked to go into a PDF, at about twelve bytes a pixel. A JPEG goes in as it is. */
-export const MAX_PNG_UNDERLAY_PIXELS = 25_000_000;
 
 export const JPG_LONG_SIDE_PX = 3600;
 export const PDF_FILE = { extension: 'pdf', mimeType: 'application/pdf' } as const;

@@ -117,6 +117,15 @@ test('any writing comes out legible, in a file with a safe name', async ({ page 
   expect(darkShare).toBeLessThan(0.15);
 });
 
+test('a browser that can’t fetch the PDF code says so, and exports once it can', async ({ page, context }) => {
+  await openFloor(page, { name: 'Flat', walls: LOUNGE });
+  await context.setOffline(true);
+  for (const name of ['Export', 'Share']) await tapButton(page, name);
+  await expect(page.getByText('Check the connection')).toBeVisible();
+  await context.setOffline(false);
+  expect((await share(page, 'OK')).name).toBe('Flat.pdf');
+});
+
 test('the chosen floors go out, with or without the underlay, and Print gets the same PDF', async ({ page }) => {
   await chooseNativeFile(page, fixture('version-1.floorplan'));
   await tapButton(page, 'Export');

@@ -5,8 +5,10 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 
 import { JPG_FILE, JPG_LONG_SIDE_PX, PDF_FILE } from '@/config/export.config';
+import { IMPORT_LIMITS } from '@/config/storage.config';
 import type { ExportDraft } from '@/core/formats/exportDraft';
 import { floorFileTitle } from '@/core/formats/fileName';
+import { imageSize } from '@/core/formats/imageSize';
 import { documentPages, picturePage } from '@/core/formats/pdf/composePages';
 import type { FloorLayout } from '@/core/formats/pdf/floorLayout';
 import type { Page } from '@/core/formats/pdf/page';
@@ -16,14 +18,23 @@ import type { OutgoingFile } from '@/types/storage';
 
 import { readAsset } from './AssetService';
 import { readUnderlay } from './PlanStorageService';
-import { pdfToJpeg, textToPng } from './RasterService';
+import { notLoaded } from './raster/RasterError';
+import { flattenImage, pdfToJpeg, textToPng } from './RasterService';
+
+/** A JPEG goes into a PDF as it is. pdf-lib would unpack and repack a PNG in JavaScript, and freeze a tablet. */
+async function underlayJpeg(planId: string, filePath: string): Promise<Uint8Array | null> {
+  const bytes = await readUnderlay(planId, filePath);
+  if (!bytes || imageSize(bytes)?.extension === 'jpg') return bytes;
+  const request = { maxSidePx: IMPORT_LIMITS.storedSidePx, format: 'jpg' } as const;
+  return (await flattenImage(bytes, request, new AbortController().signal)).bytes;
+}
 
 async function pdfOf({ id, name }: Plan, pages: Page[]): Promise<Uint8Array> {
-  const [regular, bold] = await Promise.all([Inter_400Regular, Inter_600SemiBold].map(readAsset));
+  const [regular, bold] = await Promise.all([Inter_400Regular, Inter_600SemiBold].map(readAsset)).catch(notLoaded);
   return writePdf(pages, {
     title: name,
     lettering: { regular, bold, textToPng },
-    readImage: (filePath) => readUnderlay(id, filePath),
+    readJpeg: (filePath) => underlayJpeg(id, filePath),
   });
 }
 

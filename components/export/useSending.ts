@@ -6,6 +6,7 @@ import { useDialogs } from '@/contexts/DialogContext';
 import type { ExportDraft } from '@/core/formats/exportDraft';
 import { PlanFileError } from '@/core/formats/PlanFileError';
 import { useAppDispatch } from '@/hooks/useStore';
+import { notLoaded, RasterError } from '@/services/raster/RasterError';
 import { printPdf, shareFile } from '@/services/ShareService';
 import { packPlan } from '@/store/planThunks';
 import type { OutgoingFile } from '@/types/storage';
@@ -13,8 +14,14 @@ import type { OutgoingFile } from '@/types/storage';
 /** Lets the spinner show before the work takes the thread. */
 const SPINNER_LEAD_MS = 20;
 const OTHER_FAULT = 'The file could not be made or handed on. Check that the device has free space, and try again.';
+const NOT_LOADED = 'This part of the app could not be loaded. Check the connection, and try again.';
 
-const loadPdfService = () => import('@/services/PdfService');
+const loadPdfService = () => import('@/services/PdfService').catch(notLoaded);
+
+function causeOf(error: unknown): string {
+  if (error instanceof PlanFileError) return error.message;
+  return error instanceof RasterError && error.message === 'unloaded' ? NOT_LOADED : OTHER_FAULT;
+}
 
 interface Sending {
   isBusy: boolean;
@@ -57,8 +64,7 @@ export function useSending(): Sending {
         await handOn(file);
       }
     } catch (error) {
-      const message = error instanceof PlanFileError ? error.message : OTHER_FAULT;
-      void dialogs.choose({ title: failure, message, options: [{ value: true, label: 'OK' }] });
+      void dialogs.choose({ title: failure, message: causeOf(error), options: [{ value: true, label: 'OK' }] });
     } finally {
       setBusy(false);
     }

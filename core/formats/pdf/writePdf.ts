@@ -16,9 +16,8 @@ import {
   type PDFRef,
 } from '@cantoo/pdf-lib';
 
-import { MAX_PNG_UNDERLAY_PIXELS, PAPER_MM_PER_PX } from '@/config/export.config';
+import { PAPER_MM_PER_PX } from '@/config/export.config';
 import type { Shape } from '@/core/drawing/displayList';
-import { imageSize } from '@/core/formats/imageSize';
 import { PlanFileError } from '@/core/formats/PlanFileError';
 import { boxHeight, boxWidth } from '@/core/geometry/box';
 import { sub } from '@/core/geometry/vector';
@@ -35,22 +34,19 @@ const POINTS_PER_MM = 72 / MM_PER.in;
 interface PdfSources {
   title: string;
   lettering: Lettering;
-  /** The bytes of an underlay, by its `filePath`. */
-  readImage: (filePath: string) => Promise<Uint8Array | null>;
+  /** An underlay, by its `filePath`. */
+  readJpeg: (filePath: string) => Promise<Uint8Array | null>;
 }
 
 function refuseUnderlay(fault: string): never {
   throw new PlanFileError(`An underlay ${fault}. Import it again, or turn off Include underlay.`);
 }
 
-function embedUnderlay(document: PDFDocument, bytes: Uint8Array | null): Promise<PDFImage> {
-  if (!bytes) refuseUnderlay('is no longer on this device');
-  const { extension, width, height } = imageSize(bytes) ?? refuseUnderlay('is damaged');
-  if (extension === 'png' && width * height > MAX_PNG_UNDERLAY_PIXELS) {
-    refuseUnderlay(`is a PNG of more than ${MAX_PNG_UNDERLAY_PIXELS / 1e6} megapixels`);
-  }
-  const embedding = extension === 'png' ? document.embedPng(bytes) : document.embedJpg(bytes);
-  return embedding.catch(() => refuseUnderlay('is damaged'));
+async function embedUnderlay(document: PDFDocument, reading: Promise<Uint8Array | null>): Promise<PDFImage> {
+  const image = await reading
+    .then((jpeg) => jpeg && document.embedJpg(jpeg))
+    .catch(() => refuseUnderlay('is damaged, or too large for this device'));
+  return image ?? refuseUnderlay('is no longer on this device');
 }
 
 function drawUnderlay(sheet: PDFPage, underlay: Underlay, image: PDFImage): void {
@@ -66,7 +62,7 @@ function drawUnderlay(sheet: PDFPage, underlay: Underlay, image: PDFImage): void
 
 export async function writePdf(
   pages: readonly Page[],
-  { title, lettering, readImage }: PdfSources,
+  { title, lettering, readJpeg }: PdfSources,
 ): Promise<Uint8Array> {
   const document = await PDFDocument.create();
   document.setTitle(title);
@@ -92,11 +88,8 @@ export async function writePdf(
     sheet.pushOperators(rectangle(frame.minX, frame.minY, boxWidth(frame), boxHeight(frame)), clip(), endPath());
     sheet.pushOperators(scale(1 / ratio, 1 / ratio), translate(-origin.x, -origin.y));
     if (underlay) {
-      const image =
-        images.get(underlay.filePath) ?? (await embedUnderlay(document, await readImage(underlay.filePath)));
+      const image = images.get(underlay.filePath) ?? (await embedUnderlay(document, readJpeg(underlay.filePath)));
       images.set(underlay.filePath, image);
-      // Packing it now frees its pixels before the next floor's are unpacked.
-      await image.embed();
       drawUnderlay(sheet, underlay, image);
     }
     await drawList(sheet, drawing, ratio * PAPER_MM_PER_PX);
