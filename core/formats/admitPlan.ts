@@ -1,16 +1,15 @@
 /** Holds a plan from outside to the same rules as an edit, and finds its rooms. */
-import { MAX_COORDINATE } from '@/config/limits.config';
+import { MAX_COORDINATE, MAX_OBJECTS } from '@/config/limits.config';
 import { FILE_LIMITS } from '@/config/storage.config';
 import { roundMm } from '@/core/geometry/vector';
 import { blankFloor } from '@/core/plan/blank';
-import { passGate } from '@/core/plan/gate';
-import { isRefusal } from '@/core/plan/refusal';
+import { limitRefusal, objectCount, wholeMillimetres, withFreshRooms } from '@/core/plan/gate';
 import { isPresent } from '@/core/plan/roomShape';
 import type { Point } from '@/types/geometry';
 import type { Floor, Plan } from '@/types/plan';
 
 import { PlanFileError } from './PlanFileError';
-import { checkCount, checkObjectCount, type ParsedPlan } from './planJson';
+import { checkCount, type ParsedPlan } from './planJson';
 
 const PX_PER_MM = { min: 1e-6, max: 1e6 };
 /** Far more than any field of the Editor takes. */
@@ -37,14 +36,6 @@ function hasSaneNumbers({ walls, rooms, openings, furniture, measurements, notes
   );
 }
 
-function checkRanges(floor: Floor): void {
-  if (!hasSaneNumbers(floor))
-    throw new PlanFileError(`Something in it reaches further than ${MAX_COORDINATE / 1e6} km.`);
-  if (floor.furniture.some(({ seats }) => (seats ?? 0) > FILE_LIMITS.seats)) {
-    throw new PlanFileError(`A piece of furniture has more than ${FILE_LIMITS.seats} seats.`);
-  }
-}
-
 function checkTexts({ name, floors }: Plan): void {
   const check = (text: string): void => checkCount(text.length, MAX_TEXT_LENGTH, 'characters in one name or note');
   check(name);
@@ -56,30 +47,40 @@ function checkTexts({ name, floors }: Plan): void {
   }
 }
 
-function admitFloor(floor: Floor, assumedRoomIds: Set<string>): Floor {
+const blankOf = ({ planId, name, order }: Floor): Floor => blankFloor(planId, name, order);
+
+function withinLimits(floor: Floor): Floor {
+  if (!hasSaneNumbers(floor))
+    throw new PlanFileError(`Something in it reaches further than ${MAX_COORDINATE / 1e6} km.`);
+  if (floor.furniture.some(({ seats }) => (seats ?? 0) > FILE_LIMITS.seats)) {
+    throw new PlanFileError(`A piece of furniture has more than ${FILE_LIMITS.seats} seats.`);
+  }
   // Openings go round the gate: one that doesn't fit its wall is no reason to refuse a whole plan.
-  const before = blankFloor(floor.planId, floor.name, floor.order);
-  const passed = passGate(before, { ...floor, openings: [] }, { locked: false, units: 'metric' });
-  if (isRefusal(passed)) throw new PlanFileError(`${passed.refusal}.`);
+  const rounded = wholeMillimetres(blankOf(floor), { ...floor, openings: [] });
+  const refused = limitRefusal(blankOf(floor), rounded, 'metric');
+  if (refused) throw new PlanFileError(`${refused.refusal}.`);
+  const openings = floor.openings.map((opening) => ({
+    ...opening,
+    offsetAlongWall: roundMm(opening.offsetAlongWall),
+    width: Math.max(1, roundMm(opening.width)),
+  }));
+  return { ...rounded, openings };
+}
+
+function withRooms(floor: Floor, assumedRoomIds: Set<string>): Floor {
+  const found = withFreshRooms(blankOf(floor), floor);
   return {
-    ...passed,
-    openings: floor.openings.map((opening) => ({
-      ...opening,
-      offsetAlongWall: roundMm(opening.offsetAlongWall),
-      width: Math.max(1, roundMm(opening.width)),
-    })),
-    rooms: passed.rooms.map((room) =>
+    ...found,
+    rooms: found.rooms.map((room) =>
       assumedRoomIds.has(room.id) && !isPresent(room) ? { ...room, kind: 'zone' } : room,
     ),
   };
 }
 
-/** Throws a PlanFileError. */
+/** Throws a PlanFileError. Finding rooms is the slow part, so every floor's limits are checked before it. */
 export function admitPlan({ plan, assumedRoomIds }: ParsedPlan): Plan {
   checkTexts(plan);
-  plan.floors.forEach(checkRanges);
-  const floors = plan.floors.map((floor) => admitFloor(floor, assumedRoomIds));
-  // The rooms that were found count too.
-  checkObjectCount(floors);
+  const floors = plan.floors.map(withinLimits).map((floor) => withRooms(floor, assumedRoomIds));
+  checkCount(objectCount(floors), MAX_OBJECTS, 'objects, counting its rooms');
   return { ...plan, floors };
 }

@@ -3,15 +3,14 @@ import type { ZodType } from 'zod';
 
 import { MAX_OBJECTS } from '@/config/limits.config';
 import { FILE_LIMITS, SCHEMA_VERSION } from '@/config/storage.config';
+import { memoByIdentity } from '@/core/geometry/memo';
+import { OBJECT_LISTS, objectCount, type ObjectList } from '@/core/plan/gate';
 import type { Floor, Plan } from '@/types/plan';
 
 import { NewerVersionError, PlanFileError } from './PlanFileError';
 import * as schemas from './planSchema';
 
-const OBJECT_LISTS = ['walls', 'rooms', 'openings', 'furniture', 'measurements', 'notes'] as const;
-
 type Header = ReturnType<typeof schemas.headerSchema.parse>;
-type ObjectList = (typeof OBJECT_LISTS)[number];
 type ListName = ObjectList | 'floors' | 'underlays';
 
 export interface ParsedPlan {
@@ -26,9 +25,17 @@ export function planFields({ id, name, createdAt, modifiedAt, locked, floors }: 
   return { schemaVersion: SCHEMA_VERSION, id, name, createdAt, modifiedAt, floorIds, locked, thumbnail: null };
 }
 
+/** Kept, so that a save writes out only the objects that changed. */
+const objectJson = memoByIdentity((object: object): string => JSON.stringify(object));
+
+function listJson(floors: readonly Floor[], list: ObjectList): string {
+  const texts = floors.map((floor) => floor[list].map(objectJson).join(','));
+  return `"${list}":[${texts.filter(Boolean).join(',')}]`;
+}
+
 export function writePlanJson(plan: Plan): string {
   const { floors } = plan;
-  return JSON.stringify({
+  const head = JSON.stringify({
     ...planFields(plan),
     floors: floors.map(({ id, name, order, underlay }) => ({
       id,
@@ -38,8 +45,8 @@ export function writePlanJson(plan: Plan): string {
       underlayId: underlay?.id ?? null,
     })),
     underlays: floors.flatMap((floor) => floor.underlay ?? []),
-    ...Object.fromEntries(OBJECT_LISTS.map((list) => [list, floors.flatMap<object>((floor) => floor[list])])),
   });
+  return `${OBJECT_LISTS.reduce((json, list) => `${json},${listJson(floors, list)}`, head.slice(0, -1))}}`;
 }
 
 function parsed<Value>(schema: ZodType<Value>, input: unknown, place: (string | number)[]): Value {
@@ -99,17 +106,11 @@ function readFloors(header: Header): Map<string, Floor> {
 function checkCounts(header: Header): void {
   checkCount(header.floors.length, FILE_LIMITS.floors, 'floors');
   checkCount(header.underlays.length, FILE_LIMITS.floors, 'underlays');
-  checkObjectCount([header]);
+  checkCount(objectCount([header]), MAX_OBJECTS, 'objects');
 }
 
 export function checkCount(count: number, limit: number, things: string): void {
   if (count > limit) throw new PlanFileError(`It has more than ${limit.toLocaleString('en-US')} ${things}.`);
-}
-
-export function checkObjectCount(holders: readonly Record<ObjectList, unknown[]>[]): void {
-  const lengths = holders.flatMap((holder) => OBJECT_LISTS.map((list) => holder[list].length));
-  const count = lengths.reduce((sum, length) => sum + length, 0);
-  checkCount(count, MAX_OBJECTS, 'objects');
 }
 
 /** Checks types and references, and keeps the ids. Throws a PlanFileError. */

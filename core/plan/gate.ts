@@ -86,24 +86,18 @@ function rangeRefusal(
   return refuse(`${what} must be between ${lengthLabel(range.min, units)} and ${lengthLabel(range.max, units)}`);
 }
 
-const objectCount = (floors: readonly Floor[]): number =>
-  floors
-    .flatMap(({ walls, rooms, openings, furniture, measurements, notes }) => [
-      walls,
-      rooms,
-      openings,
-      furniture,
-      measurements,
-      notes,
-    ])
-    .reduce((count, list) => count + list.length, 0);
+export const OBJECT_LISTS = ['walls', 'rooms', 'openings', 'furniture', 'measurements', 'notes'] as const;
+export type ObjectList = (typeof OBJECT_LISTS)[number];
+
+export const objectCount = (floors: readonly Record<ObjectList, unknown[]>[]): number =>
+  floors.flatMap((floor) => OBJECT_LISTS.map((list) => floor[list].length)).reduce((sum, length) => sum + length, 0);
 
 export const countRefusal = (before: readonly Floor[], after: readonly Floor[]): Refusal | null =>
   objectCount(after) > Math.max(MAX_OBJECTS, objectCount(before))
     ? refuse(`A plan holds at most ${MAX_OBJECTS} objects`)
     : null;
 
-function limitRefusal(before: Floor, after: Floor, units: Units): Refusal | null {
+export function limitRefusal(before: Floor, after: Floor, units: Units): Refusal | null {
   const walls = changesBetween(before.walls, after.walls).added;
   const pieces = changesBetween(before.furniture, after.furniture).added;
   const points: Point[] = [

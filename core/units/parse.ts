@@ -1,7 +1,7 @@
 /** Reads a length the way people write one. */
 import { MM_PER, type LengthUnit } from './scale';
 
-export type ParsedLength =
+type ParsedLength =
   /** `bare` is the number as typed, when no unit was written. */
   | { ok: true; mm: number; bare: number | null }
   /** `candidates` are the millimetres that an ambiguous text could mean. */

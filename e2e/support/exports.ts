@@ -23,7 +23,7 @@ Promise.withResolvers ??= () => {
   return { promise, resolve, reject };
 };
 
-export const fileOf = async (download: Download) => ({
+const fileOf = async (download: Download) => ({
   name: download.suggestedFilename(),
   bytes: await readFile(await download.path()),
 });
