@@ -5,6 +5,7 @@ import { boxesTouch } from '@/core/geometry/box';
 import { roomHolds } from '@/core/plan/roomShape';
 
 import { floorWithWalls, segment } from '../support/drawn';
+import { furnished, piece, room } from '../support/furnished';
 import { wallLoop } from '../support/planDocuments';
 
 const viewOf = (floor, mmPerPx) => ({ palette: PAPER, units: 'metric', mmPerPx, window: floorBounds(floor) });
@@ -49,3 +50,15 @@ test.each([3, 8, 20, 45])('at %i mm a pixel, labels lie inside a U-shaped room, 
     expect(annotations.slice(0, i).some((other) => boxesTouch(box, other.box))).toBe(false);
   }
 });
+
+test.each([0, 180])(
+  'a length gives way to furniture along its wall when the opposite wall shows it, at %i°',
+  (rotation) => {
+    const bare = room(4000, 3000);
+    const sofa = piece('sofa', { x: 2000, y: rotation ? 2550 : 450, width: 3900, depth: 900, rotation });
+    expect(texts(bare).filter((text) => text === '4.00 m')).toHaveLength(2);
+    const floor = furnished(bare, sofa);
+    const lengths = annotationsIn(floor, viewOf(floor, 10)).filter(({ labels }) => labels[0].text === '4.00 m');
+    expect(lengths.map(({ isCrowded }) => isCrowded)).toEqual([false]);
+  },
+);

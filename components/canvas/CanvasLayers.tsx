@@ -5,6 +5,7 @@ import { drawFloor } from '@/core/drawing/drawFloor';
 import { drawGrid } from '@/core/drawing/drawGrid';
 import type { PlanPalette } from '@/core/drawing/palette';
 import type { PlanView } from '@/core/drawing/view';
+import { boxHolds } from '@/core/geometry/box';
 import { viewedBox } from '@/core/geometry/camera';
 import { drawMarks } from '@/core/tools/marks';
 import { marksWith } from '@/core/tools/registry';
@@ -44,8 +45,9 @@ export function StillLayer({ controller, floor, surface, palette }: LayerProps):
 }
 
 export function LiveLayer({ controller, floor, surface, palette }: LayerProps): ReactElement {
+  'use no memo';
   const settings = useSettings();
-  // The whole editor state, since any of it can change the marks.
+  // The whole editor state, and no memo, since any of it can change the marks through the controller.
   const { tool } = useAppSelector(({ editor }) => editor);
   const preview = useSyncExternalStore(controller.session.preview.subscribe, controller.session.preview.get);
   const flashed = useSyncExternalStore(controller.flashed.subscribe, controller.flashed.get);
@@ -57,9 +59,11 @@ export function LiveLayer({ controller, floor, surface, palette }: LayerProps): 
   ];
   const lists = [drawMarks(marks, palette, mmPerPx)];
   if (preview?.ids.size) {
+    const view = viewOf(surface, palette, settings.units);
     lists.unshift(
       drawFloor(preview.floor, {
-        ...viewOf(surface, palette, settings.units),
+        ...view,
+        window: boxHolds(view.window, preview.reach) ? preview.reach : view.window,
         includes: (id) => preview.ids.has(id),
         isOverlay: true,
       }),

@@ -1,14 +1,14 @@
 /** Runs the active tool for one gesture at a time, and holds its preview, which stays out of the store. */
-import { changesBetween } from '@/core/plan/changes';
+import { redrawnBy } from '@/core/drawing/redrawn';
+import { EMPTY_BOX, joinBoxes } from '@/core/geometry/box';
 import { passGate } from '@/core/plan/gate';
 import { isRefusal } from '@/core/plan/refusal';
-import { roomBox, roomsNear } from '@/core/plan/roomShape';
 import { liveSelection } from '@/core/plan/selection';
 import { dragWith, marksWith, tapWith } from '@/core/tools/registry';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import { haptics } from '@/services/HapticsService';
 import type { ToolName } from '@/types/editor';
-import type { Point } from '@/types/geometry';
+import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
 import { Signal } from './signal';
@@ -20,6 +20,8 @@ export interface Preview {
   floor: Floor;
   /** The objects of `floor` to draw over the still picture. */
   ids: ReadonlySet<string>;
+  /** They all touch this box. */
+  reach: Box;
   marks: Mark[];
 }
 
@@ -35,24 +37,6 @@ interface Running {
   trail: Point[];
   frame: number | null;
   snaps: number;
-}
-
-/** The ids of what an edit changes or removes, and of what it adds. An opening counts as its wall. */
-function touchedIds(before: Floor, after: Floor): { old: string[]; fresh: string[] } {
-  const lists = (['walls', 'rooms', 'furniture', 'measurements', 'notes'] as const).map((list) =>
-    changesBetween<{ id: string }>(before[list], after[list]),
-  );
-  const openings = Object.values(changesBetween(before.openings, after.openings))
-    .flat()
-    .map(({ wallId }) => wallId);
-  const zones = changesBetween(before.rooms, after.rooms);
-  const zoneBoxes = [...zones.added, ...zones.removed].filter(({ kind }) => kind === 'zone').map(roomBox);
-  // A zone changes the figure of the rooms under it.
-  const under = zoneBoxes.flatMap((box) => roomsNear(before.rooms, box).map(({ id }) => id));
-  return {
-    old: [...lists.flatMap(({ removed }) => removed.map(({ id }) => id)), ...openings, ...under],
-    fresh: lists.flatMap(({ added }) => added.map(({ id }) => id)),
-  };
 }
 
 export class ToolSession {
@@ -133,9 +117,10 @@ export class ToolSession {
     if (snaps > running.snaps) haptics.tick();
     running.snaps = snaps;
 
-    const { old, fresh } = touchedIds(context.floor, floor);
+    const { old, fresh, box } = redrawnBy(context.floor, floor);
+    const reach = joinBoxes(this.preview.get()?.reach ?? EMPTY_BOX, box);
     const lifted = this.lifted.get();
     if (old.some((id) => !lifted.has(id))) this.lifted.set(new Set([...lifted, ...old]));
-    this.preview.set({ floor, ids: new Set([...this.lifted.get(), ...fresh]), marks });
+    this.preview.set({ floor, ids: new Set([...this.lifted.get(), ...fresh]), reach, marks });
   }
 }

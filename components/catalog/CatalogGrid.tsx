@@ -10,7 +10,6 @@ import { usePlacing } from '@/hooks/usePlacing';
 
 import { CatalogCard } from './CatalogCard';
 import { useCardDrag } from './useCardDrag';
-import { useRoomsKeptInSight } from './useRoomsKeptInSight';
 
 const LEAST_CARD_WIDTH = 118;
 /** Keeps the picture clear of the buttons in the card's corners. */
@@ -32,7 +31,6 @@ export function CatalogGrid({ listings, subject, header, empty, onEdit }: Catalo
   const [width, setWidth] = useState(0);
   const columns = Math.max(2, Math.floor(width / LEAST_CARD_WIDTH));
 
-  useRoomsKeptInSight(width > 0);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 
   return (

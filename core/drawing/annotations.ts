@@ -9,6 +9,7 @@ import { memoByIdentity } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
 import { add, distance, rotate } from '@/core/geometry/vector';
 import { roomArea } from '@/core/plan/areas';
+import { sameValue } from '@/core/plan/changes';
 import { faceLength, facesOf } from '@/core/plan/faces';
 import { isInvalid, rectangleSides, regionOf, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/roomShape';
 import { areaLabel, lengthLabel } from '@/core/units/format';
@@ -46,10 +47,31 @@ export const roomCentre = memoByIdentity((room: Room): Point => {
   return { x, y };
 });
 
-const clutterIn = (floor: Floor, box: Box): Box[] => [
-  ...piecesNear(floor.furniture, box).map(pieceBox),
-  ...swingsNear(floor, box).map(boxOf),
-];
+/** All that a room's labels depend on besides the room itself. */
+interface Surroundings extends Scale {
+  area: number | null;
+  /** Furniture and door swings. */
+  clutter: Box[];
+  /** Text notes, which no label may cover. */
+  cards: Box[];
+  /** Measurements, and zones that lie over the room. */
+  marked: Box[];
+}
+
+function surroundingsOf(floor: Floor, room: Room, { units, mmPerPx }: Scale): Surroundings {
+  const box = roomBox(room);
+  const inner = growBox(box, -1);
+  const zones = roomsNear(floor.rooms, box).filter(({ kind }) => kind === 'zone');
+  const { cards, lines } = markupBoxes(floor, box, mmPerPx);
+  return {
+    units,
+    mmPerPx,
+    area: roomArea(floor, room),
+    clutter: [...piecesNear(floor.furniture, inner).map(pieceBox), ...swingsNear(floor, inner).map(boxOf)],
+    cards,
+    marked: [...lines, ...zones.slice(zones.indexOf(room) + 1).map(roomBox)],
+  };
+}
 
 const isClear = (box: Box, others: readonly Box[]): boolean => !others.some((other) => boxesTouch(box, other));
 
@@ -60,14 +82,10 @@ function spotsIn(box: Box): Point[] {
   );
 }
 
-function titleOf(floor: Floor, room: Room, clutter: Box[], cards: Box[], { units, mmPerPx }: Scale): Annotation | null {
+function titleOf(room: Room, { area, clutter, cards, marked, units, mmPerPx }: Surroundings): Annotation | null {
   const box = roomBox(room);
-  const area = roomArea(floor, room);
   const figure = area === null ? 'Invalid shape' : areaLabel(area, units);
-  const zones = roomsNear(floor.rooms, box).filter((other) => other.kind === 'zone' && other !== room);
-  const covering =
-    room.kind === 'zone' ? zones.filter((zone) => floor.rooms.indexOf(zone) > floor.rooms.indexOf(room)) : zones;
-  const avoided = [...clutter, ...cards, ...covering.map(roomBox)];
+  const avoided = [...clutter, ...cards, ...marked];
   const centre = roomCentre(room);
   const forms = [
     [13, 0, true],
@@ -142,27 +160,41 @@ function dimensionOf(
   return crowded;
 }
 
-/** The title first, then the side lengths that fit. */
-export function annotateRoom(floor: Floor, room: Room, scale: Scale): Annotation[] {
+const saysTheSame = ({ labels: [a] }: Annotation, { labels: [b] }: Annotation): boolean =>
+  a.text === b.text && a.angle === b.angle;
+
+function layOutLabels(room: Room, around: Surroundings): Annotation[] {
   const box = roomBox(room);
-  const [shortPx, longPx] = [boxWidth(box), boxHeight(box)].sort((a, b) => a - b).map((size) => size / scale.mmPerPx);
-  if (longPx < SMALLEST_LABELLED_PX) return [];
-  const clutter = clutterIn(floor, growBox(box, -1));
-  const { cards, lines } = markupBoxes(floor, box, scale.mmPerPx);
-  const title = room.labelVisible ? titleOf(floor, room, [...clutter, ...lines], cards, scale) : null;
+  const [shortPx, longPx] = [boxWidth(box), boxHeight(box)].sort((a, b) => a - b).map((size) => size / around.mmPerPx);
+  const title = room.labelVisible ? titleOf(room, around) : null;
   const annotations = title ? [title] : [];
   if (longPx < 1.5 * SMALLEST_DIMENSIONED_PX || shortPx < SMALLEST_DIMENSIONED_PX / 2 || isInvalid(room))
     return annotations;
 
   const sides = [...sidesOf(room)].sort((a, b) => curveLength(b) - curveLength(a));
   for (const side of sides) {
-    const dimension = dimensionOf(side, cards.concat(annotations.map((placed) => placed.box)), clutter, scale, room);
-    // A length that only repeats the opposite side's is not worth covering furniture for.
-    const isRepeat = annotations.some(
-      ({ labels }) => labels[0].text === dimension?.labels[0].text && labels[0].angle === dimension.labels[0].angle,
-    );
-    if (dimension && !(dimension.isCrowded && isRepeat)) annotations.push(dimension);
+    const taken = around.cards.concat(annotations.map((placed) => placed.box));
+    const dimension = dimensionOf(side, taken, around.clutter, around, room);
+    if (dimension) annotations.push(dimension);
   }
+  // A length that only repeats the opposite side's is not worth covering furniture for.
+  return annotations.filter(
+    (own, i) =>
+      !own.isCrowded || !annotations.some((other, j) => (j < i || !other.isCrowded) && saysTheSame(own, other)),
+  );
+}
+
+const lastLaidOut = new WeakMap<Room, { around: Surroundings; annotations: Annotation[] }>();
+
+/** The title first, then the side lengths that fit. An edit elsewhere leaves them as they were. */
+export function annotateRoom(floor: Floor, room: Room, scale: Scale): Annotation[] {
+  const box = roomBox(room);
+  if (Math.max(boxWidth(box), boxHeight(box)) < SMALLEST_LABELLED_PX * scale.mmPerPx) return [];
+  const around = surroundingsOf(floor, room, scale);
+  const last = lastLaidOut.get(room);
+  if (last && sameValue(last.around, around)) return last.annotations;
+  const annotations = layOutLabels(room, around);
+  lastLaidOut.set(room, { around, annotations });
   return annotations;
 }
 

@@ -6,37 +6,62 @@ import type { Box } from '@/types/geometry';
 import { boxesTouch } from './box';
 import { memoByIdentity } from './memo';
 
-/** A drag makes a new list every frame and asks it little, so a tree is built only once scanning has cost as much. */
+/** A tree is built only once scanning has cost as much. */
 const SCANS_BEFORE_TREE = 120;
+/** This many objects are always quicker to scan. */
+const FEW = 32;
+const TREES_KEPT = 3;
 
-interface Lookup {
+type Entry = Box & { index: number };
+
+interface Indexed<Item> {
+  items: readonly Item[];
+  tree: RBush<Entry>;
+}
+
+/** An edit leaves most of a list as it was, so it borrows an earlier list's tree and scans only the `loose` rest. */
+interface Lookup<Item> {
+  base: Indexed<Item> | null;
+  loose: number[];
   boxes: Box[];
-  scans: number;
-  tree: RBush<Box & { index: number }> | null;
 }
 
 /** Makes a search whose results keep the list's order. `boxOfItem` should be cached. */
 export function spatialSearch<Item>(boxOfItem: (item: Item) => Box): (items: readonly Item[], box: Box) => Item[] {
-  const lookupOf = memoByIdentity((items: readonly Item[]): Lookup => ({
-    boxes: items.map(boxOfItem),
-    scans: 0,
-    tree: null,
-  }));
+  let recent: Indexed<Item>[] = [];
+  let scanned = 0;
+
+  const lookupOf = memoByIdentity((items: readonly Item[]): Lookup<Item> => {
+    const base = items.length > FEW ? lowest(recent, (other) => Math.abs(other.items.length - items.length)) : null;
+    const known = base?.items ?? [];
+    const loose: number[] = [];
+    for (let index = 0; index < items.length; index++) if (items[index] !== known[index]) loose.push(index);
+    return { base: loose.length < items.length ? base : null, loose, boxes: loose.map((i) => boxOfItem(items[i])) };
+  });
+
+  function ownTree(items: readonly Item[]): Lookup<Item> {
+    const entries = items
+      .map(boxOfItem)
+      .map(({ minX, minY, maxX, maxY }, index) => ({ minX, minY, maxX, maxY, index }));
+    const base = { items, tree: new RBush<Entry>().load(entries) };
+    recent = [base, ...recent].slice(0, TREES_KEPT);
+    scanned = 0;
+    return { base, loose: [], boxes: [] };
+  }
+
   return (items, box) => {
     const lookup = lookupOf(items);
-    const { boxes } = lookup;
-    if (lookup.scans++ < SCANS_BEFORE_TREE) {
-      const found: Item[] = [];
-      for (let index = 0; index < boxes.length; index++) if (boxesTouch(boxes[index], box)) found.push(items[index]);
-      return found;
+    if (lookup.loose.length > FEW) {
+      scanned += lookup.loose.length / items.length;
+      if (scanned > SCANS_BEFORE_TREE) Object.assign(lookup, ownTree(items));
     }
-    lookup.tree ??= new RBush<Box & { index: number }>().load(
-      boxes.map(({ minX, minY, maxX, maxY }, index) => ({ minX, minY, maxX, maxY, index })),
-    );
-    return lookup.tree
-      .search(box)
-      .sort((a, b) => a.index - b.index)
-      .map(({ index }) => items[index]);
+    const { base, loose, boxes } = lookup;
+    const found: number[] = [];
+    for (let i = 0; i < boxes.length; i++) if (boxesTouch(boxes[i], box)) found.push(loose[i]);
+    if (!base) return found.map((index) => items[index]);
+    for (const { index } of base.tree.search(box)) if (items[index] === base.items[index]) found.push(index);
+    const inOrder = Uint32Array.from(found).sort();
+    return found.map((_, i) => items[inOrder[i]]);
   };
 }
 

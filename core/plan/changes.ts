@@ -9,8 +9,12 @@ export interface Changes<Item> {
 export function changesBetween<Item>(before: readonly Item[], after: readonly Item[]): Changes<Item> {
   if (before === after) return { added: [], removed: [] };
   // Most edits leave most objects at their index, which saves hashing them.
-  const gone = before.filter((item, i) => item !== after[i]);
-  const come = after.filter((item, i) => item !== before[i]);
+  const [gone, come]: Item[][] = [[], []];
+  for (let i = 0, count = Math.max(before.length, after.length); i < count; i++) {
+    if (before[i] === after[i]) continue;
+    if (i < before.length) gone.push(before[i]);
+    if (i < after.length) come.push(after[i]);
+  }
   const [goneSet, comeSet] = [new Set(gone), new Set(come)];
   return { added: come.filter((item) => !goneSet.has(item)), removed: gone.filter((item) => !comeSet.has(item)) };
 }

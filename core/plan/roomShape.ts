@@ -17,8 +17,9 @@ export const roomsNear = spatialSearch<Room>(roomBox);
 
 export const regionOf = ({ polygon, holes }: Outlined): Region => [polygon, ...holes].map(flattenRing);
 
-export const outlineArea = ({ polygon, holes }: Outlined): number =>
-  holes.reduce((area, hole) => area - Math.abs(ringArea(hole)), Math.abs(ringArea(polygon)));
+export const outlineArea = memoByIdentity(({ polygon, holes }: Outlined): number =>
+  holes.reduce((area, hole) => area - Math.abs(ringArea(hole)), Math.abs(ringArea(polygon))),
+);
 
 /** The room lies to the right of each. */
 export const sidesOf = memoByIdentity(({ polygon, holes }: Outlined): Curve[] => [polygon, ...holes].flatMap(edgesOf));
