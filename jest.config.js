@@ -22,6 +22,9 @@ const ESM_PACKAGES = [
   '@exodus/bytes',
 ];
 
+/** Without the engine Babel rewrites classes, each Clipper gets its own shape, and Node 20's optimiser runs out of memory. */
+const AS_FOR_DEVICES = { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes' };
+
 const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
@@ -48,7 +51,9 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/native/'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }] },
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: AS_FOR_DEVICES }] },
+      // Globals are slow to reach in Jest's sandbox, and geometry reaches for this one all the time.
+      sandboxInjectedGlobals: ['Math'],
     },
     device('ios'),
     device('android'),
