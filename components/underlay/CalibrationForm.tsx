@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 
 import { LengthField } from '@/components/length/LengthField';
 import { Text } from '@/components/ui/Text';
+import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { distance } from '@/core/geometry/vector';
-import { pixelOnPlan } from '@/core/plan/underlayShape';
 import { typeDistance } from '@/core/tools/underlayTool';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
@@ -26,29 +25,26 @@ export function CalibrationForm({ underlay, points }: { underlay: Underlay; poin
   const canvas = useCanvas();
   const { apply } = useEdit();
   const focusKey = useFocusKey('length');
-  // On a phone the keypad would hide the points before they can be checked.
-  const opensKeypad = useWideLayout();
+  // On a phone the keypad takes the hint's room, and waits for a tap so that the points can be checked first.
+  const isWide = useWideLayout();
+  const isTyping = useKeypadOpen();
 
-  const handleDistance = (mm: number): string | null => {
-    const [from, to] = points.map((pixel) => pixelOnPlan(underlay, pixel));
-    const refusal = apply(typeDistance(mm, canvas.toolContext()), { quiet: true });
-    // The view follows the new scale, so the picture stays still on the screen.
-    if (!refusal) canvas.zoomOut(from, mm / distance(from, to));
-    return refusal;
-  };
+  const handleDistance = (mm: number): string | null => apply(typeDistance(mm, canvas.toolContext()), { quiet: true });
 
   return (
     <>
-      <Text variant="caption" tone="normal" aria-live="polite">
-        {HINTS[points.length]}
-      </Text>
+      {(isWide || !isTyping) && (
+        <Text variant="caption" tone="normal" aria-live="polite">
+          {HINTS[points.length]}
+        </Text>
+      )}
       {points.length === 2 && (
         <LengthField
           label="Real distance"
           testID="field-length"
           valueMm={null}
           range={DISTANCE_MM}
-          focusKey={opensKeypad && focusKey}
+          focusKey={isWide && focusKey}
           onCommit={handleDistance}
         />
       )}

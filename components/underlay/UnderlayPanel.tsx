@@ -17,6 +17,7 @@ import { CalibrationForm } from './CalibrationForm';
 import { ImportSheet } from './ImportSheet';
 import { UnderlayFields } from './UnderlayFields';
 import { useFloorImport } from './useFloorImport';
+import { useSteadyPicture } from './useSteadyPicture';
 
 function Scale({ underlay }: { underlay: Underlay }): ReactElement {
   const { apply } = useEdit();
@@ -65,6 +66,7 @@ function Scale({ underlay }: { underlay: Underlay }): ReactElement {
 export function UnderlayPanel({ floor }: { floor: Floor }): ReactElement {
   const { apply } = useEdit();
   const importing = useFloorImport();
+  useSteadyPicture(floor);
   const { underlay } = floor;
   const handleRemove = (): void => void apply({ floor: { ...floor, underlay: null }, tool: 'select' });
   return (

@@ -16,6 +16,7 @@ const SIGNATURES: [ImportType, RegExp][] = [
   ['heic', /^[^]{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/],
   ['pdf', /%PDF-/],
 ];
+const META_BOX = 0x6d657461;
 const HEIC_HEADER_BYTES = 65_536;
 
 const asLatin1 = (bytes: Uint8Array): string => Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
@@ -35,8 +36,15 @@ export function importTypeOf(head: Uint8Array, fileBytes: number): ImportType {
 /** Each image in a HEIC, tile or whole, states its size in an `ispe` box of 20 bytes. */
 function heicPixels(bytes: Uint8Array): number {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const boxes = asLatin1(bytes.subarray(0, HEIC_HEADER_BYTES)).matchAll(/\0\0\0\x14ispe[^]{12}/g);
-  return Math.max(0, ...Array.from(boxes, ({ index }) => view.getUint32(index + 12) * view.getUint32(index + 16)));
+  let meta = 0;
+  // Some cameras put the `meta` box, which holds them, after the pixels.
+  while (meta + 16 <= bytes.length && view.getUint32(meta + 4) !== META_BOX) {
+    const isLong = view.getUint32(meta) === 1;
+    meta += Math.max(8, view.getUint32(isLong ? meta + 12 : meta) || bytes.length);
+  }
+  const boxes = asLatin1(bytes.subarray(meta, meta + HEIC_HEADER_BYTES)).matchAll(/\0\0\0\x14ispe[^]{12}/g);
+  const sides = Array.from(boxes, ({ index }) => meta + index + 12);
+  return Math.max(0, ...sides.map((at) => view.getUint32(at) * view.getUint32(at + 4)));
 }
 
 export function checkImagePixels(bytes: Uint8Array, type: ImportType): void {
