@@ -1,25 +1,26 @@
 /** Imports files as a user would, and reads back the picture that was stored. */
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { expect, type Page } from '@playwright/test';
 
-import { tap, tapButton, typeOnKeypad, type Point } from './touch';
+import { fixture } from '../../__tests__/support/plans';
+import { tap, typeOnKeypad, type Point } from './touch';
 
-export const fixture = (name: string) => readFileSync(path.join(__dirname, '../../__tests__/fixtures/imports', name));
+export const sample = (name: string) => fixture(`imports/${name}`);
 
 export const underlayImage = (page: Page) => page.getByTestId('underlay').locator('img');
 
-export async function chooseImport(page: Page, name: string, buffer: Buffer = fixture(name), buttonName = 'Import') {
+/** `content` is the file's bytes, or its path. */
+export async function chooseImport(page: Page, name: string, content: Buffer | string = sample(name)) {
   const chooser = page.waitForEvent('filechooser');
-  await tapButton(page, buttonName);
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  await tap(page, page.getByRole('button', { name: /^(Import|Replace)$/ }));
+  const file = typeof content === 'string' ? content : { name, mimeType: 'application/octet-stream', buffer: content };
+  await (await chooser).setFiles(file);
 }
 
 /** The stored size, and the lightness (0 to 255) of each cell of a grid laid over the picture, row by row. */
-export async function storedPicture(page: Page, cells = 2) {
-  await expect(page.getByRole('dialog')).toHaveCount(0, { timeout: 45_000 });
-  await expect(underlayImage(page)).toBeVisible({ timeout: 45_000 });
+export async function pictureAfter(page: Page, importing: () => Promise<unknown>, cells = 2) {
+  const [old] = await underlayImage(page).evaluateAll((images: HTMLImageElement[]) => images.map(({ src }) => src));
+  await importing();
+  await expect(underlayImage(page).and(page.locator(`:not([src="${old}"])`))).toBeVisible({ timeout: 45_000 });
   return underlayImage(page).evaluate(async (image: HTMLImageElement, side) => {
     const bitmap = await createImageBitmap(await (await fetch(image.src)).blob());
     const { width, height } = bitmap;
