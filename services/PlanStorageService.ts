@@ -2,7 +2,7 @@
  * A stored plan is a folder. Each save adds a numbered drawing and none is ever overwritten, so a crash
  * leaves the last one whole, and the one before it stays as the previous good copy.
  */
-import { underlayPaths, type PlanBundle } from '@/core/formats/planFile';
+import { newUnderlayPath, underlayPaths, type PlanBundle } from '@/core/formats/planFile';
 import { NewerVersionError, PlanFileError } from '@/core/formats/PlanFileError';
 import { readPlanJson, writePlanJson } from '@/core/formats/planJson';
 import { newId } from '@/core/plan/ids';
@@ -99,6 +99,15 @@ export const writeUnderlay = (planId: string, filePath: string, bytes: Uint8Arra
 
 export const readUnderlay = (planId: string, filePath: string): Promise<Uint8Array | null> =>
   readBytes(pathIn(planId, filePath));
+
+/** Resolves to the copy's `filePath`, or to null if the image is gone. */
+export async function copyUnderlay(planId: string, filePath: string): Promise<string | null> {
+  const bytes = await readUnderlay(planId, filePath);
+  if (!bytes) return null;
+  const copyPath = newUnderlayPath(bytes);
+  await writeUnderlay(planId, copyPath, bytes);
+  return copyPath;
+}
 
 export const underlayUri = (planId: string, filePath: string): Promise<string | null> =>
   fileUri(pathIn(planId, filePath));

@@ -4,6 +4,7 @@ import { withNewIds } from '@/core/formats/withNewIds';
 import { blankFloor } from '@/core/plan/blank';
 import { removeById, updateById } from '@/core/plan/changes';
 import { LOCKED } from '@/core/plan/gate';
+import { copyUnderlay } from '@/services/PlanStorageService';
 import type { Floor, Plan } from '@/types/plan';
 
 import { editorActions } from './editorSlice';
@@ -45,13 +46,25 @@ export const addFloor = (): FloorThunk => (dispatch) => {
 export const renameFloor = (id: string, name: string): FloorThunk =>
   changeFloors((plan) => [updateById(plan.floors, [id], (floor) => ({ ...floor, name })), placeOf(plan, id)]);
 
-export const duplicateFloor = (id: string): FloorThunk =>
-  changeFloors((plan) => [
-    plan.floors.flatMap((floor) =>
-      floor.id === id ? [floor, { ...withNewIds(floor), name: `${floor.name} copy` }] : floor,
-    ),
-    placeOf(plan, id) + 1,
-  ]);
+/** The copy's image is written before the drawing that names it. */
+async function copyOf(floor: Floor): Promise<Floor> {
+  const { underlay, ...copy } = withNewIds(floor);
+  const filePath = underlay && (await copyUnderlay(floor.planId, underlay.filePath));
+  return { ...copy, name: `${floor.name} copy`, underlay: filePath ? { ...underlay, filePath } : null };
+}
+
+export const duplicateFloor =
+  (id: string): AppThunk<Promise<string | null>> =>
+  async (dispatch, getState) => {
+    const { plan } = getState().editor;
+    if (!plan) return null;
+    if (plan.locked) return LOCKED.refusal;
+    const place = placeOf(plan, id) + 1;
+    const copy = await copyOf(plan.floors[place - 1]).catch(() => null);
+    if (!copy) return "Couldn't copy the underlay. Free some storage and try again";
+    if (getState().editor.plan?.id !== plan.id) return null;
+    return dispatch(changeFloors(({ floors }) => [[...floors.slice(0, place), copy, ...floors.slice(place)], place]));
+  };
 
 export const deleteFloor = (id: string): FloorThunk =>
   changeFloors((plan) => [removeById(plan.floors, [id]), Math.max(0, placeOf(plan, id) - 1)]);

@@ -1,12 +1,11 @@
 /** Stores an imported picture. Its file is written before the drawing that names it, so a crash never leaves half. */
 import { floorBounds } from '@/core/drawing/drawFloor';
-import { imageSize } from '@/core/formats/imageSize';
+import { newUnderlayPath } from '@/core/formats/planFile';
 import { PlanFileError } from '@/core/formats/PlanFileError';
 import { boxCentre, isEmptyBox } from '@/core/geometry/box';
 import { ORIGIN } from '@/core/geometry/vector';
 import { blankPlan } from '@/core/plan/blank';
 import { newUnderlay, withUnderlay, type StoredPicture } from '@/core/plan/edits/underlay';
-import { newId } from '@/core/plan/ids';
 import { writeUnderlay } from '@/services/PlanStorageService';
 import type { ImportedPicture } from '@/types/raster';
 
@@ -18,7 +17,7 @@ import type { AppThunk } from './index';
 const MOST_NAME_CHARACTERS = 60;
 
 const asStored = ({ bytes, width, height, sourceType, pageIndex }: ImportedPicture): StoredPicture => ({
-  filePath: `underlays/${newId()}.${imageSize(bytes)?.extension}`,
+  filePath: newUnderlayPath(bytes),
   sourceType,
   pageIndex,
   widthPx: width,

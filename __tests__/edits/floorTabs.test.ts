@@ -21,10 +21,10 @@ function opened(ground = floorOf(twoRooms())) {
   return { dispatch, getState, tabs, id: ground.id };
 }
 
-test('each change to the floors is one undo step, and shows the floor that it changed', () => {
+test('each change to the floors is one undo step, and shows the floor that it changed', async () => {
   const { dispatch, getState, tabs, id } = opened();
   dispatch(addFloor());
-  dispatch(duplicateFloor(id));
+  await dispatch(duplicateFloor(id));
   expect(tabs()).toEqual(['Ground', '[Ground copy]', 'Floor 1']);
   expect(getState().editor.plan.floors.map(({ order }) => order)).toEqual([0, 1, 2]);
   dispatch(editorActions.floorShown(id));
@@ -37,11 +37,11 @@ test('each change to the floors is one undo step, and shows the floor that it ch
   expect(tabs()).toEqual(['Ground', '[Ground copy]', 'Floor 1']);
 });
 
-test('the last floor stays, and Lock allows only renaming', () => {
+test('the last floor stays, and Lock allows only renaming', async () => {
   const { dispatch, tabs, id } = opened();
   expect(dispatch(deleteFloor(id))).toBe('A plan keeps at least one floor');
   dispatch(toggleLock());
-  expect([addFloor(), duplicateFloor(id), renameFloor(id, 'Cellar')].map(dispatch)).toEqual([
+  expect(await Promise.all([addFloor(), duplicateFloor(id), renameFloor(id, 'Cellar')].map(dispatch))).toEqual([
     'Layout locked',
     'Layout locked',
     null,
@@ -49,9 +49,9 @@ test('the last floor stays, and Lock allows only renaming', () => {
   expect(tabs()).toEqual(['[Cellar]']);
 });
 
-test('a copy that would make the plan too large to open again is refused', () => {
+test('a copy that would make the plan too large to open again is refused', async () => {
   const notes = Array.from({ length: MAX_OBJECTS / 2 + 1 }, (_, i) => ({ id: `${i}` }));
   const { dispatch, tabs, id } = opened(floorOf([], { notes }));
-  expect(dispatch(duplicateFloor(id))).toMatch(/at most 100000 objects/);
+  expect(await dispatch(duplicateFloor(id))).toMatch(/at most 100000 objects/);
   expect(tabs()).toEqual(['[Ground]']);
 });

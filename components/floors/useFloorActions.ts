@@ -24,27 +24,27 @@ export function useFloorActions(): FloorActions {
   const dialogs = useDialogs();
   const toast = useToast();
 
-  const run = (thunk: AppThunk<string | null>): void => {
-    const refusal = dispatch(thunk);
+  const run = async (thunk: AppThunk<string | null | Promise<string | null>>): Promise<void> => {
+    const refusal = await dispatch(thunk);
     if (refusal) toast.show(refusal);
   };
 
   return {
-    add: () => run(addFloor()),
+    add: () => void run(addFloor()),
     async showMenu({ id, name }, isOnlyFloor) {
       const options = MENU.filter(({ value }) => value !== 'delete' || !isOnlyFloor);
       const choice = await dialogs.choose({ title: name, options });
-      if (choice === 'duplicate') run(duplicateFloor(id));
+      if (choice === 'duplicate') await run(duplicateFloor(id));
       if (choice === 'rename') {
         const newName = await dialogs.prompt({ title: 'Rename floor', value: name, maxLength: MAX_NAME });
-        if (newName && newName !== name) run(renameFloor(id, newName));
+        if (newName && newName !== name) await run(renameFloor(id, newName));
       }
       if (choice === 'delete') {
         const message = 'Everything on this floor goes with it.';
         if (!(await dialogs.confirm({ title: `Delete “${name}”?`, message, confirmLabel: 'Delete', danger: true })))
           return;
         haptics.warning();
-        run(deleteFloor(id));
+        await run(deleteFloor(id));
       }
     },
   };

@@ -10,7 +10,6 @@ import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import type { Point } from '@/types/geometry';
-import type { Underlay } from '@/types/plan';
 
 const DISTANCE_MM = { min: 1, max: 1_000_000 } as const;
 
@@ -21,7 +20,7 @@ const HINTS = [
   'Drag the points into place, then type the distance.',
 ];
 
-export function CalibrationForm({ underlay, points }: { underlay: Underlay; points: Point[] }): ReactElement {
+export function CalibrationForm({ points }: { points: Point[] }): ReactElement {
   const canvas = useCanvas();
   const { apply } = useEdit();
   const focusKey = useFocusKey('length');

@@ -39,7 +39,7 @@ function Scale({ underlay }: { underlay: Underlay }): ReactElement {
             onPress={() => apply({ tool: isFirst ? 'select' : 'underlay' })}
           />
         </View>
-        <CalibrationForm underlay={underlay} points={points} />
+        <CalibrationForm points={points} />
       </>
     );
   }

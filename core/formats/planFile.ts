@@ -26,7 +26,9 @@ interface UnpackedImage extends ImageSize {
   bytes: Uint8Array;
 }
 
-/** Floors may share one image. */
+export const newUnderlayPath = (image: Uint8Array): string => `underlays/${newId()}.${imageSize(image)?.extension}`;
+
+/** In a file from outside, floors may share one image. */
 export const underlayPaths = (plan: Plan): string[] => [
   ...new Set(plan.floors.flatMap(({ underlay }) => underlay?.filePath ?? [])),
 ];
@@ -68,7 +70,7 @@ async function unpackImage(entries: ZipEntries, path: string): Promise<UnpackedI
     throw new PlanFileError(`An underlay image has more than ${FILE_LIMITS.imagePixels / 1e6} megapixels.`);
   }
   // A name from outside never reaches the file system.
-  return { ...size, bytes, filePath: `underlays/${newId()}.${size.extension}` };
+  return { ...size, bytes, filePath: newUnderlayPath(bytes) };
 }
 
 function withImage(underlay: Underlay, { filePath, width, height }: UnpackedImage): Underlay {
