@@ -5,6 +5,7 @@
 module.exports = {
   globals: [
     'Atomics',
+    'Buffer',
     'FinalizationRegistry',
     'Float16Array',
     'Iterator',

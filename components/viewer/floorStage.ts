@@ -1,4 +1,6 @@
 /** A floor as a three.js scene of three meshes. It draws a frame only when something has changed. */
+import '@/services/FinalizationService';
+
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import {
   Box3,
