@@ -66,10 +66,9 @@ test('the 3D View is bought, draws the floor, turns and zooms, and rests when le
   await tapButton(page, 'Reset view');
   await expect.poll(() => pixelsShown(page)).toEqual(start);
   // From low down on the left, the wall hides the sofa.
-  await drag(page, [
-    { x: middle.x - 130, y: middle.y },
-    { x: middle.x + 150, y: middle.y - 150 },
-  ]);
+  const end = { x: middle.x + 150, y: middle.y - 150 };
+  // The finger rests before it lifts, since Chromium swallows a tap that comes during a fling.
+  await drag(page, [{ x: middle.x - 130, y: middle.y }, end, end]);
   await expect.poll(async () => (await pixelsShown(page)).sofa).toBe(0);
   expect((await pixelsShown(page)).model).toBeGreaterThan(start.model / 3);
 

@@ -17,6 +17,8 @@ import type { Orbit } from './orbit';
 
 const TURN_PX = 64;
 const ZOOM_STEP = 1.4;
+/** In a lower viewport the controls would cover the model, so they stand at its side. */
+const LOW_PX = 360;
 const CONTROLS: { label: string; icon: IconName; change: (orbit: Orbit) => void }[] = [
   { label: 'Turn left', icon: 'return-up-back', change: (orbit) => orbit.turn(-TURN_PX, 0) },
   { label: 'Turn right', icon: 'return-up-forward', change: (orbit) => orbit.turn(TURN_PX, 0) },
@@ -76,7 +78,7 @@ export default function OrbitView({ prisms, label }: OrbitViewProps): ReactEleme
           Drag to turn, pinch to zoom and move
         </Text>
       </View>
-      <View style={[styles.overlay, styles.controls]}>
+      <View style={[styles.overlay, height > 0 && height < LOW_PX ? styles.beside : styles.below]}>
         {CONTROLS.map(({ label: name, icon, change }) => (
           <IconButton
             key={name}
@@ -94,5 +96,6 @@ const styles = StyleSheet.create({
   surface: { position: 'absolute' },
   overlay: { position: 'absolute', alignSelf: 'center', borderRadius: RADIUS.sm, backgroundColor: STAGE.overlay },
   hint: { top: SPACE.md, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, pointerEvents: 'none' },
-  controls: { bottom: SPACE.md, flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  beside: { right: SPACE.md },
+  below: { bottom: SPACE.md, flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.xs },
 });
