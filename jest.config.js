@@ -39,6 +39,9 @@ const device = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/native/**/*.test.ts?(x)'],
+  transform: { '\\.[jt]sx?$': '<rootDir>/__tests__/native/transformer.js' },
+  transformIgnorePatterns: [...common.transformIgnorePatterns, '/Renderer/implementations/'],
+  moduleNameMapper: { ...common.moduleNameMapper, '\\.(pfb|wasm)$': '<rootDir>/__tests__/support/asset.ts' },
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/device.ts'],
 });
 

@@ -1,4 +1,6 @@
 /** A stand-in for the native half of react-native-ble-plx. The library's own JavaScript runs on top of it. */
+import { Buffer } from 'node:buffer';
+
 import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
 import type { FakeDisto } from '../meter/fakeDisto';
