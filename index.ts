@@ -2,7 +2,10 @@
 import './services/RandomService';
 
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { Root } from './app/root';
 
+// In a browser too, so that the Tab key can't reach a hidden screen.
+enableScreens();
 registerRootComponent(Root);

@@ -5,9 +5,7 @@ import { expectAreas } from './support/canvas';
 import { share } from './support/exports';
 import { LOUNGE, openFurnished, placeFromCatalog } from './support/furniture';
 import { chooseImport, storedPicture } from './support/importing';
-import { button, goToTab, tap, tapButton } from './support/touch';
-
-const closeSheet = (page) => tap(page, page.getByRole('dialog').getByRole('button', { name: 'Close' }));
+import { button, closeSheet, goToTab, tapButton } from './support/touch';
 
 test('no screen makes a request beyond the app’s own files', async ({ page, context, baseURL }) => {
   const requests = new Set<string>();

@@ -7,7 +7,7 @@ import { SwitchRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { grossAreas, netArea } from '@/core/plan/areas';
+import { grossAreas, netArea, roomArea } from '@/core/plan/areas';
 import { areaLabel } from '@/core/units/format';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -101,7 +101,11 @@ export function AreaPanel({ floor }: { floor: Floor }): ReactElement {
       keyExtractor={(row) => (row.room ?? row.floor).id}
       initialNumToRender={40}
       renderItem={({ item }) =>
-        item.room ? <AreaRow floor={item.floor} room={item.room} /> : <FloorHeading floor={item.floor} />
+        item.room ? (
+          <AreaRow room={item.room} area={roomArea(item.floor, item.room)} />
+        ) : (
+          <FloorHeading floor={item.floor} />
+        )
       }
       ListHeaderComponent={
         <>

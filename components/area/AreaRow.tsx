@@ -1,5 +1,5 @@
 /** One room in the Area panel. A tap shows it on the plan. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/interactive/Tappable';
@@ -9,7 +9,6 @@ import { RADIUS, SPACE } from '@/components/ui/theme';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { PAPER } from '@/core/drawing/palette';
 import { flattenRing } from '@/core/geometry/polygon';
-import { roomArea } from '@/core/plan/areas';
 import { LOCKED } from '@/core/plan/gate';
 import { perimeterOf, regionOf, roomBox } from '@/core/plan/roomShape';
 import { areaLabel, lengthLabel } from '@/core/units/format';
@@ -17,23 +16,22 @@ import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
 import { editorActions } from '@/store/editorSlice';
-import type { Floor, Room } from '@/types/plan';
+import type { Room } from '@/types/plan';
 
 interface AreaRowProps {
-  floor: Floor;
   room: Room;
+  area: number | null;
 }
 
-export function AreaRow({ floor, room }: AreaRowProps): ReactElement {
+export const AreaRow = memo(function AreaRow({ room, area }: AreaRowProps): ReactElement {
   const { units } = useSettings();
   const dispatch = useAppDispatch();
   const canvas = useCanvas();
   const { apply } = useEdit();
-  const area = roomArea(floor, room);
   const fault = room.kind === 'open' ? 'Not closed' : 'Invalid shape';
   const isCounted = area !== null && !room.excluded;
 
-  const showFloor = (): void => void dispatch(editorActions.floorShown(floor.id));
+  const showFloor = (): void => void dispatch(editorActions.floorShown(room.floorId));
   const handleShow = (): void => {
     showFloor();
     canvas.frame(roomBox(room));
@@ -74,7 +72,7 @@ export function AreaRow({ floor, room }: AreaRowProps): ReactElement {
       <IconButton label={`Edit ${room.name}`} icon="create-outline" onPress={handleEdit} style={styles.edit} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,4 +1,4 @@
-/** Units, snapping, grid and the thickness of new walls. */
+/** Units, snapping, grid, the thickness of new walls and the plan's colours. */
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -41,7 +41,7 @@ const GRID_OPTIONS: Record<Units, { value: number; label: string }[]> = {
 };
 
 export function DrawingSettings(): ReactElement {
-  const { units, snap45, gridMm, defaultWallMm } = useSettings();
+  const { units, snap45, gridMm, defaultWallMm, blueprintTheme } = useSettings();
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const change = (changed: Partial<Settings>): void => void dispatch(settingsActions.changed(changed));
@@ -100,6 +100,14 @@ export function DrawingSettings(): ReactElement {
             style={styles.thickness}
           />
         </SettingRow>
+        <SwitchRow
+          divided
+          icon="color-palette-outline"
+          label="Blueprint theme"
+          detail="White lines on blue"
+          value={blueprintTheme}
+          onChange={(value) => change({ blueprintTheme: value })}
+        />
       </SettingsGroup>
     </>
   );

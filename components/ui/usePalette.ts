@@ -1,6 +1,9 @@
 /** The colours for the system's light or dark appearance. */
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import { DARK, LIGHT, type Palette } from './theme';
+import { LIGHT, type Palette } from './theme';
 
-export const usePalette = (): Palette => (useColorScheme() === 'dark' ? DARK : LIGHT);
+/** Only the root listens to the system: a listener for every text would slow each render. */
+export const PaletteContext = createContext(LIGHT);
+
+export const usePalette = (): Palette => useContext(PaletteContext);

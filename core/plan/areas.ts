@@ -3,16 +3,18 @@
 import { growBox, joinAll } from '@/core/geometry/box';
 import { inflate, intersect, overlapArea, regionArea, unite, withoutHoles } from '@/core/geometry/clip';
 import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
-import type { Floor, Room } from '@/types/plan';
+import type { Floor, Room, Wall } from '@/types/plan';
 
 import { isInvalid, isPresent, outlineArea, regionOf, roomBox, roomsNear } from './roomShape';
 import { solidNear, wallBox } from './wallBodies';
+
+type Shell = Pick<Floor, 'walls' | 'rooms'>;
 
 const validZones = memoByIdentity((rooms: readonly Room[]) =>
   rooms.filter((room) => room.kind === 'zone' && !isInvalid(room)),
 );
 
-const areaLessOverlaps = memoByPair((floor: Floor, room: Room): number => {
+const areaLessOverlaps = memoByPair((floor: Shell, room: Room): number => {
   const zones = roomsNear(validZones(floor.rooms), roomBox(room));
   const covering = zones.slice(zones.indexOf(room) + 1).flatMap(regionOf);
   const solid = room.kind === 'zone' ? solidNear(floor.walls, roomBox(room)) : [];
@@ -20,12 +22,12 @@ const areaLessOverlaps = memoByPair((floor: Floor, room: Room): number => {
 });
 
 /** The net floor area; null for a room that is not closed or crosses itself. */
-export function roomArea(floor: Floor, room: Room): number | null {
+export function roomArea(floor: Shell, room: Room): number | null {
   if (!isPresent(room) || isInvalid(room)) return null;
   return validZones(floor.rooms).length ? areaLessOverlaps(floor, room) : outlineArea(room);
 }
 
-const sumOf = (floor: Floor, rooms: Room[]): number =>
+const sumOf = (floor: Shell, rooms: Room[]): number =>
   rooms.reduce((sum, room) => sum + (roomArea(floor, room) ?? 0), 0);
 
 export const netArea = memoByIdentity((floor: Floor): number =>
@@ -45,7 +47,10 @@ export interface GrossAreas {
 const WELD_MM = 1;
 
 /** Both leave out the floor of excluded rooms, and all that lies outside the walls. */
-export const grossAreas = memoByIdentity((floor: Floor): GrossAreas => {
+export const grossAreas = ({ walls, rooms }: Floor): GrossAreas => grossAreasOf(walls, rooms);
+
+const grossAreasOf = memoByPair((walls: Wall[], rooms: Room[]): GrossAreas => {
+  const floor = { walls, rooms };
   const enclosed = floor.rooms.filter(({ kind }) => kind === 'enclosed');
   if (!enclosed.length) return { inside: 0, outside: 0 };
   const thickest = floor.walls.reduce((most, { thickness }) => Math.max(most, thickness), 0);

@@ -29,3 +29,21 @@ export async function openFloor(page: Page, floor: FloorSource, overrides: objec
   await chooseNativeFile(page, await packFloor(floor, overrides));
   await expect(page.getByTestId('plan-canvas')).toBeVisible();
 }
+
+/** Writes files where the app keeps them, behind its back. */
+function storeFiles(page: Page, texts: Record<string, string>) {
+  return page.evaluate(async (entries) => {
+    const opening = indexedDB.open('floor-plan-drawing');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction('files', 'readwrite');
+    for (const [path, text] of entries) writing.objectStore('files').put(text, path);
+    await new Promise((resolve) => (writing.oncomplete = resolve));
+  }, Object.entries(texts));
+}
+
+/** From the empty Plan List, stores plans that the next start will find. Their ids are `plan-0`, `plan-1` and so on. */
+export async function storePlans(page: Page, floors: FloorSource[]) {
+  await expect(page.getByText('No plans yet')).toBeVisible();
+  const files = floors.map((floor, i) => [`plans/plan-${i}/drawing-1.json`, JSON.stringify(minimalDocument(floor))]);
+  await storeFiles(page, Object.fromEntries(files));
+}

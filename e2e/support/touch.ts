@@ -53,6 +53,8 @@ export const tapButton = (page: Page, name: string) => tap(page, button(page, na
 
 export const goToTab = (page: Page, name: string) => tap(page, page.getByRole('tab', { name, exact: true }));
 
+export const closeSheet = (page: Page) => tap(page, page.getByRole('dialog').getByRole('button', { name: 'Close' }));
+
 /** Drags one finger along the points. With `hold`, it stays down until `sendTouch(page, 'touchEnd')`. */
 export async function drag(page: Page, points: Point[], { hold = false } = {}) {
   countAction(page);

@@ -32,6 +32,8 @@ export interface Junction {
   along: number;
   point: Point;
   branches: Branch[];
+  /** The rail's own pieces before and after it. */
+  pieces: Piece[];
 }
 
 export interface Piece {
@@ -95,7 +97,12 @@ function layRails(walls: readonly Wall[]): Rail[] {
     const ahead = runFrom(walls, wall, 'end', taken);
     const points = [...run.map(({ far }) => far), wall.end, ...ahead.map(({ far }) => far)];
     const curve = { start: points[0], end: points[points.length - 1], bulge: wall.bulge };
-    const junctions = points.map((point): Junction => ({ along: locate(curve, point).along, point, branches: [] }));
+    const junctions = points.map((point): Junction => ({
+      along: locate(curve, point).along,
+      point,
+      branches: [],
+      pieces: [],
+    }));
     rails.push({ curve, walls: [...run, ...ahead].map((member) => member.wall), junctions, pieces: [], spans: [] });
   }
   return rails;
@@ -109,17 +116,20 @@ function junctionFor(rail: Rail, wall: Wall, other: Wall, at: Point): Junction {
   const place = isAtEnd ? locate(rail.curve, wall[end]).along : along;
   const known = lowest(rail.junctions, (junction) => Math.abs(junction.along - place), other.thickness / 2);
   if (known) return known;
-  const junction = { along, point: at, branches: [] };
+  const junction = { along, point: at, branches: [], pieces: [] };
   rail.junctions.push(junction);
   return junction;
 }
 
 function cutPieces(rail: Rail): void {
+  // The walls' own ends come first, in order.
+  const wallEnds = rail.junctions.slice(1, rail.walls.length);
+  let passed = 0;
   rail.junctions.sort((a, b) => a.along - b.along);
   rail.pieces = rail.junctions.slice(1).map((to, i) => {
     const from = rail.junctions[i];
-    const middle = pointAlong(rail.curve, (from.along + to.along) / 2);
-    const wall = lowest(rail.walls, (member) => distanceTo(member, middle)) ?? rail.walls[0];
+    while (passed < wallEnds.length && wallEnds[passed].along <= from.along) passed++;
+    const wall = rail.walls[passed];
     return {
       rail,
       wall,
@@ -130,10 +140,8 @@ function cutPieces(rail: Rail): void {
       mates: [],
     };
   });
+  for (const piece of rail.pieces) for (const end of [piece.from, piece.to]) end.pieces.push(piece);
 }
-
-export const piecesAt = (rail: Rail, junction: Junction): Piece[] =>
-  rail.pieces.filter(({ from, to }) => from === junction || to === junction);
 
 function findSpans(floor: Floor, rail: Rail): void {
   for (const side of [1, -1]) {
@@ -187,7 +195,7 @@ export const networkOf = memoByIdentity((floor: Floor): Network => {
 
   for (const { at, ends } of meetings) {
     ends.forEach(([rail, junction], i) => {
-      for (const piece of piecesAt(...ends[1 - i])) {
+      for (const piece of ends[1 - i][1].pieces) {
         if (junction.branches.some((branch) => branch.piece === piece)) continue;
         const length = curveLength(piece.body);
         const step = piece.body.bulge ? Math.min(length / 2, 2 * piece.wall.thickness) : length;

@@ -11,7 +11,7 @@ import { openingsByWall } from '@/core/plan/openingShape';
 import type { Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
-import { piecesAt, type Branch, type Junction, type Piece, type Rail } from './rails';
+import type { Branch, Junction, Piece, Rail } from './rails';
 import type { Movement } from './whatMoves';
 
 type Stretch = [Point, Point];
@@ -62,10 +62,7 @@ function slideOf(move: Move, piece: Piece, { piece: other, at }: Branch): Point 
 function reachAt(move: Move, piece: Piece, junction: Junction, side?: number): Point[] {
   const { branches, point } = junction;
   if (!branches.length) {
-    const joined = [
-      ...piecesAt(piece.rail, junction),
-      ...piece.mates.filter(({ body }) => distanceTo(body, point) < body.thickness),
-    ];
+    const joined = [...junction.pieces, ...piece.mates.filter(({ body }) => distanceTo(body, point) < body.thickness)];
     return [add(point, joined.every((member) => move.pieces.has(member)) ? move.by : shiftOf(move, piece))];
   }
   const slides = branches.map((branch) => slideOf(move, piece, branch));
