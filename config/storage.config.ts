@@ -8,7 +8,7 @@ export const PLAN_FILE = { extension: 'floorplan', mimeType: 'application/octet-
 export const FILE_LIMITS = {
   /** The zip, and equally all that it unpacks to. */
   totalBytes: 300 * MEGABYTE,
-  drawingBytes: 64 * MEGABYTE,
+  drawingBytes: 48 * MEGABYTE,
   imageBytes: 50 * MEGABYTE,
   imagePixels: 100_000_000,
   floors: 1000,

@@ -208,7 +208,7 @@ describe('refusing', () => {
 
   test('sizes are judged before unpacking, and a false size is caught', async () => {
     const zip = await zipOf({ 'plan.json': JSON.stringify(minimalDocument(gridFloor(4))) });
-    expect(await refusalOf(stating(zip, FILE_LIMITS.drawingBytes + 1))).toContain('larger than 64 MB');
+    expect(await refusalOf(stating(zip, FILE_LIMITS.drawingBytes + 1))).toContain('larger than 48 MB');
     expect(await refusalOf(stating(zip, 4e9))).toContain('larger than 300 MB');
     expect(await refusalOf(stating(zip, 100))).toContain('incomplete or damaged');
     expect(await refusalOf(stating(SAMPLE, FILE_LIMITS.imageBytes + 1))).toContain('image is larger than 50 MB');
