@@ -1,17 +1,16 @@
 /** The Room tool: drag a rectangle, or tap corners. What is drawn is the clear floor. */
 
-import { boxCorners, boxOf, growBox } from '@/core/geometry/box';
+import { boxCorners, boxOf } from '@/core/geometry/box';
 import { shoelace, crossesItself } from '@/core/geometry/polygon';
-import { lowest } from '@/core/geometry/spatial';
 import { advance, directionOf, distance, leftOf, midpoint, roundMm, roundPoint, scale } from '@/core/geometry/vector';
 import { newId } from '@/core/plan/ids';
 import { refuse } from '@/core/plan/refusal';
-import { rectangleSides, roomsNear } from '@/core/plan/roomShape';
+import { rectangleSides } from '@/core/plan/roomShape';
 import { addRoom } from '@/core/plan/roomWalls';
-import { wallsNear } from '@/core/plan/wallBodies';
 import { lengthLabel } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
 
+import { faceAt, otherAxis, squaredOutline, type Axis } from './roomSnap';
 import {
   faceTargets,
   gridStep,
@@ -25,11 +24,8 @@ import {
 } from './snap';
 import type { Mark, Outcome, Tool, ToolContext } from './types';
 
-type Axis = 'x' | 'y';
-
 const SMALLEST_ROOM_MM = 50;
-/** A wall lines a new room up with itself from this far along. */
-const GUIDE_RANGE_PX = 300;
+const NO_TARGETS = { corners: () => [], edges: () => [] };
 
 const cornersOf = ({ draft }: ToolContext): Point[] => (draft?.kind === 'polygon' ? draft.corners : []);
 
@@ -41,47 +37,13 @@ function finish(corners: Point[], id: string, { floor, options, settings }: Tool
   return { floor: added.floor, draft: null, selection: { kind: 'room', ids: [added.room.id] }, focus };
 }
 
-/** The wall face or zone edge that one edge of a dragged rectangle lies on or lines up with. `inward` points into the room. */
-function faceAt(
-  axis: Axis,
-  value: number,
-  inward: number,
-  span: [number, number],
-  { floor, mmPerPx, settings }: ToolContext,
-): number | null {
-  const across: Axis = axis === 'x' ? 'y' : 'x';
-  const [low, high] = [Math.min(...span), Math.max(...span)];
-  const around = growBox(
-    boxOf(span.map((along) => (axis === 'x' ? { x: value, y: along } : { x: along, y: value }))),
-    GUIDE_RANGE_PX * mmPerPx,
-  );
-  const faces = wallsNear(floor.walls, around)
-    .filter(({ start, end, bulge }) => !bulge && start[axis] === end[axis])
-    .flatMap(({ start, end, thickness }) => {
-      const shared =
-        Math.min(high, Math.max(start[across], end[across])) - Math.max(low, Math.min(start[across], end[across]));
-      const isBeside = shared > SNAP_PX * mmPerPx + thickness;
-      // Closer than a wall's thickness, a new wall would stand in the old one.
-      const reach = Math.max(SNAP_PX * mmPerPx, isBeside ? settings.defaultWallMm : 0);
-      const miss = Math.abs(start[axis] - value) - thickness / 2;
-      return miss > reach
-        ? []
-        : [{ at: start[axis] + (inward * thickness) / 2, rank: isBeside ? miss - 1e6 : miss - shared / 100 }];
-    });
-  const zoneEdges = roomsNear(floor.rooms, around)
-    .flatMap(({ kind, polygon }) => (kind === 'zone' ? polygon : []))
-    .map((corner) => ({ at: corner[axis], rank: Math.abs(corner[axis] - value) }))
-    .filter(({ rank }) => rank <= SNAP_PX * mmPerPx);
-  return lowest([...faces, ...zoneEdges], ({ rank }) => rank)?.at ?? null;
-}
-
 function snapSpan(
   axis: Axis,
   from: Point,
   to: Point,
   context: ToolContext,
 ): { first: number; last: number; isHeld: [boolean, boolean] } {
-  const across: Axis = axis === 'x' ? 'y' : 'x';
+  const across = otherAxis(axis);
   const way = Math.sign(to[axis] - from[axis]) || 1;
   const step = gridStep(context);
   const near = faceAt(axis, from[axis], way, [from[across], to[across]], context);
@@ -145,7 +107,9 @@ function dragRectangle(from: Point, to: Point, id: string, context: ToolContext)
 
 function addCorner(at: Point, context: ToolContext): Outcome {
   const corners = cornersOf(context);
-  const targets = withCorners(faceTargets(context.floor), corners);
+  const { floor, settings, options } = context;
+  const isTraced = floor.underlay && settings.snap45 && options.roomWalls;
+  const targets = withCorners(isTraced ? NO_TARGETS : faceTargets(floor), corners);
   const last = corners.at(-1);
   if (!last)
     return {
@@ -154,8 +118,10 @@ function addCorner(at: Point, context: ToolContext): Outcome {
     };
 
   const reach = TOUCH_PX * context.mmPerPx;
-  if (corners.length > 2 && distance(at, corners[0]) <= reach)
-    return { ...finish(corners, newId(), context), marks: [{ kind: 'snap', at: corners[0] }] };
+  if (corners.length > 2 && distance(at, corners[0]) <= reach) {
+    const outline = isTraced ? squaredOutline(corners, context) : corners;
+    return { ...finish(outline, newId(), context), marks: [{ kind: 'snap', at: outline[0] }] };
+  }
   // Tapping the last corner again takes it back.
   if (distance(at, last) <= reach / 2)
     return { draft: corners.length > 1 ? { kind: 'polygon', corners: corners.slice(0, -1) } : null };
