@@ -23,7 +23,7 @@ const ROOT = 'plans';
 const DRAWING_NAME = /\/drawing-(\d+)\.json$/;
 const THUMBNAIL_NAME = /\/thumbnail-[^/]+\.svg$/;
 
-export interface StoredPlan {
+interface StoredPlan {
   plan: Plan;
   revision: number;
 }

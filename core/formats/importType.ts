@@ -4,7 +4,7 @@ import { FILE_LIMITS, IMPORT_LIMITS, MEGABYTE } from '@/config/storage.config';
 import { imageSize } from './imageSize';
 import { PlanFileError } from './PlanFileError';
 
-export type ImportType = 'pdf' | 'png' | 'jpg' | 'heic';
+type ImportType = 'pdf' | 'png' | 'jpg' | 'heic';
 
 /** A PDF's signature may stand anywhere this far in. */
 export const SIGNATURE_BYTES = 1024;

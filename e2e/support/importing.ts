@@ -51,7 +51,7 @@ export function pixelOnScreen(page: Page, x: number, y: number): Promise<Point> 
   );
 }
 
-export async function typeDistance(page: Page, text: string) {
+async function typeDistance(page: Page, text: string) {
   await tap(page, page.getByTestId('field-length'));
   await typeOnKeypad(page, text);
 }
