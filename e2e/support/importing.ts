@@ -17,10 +17,9 @@ export async function chooseImport(page: Page, name: string, content: Buffer | s
 }
 
 /** The stored size, and the lightness (0 to 255) of each cell of a grid laid over the picture, row by row. */
-export async function pictureAfter(page: Page, importing: () => Promise<unknown>, cells = 2) {
-  const [old] = await underlayImage(page).evaluateAll((images: HTMLImageElement[]) => images.map(({ src }) => src));
-  await importing();
-  await expect(underlayImage(page).and(page.locator(`:not([src="${old}"])`))).toBeVisible({ timeout: 45_000 });
+export async function storedPicture(page: Page, cells = 2) {
+  await expect(page.getByRole('dialog')).toHaveCount(0, { timeout: 45_000 });
+  await expect(underlayImage(page)).toBeVisible({ timeout: 45_000 });
   return underlayImage(page).evaluate(async (image: HTMLImageElement, side) => {
     const bitmap = await createImageBitmap(await (await fetch(image.src)).blob());
     const { width, height } = bitmap;
@@ -35,6 +34,14 @@ export async function pictureAfter(page: Page, importing: () => Promise<unknown>
     });
     return { width, height, tones };
   }, cells);
+}
+
+/** Waits for a picture other than the one that shows now. */
+export async function pictureAfter(page: Page, importing: () => Promise<unknown>, cells = 2) {
+  const [old] = await underlayImage(page).evaluateAll((images: HTMLImageElement[]) => images.map(({ src }) => src));
+  await importing();
+  await expect(underlayImage(page).and(page.locator(`:not([src="${old}"])`))).toBeVisible({ timeout: 45_000 });
+  return storedPicture(page, cells);
 }
 
 /** Where a pixel of the unturned picture is in the window, once the view has stopped moving. */
