@@ -4,9 +4,9 @@ import { PAPER } from '@/core/drawing/palette';
 import { boxesTouch } from '@/core/geometry/box';
 import { roomHolds } from '@/core/plan/roomShape';
 
-import { floorWithWalls, segment } from '../support/drawn';
+import { floorWithWalls } from '../support/drawn';
 import { furnished, piece, room } from '../support/furnished';
-import { wallLoop } from '../support/planDocuments';
+import { segment, wallLoop } from '../support/planDocuments';
 
 const viewOf = (floor, mmPerPx) => ({ palette: PAPER, units: 'metric', mmPerPx, window: floorBounds(floor) });
 const texts = (floor) =>

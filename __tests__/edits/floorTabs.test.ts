@@ -6,13 +6,10 @@ import { editorActions } from '@/store/editorSlice';
 import { stepHistory, toggleLock } from '@/store/editThunks';
 import { addFloor, deleteFloor, duplicateFloor, renameFloor } from '@/store/floorThunks';
 
-import { floorOf, twoRooms } from './floors';
+import { twoRooms } from './floors';
+import { floorWithWalls } from '../support/drawn';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
-function opened(ground = floorOf(twoRooms())) {
+function opened(ground = floorWithWalls(twoRooms())) {
   const { dispatch, getState } = makeStore();
   dispatch(editorActions.planOpened({ ...blankPlan('Flat'), floors: [ground] }));
   /** The floor that is showing is in brackets. */
@@ -51,7 +48,7 @@ test('the last floor stays, and Lock allows only renaming', async () => {
 
 test('a copy that would make the plan too large to open again is refused', async () => {
   const notes = Array.from({ length: MAX_OBJECTS / 2 + 1 }, (_, i) => ({ id: `${i}` }));
-  const { dispatch, tabs, id } = opened(floorOf([], { notes }));
+  const { dispatch, tabs, id } = opened(floorWithWalls([], { notes }));
   expect(await dispatch(duplicateFloor(id))).toMatch(/at most 100000 objects/);
   expect(tabs()).toEqual(['[Ground]']);
 });

@@ -2,58 +2,17 @@
 import { readdirSync } from 'node:fs';
 
 import { roomArea } from '@/core/plan/areas';
-import { blankFloor } from '@/core/plan/blank';
 import { faceNear } from '@/core/plan/faces';
-import { passGate } from '@/core/plan/gate';
-import { findRooms } from '@/core/plan/rooms';
 import { distanceTo } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { enclosedRoomAt, ENDS, hostsOf } from '@/core/plan/edits/contacts';
 
-import { wallLoop } from '../support/planDocuments';
+import { floorWithWalls } from '../support/drawn';
+import { segment, roomWalls } from '../support/planDocuments';
 import { hasShared, readSharedJson, sharedPath } from '../support/shared';
 
-export const wall = (x1, y1, x2, y2, thickness = 100, bulge = 0) => ({
-  start: { x: x1, y: y1 },
-  end: { x: x2, y: y2 },
-  bulge,
-  thickness,
-});
-
-/** Four walls around a clear width and depth whose top left is the origin. */
-export function box(width, depth, thickness = 100) {
-  const [near, far] = [Math.ceil(thickness / 2), Math.floor(thickness / 2)];
-  return wallLoop(
-    [
-      [-near, -near],
-      [width + far, -near],
-      [width + far, depth + far],
-      [-near, depth + far],
-    ],
-    thickness,
-  );
-}
-
 /** 4000 × 3000 and 2500 × 3000, side by side. */
-export const twoRooms = () => [...box(6600, 3000), wall(4050, -50, 4050, 3050)];
-
-export function floorOf(walls, more = {}) {
-  const floor = blankFloor('plan', 'Ground', 0);
-  return findRooms({
-    ...floor,
-    walls: walls.map((w, i) => ({ id: `w${i}`, floorId: floor.id, hue: 220, ...w })),
-    ...more,
-  });
-}
-
-export const tryGate = (before, proposed) =>
-  passGate(before, proposed.floor ?? proposed, { locked: false, units: 'metric' });
-
-export function gated(before, proposed) {
-  const after = tryGate(before, proposed);
-  if (after.refusal) throw new Error(after.refusal);
-  return after;
-}
+export const twoRooms = () => [...roomWalls(6600, 3000), segment(4050, -50, 4050, 3050)];
 
 export const areas = (floor) =>
   floor.rooms
@@ -80,7 +39,7 @@ export const door = (wallId, offsetAlongWall, width = 900, id = `door-${wallId}-
 
 export const referenceFloors = () =>
   hasShared
-    ? readdirSync(sharedPath('floors')).map((file) => [file, floorOf(readSharedJson('floors', file).walls)])
+    ? readdirSync(sharedPath('floors')).map((file) => [file, floorWithWalls(readSharedJson('floors', file).walls)])
     : [];
 
 /** Wall ends that touch no other wall. */

@@ -4,30 +4,32 @@ import { atClearance, atWidth, clearancesOf, newOpening, withOpening } from '@/c
 import { joinWalls, splitWall } from '@/core/plan/edits/splitJoin';
 import { swingsOf } from '@/core/plan/openingShape';
 
-import { box, door, floorOf, gated, tryGate, twoRooms, wall } from './floors';
+import { door, twoRooms } from './floors';
+import { segment, roomWalls } from '../support/planDocuments';
+import { floorWithWalls, gated, tryGate } from '../support/drawn';
 
 const DOOR = { kind: 'door', leaf: 'single' };
 const clear = (floor, opening) => clearancesOf(floor, floor.walls[0], opening).map(({ length }) => length);
 
 test('a door opens into the room, or to the tapped side between two', () => {
-  const floor = floorOf(twoRooms());
+  const floor = floorWithWalls(twoRooms());
   const tip = (host, at) => swingsOf(host, newOpening(floor, host, at, DOOR, 'metric'))[0][1];
   expect(tip(floor.walls[0], { x: 1000, y: -120 }).y).toBe(900);
   expect([4030, 4070].map((x) => tip(floor.walls[4], { x, y: 1500 }).x)).toEqual([3100, 5000]);
 });
 
 test('a tap near a corner places it as near as it fits, and a short wall refuses it', () => {
-  const floor = floorOf(twoRooms());
+  const floor = floorWithWalls(twoRooms());
   expect(clear(floor, newOpening(floor, floor.walls[0], { x: 3900, y: 0 }, DOOR, 'metric'))).toEqual([3100, 0]);
-  const short = floorOf([wall(0, 0, 990, 0)]);
+  const short = floorWithWalls([segment(0, 0, 990, 0)]);
   expect(newOpening(short, short.walls[0], { x: 500, y: 0 }, DOOR, 'metric').refusal).toMatch(/doesn’t fit/);
 });
 
 test.each([0, 700])('typed distances and widths read back, on a wall with a rise of %i', (bulge) => {
   for (const width of [800, 813]) {
-    const floor = floorOf(
-      box(4000, 3000, 115).map((side, i) => (i ? side : { ...side, bulge })),
-      { openings: [door('w0', 2000, width)] },
+    const floor = floorWithWalls(
+      roomWalls(4000, 3000, 115).map((side, i) => (i ? side : { ...side, bulge })),
+      { openings: [door('wall-0', 2000, width)] },
     );
     const [[top], [opening]] = [floor.walls, floor.openings];
     for (const corner of [0, 1]) {
@@ -39,7 +41,7 @@ test.each([0, 700])('typed distances and widths read back, on a wall with a rise
 });
 
 test('an opening that doesn’t fit is refused with the cause', () => {
-  const floor = floorOf(twoRooms(), { openings: [door('w0', 1000), door('w0', 2500)] });
+  const floor = floorWithWalls(twoRooms(), { openings: [door('wall-0', 1000), door('wall-0', 2500)] });
   const refusalAt = (offsetAlongWall) =>
     tryGate(floor, withOpening(floor, { ...floor.openings[0], offsetAlongWall })).refusal;
   expect(refusalAt(500)).toBeUndefined();
@@ -50,23 +52,25 @@ test('an opening that doesn’t fit is refused with the cause', () => {
 });
 
 test('a wall edit pushes openings along in order, until they have no place', () => {
-  const floor = floorOf(box(4000, 3000), { openings: [door('w0', 2000), door('w0', 3400)] });
+  const floor = floorWithWalls(roomWalls(4000, 3000), { openings: [door('wall-0', 2000), door('wall-0', 3400)] });
   const pushed = (x) => tryGate(floor, moveWalls(floor, [floor.walls[1]], { x, y: 0 }));
   expect(pushed(-2000).openings.map(({ offsetAlongWall }) => offsetAlongWall)).toEqual([700, 1600]);
   expect(pushed(-2300).refusal).toMatch(/no room for the door/);
 });
 
 test('a new wall slides a door out of its way', () => {
-  const floor = floorOf(box(6600, 3000), { openings: [door('w0', 3800)] });
+  const floor = floorWithWalls(roomWalls(6600, 3000), { openings: [door('wall-0', 3800)] });
   const after = gated(floor, {
     ...floor,
-    walls: [...floor.walls, { ...floor.walls[0], ...wall(4050, -50, 4050, 3050), id: 'p' }],
+    walls: [...floor.walls, { ...floor.walls[0], ...segment(4050, -50, 4050, 3050), id: 'p' }],
   });
   expect(clear(after, after.openings[0])).toEqual([3100, 0]);
 });
 
 test('a split goes beside an opening, and a join with a reversed wall keeps its swing', () => {
-  const floor = floorOf([wall(0, 0, 3000, 0), wall(6000, 0, 3000, 0)], { openings: [door('w1', 1500)] });
+  const floor = floorWithWalls([segment(0, 0, 3000, 0), segment(6000, 0, 3000, 0)], {
+    openings: [door('wall-1', 1500)],
+  });
   const swing = ({ walls, openings: [opening] }) =>
     swingsOf(
       walls.find(({ id }) => id === opening.wallId),
@@ -77,7 +81,7 @@ test('a split goes beside an opening, and a join with a reversed wall keeps its 
 });
 
 test('an opening that came in misfitting blocks nothing', () => {
-  const floor = floorOf(twoRooms(), { openings: [door('w0', 3000, 5000)] });
+  const floor = floorWithWalls(twoRooms(), { openings: [door('wall-0', 3000, 5000)] });
   expect(gated(floor, moveWalls(floor, [floor.walls[1]], { x: 300, y: 0 })).openings).toEqual(floor.openings);
   expect(gated(floor, withOpening(floor, { ...floor.openings[0], side: 'left' })).openings[0].side).toBe('left');
 });

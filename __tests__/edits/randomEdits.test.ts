@@ -17,11 +17,9 @@ import { selectFloor, selectSelection } from '@/store/editorSelectors';
 import { editorActions } from '@/store/editorSlice';
 import { applyOutcome, stepHistory } from '@/store/editThunks';
 
-import { box, floorOf, twoRooms } from './floors';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+import { twoRooms } from './floors';
+import { roomWalls } from '../support/planDocuments';
+import { floorWithWalls } from '../support/drawn';
 
 function opened(floor, mmPerPx = 10) {
   const store = makeStore();
@@ -79,7 +77,7 @@ const outlines = ({ rooms }) =>
   rooms.filter(({ kind }) => kind === 'enclosed').map(({ id, polygon, holes }) => ({ id, polygon, holes }));
 
 test('1,000 random edits keep the plan sound, and 200 Undos and Redos restore it exactly', () => {
-  const { store, context } = opened(floorOf(twoRooms()));
+  const { store, context } = opened(floorWithWalls(twoRooms()));
   const step = fc.tuple(
     fc.nat(14),
     fc.nat(1000),
@@ -133,7 +131,7 @@ test('1,000 random edits keep the plan sound, and 200 Undos and Redos restore it
 });
 
 test('at 2 mm a pixel, a corner dragged 30 mm does not snap back', () => {
-  const { store, context } = opened(floorOf(box(4000, 3000)), 2);
+  const { store, context } = opened(floorWithWalls(roomWalls(4000, 3000)), 2);
   store.dispatch(applyOutcome(tapWith('select', { x: 1000, y: -50 }, context())));
   const corner = { x: 4050, y: -50 };
   store.dispatch(applyOutcome(dragWith('select', corner, context())(add(corner, { x: 30, y: 0 }), [])));
@@ -144,7 +142,7 @@ test('at 2 mm a pixel, a corner dragged 30 mm does not snap back', () => {
 });
 
 test('a dragged wall rounds the clear length beside it, and a typed length ignores the grid', () => {
-  const { store, context } = opened(floorOf(box(4030, 3000)));
+  const { store, context } = opened(floorWithWalls(roomWalls(4030, 3000)));
   const coarse = () => ({ ...context(), settings: { ...DEFAULT_SETTINGS, gridMm: 250 } });
   store.dispatch(applyOutcome(dragWith('select', { x: 4080, y: 1000 }, coarse())({ x: 4600, y: 1100 }, [])));
   expect(context().floor.rooms[0].polygon[1].x).toBe(4500);

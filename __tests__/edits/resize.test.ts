@@ -9,22 +9,10 @@ import { roomMaker } from '@/core/plan/roomIdentity';
 import { rectangleSides } from '@/core/plan/roomShape';
 import { toVertices } from '@/core/geometry/polygon';
 
-import { gridFloor, wallLoop } from '../support/planDocuments';
+import { gridFloor, segment, wallLoop, roomWalls } from '../support/planDocuments';
 import { hasShared } from '../support/shared';
-import {
-  areas,
-  box,
-  door,
-  faceAt,
-  floorOf,
-  gated,
-  referenceFloors,
-  roomAt,
-  strayEnds,
-  tryGate,
-  twoRooms,
-  wall,
-} from './floors';
+import { areas, door, faceAt, referenceFloors, roomAt, strayEnds, twoRooms } from './floors';
+import { floorWithWalls, gated, tryGate } from '../support/drawn';
 
 const typed = (floor, x, y, length, end?) => gated(floor, resizeFace(floor, faceAt(floor, x, y), length, end));
 const sized = (floor, room, dimension, length) =>
@@ -55,7 +43,7 @@ const piece = (id, x, y) => ({
 
 describe('typing a length', () => {
   test('a room stays a closed rectangle and keeps its name', () => {
-    const floor = floorOf(box(4000, 3000));
+    const floor = floorWithWalls(roomWalls(4000, 3000));
     const after = typed(floor, 2000, 0, 4500);
     expect(areas(after)).toEqual([13.5]);
     expect(after.rooms[0]).toMatchObject({
@@ -67,14 +55,14 @@ describe('typing a length', () => {
   });
 
   test('either end can move', () => {
-    expect(typed(floorOf(box(4000, 3000)), 2000, 0, 4500, 'start').rooms[0].polygon[0]).toMatchObject({
+    expect(typed(floorWithWalls(roomWalls(4000, 3000)), 2000, 0, 4500, 'start').rooms[0].polygon[0]).toMatchObject({
       x: -500,
       y: 0,
     });
   });
 
   test('the other room of a flat keeps its size', () => {
-    const floor = floorOf(twoRooms());
+    const floor = floorWithWalls(twoRooms());
     expect(areas(typed(floor, 2000, 0, 4500))).toEqual([13.5, 7.5]);
     expect(areas(typed(floor, 2000, 0, 4500, 'end'))).toEqual([13.5, 7.5]);
     expect(areas(typed(floor, 2000, 0, 500, 'end'))).toEqual([1.5, 7.5]);
@@ -82,13 +70,13 @@ describe('typing a length', () => {
   });
 
   test('the right or bottom end moves, unless only the other one is free', () => {
-    const floor = floorOf(twoRooms());
+    const floor = floorWithWalls(twoRooms());
     const moving = (x, y) => faceAt(floor, x, y)[defaultMovingEnd(floor, faceAt(floor, x, y))];
     expect([moving(2000, 0).x, moving(5000, 0).x, moving(0, 1500).y]).toEqual([0, 6600, 3000]);
   });
 
   test('rooms beyond shift with all that is in them', () => {
-    const base = floorOf(twoRooms());
+    const base = floorWithWalls(twoRooms());
     const zone = roomMaker(base.id, [])(
       {
         polygon: toVertices([
@@ -105,7 +93,7 @@ describe('typing a length', () => {
       ...base,
       rooms: [...base.rooms, zone],
       furniture: [piece('free', 1500, 1500), piece('against', 3500, 1500), piece('beyond', 5500, 1500)],
-      openings: [door('w0', 1000), door('w0', 5500), door('w4', 1500)],
+      openings: [door('wall-0', 1000), door('wall-0', 5500), door('wall-4', 1500)],
       notes: [{ id: 'n', points: [{ x: 5000, y: 2000 }] }],
       measurements: [{ id: 'm', a: { x: 0, y: 100 }, b: { x: 4000, y: 100 } }],
     };
@@ -121,18 +109,18 @@ describe('typing a length', () => {
   });
 
   test('a boxed-in room reports the neighbour that had to change', () => {
-    const floor = floorOf([
-      ...box(9000, 6000),
-      wall(2000, -50, 2000, 6050),
-      wall(7000, -50, 7000, 6050),
-      wall(2000, 3000, 7000, 3000),
+    const floor = floorWithWalls([
+      ...roomWalls(9000, 6000),
+      segment(2000, -50, 2000, 6050),
+      segment(7000, -50, 7000, 6050),
+      segment(2000, 3000, 7000, 3000),
     ]);
     const { changed } = resizeRoom(floor, roomAt(floor, 4000, 1000), 'width', 5500);
     expect(changed.map((room) => [room.id, sizeOf(room)])).toEqual([[roomAt(floor, 4000, 5000).id, [5500, 2950]]]);
   });
 
   test('in a grid only one row shifts', () => {
-    const floor = floorOf(gridFloor(4).walls);
+    const floor = floorWithWalls(gridFloor(4).walls);
     const after = sized(floor, roomAt(floor, 4500, 4500), 'width', 3400);
     expect(areas(after).filter((area) => area !== 8.41)).toEqual([9.86]);
     expect(after.rooms.filter((room) => !floor.rooms.includes(room))).toHaveLength(3);
@@ -140,25 +128,29 @@ describe('typing a length', () => {
   });
 
   test('a free-standing wall reads end to end, and an open chain moves along', () => {
-    expect(typed(floorOf([wall(0, 0, 3000, 0)]), 1000, 0, 5182).walls[0]).toMatchObject({
+    expect(typed(floorWithWalls([segment(0, 0, 3000, 0)]), 1000, 0, 5182).walls[0]).toMatchObject({
       start: { x: 0 },
       end: { x: 5182 },
     });
-    const chain = floorOf([wall(0, 0, 3000, 0), wall(3000, 0, 3000, 2000), wall(3000, 2000, 2000, 2000)]);
+    const chain = floorWithWalls([
+      segment(0, 0, 3000, 0),
+      segment(3000, 0, 3000, 2000),
+      segment(3000, 2000, 2000, 2000),
+    ]);
     expect(typed(chain, 1000, 60, 4000).walls.map(({ start }) => start.x)).toEqual([-1050, 3000, 3000]);
     expect(typed(chain, 1000, 60, 4000, 'end').walls.map(({ end }) => end.x)).toEqual([4050, 4050, 3050]);
   });
 
   test('an outside face and a curved face take a length', () => {
-    expect(areas(typed(floorOf(box(4000, 3000)), 2000, -150, 5200))).toEqual([15]);
-    const bay = floorOf(box(4000, 3000).map((side, i) => (i ? side : { ...side, bulge: 600 })));
+    expect(areas(typed(floorWithWalls(roomWalls(4000, 3000)), 2000, -150, 5200))).toEqual([15]);
+    const bay = floorWithWalls(roomWalls(4000, 3000).map((side, i) => (i ? side : { ...side, bulge: 600 })));
     const { floor, face } = resizeFace(bay, faceAt(bay, 2000, -550), 5000);
     expect([faceLength(face), areas(gated(bay, floor)).length]).toEqual([5000, 1]);
     expect(faceLength(faceAt(typed(bay, 2000, 3000, 4500), 2000, 3000))).toBe(4500);
   });
 
   test('a window slides as its room shrinks, and is refused only when it has no place', () => {
-    const floor = floorOf(twoRooms(), { openings: [door('w0', 3400)] });
+    const floor = floorWithWalls(twoRooms(), { openings: [door('wall-0', 3400)] });
     const [{ offsetAlongWall }] = typed(floor, 2000, 0, 2000, 'end').openings;
     expect(pointAlong(floor.walls[0], offsetAlongWall).x).toBe(1550);
     expect(tryGate(floor, resizeFace(floor, faceAt(floor, 2000, 0), 800, 'end')).refusal).toMatch(
@@ -176,8 +168,8 @@ describe('typing a length', () => {
     fc.assert(
       fc.property(cases, ([thickness, degrees, length, side]) => {
         const turn = (point) => roundPoint(rotate(point, degrees));
-        const floor = floorOf(
-          box(4000, 3000, thickness).map((each) => ({ ...each, start: turn(each.start), end: turn(each.end) })),
+        const floor = floorWithWalls(
+          roomWalls(4000, 3000, thickness).map((each) => ({ ...each, start: turn(each.start), end: turn(each.end) })),
         );
         const faces = roomFaces(floor.rooms[0]);
         const lengths = roomFaces(gated(floor, resizeFace(floor, faces[side], length)).rooms[0]).map(faceLength);
@@ -194,12 +186,12 @@ describe('a room beside another', () => {
   const depths = [1500, 2950, 2995, 3000, 3005, 3040, 3100, 3160, 4200];
   test.each(depths)('sketched %i deep takes any depth without stubs or slivers', (sketched) => {
     const y = sketched + 50;
-    const longer = y >= 3060 ? [wall(4050, 3050, 4050, y)] : [];
-    const floor = floorOf([
-      ...box(4000, 3000),
-      wall(4050, -50, 6650, -50),
-      wall(6650, -50, 6650, y),
-      wall(6650, y, 4050, y),
+    const longer = y >= 3060 ? [segment(4050, 3050, 4050, y)] : [];
+    const floor = floorWithWalls([
+      ...roomWalls(4000, 3000),
+      segment(4050, -50, 6650, -50),
+      segment(6650, -50, 6650, y),
+      segment(6650, y, 4050, y),
       ...longer,
     ]);
     for (const depth of depths) {
@@ -235,7 +227,7 @@ function flatFrom(cuts) {
     const at = Math.round((isWide ? x1 + share * (x2 - x1) : y1 + share * (y2 - y1)) / 300) * 300;
     const inset = short ? 37 : 0;
     walls.push(
-      isWide ? wall(at, y1 + inset, at, y2 - inset, thickness) : wall(x1 + inset, at, x2 - inset, at, thickness),
+      isWide ? segment(at, y1 + inset, at, y2 - inset, thickness) : segment(x1 + inset, at, x2 - inset, at, thickness),
     );
     cells.push(
       ...(isWide
@@ -249,7 +241,7 @@ function flatFrom(cuts) {
           ]),
     );
   }
-  return floorOf(walls);
+  return floorWithWalls(walls);
 }
 
 test('in generated flats, typed sizes read back and only reported rooms change', () => {

@@ -11,22 +11,10 @@ import { roomMaker } from '@/core/plan/roomIdentity';
 import { mitresNear } from '@/core/plan/wallBodies';
 import { boxAround } from '@/core/geometry/box';
 
-import { gridFloor } from '../support/planDocuments';
+import { gridFloor, segment, roomWalls } from '../support/planDocuments';
 import { hasShared } from '../support/shared';
-import {
-  areas,
-  box,
-  door,
-  faceAt,
-  floorOf,
-  gated,
-  referenceFloors,
-  roomAt,
-  strayEnds,
-  twoRooms,
-  wall,
-  wallAt,
-} from './floors';
+import { areas, door, faceAt, referenceFloors, roomAt, strayEnds, twoRooms, wallAt } from './floors';
+import { floorWithWalls, gated } from '../support/drawn';
 
 const dragged = (floor, x, y, by) => gated(floor, moveWalls(floor, [wallAt(floor, x, y)], by));
 const centres = (floor) =>
@@ -52,7 +40,7 @@ function withZone(floor, x1, y1, x2, y2) {
 
 describe('dragging', () => {
   test('a partition trades space, and an outer wall stretches what ends on it', () => {
-    const floor = floorOf(twoRooms());
+    const floor = floorWithWalls(twoRooms());
     expect(areas(dragged(floor, 4050, 1500, { x: 500, y: 0 }))).toEqual([13.5, 6]);
     for (const y of [-1000, 1000]) {
       const after = dragged(floor, 2000, -50, { x: 0, y });
@@ -61,12 +49,12 @@ describe('dragging', () => {
   });
 
   test('a wall that ends on a face stays on that face', () => {
-    const floor = floorOf([...box(6600, 3000), wall(4050, 0, 4050, 3000)]);
+    const floor = floorWithWalls([...roomWalls(6600, 3000), segment(4050, 0, 4050, 3000)]);
     expect(dragged(floor, 2000, -50, { x: 0, y: -700 }).walls[4].start).toEqual({ x: 4050, y: -700 });
   });
 
   test('one wall of a grid moves alone, inwards or outwards', () => {
-    const floor = floorOf(gridFloor(3).walls);
+    const floor = floorWithWalls(gridFloor(3).walls);
     const changed = (after) => [areas(after).filter((area) => area !== 8.41), strayEnds(after)];
     expect(changed(dragged(floor, 3000, 4500, { x: 1000, y: 0 }))).toEqual([[11.31, 5.51], []]);
     expect(changed(dragged(floor, 0, 4500, { x: -1000, y: 0 }))).toEqual([[11.31], []]);
@@ -74,7 +62,7 @@ describe('dragging', () => {
   });
 
   test('half of a split wall makes a step, and pushing it back removes the step', () => {
-    const room = floorOf(box(4000, 3000));
+    const room = floorWithWalls(roomWalls(4000, 3000));
     const split = gated(room, splitWall(room, room.walls[0], { x: 2050, y: 0 }));
     const stepped = dragged(split, 1000, -50, { x: 0, y: -500 });
     expect([areas(stepped), stepped.walls.length]).toEqual([[13], 6]);
@@ -84,7 +72,7 @@ describe('dragging', () => {
   });
 
   test('a corner takes its walls, and a partition stays attached to a turned or curved wall', () => {
-    const floor = floorOf(twoRooms());
+    const floor = floorWithWalls(twoRooms());
     for (const proposed of [
       moveCorner(floor, floor.walls[0], 'end', { x: 7000, y: -900 }),
       bendWall(floor, floor.walls[0], 900),
@@ -98,7 +86,13 @@ describe('dragging', () => {
   });
 
   test('a zone’s corners follow the face that they lie on, and doors stay put', () => {
-    const floor = withZone(floorOf(box(6000, 5000), { openings: [door('w0', 3000)] }), 0, 0, 2000, 2000);
+    const floor = withZone(
+      floorWithWalls(roomWalls(6000, 5000), { openings: [door('wall-0', 3000)] }),
+      0,
+      0,
+      2000,
+      2000,
+    );
     expect(areas(floor)).toEqual([26, 4]);
     const after = dragged(floor, -50, 2500, { x: -500, y: 0 });
     expect([areas(after), centres(after)]).toEqual([[27.5, 5], centres(floor)]);
@@ -107,7 +101,7 @@ describe('dragging', () => {
 });
 
 describe('curves and angles', () => {
-  const floor = floorOf(box(4000, 3000));
+  const floor = floorWithWalls(roomWalls(4000, 3000));
   const [top, face] = [floor.walls[0], faceAt(floor, 2000, 0)];
 
   test('a typed rise and radius are those of the face', () => {
@@ -127,7 +121,7 @@ describe('curves and angles', () => {
   });
 
   test('an arc splits and joins without changing its room or its window', () => {
-    const bay = gated(floor, { ...bendWall(floor, top, 800), openings: [door('w0', 3500)] });
+    const bay = gated(floor, { ...bendWall(floor, top, 800), openings: [door('wall-0', 3500)] });
     const split = gated(bay, splitWall(bay, bay.walls[0], { x: 1500, y: -700 }));
     const whole = gated(split, joinWalls(split, split.walls[1]));
     expect([split.walls.length, whole.walls.length]).toEqual([5, 4]);
@@ -140,22 +134,22 @@ describe('curves and angles', () => {
 
 describe('thickness', () => {
   test('outer walls grow outwards', () => {
-    const floor = floorOf(box(4000, 3000));
+    const floor = floorWithWalls(roomWalls(4000, 3000));
     const after = gated(floor, setOuterThickness(floor, 300));
     expect(areas(after)).toEqual([12]);
     expect([floor, after].map((each) => Math.round(grossAreas(each).outside / 1e4) / 100)).toEqual([13.44, 16.56]);
   });
 
   test.each([20, 75, 115, 240, 365])('any outer wall at %i mm leaves the rooms exactly as they were', (thickness) => {
-    for (const floor of [floorOf(twoRooms()), floorOf(box(4000, 3000, 115))]) {
+    for (const floor of [floorWithWalls(twoRooms()), floorWithWalls(roomWalls(4000, 3000, 115))]) {
       expect(gated(floor, setOuterThickness(floor, thickness)).rooms).toEqual(floor.rooms);
-      for (const id of ['w0', 'w1', 'w2', 'w3'])
+      for (const id of ['wall-0', 'wall-1', 'wall-2', 'wall-3'])
         expect(gated(floor, setThickness(floor, [id], thickness)).rooms).toEqual(floor.rooms);
     }
   });
 
   test('a wall that is partly a partition thickens only where it is outer', () => {
-    const flat = floorOf(twoRooms());
+    const flat = floorWithWalls(twoRooms());
     const floor = gated(flat, resizeRoom(flat, flat.rooms[1], 'depth', 4500));
     const after = gated(floor, setOuterThickness(floor, 300));
     expect(after.rooms).toEqual(floor.rooms);
@@ -163,12 +157,12 @@ describe('thickness', () => {
   });
 
   test('a partition grows to both sides', () => {
-    const floor = floorOf(twoRooms());
-    expect(areas(gated(floor, setThickness(floor, ['w4'], 300)))).toEqual([11.7, 7.2]);
+    const floor = floorWithWalls(twoRooms());
+    expect(areas(gated(floor, setThickness(floor, ['wall-4'], 300)))).toEqual([11.7, 7.2]);
   });
 
   test('unequal walls meet at their outer faces', () => {
-    const { walls } = floorOf([wall(0, 0, 4000, 0, 300), wall(4000, 0, 4000, 3000)]);
+    const { walls } = floorWithWalls([segment(0, 0, 4000, 0, 300), segment(4000, 0, 4000, 3000)]);
     expect(mitresNear(walls, boxAround({ x: 4000, y: 0 }, 1))[0].points).toContainEqual({ x: 4050, y: -150 });
   });
 
@@ -187,19 +181,19 @@ describe('thickness', () => {
 
 describe('deleting', () => {
   test('a partition divides a room, and deleting it gives the room back', () => {
-    const hall = floorOf(box(10000, 5000));
+    const hall = floorWithWalls(roomWalls(10000, 5000));
     const divided = gated(hall, {
       ...hall,
-      walls: [...hall.walls, { ...hall.walls[0], ...wall(5000, -50, 5000, 5050), id: 'p' }],
+      walls: [...hall.walls, { ...hall.walls[0], ...segment(5000, -50, 5000, 5050), id: 'p' }],
     });
     expect(areas(divided)).toEqual([24.75, 24.75]);
     expect(areas(gated(divided, deleteWalls(divided, ['p'])))).toEqual([50]);
   });
 
   test('a wall drawn again brings back the room’s name', () => {
-    const plain = floorOf(box(4000, 3000));
+    const plain = floorWithWalls(roomWalls(4000, 3000));
     const floor = { ...plain, rooms: [{ ...plain.rooms[0], name: 'Kitchen' }] };
-    const open = gated(floor, deleteWalls(floor, ['w1']));
+    const open = gated(floor, deleteWalls(floor, ['wall-1']));
     expect(areas(open)).toEqual([]);
     expect(gated(open, { ...open, walls: [...open.walls, { ...floor.walls[1], id: 'again' }] }).rooms).toEqual(
       floor.rooms,
@@ -207,7 +201,7 @@ describe('deleting', () => {
   });
 
   test('a room takes only the stretches of wall that no other room needs', () => {
-    const floor = floorOf(twoRooms(), { openings: [door('w0', 1000), door('w0', 5500)] });
+    const floor = floorWithWalls(twoRooms(), { openings: [door('wall-0', 1000), door('wall-0', 5500)] });
     const after = gated(floor, deleteRoom(floor, floor.rooms[0]));
     expect([after.rooms, after.walls.length, strayEnds(after), centres(after)]).toEqual([
       [floor.rooms[1]],
@@ -219,7 +213,7 @@ describe('deleting', () => {
   });
 
   test('a room that others surround is refused', () => {
-    const floor = floorOf(gridFloor(3).walls);
+    const floor = floorWithWalls(gridFloor(3).walls);
     expect(deleteRoom(floor, roomAt(floor, 4500, 4500)).refusal).toMatch(/Leave it out of the totals/);
   });
 });

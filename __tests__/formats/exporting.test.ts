@@ -8,7 +8,8 @@ import { documentPages } from '@/core/formats/pdf/composePages';
 import { labelBox } from '@/core/formats/pdf/floorLayout';
 import { boxCorners } from '@/core/geometry/box';
 
-import { EMPTY, gated, room, SEEDED } from '../support/furnished';
+import { EMPTY, room, SEEDED } from '../support/furnished';
+import { gated } from '../support/drawn';
 
 const CHOICES = {
   format: 'pdf',

@@ -6,7 +6,8 @@ import { withGap } from '@/core/furniture/gaps';
 import { SIDES } from '@/core/furniture/sides';
 import { rotate, roundPoint } from '@/core/geometry/vector';
 
-import { changed, EMPTY, furnished, gapsIn, gated, piece, room, SEEDED, walled } from '../support/furnished';
+import { changed, EMPTY, furnished, gapsIn, piece, room, SEEDED, walled } from '../support/furnished';
+import { gated } from '../support/drawn';
 
 const sofa = (fields) => piece('sofa', { width: 2100, depth: 900, ...fields });
 const box = (fields) => piece('plain-rectangle', fields);

@@ -9,18 +9,8 @@ import { usualGaps } from '@/core/furniture/repeat';
 import { duplicatePieces, repeatPieces } from '@/core/tools/addPieces';
 import { furnitureSelectable } from '@/core/tools/selectables/furniture';
 
-import {
-  contextOf,
-  EMPTY,
-  furnished,
-  gapsIn,
-  gated,
-  piece,
-  room,
-  SEEDED,
-  selected,
-  template,
-} from '../support/furnished';
+import { EMPTY, furnished, gapsIn, piece, room, SEEDED, selected, template } from '../support/furnished';
+import { contextOf, gated } from '../support/drawn';
 
 const box = (fields) => piece('plain-rectangle', fields);
 const repeat = (floor, columns, rows) =>

@@ -12,18 +12,8 @@ import { rotate } from '@/core/geometry/vector';
 import { carryPiece, duplicatePieces, placePiece, repeatPieces } from '@/core/tools/addPieces';
 
 import { depthOutside, subpaths } from '../catalog/measure';
-import {
-  ALL_PACKS,
-  contextOf,
-  dragged,
-  furnished,
-  gapsIn,
-  gated,
-  piece,
-  room,
-  SEEDED,
-  template,
-} from '../support/furnished';
+import { dragged, furnished, gapsIn, piece, room, SEEDED, template } from '../support/furnished';
+import { ALL_PACKS, contextOf, gated } from '../support/drawn';
 
 const VIEW = { minX: 0, minY: 0, maxX: 4000, maxY: 3000 };
 const GRID = { columns: 3, rows: 1, columnGap: 100, rowGap: 100 };

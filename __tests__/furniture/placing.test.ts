@@ -8,12 +8,10 @@ import { carryPiece, placePiece } from '@/core/tools/addPieces';
 import { furnitureSelectable } from '@/core/tools/selectables/furniture';
 
 import {
-  contextOf,
   dragged,
   EMPTY,
   furnished,
   gapsIn,
-  gated,
   piece,
   room,
   SEEDED,
@@ -21,6 +19,7 @@ import {
   template,
   walled,
 } from '../support/furnished';
+import { contextOf, gated } from '../support/drawn';
 
 const VIEW = { minX: -500, minY: -500, maxX: 4500, maxY: 3500 };
 const sofa = (fields) => piece('sofa', { x: 2000, y: 1500, width: 2100, depth: 900, ...fields });

@@ -9,18 +9,8 @@ import { encloses } from '@/core/geometry/polygon';
 import { advance, distance, rotate, roundPoint } from '@/core/geometry/vector';
 import { sizeDrag, turnDrag } from '@/core/tools/selectables/furnitureDrags';
 
-import {
-  changed,
-  contextOf,
-  dragged,
-  EMPTY,
-  furnished,
-  gapsIn,
-  gated,
-  piece,
-  room,
-  SEEDED,
-} from '../support/furnished';
+import { changed, dragged, EMPTY, furnished, gapsIn, piece, room, SEEDED } from '../support/furnished';
+import { contextOf, gated } from '../support/drawn';
 
 const sofa = (fields) => piece('sofa', { width: 2100, depth: 900, ...fields });
 const typed = (floor, dimension, mm, keepProportions = false) => {

@@ -11,8 +11,8 @@ import { roomHolds } from '@/core/plan/roomShape';
 import { addRoom } from '@/core/plan/roomWalls';
 import { mitresNear } from '@/core/plan/wallBodies';
 
-import { areasOf, floorWithWalls, gated, segment } from '../support/drawn';
-import { wallLoop } from '../support/planDocuments';
+import { areasOf, floorWithWalls, gated } from '../support/drawn';
+import { segment, wallLoop } from '../support/planDocuments';
 import { hasShared, readSharedJson, sharedPath } from '../support/shared';
 
 const box = (width, depth, thickness = 100, x = 0, y = 0) => {

@@ -3,23 +3,16 @@ import { DEFAULT_SETTINGS } from '@/config/plan.config';
 import { roomArea } from '@/core/plan/areas';
 import { blankFloor } from '@/core/plan/blank';
 import { passGate } from '@/core/plan/gate';
-import { isRefusal } from '@/core/plan/refusal';
 import { findRooms } from '@/core/plan/rooms';
 import { dragWith, tapWith } from '@/core/tools/registry';
 import { editorSlice } from '@/store/editorSlice';
 
-export const segment = (x1, y1, x2, y2, thickness = 100, bulge = 0) => ({
-  start: { x: x1, y: y1 },
-  end: { x: x2, y: y2 },
-  thickness,
-  bulge,
-});
-
-export function floorWithWalls(walls) {
+export function floorWithWalls(walls, more = {}) {
   const floor = blankFloor('plan', 'Ground', 0);
   return findRooms({
     ...floor,
     walls: walls.map((wall, i) => ({ id: `wall-${i}`, floorId: floor.id, hue: 220, ...wall })),
+    ...more,
   });
 }
 
@@ -31,23 +24,32 @@ export const areasOf = (floor) =>
     .map((area) => area / 1e6)
     .sort((a, b) => b - a);
 
+/** Takes a floor or a tool's outcome. */
+export const tryGate = (before, proposed) =>
+  passGate(before, proposed.floor ?? proposed, { locked: false, units: 'metric' });
+
 export function gated(before, proposed) {
-  const after = passGate(before, proposed, { locked: false, units: 'metric' });
-  if (isRefusal(after)) throw new Error(after.refusal);
+  const after = tryGate(before, proposed);
+  if (after.refusal) throw new Error(after.refusal);
   return after;
 }
 
-export function hands(tool, { floor = floorWithWalls([]), settings = {}, options = {}, mmPerPx = 10 } = {}) {
-  const context = {
-    floor,
-    settings: { ...DEFAULT_SETTINGS, ...settings },
-    options: { ...editorSlice.getInitialState().options, ...options },
-    selection: null,
-    draft: null,
-    locked: false,
-    packs: ['base'],
-    mmPerPx,
-  };
+export const ALL_PACKS = ['base', 'wiring', 'crimeScene'];
+
+export const contextOf = (floor, { settings = {}, options = {}, ...more } = {}) => ({
+  floor,
+  settings: { ...DEFAULT_SETTINGS, ...settings },
+  options: { ...editorSlice.getInitialState().options, ...options },
+  selection: null,
+  draft: null,
+  locked: false,
+  packs: ALL_PACKS,
+  mmPerPx: 5,
+  ...more,
+});
+
+export function hands(tool, { floor = floorWithWalls([]), ...more } = {}) {
+  const context = contextOf(floor, { mmPerPx: 10, ...more });
   const apply = (outcome) => {
     if (outcome.floor) Object.assign(context, { floor: gated(context.floor, outcome.floor), draft: null });
     if (outcome.draft !== undefined) context.draft = outcome.draft;

@@ -1,40 +1,24 @@
 /** Floors with furniture, and edits that pass the gate as they do in the app. */
-import { DEFAULT_SETTINGS } from '@/config/plan.config';
 import { defaultShape, entryOf } from '@/core/furniture/catalog';
 import { newPiece, withPiece } from '@/core/furniture/edits';
 import { gapsOf } from '@/core/furniture/gaps';
 import { rotate } from '@/core/geometry/vector';
 import { blankFloor } from '@/core/plan/blank';
-import { passGate } from '@/core/plan/gate';
 import { furnitureSelectable } from '@/core/tools/selectables/furniture';
-import { editorSlice } from '@/store/editorSlice';
-import type { PackId } from '@/types/catalog';
 
-import { wallLoop } from './planDocuments';
+import { contextOf, gated } from './drawn';
+import { roomWalls } from './planDocuments';
 
 export const EMPTY = blankFloor('plan', 'Ground', 0);
-export const ALL_PACKS: PackId[] = ['base', 'wiring', 'crimeScene'];
 export const SEEDED = { seed: 4, numRuns: 150 };
-
-export function gated(before, proposed) {
-  const after = passGate(before, proposed, { locked: false, units: 'metric' });
-  if ('refusal' in after) throw new Error(after.refusal);
-  return after;
-}
 
 export const walled = (walls) =>
   gated(EMPTY, { ...EMPTY, walls: walls.map((wall, i) => ({ id: `wall-${i}`, floorId: EMPTY.id, hue: 0, ...wall })) });
 
 /** Clear floor from the origin to about (width, depth), turned about the origin. */
 export function room(width, depth, { thickness = 100, degrees = 0 } = {}) {
-  const [low, x, y] = [-Math.ceil(thickness / 2), width + Math.floor(thickness / 2), depth + Math.floor(thickness / 2)];
-  const corners = [
-    [low, low],
-    [x, low],
-    [x, y],
-    [low, y],
-  ].map(([cx, cy]) => Object.values(rotate({ x: cx, y: cy }, degrees)));
-  return walled(wallLoop(corners, thickness));
+  const turned = ({ start, end, ...wall }) => ({ ...wall, start: rotate(start, degrees), end: rotate(end, degrees) });
+  return walled(roomWalls(width, depth, thickness).map(turned));
 }
 
 export const template = (key, shape = {}) => ({ ...defaultShape(entryOf(key)), label: '', ...shape });
@@ -44,18 +28,6 @@ export const piece = (key, fields = {}) => ({ ...newPiece(EMPTY, template(key)),
 export const furnished = (floor, ...pieces) => gated(floor, { ...floor, furniture: [...floor.furniture, ...pieces] });
 
 export const changed = (floor, next) => gated(floor, withPiece(floor, next));
-
-export const contextOf = (floor, more = {}) => ({
-  floor,
-  settings: DEFAULT_SETTINGS,
-  options: editorSlice.getInitialState().options,
-  selection: null,
-  draft: null,
-  locked: false,
-  packs: ALL_PACKS,
-  mmPerPx: 5,
-  ...more,
-});
 
 export const selected = (...pieces) => ({ kind: 'furniture', ids: pieces.map(({ id }) => id) });
 

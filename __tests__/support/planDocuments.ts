@@ -42,16 +42,30 @@ export function minimalDocument(floor: FloorSource) {
   };
 }
 
-const wall = ([x1, y1], [x2, y2], thickness = 100) => ({
+export const segment = (x1, y1, x2, y2, thickness = 100, bulge = 0) => ({
   start: { x: x1, y: y1 },
   end: { x: x2, y: y2 },
-  bulge: 0,
+  bulge,
   thickness,
 });
 
 /** A closed run of walls through the given centre-line corners. */
 export function wallLoop(corners: [number, number][], thickness = 100) {
-  return corners.map((corner, index) => wall(corner, corners[(index + 1) % corners.length], thickness));
+  return corners.map((corner, index) => segment(...corner, ...corners[(index + 1) % corners.length], thickness));
+}
+
+/** Four walls around a clear width and depth whose top left is the origin. */
+export function roomWalls(width, depth, thickness = 100) {
+  const [low, extra] = [-Math.ceil(thickness / 2), Math.floor(thickness / 2)];
+  return wallLoop(
+    [
+      [low, low],
+      [width + extra, low],
+      [width + extra, depth + extra],
+      [low, depth + extra],
+    ],
+    thickness,
+  );
 }
 
 /** n × n rooms of 8.41 m², each with a sofa and a desk. */
@@ -62,7 +76,7 @@ export function gridFloor(n: number): FloorSource {
     const [from, to] = [i * CELL_MM, (i + 1) * CELL_MM];
     for (let j = 0; j <= n; j += 1) {
       const line = j * CELL_MM;
-      walls.push(wall([from, line], [to, line]), wall([line, from], [line, to]));
+      walls.push(segment(from, line, to, line), segment(line, from, line, to));
       if (j === n) continue;
       furniture.push(
         { catalogKey: 'sofa', x: from + 1500, y: line + 500, width: 2000, depth: 900, rotation: 0 },

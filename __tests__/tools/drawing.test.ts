@@ -4,7 +4,8 @@ import { distance, fromHeading, headingOf, sub } from '@/core/geometry/vector';
 import { faceLength, facesOf } from '@/core/plan/faces';
 import { lastWallOf, typeAngle, typeLength } from '@/core/tools/wallTool';
 
-import { areasOf, floorWithWalls, hands, segment } from '../support/drawn';
+import { areasOf, floorWithWalls, hands } from '../support/drawn';
+import { segment } from '../support/planDocuments';
 
 /** Swipes on from the last wall's end in each heading, and types each length. */
 function walk(pen, legs) {

@@ -8,10 +8,10 @@ import { newPiece } from '@/core/furniture/edits';
 import { boxAround, boxesTouch, boxOf } from '@/core/geometry/box';
 import { withLength } from '@/core/plan/edits/markup';
 
-import { box, floorOf, wall } from '../edits/floors';
-import { hands } from '../support/drawn';
+import { floorWithWalls, hands } from '../support/drawn';
+import { segment, roomWalls } from '../support/planDocuments';
 
-const room = () => floorOf(box(4000, 3000));
+const room = () => floorWithWalls(roomWalls(4000, 3000));
 
 function measure(floor, from, to) {
   const { context, drag } = hands('measure', { floor });
@@ -32,7 +32,7 @@ describe('a measurement', () => {
   test('snaps to a free wall’s end and to a jamb', () => {
     const door = {
       id: 'door',
-      wallId: 'w0',
+      wallId: 'wall-0',
       kind: 'door',
       offsetAlongWall: 1500,
       width: 900,
@@ -40,7 +40,9 @@ describe('a measurement', () => {
       side: 'left',
       leaf: 'single',
     };
-    expect(measure(floorOf([wall(0, 0, 3000, 0)], { openings: [door] }), [-30, 90], [1020, 100])).toEqual([1050]);
+    expect(measure(floorWithWalls([segment(0, 0, 3000, 0)], { openings: [door] }), [-30, 90], [1020, 100])).toEqual([
+      1050,
+    ]);
   });
 
   test('snaps to a furniture edge', () => {

@@ -5,14 +5,14 @@ import { newUnderlay, turnedUnderlay } from '@/core/plan/edits/underlay';
 import { pixelOnPlan } from '@/core/plan/underlayShape';
 import { typeDistance } from '@/core/tools/underlayTool';
 
-import { box, floorOf } from '../edits/floors';
-import { hands } from '../support/drawn';
+import { floorWithWalls, hands } from '../support/drawn';
+import { roomWalls } from '../support/planDocuments';
 
 /** Until it is calibrated, a pixel of it is 10 mm, as is one of the screen. */
 const PICTURE = { filePath: 'underlays/scan.png', sourceType: 'image', pageIndex: 0, widthPx: 1200, heightPx: 800 };
 
 function calibrating(rotation = 0) {
-  const room = floorOf(box(4000, 3000));
+  const room = floorWithWalls(roomWalls(4000, 3000));
   const floor = { ...room, underlay: turnedUnderlay(newUnderlay(room, PICTURE, ORIGIN), rotation) };
   return { ...hands('underlay', { floor }), floor };
 }
