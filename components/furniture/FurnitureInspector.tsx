@@ -1,12 +1,13 @@
 /** The Inspector for one piece or many. */
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { inspectorStyles } from '@/components/inspector/inspectorParts';
+import { LaterFields } from '@/components/inspector/LaterFields';
 import { NumberField } from '@/components/length/NumberField';
 import { Button } from '@/components/ui/Button';
 import { HueSlider } from '@/components/ui/HueSlider';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/components/ui/theme';
 import { turned } from '@/core/furniture/arranging';
 import { counted, seatCount } from '@/core/furniture/inventory';
 import { pickById, restack } from '@/core/plan/changes';
@@ -42,7 +43,7 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
     edit((now) => ({ ...now, furniture: restack(now.furniture, ids, layer) }));
 
   return (
-    <View style={styles.fields}>
+    <View style={inspectorStyles.fields}>
       {pieces.length === 1 ? (
         <OnePieceFields key={pieces[0].id} floor={floor} piece={pieces[0]} onChange={change} />
       ) : (
@@ -61,29 +62,29 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
           />
         </>
       )}
-      <HueSlider value={pieces[0].hue} onChange={(hue) => change((all) => all.map((piece) => ({ ...piece, hue })))} />
-      <NumberField
-        integer
-        label="Layer"
-        testID="field-layer"
-        min={1}
-        max={floor.furniture.length}
-        value={floor.furniture.indexOf(pieces[0]) + 1}
-        onCommit={(layer) => handleLayer(layer - 1)}
-      />
-      <FieldRow>
-        <Button small tone="outlined" label="To back" onPress={() => handleLayer(0)} />
-        <Button small tone="outlined" label="To front" onPress={() => handleLayer(floor.furniture.length)} />
-      </FieldRow>
-      <Button
-        small
-        tone="tinted"
-        icon="list-outline"
-        label="Piece list"
-        onPress={() => dispatch(editorActions.panelShown('pieces'))}
-      />
+      <LaterFields>
+        <HueSlider value={pieces[0].hue} onChange={(hue) => change((all) => all.map((piece) => ({ ...piece, hue })))} />
+        <NumberField
+          integer
+          label="Layer"
+          testID="field-layer"
+          min={1}
+          max={floor.furniture.length}
+          value={floor.furniture.indexOf(pieces[0]) + 1}
+          onCommit={(layer) => handleLayer(layer - 1)}
+        />
+        <FieldRow>
+          <Button small tone="outlined" label="To back" onPress={() => handleLayer(0)} />
+          <Button small tone="outlined" label="To front" onPress={() => handleLayer(floor.furniture.length)} />
+        </FieldRow>
+        <Button
+          small
+          tone="tinted"
+          icon="list-outline"
+          label="Piece list"
+          onPress={() => dispatch(editorActions.panelShown('pieces'))}
+        />
+      </LaterFields>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: SPACE.md } });

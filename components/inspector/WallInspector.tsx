@@ -20,6 +20,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useTypeToFocus } from '@/hooks/useTypeToFocus';
 
 import { inspectorStyles, type InspectorProps } from './inspectorParts';
+import { LaterFields } from './LaterFields';
 import { WallShapeFields } from './WallShapeFields';
 
 export function WallInspector({ floor, selection }: InspectorProps): ReactElement | null {
@@ -68,41 +69,43 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           Length is clear, along the blue face. The arrow shows which end moves; tap it to swap.
         </Text>
       )}
-      {isOuter && thickness !== null && (
-        <Button
-          small
-          tone="tinted"
-          label="Use for all outer walls"
-          icon="scan-outline"
-          onPress={() =>
-            apply({ floor: setOuterThickness(floor, thickness), notice: 'All outer walls have this thickness' })
-          }
-        />
-      )}
-      {face && walls.length === 1 && (
-        <WallShapeFields floor={floor} selection={selection} wall={wall} face={face} movingEnd={movingEnd} />
-      )}
-      <FieldRow>
-        {walls.length === 1 && (
+      <LaterFields>
+        {isOuter && thickness !== null && (
           <Button
             small
-            tone="outlined"
-            label="Split"
-            icon="cut-outline"
-            onPress={() => apply(splitSelected(floor, wall, selection.near ?? curveMiddle(wall)))}
+            tone="tinted"
+            label="Use for all outer walls"
+            icon="scan-outline"
+            onPress={() =>
+              apply({ floor: setOuterThickness(floor, thickness), notice: 'All outer walls have this thickness' })
+            }
           />
         )}
-        {joinable && (
-          <Button
-            small
-            tone="outlined"
-            label="Join"
-            icon="link-outline"
-            onPress={() => apply({ floor: joinWalls(floor, joinable, among) })}
-          />
+        {face && walls.length === 1 && (
+          <WallShapeFields floor={floor} selection={selection} wall={wall} face={face} movingEnd={movingEnd} />
         )}
-      </FieldRow>
-      <HueSlider value={wall.hue} onChange={handleHue} />
+        <FieldRow>
+          {walls.length === 1 && (
+            <Button
+              small
+              tone="outlined"
+              label="Split"
+              icon="cut-outline"
+              onPress={() => apply(splitSelected(floor, wall, selection.near ?? curveMiddle(wall)))}
+            />
+          )}
+          {joinable && (
+            <Button
+              small
+              tone="outlined"
+              label="Join"
+              icon="link-outline"
+              onPress={() => apply({ floor: joinWalls(floor, joinable, among) })}
+            />
+          )}
+        </FieldRow>
+        <HueSlider value={wall.hue} onChange={handleHue} />
+      </LaterFields>
     </View>
   );
 }
