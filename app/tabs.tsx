@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 
 import { TabBar, type TabIcon } from '@/components/shell/TabBar';
 import { usePalette } from '@/components/ui/usePalette';
+import { useActiveField } from '@/contexts/ActiveFieldContext';
 import { useBackupQueue } from '@/hooks/useBackupQueue';
 import type { TabRoutes } from '@/types/navigation';
 
@@ -24,6 +25,7 @@ const TAB_ICONS: Record<keyof TabRoutes, TabIcon> = {
 
 export function Tabs(): ReactElement {
   const palette = usePalette();
+  const { leaveActiveField } = useActiveField();
   const [isOnEditor, setOnEditor] = useState(false);
   useBackupQueue(isOnEditor);
   return (
@@ -34,6 +36,8 @@ export function Tabs(): ReactElement {
     >
       <Tab.Navigator
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: palette.page } }}
+        // On a device, a button that opens another tab leaves the field focused, where a meter would fill it unseen.
+        screenListeners={{ blur: leaveActiveField }}
         tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
       >
         <Tab.Screen name="Plans" component={PlansScreen} />

@@ -1,10 +1,10 @@
 /** The main jobs, from the app's root down to the native modules. One file, since loading the app takes seconds. */
-import { emit, expectTotal, field, launch, pass, setWindow, swipe, tap, touch, typeOnKeypad } from './tablet';
+import { ancestry, emit, expectTotal, field, launch, pass, setWindow, swipe, tap, touch, typeOnKeypad } from './tablet';
 
 import { Buffer } from 'node:buffer';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 
 import { fakeDisto } from '../meter/fakeDisto';
 import { blePlx, plugIntoBlePlx } from '../support/blePlx';
@@ -196,7 +196,20 @@ test('Bluetooth is asked for only by Scan, a refusal leads to Settings, and a re
   for (const name of ['Scan', meter.name, 'Close', 'Width']) await tap(name);
   await act(async () => meter.shoot());
   expect(field('width')).toHaveDisplayValue('3.456 m');
+
+  // The 3D button opens the Store, and the field that is left behind must take no reading.
+  await tap('3D View');
+  await act(async () => meter.shoot('D7 A3 80 3F'));
+  await tap('Editor');
   await expectTotal('10.37 m²');
+});
+
+test("the Editor makes room for the system's keyboard", async () => {
+  await tap('New');
+  await tap('Furniture');
+  await emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', { endCoordinates: { screenY: 320 } });
+  const around = ancestry(screen.getByLabelText('Search furniture'));
+  expect(around.map(({ props }) => StyleSheet.flatten(props.style)?.paddingBottom)).toContain(300);
 });
 
 if (Platform.OS === 'android') {

@@ -52,7 +52,7 @@ afterEach(() => expect(complaints.flatMap(({ mock }) => mock.calls)).toEqual([])
 
 export const emit = (event: string, value?: object) => act(async () => DeviceEventEmitter.emit(event, value));
 
-function ancestry(element) {
+export function ancestry(element) {
   return element ? [element, ...ancestry(element.parent)] : [];
 }
 

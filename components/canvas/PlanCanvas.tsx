@@ -93,7 +93,7 @@ export function PlanCanvas({ controller, floor, children }: PlanCanvasProps): Re
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, minWidth: 0, minHeight: 0 },
+  frame: { flex: 1, minWidth: 0, minHeight: 0, overflow: 'hidden' },
   canvas: { flex: 1, overflow: 'hidden' },
   world: {
     position: 'absolute',

@@ -23,6 +23,8 @@ import { Viewport } from './viewport';
 const FLASH_MS = 3500;
 /** Room beyond a chain's end for the next swipe to begin. */
 const CHAIN_END_PX = 24;
+/** A phone's keyboard leaves less than this for a while, and fitting the plan to that would make it a speck. */
+const SLIVER_PX = 120;
 
 /** Finds the canvas's top left in the window. */
 type Locator = (found: (origin: Point) => void) => void;
@@ -89,6 +91,7 @@ export class CanvasController implements CanvasHandle {
     const { viewport } = this;
     if (!size.width || !size.height) return;
     const isFirst = !viewport.picture.get();
+    if (!isFirst && size.height < SLIVER_PX) return;
     const wanted = this.subject.key ? overlapOf(this.subject.box, this.visibleBox()) : this.roomsInSight();
     viewport.size = size;
     if (isFirst) return this.fit();

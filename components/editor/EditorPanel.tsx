@@ -44,7 +44,7 @@ function PanelFrame({ title, actions, isList = false, children }: FrameProps): R
       testID="editor-panel"
       style={[isWide ? styles.side : styles.sheet, { backgroundColor: card, borderColor: border }]}
     >
-      <View style={size}>
+      <View style={[styles.yielding, size]}>
         {(isWide || actions) && (
           <View style={[styles.head, isWide && styles.sideHead]}>
             <Text role="heading" variant="subtitle" numberOfLines={1} style={styles.fill}>
@@ -114,8 +114,11 @@ export function EditorPanel({ floor }: { floor: Floor }): ReactElement | null {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  yielding: { flexShrink: 1 },
   side: { width: SIDE_WIDTH, borderLeftWidth: StyleSheet.hairlineWidth },
   sheet: {
+    // The system's keyboard can leave less room than the sheet asks for.
+    flexShrink: 1,
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
     boxShadow: '0px -2px 10px rgba(0, 0, 0, 0.1)',

@@ -1,5 +1,5 @@
 /** The input that length and number fields share, with its message and one-tap corrections. */
-import { useContext, useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,7 +9,7 @@ import { SPACE } from '@/components/ui/theme';
 import { useActiveField } from '@/contexts/ActiveFieldContext';
 import { KEEPS_FOCUS, SELECTS_ON_FOCUS } from '@/services/FocusService';
 
-import { RevealContext } from './FieldScroll';
+import { useKeptInView } from './FieldScroll';
 import { useFieldEntry, type FieldRules } from './useFieldEntry';
 
 export interface FieldLooks {
@@ -22,13 +22,10 @@ export interface FieldLooks {
 
 export function EntryField({ testID, placeholder, hideLabel, style, ...rules }: FieldRules & FieldLooks): ReactElement {
   const input = useRef<TextInput>(null);
-  const frame = useRef<View>(null);
   const tracker = useActiveField();
-  const follow = useContext(RevealContext);
   const entry = useFieldEntry(rules, input);
   const { objection, isFocused } = entry;
-
-  useEffect(() => (isFocused && frame.current ? follow(frame.current) : undefined), [follow, isFocused]);
+  const frame = useKeptInView(isFocused);
 
   return (
     <View

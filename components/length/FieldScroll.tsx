@@ -1,11 +1,19 @@
-/** A scroll view that keeps the focused numeric field, and its message, in view as the keypad takes room. */
-import { createContext, useCallback, useRef, type ReactElement } from 'react';
+/** A scroll view that keeps the focused field, and its message, in view as a keypad or keyboard takes room. */
+import { createContext, useCallback, useContext, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { SPACE } from '@/components/ui/theme';
 
 /** A field passes its view while it is focused, and gets back the way to stop. */
-export const RevealContext = createContext<(field: View) => () => void>(() => () => undefined);
+const RevealContext = createContext<(field: View) => () => void>(() => () => undefined);
+
+/** A ref for the view to keep in sight. Of two that nest, the outer one wins. */
+export function useKeptInView(isFocused: boolean): RefObject<View | null> {
+  const frame = useRef<View>(null);
+  const follow = useContext(RevealContext);
+  useEffect(() => (isFocused && frame.current ? follow(frame.current) : undefined), [follow, isFocused]);
+  return frame;
+}
 
 type FieldScrollProps = Omit<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'>;
 

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { useActiveField, useKeypadOpen } from '@/contexts/ActiveFieldContext';
+import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { useWideLayout } from '@/hooks/useWideLayout';
 
 const SHORT_WINDOW = 500;
@@ -21,17 +21,11 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, navigation, insets, icons }: TabBarProps): ReactElement {
   const palette = usePalette();
-  const { leaveActiveField } = useActiveField();
   const isShort = useWindowDimensions().height < SHORT_WINDOW;
   const isWide = useWideLayout();
   const givesWayToKeypad = useKeypadOpen() && (isShort || !isWide);
   const ground = { backgroundColor: palette.card, borderColor: palette.border, paddingBottom: insets.bottom };
   if (givesWayToKeypad) return <View style={ground} />;
-
-  const handlePress = (name: string): void => {
-    leaveActiveField();
-    navigation.navigate(name);
-  };
 
   return (
     <View role="tablist" style={[styles.bar, ground]}>
@@ -44,7 +38,7 @@ export function TabBar({ state, navigation, insets, icons }: TabBarProps): React
             role="tab"
             aria-label={name}
             aria-selected={isActive}
-            onPress={() => handlePress(name)}
+            onPress={() => navigation.navigate(name)}
             style={[styles.tab, isShort && styles.shortTab]}
           >
             <View style={[styles.patch, isActive && { backgroundColor: palette.accentTint }]}>

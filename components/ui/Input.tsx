@@ -2,6 +2,8 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { useKeptInView } from '@/components/length/FieldScroll';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { FONT, RADIUS, SPACE, TOUCH } from './theme';
@@ -20,10 +22,11 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
 export function Input({ label, hideLabel, icon, error, style, onFocus, onBlur, ...rest }: InputProps): ReactElement {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
+  const frame = useKeptInView(isFocused);
   const calmBorder = isFocused ? palette.accent : palette.border;
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={frame} collapsable={false} style={[styles.field, style]}>
       {!hideLabel && (
         <Text variant="overline" tone="muted" numberOfLines={1}>
           {label}

@@ -20,7 +20,14 @@ export function LabelledSlider({ label, children, ...slider }: LabelledSliderPro
       </Text>
       <View style={styles.slider}>
         {children}
-        <Slider aria-label={label} aria-valuenow={slider.value} step={1} tapToSeek {...slider} style={styles.slider} />
+        <Slider
+          accessibilityLabel={label}
+          aria-valuenow={slider.value}
+          step={1}
+          tapToSeek
+          {...slider}
+          style={styles.slider}
+        />
       </View>
     </View>
   );

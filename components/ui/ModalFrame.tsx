@@ -39,6 +39,7 @@ export function ModalFrame(props: ModalFrameProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useWideLayout();
+  const clearOfNotch = { paddingTop: insets.top + SPACE.xl, marginLeft: insets.left, marginRight: insets.right };
   const shape = isWide ? [styles.card, { width }] : [styles.sheet, { paddingBottom: insets.bottom }];
 
   // On Android a field keeps its focus behind a modal, where a meter's reading would change it unseen.
@@ -59,7 +60,7 @@ export function ModalFrame(props: ModalFrameProps): ReactElement {
           <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={onClose} />
         </Appear>
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-          <View style={[styles.stage, isWide && styles.centred, { paddingTop: insets.top + SPACE.xl }]}>
+          <View style={[styles.stage, isWide && styles.centred, clearOfNotch]}>
             <View style={[styles.panel, shape, !scroll && styles.fill, { backgroundColor: palette.card }]}>
               <View style={styles.header}>
                 <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>

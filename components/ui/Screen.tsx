@@ -1,6 +1,6 @@
-/** A tab's page: clear of the status bar, with a large title and the keypad docked at its foot. */
+/** A tab's page: clear of the status bar and the keyboard, with a large title and the keypad docked at its foot. */
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FieldScroll } from '@/components/length/FieldScroll';
@@ -39,7 +39,10 @@ export function Screen({ children, title, actions, scroll = false }: ScreenProps
   );
 
   return (
-    <View style={[styles.page, { backgroundColor: page, paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, { backgroundColor: page, paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <KeypadDock>
         {scroll ? (
           <FieldScroll style={styles.page} contentContainerStyle={[styles.column, gutter]}>
@@ -53,7 +56,7 @@ export function Screen({ children, title, actions, scroll = false }: ScreenProps
           </View>
         )}
       </KeypadDock>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -80,7 +80,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
   return (
     <SettingRow {...row}>
       <Switch
-        aria-label={row.label}
+        accessibilityLabel={row.label}
         value={value}
         onValueChange={onChange}
         thumbColor={palette.onFill}
