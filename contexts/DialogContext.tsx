@@ -35,7 +35,7 @@ type Question =
 
 export type DialogRequest = Question & { id: number; answer: (value: unknown) => void };
 
-interface Dialogs {
+export interface Dialogs {
   confirm: (options: ConfirmOptions) => Promise<boolean>;
   /** Resolves to the trimmed text, or null when cancelled. */
   prompt: (options: PromptOptions) => Promise<string | null>;

@@ -5,22 +5,10 @@ import { expect, test } from '@playwright/test';
 import { hasShared, readSharedJson, sharedPath } from '../__tests__/support/shared';
 import { expectAreas, newPlan, onScreen, swipe, tapAt, type Mm } from './support/canvas';
 import { openFloor, wallLoop } from './support/plans';
+import { LOUNGE, openFurnished } from './support/furniture';
 import { actionCounter, button, drag, goToTab, pinch, sendTouch, tap, tapButton, typeOnKeypad } from './support/touch';
 
-const ROOM = {
-  name: 'Flat',
-  walls: wallLoop([
-    [-50, -50],
-    [4050, -50],
-    [4050, 3050],
-    [-50, 3050],
-  ]),
-};
-
-async function openRoom(page) {
-  await page.goto('/');
-  await openFloor(page, ROOM);
-}
+const openRoom = (page) => openFurnished(page, LOUNGE);
 
 test('2. Room area, metric @phone', async ({ page }) => {
   await newPlan(page);
@@ -224,7 +212,7 @@ test('a row of the Area panel shows its room', async ({ page }) => {
   await openFloor(page, {
     name: 'Apart',
     walls: [
-      ...ROOM.walls,
+      ...LOUNGE,
       ...wallLoop([
         [30_000, 0],
         [32_100, 0],

@@ -1,28 +1,10 @@
 import { expect, test } from '@playwright/test';
 
 import { expectAreas, swipe, tapAt } from './support/canvas';
-import { openFloor, wallLoop } from './support/plans';
+import { field, LOUNGE, openFurnished, typeInto } from './support/furniture';
 import { actionCounter, button, tap, tapButton, typeOnKeypad } from './support/touch';
 
-const field = (page, name) => page.getByTestId(`field-${name}`);
-
-async function type(page, name, text) {
-  await tap(page, field(page, name));
-  await typeOnKeypad(page, text);
-}
-
-test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await openFloor(page, {
-    name: 'Room',
-    walls: wallLoop([
-      [-50, -50],
-      [4050, -50],
-      [4050, 3050],
-      [-50, 3050],
-    ]),
-  });
-});
+test.beforeEach(({ page }) => openFurnished(page, LOUNGE));
 
 test('a door and a window take four taps, and leave the room closed @phone', async ({ page }) => {
   const actions = actionCounter(page);
@@ -48,14 +30,14 @@ test('a door drags along, takes typed sizes, and stays put when its wall grows',
     [3900, 0],
   ]);
   await expect(field(page, 'from-right')).toHaveValue('0.00 m');
-  await type(page, 'from-left', '0.35');
-  await type(page, 'width', '0.813');
+  await typeInto(page, 'from-left', '0.35');
+  await typeInto(page, 'width', '0.813');
   await expect(field(page, 'from-left')).toHaveValue('0.35 m');
   await expect(field(page, 'from-right')).toHaveValue('2.837 m');
 
   await tapButton(page, 'Select');
   await tapAt(page, [3000, -50]);
-  await type(page, 'length', '5');
+  await typeInto(page, 'length', '5');
   await tapAt(page, [750, -50]);
   await expect(field(page, 'from-left')).toHaveValue('0.35 m');
 });
@@ -63,7 +45,7 @@ test('a door drags along, takes typed sizes, and stays put when its wall grows',
 test('a width that doesn’t fit is refused with the reason', async ({ page }) => {
   await tapButton(page, 'Opening');
   await tapAt(page, [2000, -50]);
-  await type(page, 'width', '4.2');
+  await typeInto(page, 'width', '4.2');
   await expect(page.getByRole('alert').filter({ hasText: 'The door doesn’t fit' })).toBeVisible();
   await expect(field(page, 'width')).toHaveValue('0.90 m');
 });

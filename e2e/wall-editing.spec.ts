@@ -1,31 +1,14 @@
 import { expect, test } from '@playwright/test';
 
 import { expectAreas, onScreen, swipe, tapAt } from './support/canvas';
-import { openFloor, wallLoop } from './support/plans';
+import { field, openFurnished, typeInto } from './support/furniture';
+import { openFloor, roomWalls, wallLoop } from './support/plans';
 import { button, drag, goToTab, sendTouch, tap, tapButton, typeOnKeypad } from './support/touch';
 
-const box = (width, depth) =>
-  wallLoop([
-    [-50, -50],
-    [width + 50, -50],
-    [width + 50, depth + 50],
-    [-50, depth + 50],
-  ]);
 const partition = (x, depth) => ({ start: { x, y: -50 }, end: { x, y: depth + 50 }, bulge: 0, thickness: 100 });
-const FLAT = [...box(6600, 3000), partition(4050, 3000)];
+const FLAT = [...roomWalls(6600, 3000), partition(4050, 3000)];
 
-async function open(page, walls) {
-  await page.goto('/');
-  await openFloor(page, { name: 'Flat', walls });
-}
-
-const field = (page, name) => page.getByTestId(`field-${name}`);
 const written = (page, text) => page.getByTestId('plan-canvas').getByText(text, { exact: true });
-
-async function type(page, name, text) {
-  await tap(page, field(page, name));
-  await typeOnKeypad(page, text);
-}
 
 /** A point some pixels off a point of the plan, where a handle stands. */
 async function beside(page, at, dx, dy) {
@@ -34,7 +17,7 @@ async function beside(page, at, dx, dy) {
 }
 
 test('a tapped length takes a typed one, and one Undo takes it back @phone', async ({ page }) => {
-  await open(page, box(4000, 3000));
+  await openFurnished(page, roomWalls(4000, 3000));
   await tapAt(page, [2000, 900]);
   await tapButton(page, 'Kitchen');
   await tapButton(page, 'Close');
@@ -48,19 +31,19 @@ test('a tapped length takes a typed one, and one Undo takes it back @phone', asy
 });
 
 test('a room’s width or depth leaves the other room alone @phone', async ({ page }) => {
-  await open(page, FLAT);
+  await openFurnished(page, FLAT);
   await tapAt(page, [2000, 1500]);
-  await type(page, 'width', '4.5');
+  await typeInto(page, 'width', '4.5');
   await expectAreas(page, ['13.50 m²', '7.50 m²'], '21.00 m²');
   await tapButton(page, 'Undo');
   await tapButton(page, 'Fit');
   await tapAt(page, [5300, 1500]);
-  await type(page, 'depth', '3.5');
+  await typeInto(page, 'depth', '3.5');
   await expectAreas(page, ['12.00 m²', '8.75 m²'], '20.75 m²');
 });
 
 test('the arrow swaps the end that moves', async ({ page }) => {
-  await open(page, box(4000, 3000));
+  await openFurnished(page, roomWalls(4000, 3000));
   await tapAt(page, [1000, -50]);
   await tap(page, await beside(page, [4000, 0], -44, 26));
   await tap(page, await beside(page, [2000, 0], 0, 17));
@@ -71,7 +54,7 @@ test('the arrow swaps the end that moves', async ({ page }) => {
 });
 
 test('a dragged partition trades space, with live areas @phone', async ({ page }) => {
-  await open(page, FLAT);
+  await openFurnished(page, FLAT);
   await swipe(
     page,
     [
@@ -86,7 +69,7 @@ test('a dragged partition trades space, with live areas @phone', async ({ page }
 });
 
 test('a corner drags its walls, and the handle curves a wall', async ({ page }) => {
-  await open(page, box(4000, 3000));
+  await openFurnished(page, roomWalls(4000, 3000));
   await tapAt(page, [1000, -50]);
   await swipe(page, [
     [4050, -50],
@@ -99,18 +82,18 @@ test('a corner drags its walls, and the handle curves a wall', async ({ page }) 
   await drag(page, [handle, { x: handle.x, y: handle.y + 90 }]);
   await expect(field(page, 'radius')).not.toHaveValue('');
   await tapButton(page, 'Flip curve');
-  await type(page, 'rise', '0.5');
+  await typeInto(page, 'rise', '0.5');
   await expect(field(page, 'rise')).toHaveValue('0.50 m');
   await tapButton(page, 'Straighten');
   await expectAreas(page, ['Room 1'], '12.00 m²');
 });
 
 test('thicker outer walls leave the room its area', async ({ page }) => {
-  await open(page, box(4000, 3000));
+  await openFurnished(page, roomWalls(4000, 3000));
   await expectAreas(page, ['Room 1'], '12.00 m²');
   await expect(page.getByText('13.44 m²')).toBeVisible();
   await tapAt(page, [1000, -50]);
-  await type(page, 'thickness', '30');
+  await typeInto(page, 'thickness', '30');
   await tapButton(page, 'Use for all outer walls');
   await expect(field(page, 'length')).toHaveValue('4.00 m');
   await expectAreas(page, ['Room 1'], '12.00 m²');
@@ -118,7 +101,7 @@ test('thicker outer walls leave the room its area', async ({ page }) => {
 });
 
 test('deleting a partition merges its rooms, and a redrawn wall brings back a name', async ({ page }) => {
-  await open(page, [...box(10000, 5000), partition(5000, 5000)]);
+  await openFurnished(page, [...roomWalls(10000, 5000), partition(5000, 5000)]);
   await expectAreas(page, ['24.75 m²', '24.75 m²'], '49.50 m²');
   await tapAt(page, [5000, 1000]);
   await tapButton(page, 'Delete');
@@ -138,10 +121,10 @@ test('deleting a partition merges its rooms, and a redrawn wall brings back a na
 });
 
 test('half of a split wall drags out into a bay', async ({ page }) => {
-  await open(page, box(4000, 3000));
+  await openFurnished(page, roomWalls(4000, 3000));
   await tapAt(page, [1200, 3050]);
   await tapButton(page, 'Split');
-  await type(page, 'length', '2');
+  await typeInto(page, 'length', '2');
   await swipe(page, [
     [3500, 3050],
     [3500, 2550],
@@ -163,7 +146,7 @@ test('a 150 mm notch is selected, typed and dragged with its room fitted @phone'
   );
   await tapAt(page, [3860, 60]);
   await expect(field(page, 'length')).toHaveValue('0.15 m');
-  await type(page, 'length', '0.4');
+  await typeInto(page, 'length', '0.4');
   await expect(field(page, 'length')).toHaveValue('0.40 m');
   await tapButton(page, 'Undo');
   await swipe(page, [
@@ -180,7 +163,7 @@ test('focusing and leaving a length in imperial keeps its millimetres', async ({
     await tap(page, page.getByRole('button', { name }));
     await goToTab(page, 'Editor');
   };
-  await open(page, box(3456, 3000));
+  await openFurnished(page, roomWalls(3456, 3000));
   await tapAt(page, [800, -50]);
   await useUnits(/imperial/i);
   await expect(field(page, 'length')).toHaveValue(`11' 4 1/8"`);
@@ -201,7 +184,7 @@ test('a zone’s corner drags, and its area comes out of the room', async ({ pag
   await page.goto('/');
   await openFloor(page, {
     name: 'Loft',
-    walls: box(6000, 5000),
+    walls: roomWalls(6000, 5000),
     rooms: [{ name: 'Kitchen', kind: 'zone', labelVisible: true, polygon }],
   });
   await expectAreas(page, ['4.00 m²', '26.00 m²'], '30.00 m²');
@@ -214,7 +197,7 @@ test('a zone’s corner drags, and its area comes out of the room', async ({ pag
 });
 
 test('a hardware keyboard types straight into a tapped wall’s length', async ({ page }) => {
-  await open(page, box(4000, 3000));
+  await openFurnished(page, roomWalls(4000, 3000));
   await tapAt(page, [1000, -50]);
   await expect(field(page, 'length')).toHaveValue('4.00 m');
   await page.keyboard.type('4.5\n');

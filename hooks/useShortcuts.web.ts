@@ -1,12 +1,9 @@
 /** The Editor's hardware keys: undo, redo, delete, escape and arrow nudging. */
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-
-import { useTopLayers } from '@/contexts/LayerContext';
 import { scale } from '@/core/geometry/vector';
 import type { Point } from '@/types/geometry';
 
 import { useEditorCommands, type EditorCommands } from './useEditorCommands';
+import { useKeyDown } from './useKeyDown.web';
 
 const NUDGE_MM = { fine: 10, coarse: 100 };
 const ARROWS: Partial<Record<string, Point>> = {
@@ -32,18 +29,10 @@ function commandFor(
 
 export function useShortcuts(): void {
   const commands = useEditorCommands();
-  const isCovered = useTopLayers().top !== undefined;
-  const isListening = useIsFocused() && !isCovered;
-  useEffect(() => {
-    if (!isListening) return undefined;
-    const handleKey = (event: KeyboardEvent): void => {
-      const command = commandFor(event, commands);
-      if (!command) return;
-      event.preventDefault();
-      command();
-    };
-    // Inputs stop their key events from bubbling.
-    window.addEventListener('keydown', handleKey, true);
-    return () => window.removeEventListener('keydown', handleKey, true);
-  }, [commands, isListening]);
+  useKeyDown((event) => {
+    const command = commandFor(event, commands);
+    if (!command) return;
+    event.preventDefault();
+    command();
+  });
 }

@@ -1,4 +1,5 @@
 /** Applies edits to the open plan. Each returns the message of its refusal, or null. */
+import { now } from '@/core/plan/blank';
 import { countRefusal, layoutDiffers, LOCKED, passGate } from '@/core/plan/gate';
 import { isRefusal } from '@/core/plan/refusal';
 import type { Outcome } from '@/core/tools/types';
@@ -7,8 +8,6 @@ import type { Floor } from '@/types/plan';
 import { selectFloor } from './editorSelectors';
 import { editorActions } from './editorSlice';
 import type { AppThunk } from './index';
-
-const now = (): string => new Date().toISOString();
 
 /** Makes an undo step of floors whose content has passed the gate. */
 export const commitFloors =

@@ -2,7 +2,7 @@
 import { thumbnailSvg } from '@/core/drawing/thumbnail';
 import { readPlanFile, writePlanFile } from '@/core/formats/planFile';
 import { withNewIds } from '@/core/formats/withNewIds';
-import { blankPlan } from '@/core/plan/blank';
+import { blankPlan, now } from '@/core/plan/blank';
 import { bundleOf, pathIn, writeThumbnail } from '@/services/PlanStorageService';
 import type { Plan } from '@/types/plan';
 
@@ -12,8 +12,6 @@ import { plansActions, recordOf } from './plansSlice';
 
 const THUMBNAIL_PX = 480;
 const NUMBERED_NAME = /^Plan (\d{1,6})$/;
-
-const now = (): string => new Date().toISOString();
 
 /** Opens an empty plan at once. It is saved like any edit. */
 export const createPlan = (): AppThunk<Plan> => (dispatch, getState) => {

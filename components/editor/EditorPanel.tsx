@@ -13,7 +13,7 @@ import { pieceName } from '@/core/furniture/inventory';
 import { pickById } from '@/core/plan/changes';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { useWideLayout } from '@/hooks/useWideLayout';
+import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
 import { selectSelection } from '@/store/editorSelectors';
 import { editorActions } from '@/store/editorSlice';
 import type { Floor } from '@/types/plan';
@@ -37,6 +37,8 @@ function PanelFrame({ title, actions, isList = false, children }: FrameProps): R
   const isWide = useWideLayout();
   const { height } = useWindowDimensions();
   const isTyping = useKeypadOpen();
+  const isCramped = useShortLayout() && isTyping;
+  const hasHead = (isWide || !!actions) && !isCramped;
   const limit = height * SHEET_HEIGHT[isTyping ? 'typing' : isList ? 'list' : 'form'];
   const size = isWide ? styles.fill : isList ? { height: limit } : { maxHeight: limit };
   return (
@@ -45,7 +47,7 @@ function PanelFrame({ title, actions, isList = false, children }: FrameProps): R
       style={[isWide ? styles.side : styles.sheet, { backgroundColor: card, borderColor: border }]}
     >
       <View style={[styles.yielding, size]}>
-        {(isWide || actions) && (
+        {hasHead && (
           <View style={[styles.head, isWide && styles.sideHead]}>
             <Text role="heading" variant="subtitle" numberOfLines={1} style={styles.fill}>
               {title}
@@ -56,7 +58,7 @@ function PanelFrame({ title, actions, isList = false, children }: FrameProps): R
         {isList ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <FieldScroll key={title} contentContainerStyle={[styles.form, !isWide && !actions && styles.bareForm]}>
+          <FieldScroll key={title} contentContainerStyle={[styles.form, !hasHead && styles.bareForm]}>
             {children}
           </FieldScroll>
         )}

@@ -70,12 +70,16 @@ export function Workspace({ plan, floor }: WorkspaceProps): ReactElement {
       <Shortcuts />
       <EditorHeader plan={plan} floor={floor} />
       <SaveBanner />
-      <FloorBar floor={floor} />
       <View style={[styles.body, isWide && styles.beside, { backgroundColor: paper }]}>
-        {hasRail && <Toolbar isRail />}
-        <PlanCanvas controller={controller} floor={floor}>
-          <CanvasButtons onFit={controller.fit} />
-        </PlanCanvas>
+        <View style={styles.body}>
+          <FloorBar floor={floor} />
+          <View style={[styles.body, styles.beside]}>
+            {hasRail && <Toolbar isRail />}
+            <PlanCanvas controller={controller} floor={floor}>
+              <CanvasButtons onFit={controller.fit} />
+            </PlanCanvas>
+          </View>
+        </View>
         <EditorPanel floor={floor} />
       </View>
       {!hasRail && <Toolbar isRail={false} />}

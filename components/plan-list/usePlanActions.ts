@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 
+import { showItemMenu } from '@/components/ui/itemMenu';
 import { useDialogs } from '@/contexts/DialogContext';
 import type { PlanFileError } from '@/core/formats/PlanFileError';
 import { checkPlanFileSize } from '@/core/formats/zipReader';
@@ -23,12 +24,6 @@ import type { PlanRecord } from '@/types/storage';
 
 import { dateLabel } from './dateLabel';
 import { failureWording } from './failureWording';
-
-const MENU = [
-  { value: 'rename', label: 'Rename', icon: 'pencil-outline' },
-  { value: 'duplicate', label: 'Duplicate', icon: 'copy-outline' },
-  { value: 'delete', label: 'Delete', icon: 'trash-outline', danger: true },
-] as const;
 
 /** What `busyId` holds while a picked file is being read. */
 export const PICKED_FILE = 'picked-file';
@@ -91,22 +86,15 @@ export function usePlanActions(): { actions: PlanActions; busyId: string | null 
       });
     }
 
-    async function showMenu({ id, name }: PlanRecord): Promise<void> {
-      const choice = await dialogs.choose({ title: name, options: MENU });
-      if (choice === 'duplicate') await attempt(id, "Couldn't duplicate the plan", () => dispatch(duplicatePlan(id)));
-      if (choice === 'rename') {
-        const newName = await dialogs.prompt({ title: 'Rename plan', value: name });
-        if (newName && newName !== name)
-          await attempt(id, "Couldn't rename the plan", () => dispatch(renamePlan(id, newName)));
-      }
-      if (choice === 'delete') {
-        const message = "Its floors and underlay images are removed from this device. This can't be undone.";
-        if (!(await dialogs.confirm({ title: `Delete “${name}”?`, message, confirmLabel: 'Delete', danger: true })))
-          return;
-        haptics.warning();
-        await attempt(id, "Couldn't delete the plan", () => dispatch(deletePlan(id)));
-      }
-    }
+    const showMenu = ({ id, name }: PlanRecord): Promise<void> =>
+      showItemMenu(dialogs, {
+        noun: 'plan',
+        name,
+        loss: "Its floors and underlay images are removed from this device. This can't be undone.",
+        rename: (newName) => attempt(id, "Couldn't rename the plan", () => dispatch(renamePlan(id, newName))),
+        duplicate: () => attempt(id, "Couldn't duplicate the plan", () => dispatch(duplicatePlan(id))),
+        remove: () => attempt(id, "Couldn't delete the plan", () => dispatch(deletePlan(id))),
+      });
 
     return {
       create: () => {

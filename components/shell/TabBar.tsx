@@ -1,7 +1,7 @@
 /** The bottom tabs: outline icons, with the active one filled on a tinted patch. */
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/interactive/Tappable';
 import { Icon } from '@/components/ui/Icon';
@@ -9,9 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
-import { useWideLayout } from '@/hooks/useWideLayout';
-
-const SHORT_WINDOW = 500;
+import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
 
 export type TabIcon = 'albums' | 'create' | 'bag-handle' | 'settings';
 
@@ -21,7 +19,7 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, navigation, insets, icons }: TabBarProps): ReactElement {
   const palette = usePalette();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const isShort = useShortLayout();
   const isWide = useWideLayout();
   const givesWayToKeypad = useKeypadOpen() && (isShort || !isWide);
   const ground = { backgroundColor: palette.card, borderColor: palette.border, paddingBottom: insets.bottom };

@@ -3,6 +3,9 @@ import type { Floor, Plan } from '@/types/plan';
 
 import { newId } from './ids';
 
+/** The time, as plans record it. */
+export const now = (): string => new Date().toISOString();
+
 export function blankFloor(planId: string, name: string, order: number): Floor {
   const objects = { walls: [], rooms: [], openings: [], furniture: [], measurements: [], notes: [] };
   return { id: newId(), planId, name, order, underlay: null, ...objects };
@@ -10,6 +13,6 @@ export function blankFloor(planId: string, name: string, order: number): Floor {
 
 export function blankPlan(name: string): Plan {
   const id = newId();
-  const now = new Date().toISOString();
-  return { id, name, createdAt: now, modifiedAt: now, locked: false, floors: [blankFloor(id, 'Ground', 0)] };
+  const createdAt = now();
+  return { id, name, createdAt, modifiedAt: createdAt, locked: false, floors: [blankFloor(id, 'Ground', 0)] };
 }

@@ -1,16 +1,11 @@
 /** Reading and touching furniture on the canvas. */
 import { expect, type Page } from '@playwright/test';
 
-import { openFloor, wallLoop } from './plans';
+import { openFloor, roomWalls } from './plans';
 import { button, tap, tapButton, typeOnKeypad, type Point } from './touch';
 
 /** 4000 × 3000 clear, from the origin. */
-export const LOUNGE = wallLoop([
-  [-50, -50],
-  [4050, -50],
-  [4050, 3050],
-  [-50, 3050],
-]);
+export const LOUNGE = roomWalls(4000, 3000);
 
 export async function openFurnished(page: Page, walls: object[], furniture: object[] = []) {
   await page.goto('/');

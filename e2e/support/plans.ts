@@ -4,9 +4,9 @@ import JSZip from 'jszip';
 
 import { minimalDocument, type FloorSource } from '../../__tests__/support/planDocuments';
 
-export { gridFloor, wallLoop, type FloorSource } from '../../__tests__/support/planDocuments';
+export { gridFloor, roomWalls, wallLoop } from '../../__tests__/support/planDocuments';
 
-export function zipFiles(files: Record<string, string | Uint8Array>): Promise<Buffer> {
+function zipFiles(files: Record<string, string | Uint8Array>): Promise<Buffer> {
   const zip = new JSZip();
   Object.entries(files).forEach(([path, content]) => zip.file(path, content));
   return zip.generateAsync({ type: 'nodebuffer', compression: 'DEFLATE' });

@@ -1,0 +1,36 @@
+/** The menu of a plan or a floor, with its questions. */
+import type { Dialogs } from '@/contexts/DialogContext';
+import { haptics } from '@/services/HapticsService';
+
+const MENU = [
+  { value: 'rename', label: 'Rename', icon: 'pencil-outline' },
+  { value: 'duplicate', label: 'Duplicate', icon: 'copy-outline' },
+  { value: 'delete', label: 'Delete', icon: 'trash-outline', danger: true },
+] as const;
+
+interface MenuItem {
+  noun: string;
+  name: string;
+  maxName?: number;
+  /** What is lost with it. Without this, it can't be deleted. */
+  loss: string | null;
+  rename(name: string): Promise<void>;
+  duplicate(): Promise<void>;
+  remove(): Promise<void>;
+}
+
+export async function showItemMenu(dialogs: Dialogs, item: MenuItem): Promise<void> {
+  const { noun, name, maxName, loss } = item;
+  const choice = await dialogs.choose({ title: name, options: MENU.filter(({ value }) => value !== 'delete' || loss) });
+  if (choice === 'duplicate') await item.duplicate();
+  if (choice === 'rename') {
+    const newName = await dialogs.prompt({ title: `Rename ${noun}`, value: name, maxLength: maxName });
+    if (newName && newName !== name) await item.rename(newName);
+  }
+  if (choice === 'delete' && loss) {
+    const question = { title: `Delete “${name}”?`, message: loss, confirmLabel: 'Delete', danger: true };
+    if (!(await dialogs.confirm(question))) return;
+    haptics.warning();
+    await item.remove();
+  }
+}
