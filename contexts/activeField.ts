@@ -23,7 +23,7 @@ interface KeypadPlace {
   isDefault: boolean;
 }
 
-export interface KeypadView {
+interface KeypadView {
   id: string;
   kind: ActiveField['kind'];
   reading: string;

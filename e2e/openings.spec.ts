@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { expectAreas, swipe, tapAt } from './support/canvas';
 import { field, LOUNGE, openFurnished, typeInto } from './support/furniture';
-import { actionCounter, button, tap, tapButton, typeOnKeypad } from './support/touch';
+import { actionCounter, button, tapButton } from './support/touch';
 
 test.beforeEach(({ page }) => openFurnished(page, LOUNGE));
 

@@ -133,7 +133,7 @@ test('half of a split wall drags out into a bay', async ({ page }) => {
 });
 
 test('a 150 mm notch is selected, typed and dragged with its room fitted @phone', async ({ page }) => {
-  await open(
+  await openFurnished(
     page,
     wallLoop([
       [-50, -50],

@@ -13,7 +13,7 @@ interface HistoryStep {
   otherFloorId: string;
 }
 
-export interface EditorState {
+interface EditorState {
   plan: Plan | null;
   /** Each opening starts with a fresh, fitted view. */
   timesOpened: number;

@@ -6,12 +6,12 @@ import type { Viewport } from './viewport';
 
 const TAP_SLOP_PX = 6;
 
-export interface Finger extends Point {
+interface Finger extends Point {
   id: number;
 }
 
 /** What one finger does, in plan millimetres. */
-export interface OneFinger {
+interface OneFinger {
   tap(at: Point): void;
   /** False pans instead. */
   begin(from: Point): boolean;

@@ -16,7 +16,7 @@ import { Signal } from './signal';
 const NO_IDS: ReadonlySet<string> = new Set();
 const FINGER_CLEARANCE_PX = 44;
 
-export interface Preview {
+interface Preview {
   floor: Floor;
   /** The objects of `floor` to draw over the still picture. */
   ids: ReadonlySet<string>;

@@ -20,7 +20,7 @@ const EMPTY_VIEW = boxAround({ x: 0, y: 0 }, 4500);
 /** A rectangle of the plan at a zoom: what one drawing surface covers. */
 export interface Surface extends Camera, Size {}
 
-export interface Picture {
+interface Picture {
   /** With overscan. */
   whole: Surface;
   /** The canvas as it was. */

@@ -17,7 +17,7 @@ import type { Floor } from '@/types/plan';
 
 import { MeasureToolPanel, NoteToolPanel, RoomToolPanel, WallToolPanel } from './DrawingPanels';
 
-export interface PanelEntry<Props> {
+interface PanelEntry<Props> {
   title: string;
   Content: ComponentType<Props>;
 }

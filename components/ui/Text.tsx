@@ -16,7 +16,7 @@ export const TONE_COLOURS = {
   onFill: 'onFill',
 } as const;
 
-export type TextTone = keyof typeof TONE_COLOURS;
+type TextTone = keyof typeof TONE_COLOURS;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;

@@ -19,7 +19,7 @@ const HEAD_SHARE = 0.3;
 const LARGEST_CHAIR_MM = 750;
 const QUARTER_CHORDS = 12;
 
-export interface FreeSpace {
+interface FreeSpace {
   side: PieceSide;
   ring: Point[];
   isTight: boolean;

@@ -33,7 +33,7 @@ const normalsOf = memoByIdentity((points: Convex): Point[] =>
 );
 
 /** Touching flush is not overlapping. */
-export function overlaps(a: Convex, b: Convex): boolean {
+function overlaps(a: Convex, b: Convex): boolean {
   if (!boxesTouch(convexBox(a), convexBox(b))) return false;
   const separates = (axis: Point): boolean => {
     const [[lowA, highA], [lowB, highB]] = [spanAlong(a, axis), spanAlong(b, axis)];

@@ -20,13 +20,13 @@ const REACHES_MM = [4000, 15_000, 100_000];
 /** What whole-millimetre centres leave between two slanted faces that are flush. */
 const ROUNDING_MM = 0.75;
 
-export interface Gap extends Meeting {
+interface Gap extends Meeting {
   /** Whole millimetres; negative by as much as the piece runs into something. */
   mm: number;
 }
 
 /** Null where nothing stands on that side. */
-export type Gaps = Record<PieceSide, Gap | null>;
+type Gaps = Record<PieceSide, Gap | null>;
 
 const obstaclesIn = (floor: Floor, piece: FurnitureItem, box: Box): Convex[] => [
   ...wallSolidsNear(floor.walls, box),

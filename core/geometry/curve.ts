@@ -20,7 +20,7 @@ import {
 const FLATTEN_MM = 0.2;
 const MAX_CHORDS = 1500;
 
-export interface Arc {
+interface Arc {
   centre: Point;
   radius: number;
   /** Radians, positive clockwise. */

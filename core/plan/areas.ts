@@ -37,7 +37,7 @@ export const netArea = memoByIdentity((floor: Floor): number =>
   ),
 );
 
-export interface GrossAreas {
+interface GrossAreas {
   /** To the inside faces of the outer walls, partitions included. */
   inside: number;
   /** To their outside faces. */

@@ -139,7 +139,7 @@ function cornersOf(chain: ChainDraft, losses: [number, number][]): Point[] {
   return corners;
 }
 
-export interface ChainLayout {
+interface ChainLayout {
   /** One more than the legs. */
   corners: Point[];
   /** Each leg's inside face, end to end. */

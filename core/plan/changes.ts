@@ -1,6 +1,6 @@
 /** Compares and rewrites the immutable lists of a floor. */
 
-export interface Changes<Item> {
+interface Changes<Item> {
   /** In the new list only: new objects, and the new versions of changed ones. */
   added: Item[];
   removed: Item[];

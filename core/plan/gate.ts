@@ -15,7 +15,7 @@ import { isRefusal, refuse, type Refusal } from './refusal';
 import { reachOf, refreshRooms } from './rooms';
 import { roomBox } from './roomShape';
 
-export interface GateRules {
+interface GateRules {
   locked: boolean;
   /** For the wording of refusals. */
   units: Units;

@@ -21,7 +21,7 @@ export const wallsNear = spatialSearch(wallBox);
 export const wallsById = memoByIdentity((walls: readonly Wall[]) => new Map(walls.map((wall) => [wall.id, wall])));
 
 /** A wall as seen from a point on it. */
-export interface Arm {
+interface Arm {
   wall: Wall;
   /** Leaving that point. */
   direction: Point;
@@ -35,7 +35,7 @@ export const armAt = (wall: Wall, end: 'start' | 'end'): Arm => ({
 export const wallsEndingAt = (walls: readonly Wall[], corner: Point): Wall[] =>
   wallsNear(walls, boxAround(corner, 1)).filter(({ start, end }) => samePoint(start, corner) || samePoint(end, corner));
 
-export interface Mitre {
+interface Mitre {
   walls: [Wall, Wall];
   /** Convex and clockwise. */
   points: Point[];

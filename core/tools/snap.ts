@@ -28,7 +28,7 @@ const GUIDE_PX = 8;
 const GUIDE_RANGE_PX = 900;
 export const SNAP_DEGREES = 5;
 
-export interface Snap {
+interface Snap {
   point: Point;
   hold: 'nothing' | 'guide' | 'wall' | 'corner';
   marks: Mark[];
@@ -130,7 +130,7 @@ export function snapDirection(from: Point, to: Point, { settings }: ToolContext,
   return best === null ? direction : fromHeading(best);
 }
 
-export interface RaySnap extends Snap {
+interface RaySnap extends Snap {
   direction: Point;
 }
 

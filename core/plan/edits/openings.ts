@@ -58,7 +58,7 @@ export function newOpening(floor: Floor, wall: Wall, at: Point, type: OpeningTyp
   return { ...placed, swing: before.length <= after.length ? 'left' : 'right' };
 }
 
-export interface Clearance {
+interface Clearance {
   /** Along the face, between a jamb and the corner beyond it. */
   stretch: Curve;
   length: number;
