@@ -4,29 +4,29 @@ import polylabel from 'polylabel';
 import { pieceBox, piecesNear } from '@/core/furniture/footprint';
 import { swingsNear } from '@/core/furniture/obstacles';
 import { boxCentre, boxesTouch, boxHeight, boxOf, boxWidth, growBox } from '@/core/geometry/box';
-import { curveLength, curveMiddle, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { curveLength, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
 import { add, distance, rotate } from '@/core/geometry/vector';
 import { roomArea } from '@/core/plan/areas';
 import { sameValue } from '@/core/plan/changes';
-import { faceLength, facesOf } from '@/core/plan/faces';
+import { faceLength } from '@/core/plan/faces';
 import { isInvalid, rectangleSides, regionOf, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/roomShape';
 import { areaLabel, lengthLabel } from '@/core/units/format';
 import type { Box, Curve, Point } from '@/types/geometry';
-import type { Floor, Room, Wall } from '@/types/plan';
+import type { Floor, Room } from '@/types/plan';
 
 import { markupBoxes } from './markupLayout';
 import { frameAround, LINE_HEIGHT_EM, readableAngle, shortened, textWidthPx, type Lettering } from './text';
 import type { PlanView } from './view';
 
-type Scale = Pick<PlanView, 'units' | 'mmPerPx'>;
+export type Scale = Pick<PlanView, 'units' | 'mmPerPx'>;
 
 /** How far a dimension line stands off its face. */
 export const DIMENSION_INSET_PX = 13;
 const DIMENSION_SIZE_PX = 11;
 const SMALLEST_LABELLED_PX = 44;
-const SMALLEST_DIMENSIONED_PX = 64;
+export const SMALLEST_DIMENSIONED_PX = 64;
 const LARGE_TITLE_FROM_PX = 100;
 const SEARCH_STEPS = 9;
 
@@ -127,7 +127,7 @@ function titleOf(room: Room, { area, clutter, cards, marked, units, mmPerPx }: S
   return null;
 }
 
-function dimensionOf(
+export function dimensionOf(
   side: Curve,
   taken: Box[],
   clutter: Box[],
@@ -196,24 +196,4 @@ export function annotateRoom(floor: Floor, room: Room, scale: Scale): Annotation
   const annotations = layOutLabels(room, around);
   lastLaidOut.set(room, { around, annotations });
   return annotations;
-}
-
-/** The lengths on the inside of a wall that bounds no room. */
-export function annotateLooseWall(floor: Floor, wall: Wall, scale: Scale): Annotation[] {
-  const length = curveLength(wall);
-  if (length < SMALLEST_DIMENSIONED_PX * scale.mmPerPx) return [];
-  const beside = [0.2, 0.5, 0.8].flatMap((share) =>
-    [-1, 1].map((side) => pointAlong(wall, length * share, side * (wall.thickness / 2 + 5))),
-  );
-  const rooms = roomsNear(floor.rooms, boxOf(beside)).filter(({ kind }) => kind === 'enclosed');
-  if (rooms.some((room) => beside.some((point) => roomHolds(room, point)))) return [];
-
-  const faces = facesOf(floor, wall).filter((face) => !face.room);
-  const onRight = faces.filter((face) => locate(wall, curveMiddle(face)).left < 0);
-  const onLeft = faces.filter((face) => !onRight.includes(face));
-  const inside = lowest(
-    [onRight, onLeft].filter((side) => side.length),
-    (side) => side.reduce((sum, face) => sum + faceLength(face), 0),
-  );
-  return (inside ?? []).map((face) => dimensionOf(face, [], [], scale)).filter((dimension) => dimension !== null);
 }

@@ -8,8 +8,9 @@ import { wallsNear } from '@/core/plan/wallBodies';
 import type { Box } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 
-import { annotateLooseWall, annotateRoom, DIMENSION_INSET_PX, type Annotation } from './annotations';
+import { annotateRoom, DIMENSION_INSET_PX, type Annotation } from './annotations';
 import { polygon, polyline, type Painter } from './displayList';
+import { annotateLooseWall } from './looseWallLabels';
 import { included, LAYER, type PlanView } from './view';
 
 const TICK_PX = 3;
