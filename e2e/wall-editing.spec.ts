@@ -68,6 +68,15 @@ test('a dragged partition trades space, with live areas @phone', async ({ page }
   await expectAreas(page, ['9.00 m²', '10.50 m²'], '19.50 m²');
 });
 
+test('a partition is placed by the space beside it @phone', async ({ page }) => {
+  await openFurnished(page, FLAT);
+  await tapAt(page, [4050, 600]);
+  await expect(field(page, 'space-right')).toHaveValue('2.50 m');
+  await typeInto(page, 'space-left', '3');
+  await expect(field(page, 'space-right')).toHaveValue('3.50 m');
+  await expectAreas(page, ['9.00 m²', '10.50 m²'], '19.50 m²');
+});
+
 test('a corner drags its walls, and the handle curves a wall', async ({ page }) => {
   await openFurnished(page, roomWalls(4000, 3000));
   await tapAt(page, [1000, -50]);

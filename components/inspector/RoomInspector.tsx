@@ -118,6 +118,11 @@ export function RoomInspector({ floor, selection: { ids } }: InspectorProps): Re
     <View style={inspectorStyles.fields}>
       <SizeFields floor={floor} room={room} />
       <Figures floor={floor} room={room} />
+      <ChipRow>
+        {COMMON_NAMES.map((name) => (
+          <Chip key={name} label={name} selected={name === room.name} onPress={() => change({ name })} />
+        ))}
+      </ChipRow>
       <Input
         label="Name"
         value={room.name}
@@ -125,11 +130,6 @@ export function RoomInspector({ floor, selection: { ids } }: InspectorProps): Re
         selectTextOnFocus
         onChangeText={(name) => change({ name }, `name-${room.id}`)}
       />
-      <ChipRow>
-        {COMMON_NAMES.map((name) => (
-          <Chip key={name} label={name} selected={name === room.name} onPress={() => change({ name })} />
-        ))}
-      </ChipRow>
       <HueSlider value={room.hue} onChange={(hue) => change({ hue })} />
       <View>
         <SwitchRow label="Show label" value={room.labelVisible} onChange={(labelVisible) => change({ labelVisible })} />

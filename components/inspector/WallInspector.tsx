@@ -21,6 +21,7 @@ import { useTypeToFocus } from '@/hooks/useTypeToFocus';
 
 import { inspectorStyles, type InspectorProps } from './inspectorParts';
 import { LaterFields } from './LaterFields';
+import { PartitionFields } from './PartitionFields';
 import { WallShapeFields } from './WallShapeFields';
 
 export function WallInspector({ floor, selection }: InspectorProps): ReactElement | null {
@@ -70,6 +71,7 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
         </Text>
       )}
       <LaterFields>
+        {walls.length === 1 && <PartitionFields floor={floor} selection={selection} wall={wall} />}
         {isOuter && thickness !== null && (
           <Button
             small

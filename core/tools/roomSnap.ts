@@ -3,12 +3,12 @@ import { boxOf, growBox } from '@/core/geometry/box';
 import { curveBox, curveLength, line, locate, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { crossesItself, dropStraightCorners, edgesOf, shoelace, toVertices } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
-import { distance, intersectLines, midpoint, roundMm, sub } from '@/core/geometry/vector';
+import { clamp, distance, intersectLines, midpoint, sub, toRadians } from '@/core/geometry/vector';
 import { roomsNear } from '@/core/plan/roomShape';
 import { wallsNear } from '@/core/plan/wallBodies';
 import type { Curve, Point } from '@/types/geometry';
 
-import { SNAP_PX, TOUCH_PX } from './snap';
+import { SNAP_DEGREES, SNAP_PX, TOUCH_PX } from './snap';
 import type { ToolContext } from './types';
 
 export type Axis = 'x' | 'y';
@@ -74,18 +74,27 @@ function slantedFaceAlong(side: Curve, turn: number, { floor, mmPerPx }: ToolCon
   return lowest(faces, ({ miss }) => miss, reach)?.face ?? null;
 }
 
-function levelled({ start, end }: Curve, turn: number, context: ToolContext): Curve | null {
+/** The coordinate that a side keeps, give or take 5° or, on a short side, a finger's slip. */
+export function levelAxis({ start, end }: Curve, mmPerPx: number): Axis | null {
   const travel = sub(end, start);
   const axis = Math.abs(travel.x) < Math.abs(travel.y) ? 'x' : 'y';
-  const along = otherAxis(axis);
-  if (Math.abs(travel[axis]) > Math.min(SNAP_PX * context.mmPerPx, MOST_LEAN * Math.abs(travel[along]))) return null;
-  const inward = turn * Math.sign(axis === 'y' ? travel.x : -travel.y);
-  const drawnAt = roundMm(midpoint(start, end)[axis]);
-  const at = faceAt(axis, drawnAt, inward, [start[along], end[along]], context) ?? drawnAt;
-  return line({ ...start, [axis]: at }, { ...end, [axis]: at });
+  const run = Math.abs(travel[otherAxis(axis)]);
+  const slip = clamp(SNAP_PX * mmPerPx, Math.tan(toRadians(SNAP_DEGREES)) * run, MOST_LEAN * run);
+  return Math.abs(travel[axis]) <= slip ? axis : null;
 }
 
-/** Snaps a traced outline side by side: it has no grid, and one tap can't tell which face of a wall is meant. */
+function levelled(side: Curve, turn: number, context: ToolContext): Curve | null {
+  const axis = levelAxis(side, context.mmPerPx);
+  if (!axis) return null;
+  const { start, end } = side;
+  const along = otherAxis(axis);
+  const inward = turn * Math.sign(axis === 'y' ? end.x - start.x : start.y - end.y);
+  const face = faceAt(axis, midpoint(start, end)[axis], inward, [start[along], end[along]], context);
+  const at = face ?? (context.settings.snap45 ? end[axis] : null);
+  return at === null ? null : line({ ...start, [axis]: at }, { ...end, [axis]: at });
+}
+
+/** Snaps a closed outline side by side, since one tap can't tell which face of a wall is meant. */
 export function squaredOutline(corners: Point[], context: ToolContext): Point[] {
   const turn = Math.sign(shoelace(corners));
   const sides = edgesOf(toVertices(corners)).map(
@@ -94,7 +103,9 @@ export function squaredOutline(corners: Point[], context: ToolContext): Point[] 
   const squared = sides.map((side, i) => {
     const before = sides[(i + sides.length - 1) % sides.length];
     const met = intersectLines(before.start, tangentAlong(before, 0), side.start, tangentAlong(side, 0));
-    const isNear = met && distance(met, corners[i]) <= TOUCH_PX * context.mmPerPx;
+    // Two sides that are nearly in line meet far away.
+    const squareShift = Math.hypot(...[before, side].map((each) => locate(each, corners[i]).left));
+    const isNear = met && distance(met, corners[i]) <= Math.max(TOUCH_PX * context.mmPerPx, squareShift + 1);
     return isNear ? met : pointAlong(side, locate(side, corners[i]).along);
   });
   return crossesItself(dropStraightCorners(squared, 1)) ? corners : squared;

@@ -1,6 +1,7 @@
 /** The Room tool: drag a rectangle, or tap corners. What is drawn is the clear floor. */
 
 import { boxCorners, boxOf } from '@/core/geometry/box';
+import { line } from '@/core/geometry/curve';
 import { shoelace, crossesItself } from '@/core/geometry/polygon';
 import { advance, directionOf, distance, leftOf, midpoint, roundMm, roundPoint, scale } from '@/core/geometry/vector';
 import { newId } from '@/core/plan/ids';
@@ -10,7 +11,7 @@ import { addRoom } from '@/core/plan/roomWalls';
 import { lengthLabel } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
 
-import { faceAt, otherAxis, squaredOutline, type Axis } from './roomSnap';
+import { faceAt, levelAxis, otherAxis, squaredOutline, type Axis } from './roomSnap';
 import {
   faceTargets,
   gridStep,
@@ -21,11 +22,11 @@ import {
   snapRay,
   TOUCH_PX,
   withCorners,
+  type SnapTargets,
 } from './snap';
 import type { Mark, Outcome, Tool, ToolContext } from './types';
 
 const SMALLEST_ROOM_MM = 50;
-const NO_TARGETS = { corners: () => [], edges: () => [] };
 
 const cornersOf = ({ draft }: ToolContext): Point[] => (draft?.kind === 'polygon' ? draft.corners : []);
 
@@ -105,11 +106,16 @@ function dragRectangle(from: Point, to: Point, id: string, context: ToolContext)
   return { ...finish(boxCorners(boxOf([start, end])), id, context), marks };
 }
 
+/** A single tap snaps only to curved faces. Straight ones take whole sides, once the outline is closed. */
+function tapTargets({ floor }: ToolContext): SnapTargets {
+  const { edges } = faceTargets(floor);
+  const arcs: SnapTargets['edges'] = (near, reach) => edges(near, reach).filter(({ bulge }) => bulge);
+  return { edges: arcs, corners: (near, reach) => arcs(near, reach).flatMap(({ start, end }) => [start, end]) };
+}
+
 function addCorner(at: Point, context: ToolContext): Outcome {
   const corners = cornersOf(context);
-  const { floor, settings, options } = context;
-  const isTraced = floor.underlay && settings.snap45 && options.roomWalls;
-  const targets = withCorners(isTraced ? NO_TARGETS : faceTargets(floor), corners);
+  const targets = withCorners(tapTargets(context), corners);
   const last = corners.at(-1);
   if (!last)
     return {
@@ -118,8 +124,10 @@ function addCorner(at: Point, context: ToolContext): Outcome {
     };
 
   const reach = TOUCH_PX * context.mmPerPx;
-  if (corners.length > 2 && distance(at, corners[0]) <= reach) {
-    const outline = isTraced ? squaredOutline(corners, context) : corners;
+  const [level, closingLevel] = [at, corners[0]].map((to) => levelAxis(line(last, to), context.mmPerPx));
+  // The last corner of a short side lies near the first, and must not be taken for it.
+  if (corners.length > 2 && distance(at, corners[0]) <= (level && !closingLevel ? reach / 2 : reach)) {
+    const outline = squaredOutline(corners, context);
     return { ...finish(outline, newId(), context), marks: [{ kind: 'snap', at: outline[0] }] };
   }
   // Tapping the last corner again takes it back.
@@ -127,7 +135,13 @@ function addCorner(at: Point, context: ToolContext): Outcome {
     return { draft: corners.length > 1 ? { kind: 'polygon', corners: corners.slice(0, -1) } : null };
 
   const square = corners.length > 1 ? directionOf(corners[corners.length - 2], last) : undefined;
-  const snap = snapRay(last, at, targets, context, square);
+  const snap = snapRay(
+    last,
+    level && context.settings.snap45 ? { ...at, [level]: last[level] } : at,
+    targets,
+    context,
+    square,
+  );
   const point =
     snap.hold === 'nothing'
       ? advance(last, snap.direction, roundLength(distance(last, snap.point), gridStep(context)))

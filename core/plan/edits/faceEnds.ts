@@ -1,15 +1,31 @@
 /** What closes each end of a face, and so which end a typed length moves. */
+import { boxAround } from '@/core/geometry/box';
 import { curveLength, distanceTo, locate, pointAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { distance } from '@/core/geometry/vector';
 import { wallsBehind, type Face } from '@/core/plan/faces';
 import { sidesOf } from '@/core/plan/roomShape';
-import type { Floor, Wall } from '@/types/plan';
+import { wallsNear } from '@/core/plan/wallBodies';
+import type { Curve } from '@/types/geometry';
+import type { Floor, Room, Wall } from '@/types/plan';
 
-import { hostsOf, inLineAt, isAlongside, nearerEnd, otherEnd, roomBeside, TOUCH_MM, type End } from './contacts';
+import {
+  hostsOf,
+  inLineAt,
+  isAlongside,
+  isWithin,
+  nearerEnd,
+  otherEnd,
+  roomBeside,
+  TOUCH_MM,
+  type End,
+} from './contacts';
 
-/** In the order in which they give way. `joint` is where the wall simply runs on into another. */
-const KINDS = ['free', 'joint', 'outer', 'shared'] as const;
+/**
+ * In the order in which they give way. At a `joint` the wall simply runs on into another. An `inset` end stands within
+ * a larger room, like a closet's. A `flush` end is an outer wall that lines up with another room's.
+ */
+const KINDS = ['free', 'joint', 'inset', 'outer', 'flush', 'shared'] as const;
 
 export interface FaceEnd {
   kind: (typeof KINDS)[number];
@@ -19,16 +35,42 @@ export interface FaceEnd {
 }
 
 const PROBES = [0.02, 0.25, 0.5, 0.75, 0.98];
+const FLUSH_PROBE_MM = 50;
 
-function hasRoomBeyond(floor: Floor, { room, ...face }: Face, end: End): boolean {
-  const side = room && sidesOf(room).find((candidate) => distance(candidate[otherEnd(end)], face[end]) <= TOUCH_MM);
-  if (!side) return false;
-  return wallsBehind(floor.walls, side).some((wall) =>
-    PROBES.map((share) => pointAlong(side, share * curveLength(side))).some((point) => {
+const sideAfter = (room: Room, side: Curve, end: End): Curve | undefined =>
+  sidesOf(room).find((candidate) => distance(candidate[otherEnd(end)], side[end]) <= TOUCH_MM);
+
+function roomsBeyond(floor: Floor, room: Room, side: Curve): Room[] {
+  const points = PROBES.map((share) => pointAlong(side, share * curveLength(side)));
+  const found = wallsBehind(floor.walls, side).flatMap((wall) =>
+    points.flatMap((point) => {
       const { along, left } = locate(wall, point);
-      return isAlongside(wall, point, 0) && (roomBeside(floor, wall, along, -Math.sign(left)) ?? room) !== room;
+      return (isAlongside(wall, point, 0) && roomBeside(floor, wall, along, -Math.sign(left))) || [];
     }),
   );
+  return [...new Set(found)].filter((other) => other !== room);
+}
+
+function isFlush({ walls }: Floor, side: Curve, thickness: number): boolean {
+  const past = thickness + FLUSH_PROBE_MM;
+  return [-past, curveLength(side) + past]
+    .map((along) => pointAlong(side, along, TOUCH_MM))
+    .some((at) => wallsNear(walls, boxAround(at, 0)).some((wall) => isWithin(wall, at) && inLineAt(side, wall, at)));
+}
+
+function cornerKind(floor: Floor, face: Face, end: End, thickness: number): FaceEnd['kind'] {
+  const { room } = face;
+  const side = room && sideAfter(room, face, end);
+  if (!side) return 'outer';
+  const beyond = roomsBeyond(floor, room, side);
+  if (!beyond.length) return isFlush(floor, side, thickness) ? 'flush' : 'outer';
+
+  // The room was carved out of a neighbour that wraps round this end and shares the very wall at the other.
+  const [flank, back] = [sideAfter(room, side, end), sideAfter(room, face, otherEnd(end))];
+  if (!flank || !back) return 'shared';
+  const hosts = [face, flank].flatMap((each) => roomsBeyond(floor, room, each)).filter((each) => beyond.includes(each));
+  const backWalls = hosts.length ? wallsBehind(floor.walls, back) : [];
+  return hosts.some((host) => sidesOf(host).some((each) => wallsBehind(backWalls, each).length)) ? 'inset' : 'shared';
 }
 
 /** Null for a side that is only the square end of a wall. */
@@ -44,7 +86,7 @@ export function faceEnd(floor: Floor, face: Face, which: End): FaceEnd | null {
     wall.bulge ? host.bulge !== 0 : !host.bulge && inLineAt(wall, host, wall[end]);
   if (hosts.length && hosts.every(runsOn) && past <= (wall.bulge ? wall.thickness : wall.thickness / 8 + TOUCH_MM))
     return { kind: 'joint', wall, end };
-  return { kind: hasRoomBeyond(floor, face, which) ? 'shared' : 'outer', wall, end };
+  return { kind: cornerKind(floor, face, which, wall.thickness), wall, end };
 }
 
 /** The end that disturbs least; of two alike, the right or bottom one. */

@@ -56,8 +56,10 @@ function* methodsFor(floor: Floor, face: Face, which: End, at: FaceEnd): Generat
   if (isUnclosed) yield byCorner;
   const movement = whatMoves(floor, face, which);
   if (movement) {
-    yield (by) => ({ ...relayWalls(floor, movement, by), ...shiftContents(floor, movement, by) });
-    yield (by) => moveWalls(floor, movement.endWalls, by);
+    const byPushing: Method = (by) => ({ ...relayWalls(floor, movement, by), ...shiftContents(floor, movement, by) });
+    const byTrading: Method = (by) => moveWalls(floor, movement.endWalls, by);
+    // A closet takes its floor from the room around it, and leaves the building as it is.
+    yield* at.kind === 'inset' ? [byTrading, byPushing] : [byPushing, byTrading];
   } else if (!isUnclosed) yield byCorner;
 }
 
