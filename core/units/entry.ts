@@ -59,7 +59,7 @@ export function judgeMillimetres(mm: number, { units, role, range = DEFAULT_RANG
 }
 
 export function judgeLength(text: string, rules: LengthRules): Verdict {
-  const { units, role, oldMm } = rules;
+  const { units, role, oldMm, range = DEFAULT_RANGE[role] } = rules;
   const [ownUnit, ...otherUnits] = FIELD_UNITS[units][role];
   const fits = (offer: Offer): boolean => judgeMillimetres(offer.value, rules).kind === 'accepted';
 
@@ -76,7 +76,11 @@ export function judgeLength(text: string, rules: LengthRules): Verdict {
   const offers = otherUnits.map((unit) => offerIn(bare, unit)).filter(fits);
   if (verdict.kind !== 'accepted') {
     const oddness = (offer: Offer): number => Math.abs(Math.log(offer.value / TYPICAL_MM[role]));
-    return { ...verdict, offers: offers.sort((a, b) => oddness(a) - oddness(b)) };
+    const [likeliest] = offers.sort((a, b) => oddness(a) - oddness(b));
+    if (!likeliest) return verdict;
+    const limit =
+      mm > range.max ? `most is ${lengthLabel(range.max, units)}` : `least is ${lengthLabel(range.min, units)}`;
+    return { kind: 'question', message: `Did you mean ${likeliest.label}? The ${limit}.`, offers };
   }
 
   if (!oldMm || mm <= oldMm * SUSPICIOUS_GROWTH) return verdict;
