@@ -11,6 +11,8 @@ import { DockContext, useActiveField } from '@/contexts/ActiveFieldContext';
 import { KEEPS_FOCUS } from '@/services/FocusService';
 import { haptics } from '@/services/HapticsService';
 
+export const KEYPAD_BESIDE_WIDTH = 304;
+
 const HIDE = 'Hide keypad';
 const DIGIT_ROWS = [
   ['7', '8', '9'],
@@ -79,10 +81,12 @@ function KeyBlock({ rows, flex }: { rows: string[][]; flex: number }): ReactElem
 
 interface KeypadProps {
   isDefault?: boolean;
+  /** It stands to the right of its fields, in a row. */
+  isBeside?: boolean;
 }
 
 /** Draws nothing unless a field in the same Screen or Sheet is active. */
-export function Keypad({ isDefault = false }: KeypadProps): ReactElement | null {
+export function Keypad({ isDefault = false, isBeside = false }: KeypadProps): ReactElement | null {
   const id = useId();
   const dock = useContext(DockContext);
   const tracker = useActiveField();
@@ -100,7 +104,7 @@ export function Keypad({ isDefault = false }: KeypadProps): ReactElement | null 
       {...KEEPS_FOCUS}
       testID="keypad"
       onTouchStart={tracker.claimTouch}
-      style={[styles.keypad, { backgroundColor: palette.card, borderColor: palette.border }]}
+      style={[styles.keypad, isBeside && styles.beside, { backgroundColor: palette.card, borderColor: palette.border }]}
     >
       <View style={styles.head}>
         <Text
@@ -123,18 +127,22 @@ export function Keypad({ isDefault = false }: KeypadProps): ReactElement | null 
   );
 }
 
-/** Gives the fields inside it a keypad below them, unless they come with a Keypad of their own. */
-export function KeypadDock({ children }: { children: ReactNode }): ReactElement {
+/** Gives the fields inside it a keypad after them, unless they come with a Keypad of their own. */
+export function KeypadDock({
+  children,
+  isBeside,
+}: Pick<KeypadProps, 'isBeside'> & { children: ReactNode }): ReactElement {
   return (
     <DockContext value={useId()}>
       {children}
-      <Keypad isDefault />
+      <Keypad isDefault isBeside={isBeside} />
     </DockContext>
   );
 }
 
 const styles = StyleSheet.create({
   keypad: { alignItems: 'center', paddingHorizontal: 6, paddingBottom: SPACE.sm, borderTopWidth: 1 },
+  beside: { width: KEYPAD_BESIDE_WIDTH, justifyContent: 'center', borderTopWidth: 0, borderLeftWidth: 1 },
   head: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   reading: { flexShrink: 1, paddingVertical: SPACE.xs },
   keys: { width: '100%', maxWidth: 480, height: 4 * TOUCH + 3 * SPACE.xs, flexDirection: 'row', gap: SPACE.xs },

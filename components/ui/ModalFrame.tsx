@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Appear } from '@/components/interactive/Appear';
 import { FieldScroll } from '@/components/length/FieldScroll';
-import { KeypadDock } from '@/components/length/Keypad';
-import { useActiveField } from '@/contexts/ActiveFieldContext';
-import { useWideLayout } from '@/hooks/useWideLayout';
+import { KEYPAD_BESIDE_WIDTH, KeypadDock } from '@/components/length/Keypad';
+import { useActiveField, useKeypadOpen } from '@/contexts/ActiveFieldContext';
+import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -39,8 +39,14 @@ export function ModalFrame(props: ModalFrameProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useWideLayout();
-  const clearOfNotch = { paddingTop: insets.top + SPACE.xl, marginLeft: insets.left, marginRight: insets.right };
-  const shape = isWide ? [styles.card, { width }] : [styles.sheet, { paddingBottom: insets.bottom }];
+  const isShort = useShortLayout();
+  // A low window has no room for the keypad under the fields.
+  const isSplit = useKeypadOpen() && isShort;
+  const margin = isShort ? SPACE.sm : SPACE.xl;
+  const clearOfNotch = { paddingTop: insets.top + margin, marginLeft: insets.left, marginRight: insets.right };
+  const shape = isWide
+    ? [styles.card, { width: width + (isSplit ? KEYPAD_BESIDE_WIDTH : 0) }]
+    : [styles.sheet, { paddingBottom: insets.bottom }];
 
   // On Android a field keeps its focus behind a modal, where a meter's reading would change it unseen.
   const { leaveActiveField } = useActiveField();
@@ -60,21 +66,33 @@ export function ModalFrame(props: ModalFrameProps): ReactElement {
           <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={onClose} />
         </Appear>
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-          <View style={[styles.stage, isWide && styles.centred, clearOfNotch]}>
-            <View style={[styles.panel, shape, !scroll && styles.fill, { backgroundColor: palette.card }]}>
-              <View style={styles.header}>
-                <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
-                  {title}
-                </Text>
-                <IconButton label="Close" icon="close" onPress={onClose} />
-              </View>
-              <KeypadDock>
-                {scroll ? (
-                  <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
-                ) : (
-                  <View style={styles.fill}>{children}</View>
-                )}
-                {!!footer && <View style={styles.content}>{footer}</View>}
+          <View
+            style={[styles.stage, isWide && [styles.centred, { paddingBottom: insets.bottom + margin }], clearOfNotch]}
+          >
+            <View
+              style={[
+                styles.panel,
+                shape,
+                isSplit && styles.split,
+                !scroll && styles.fill,
+                { backgroundColor: palette.card },
+              ]}
+            >
+              <KeypadDock isBeside={isSplit}>
+                <View style={isSplit || !scroll ? styles.fill : styles.panel}>
+                  <View style={[styles.header, isShort && styles.lowHeader]}>
+                    <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
+                      {title}
+                    </Text>
+                    <IconButton label="Close" icon="close" onPress={onClose} />
+                  </View>
+                  {scroll ? (
+                    <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
+                  ) : (
+                    <View style={styles.fill}>{children}</View>
+                  )}
+                  {!!footer && <View style={[styles.content, isShort && styles.lowFooter]}>{footer}</View>}
+                </View>
               </KeypadDock>
             </View>
           </View>
@@ -89,8 +107,9 @@ export function ModalFrame(props: ModalFrameProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  centred: { alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
+  centred: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.xl },
   panel: { flexShrink: 1, overflow: 'hidden' },
+  split: { flexDirection: 'row' },
   card: { maxWidth: '100%', borderRadius: RADIUS.lg },
   sheet: { borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
   header: {
@@ -100,5 +119,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.lg,
     paddingLeft: SPACE.xl,
   },
+  lowHeader: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+  lowFooter: { paddingBottom: SPACE.md },
   content: { gap: SPACE.lg, paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl },
 });
