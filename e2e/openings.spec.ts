@@ -10,7 +10,9 @@ test('a door and a window take four taps, and leave the room closed @phone', asy
   const actions = actionCounter(page);
   await tapButton(page, 'Opening');
   await tapAt(page, [1000, -50]);
+  await expect(page.getByLabel('Width of this door')).toHaveValue('0.90 m');
   await tapButton(page, 'Window');
+  await expect(field(page, 'width')).toHaveCount(0);
   await tapAt(page, [3000, -50]);
   expect(actions()).toBe(4);
   await expect(field(page, 'width')).toHaveValue('1.20 m');

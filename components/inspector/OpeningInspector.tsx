@@ -18,6 +18,13 @@ import { inspectorStyles, type InspectorProps } from './inspectorParts';
 import { OpeningPanel } from './OpeningPanel';
 import { OpeningTypeChooser } from './OpeningTypeChooser';
 
+const SUBJECTS: Record<Opening['kind'], string> = {
+  door: 'this door',
+  window: 'this window',
+  other: 'this opening',
+  stairs: 'these stairs',
+};
+
 /** The wall's two corners as they lie on the screen: left or top first. `corner` is 0 at the wall's start. */
 function cornersOf({ start, end }: Wall): { label: string; corner: number }[] {
   const [x, y] = [end.x - start.x, end.y - start.y];
@@ -45,7 +52,7 @@ export function OpeningInspector({ floor, selection }: InspectorProps): ReactEle
     <View style={inspectorStyles.fields}>
       {isPlacing && <OpeningPanel />}
       <LengthField
-        label="Width"
+        label={`Width of ${SUBJECTS[opening.kind]}`}
         testID="field-width"
         valueMm={opening.width}
         range={WALL_LENGTH}
