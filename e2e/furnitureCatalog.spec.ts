@@ -31,6 +31,20 @@ test('twenty banquet tables take at most 12 actions and seat 200 @phone', async 
   expect(actions() + typedSearches).toBeLessThanOrEqual(12);
 });
 
+test('on a phone on its side, a sheet shows its fields beside the whole keypad', async ({ page }) => {
+  await openFurnished(page, LOUNGE);
+  await placeFromCatalog(page, 'Sofa');
+  await tapButton(page, 'Repeat');
+  await page.setViewportSize({ width: 844, height: 390 });
+  for (const part of [
+    field(page, 'columns'),
+    field(page, 'row-gap'),
+    button(page, 'Enter'),
+    button(page, 'Add copies'),
+  ])
+    await expect(part).toBeInViewport({ ratio: 1 });
+});
+
 test('pieces are found by word, size, favourite and use', async ({ page }) => {
   await openFurnished(page, LOUNGE);
   await tapButton(page, 'Furniture');
@@ -46,15 +60,18 @@ test('pieces are found by word, size, favourite and use', async ({ page }) => {
 
   await tapButton(page, 'Fits in');
   await typeOnKeypad(page, '1.6');
-  await expect(button(page, 'Sofa')).toContainText('152.4 ×');
-  await tapButton(page, 'Favourite Sofa');
-  await tapButton(page, 'Sofa');
+  await typeOnKeypad(page, '90');
+  await tapButton(page, '90 cm');
+  await expect(page.getByLabel('Max depth')).toHaveValue('0.90 m');
+  await expect(button(page, 'Sofa, Two-seat')).toContainText('152.4 ×');
+  await tapButton(page, 'Favourite Sofa, Two-seat');
+  await tapButton(page, 'Sofa, Two-seat');
   await expect(field(page, 'width')).toHaveValue('1.524 m');
 
   await tapButton(page, 'Furniture');
   for (const shelf of ['Favourites', 'Recent']) {
     await tapButton(page, shelf);
-    await expect(cards(page)).toHaveText([/^Sofa/]);
+    await expect(cards(page)).toHaveText([/^SofaTwo-seat/]);
   }
 });
 

@@ -202,3 +202,12 @@ describe('free space', () => {
     expect(verdict(furnished(room(4000, 4000), bed, table(1400))).text).toMatch(/tight at left/);
   });
 });
+
+test('a piece outside the rooms is told so, unless the floor has none', () => {
+  const verdict = (floor, ...pieces) => Object.values(fitOf(furnished(floor, ...pieces), pieces, 'metric')).join(': ');
+  const [flat, away] = [room(3000, 3000), { x: 9000, y: 0 }];
+  expect(verdict(flat, sofa(away))).toBe('warning: Sofa is outside every room');
+  expect(verdict(flat, piece('shrub', away))).toBe('good: Shrub is outside every room');
+  expect(verdict(EMPTY, sofa(away))).toBe('good: Sofa fits here');
+  expect(verdict(flat, sofa(away), box())).toBe('danger: 1 of them runs into something, and 1 is outside every room');
+});

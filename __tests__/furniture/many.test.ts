@@ -3,11 +3,15 @@ import fc from 'fast-check';
 import { aligned, spacedEvenly, turned } from '@/core/furniture/arranging';
 import { CATALOG } from '@/core/furniture/catalog';
 import { collisionOf } from '@/core/furniture/collisions';
+import { fitOf } from '@/core/furniture/fit';
 import { inventoryOf, seatCount } from '@/core/furniture/inventory';
 import { allListings, filterListings } from '@/core/furniture/listing';
 import { usualGaps } from '@/core/furniture/repeat';
+import { rotate } from '@/core/geometry/vector';
+import { sameValue } from '@/core/plan/changes';
 import { duplicatePieces, repeatPieces } from '@/core/tools/addPieces';
 import { furnitureSelectable } from '@/core/tools/selectables/furniture';
+import { ROW_GAPS } from '@/data/catalog/rows';
 
 import { EMPTY, furnished, gapsIn, piece, room, SEEDED, selected, template } from '../support/furnished';
 import { contextOf, gated } from '../support/drawn';
@@ -42,6 +46,31 @@ describe('repeating', () => {
   test('the grid grows into the room', () => {
     const floor = repeat(furnished(room(4000, 3000), box({ x: 3500, y: 2700 })), 4, 5);
     expect(floor.furniture.every(({ x, y }) => x > 0 && x < 4000 && y > 0 && y < 3000)).toBe(true);
+  });
+
+  test('everything with a seat leaves a way between its rows, and so do beds, mats and bikes', () => {
+    const inRows = CATALOG.filter(({ key }) => seatCount([piece(key)]) || ROW_GAPS.has(key));
+    expect(inRows.filter(({ key }) => usualGaps([piece(key)]).rowGap < 457).map(({ key }) => key)).toEqual([]);
+    expect(inRows.map(({ key }) => key)).toEqual(expect.arrayContaining([...ROW_GAPS.keys()]));
+    expect(usualGaps([piece('banquet-chair')])).toEqual({ columnGap: 60, rowGap: 457 });
+  });
+
+  test.each([0, 30])('a block shifts into a hall at %i° from wherever its first table stands', (degrees) => {
+    const hall = room(20_000, 15_000, { degrees });
+    const spot = fc.record({ x: fc.integer({ min: 1500, max: 18_500 }), y: fc.integer({ min: 1500, max: 13_500 }) });
+    const staysInside = fc.property(spot, (at) => {
+      const table = piece('banquet-round', { ...rotate(at, degrees), width: 1829, depth: 1829, rotation: degrees });
+      const floor = repeat(furnished(hall, table), 5, 4);
+      expect([seatCount(floor.furniture), fitOf(floor, floor.furniture, 'metric').tone]).toEqual([200, 'good']);
+    });
+    fc.assert(staysInside, { ...SEEDED, numRuns: 12, examples: [[{ x: 10_000, y: 7500 }]] });
+  });
+
+  test('desks slide along their wall only when the row needs it', () => {
+    const office = furnished(room(6000, 5000), piece('desk', { x: 3000, y: 300 }));
+    const places = (columns) => repeat(office, columns, 1).furniture.map(({ x, y }) => `${x} ${y}`);
+    expect(places(2)).toEqual(['3000 300', '4400 300']);
+    expect(places(4)).toEqual(['2300 300', '900 300', '3700 300', '5100 300']);
   });
 
   test('too few and too many are refused', () => {
@@ -99,7 +128,7 @@ describe('a group', () => {
 
 describe('the catalog’s cards', () => {
   const mine = { ...template('sofa', { width: 1990 }), id: 'mine-1', name: 'Gran’s' };
-  const library = { saved: [mine], favourites: ['desk', 'gone'], recents: ['rug', 'mine-1'] };
+  const library = { saved: [mine], favourites: ['desk', 'gone'], recents: ['rug/Large', 'mine-1'] };
   const shown = (filter) =>
     filterListings(
       allListings(library.saved),
@@ -113,7 +142,7 @@ describe('the catalog’s cards', () => {
     expect(['mine', 'favourites', 'recent'].map((shelf) => keys({ shelf }))).toEqual([
       ['mine-1'],
       ['desk'],
-      ['rug', 'mine-1'],
+      ['rug/Large', 'mine-1'],
     ]);
   });
 
@@ -121,9 +150,33 @@ describe('the catalog’s cards', () => {
     expect(keys({ shelf: 'kitchen', query: 'couch' })).toEqual(expect.arrayContaining(['sofa', 'mine-1']));
   });
 
+  test.each([
+    ['queen', 1604],
+    ['us king bed', 2010],
+    ['UK kingsize', 1580],
+    ['california king-size bed', 1909],
+    ['full siz', 1452],
+    ['twin bed', 1035],
+    ['king mattress US', 1930],
+    ['65 inch tv', 1450],
+    ['double bed', 1680],
+  ])('"%s" comes first at %i wide', (query, width) => expect(shown({ query })[0].template.width).toBe(width));
+
+  test('come in standard sizes only where the search names them', () => {
+    expect(shown({ query: 'king bed' }).filter(({ presetName }) => !/king/.test(presetName))).toEqual([]);
+    expect(shown({ query: 'bed' }).filter(({ presetName }) => presetName)).toEqual([]);
+  });
+
+  test('offer every standard size by its name', () => {
+    const sizes = allListings([]).flatMap((listing) => listing.sizes);
+    const isOffered = ({ presetName, template: wanted }) =>
+      shown({ query: presetName }).some((card) => sameValue(card.template, wanted));
+    expect(sizes.filter((size) => !isOffered(size)).map(({ key }) => key)).toEqual([]);
+  });
+
   test('all fit a given size, in a smaller standard size where there is one', () => {
     const fitting = shown({ mostWidth: 1600, mostDepth: 900 });
     expect(fitting.every(({ template: { width, depth } }) => width <= 1600 && depth <= 900)).toBe(true);
-    expect(fitting.find(({ key }) => key === 'sofa').template.width).toBe(1524);
+    expect(fitting.find(({ key }) => key === 'sofa/Two-seat').template.width).toBe(1524);
   });
 });

@@ -35,6 +35,7 @@ interface CatalogCardProps {
 export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): ReactElement {
   const { listing, pictureWidth, isCarried, onPlace, onTouch, onEdit } = props;
   const { key, name, template, presetName } = listing;
+  const fullName = presetName ? `${name}, ${presetName}` : name;
   const palette = usePalette();
   const { units } = useSettings();
   const dispatch = useAppDispatch();
@@ -55,16 +56,21 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
     >
       <Pressable
         role="button"
-        aria-label={name}
+        aria-label={fullName}
         accessibilityHint={unbought ? 'Locked. Opens the Store.' : detail}
         testID="catalog-card"
         onPress={() => onPlace(listing)}
         style={({ pressed }) => [styles.card, ground, pressed && styles.pressed]}
       >
         <PiecePicture shape={template} width={pictureWidth} height={PICTURE_HEIGHT} />
-        <Text variant="caption" numberOfLines={2} style={styles.words}>
-          {presetName ? `${name}, ${presetName}` : name}
+        <Text variant="caption" numberOfLines={presetName ? 1 : 2} style={styles.words}>
+          {name}
         </Text>
+        {!!presetName && (
+          <Text variant="tiny" tone="accent" numberOfLines={1} style={styles.words}>
+            {presetName}
+          </Text>
+        )}
         <View style={styles.detail}>
           {unbought && <Icon name="lock-closed" color={palette.warningText} size={12} />}
           <Text variant="tiny" tone={unbought ? 'warning' : 'muted'} numberOfLines={1} style={styles.words}>
@@ -74,7 +80,7 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
       </Pressable>
       <Pressable
         role="button"
-        aria-label={`Favourite ${name}`}
+        aria-label={`Favourite ${fullName}`}
         {...selectedState(isFavourite)}
         onPress={() => dispatch(libraryActions.favouriteToggled(key))}
         style={({ pressed }) => [styles.corner, styles.right, pressed && styles.dimmed]}

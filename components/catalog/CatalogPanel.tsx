@@ -9,11 +9,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
+import { PIECE_SIZE } from '@/config/limits.config';
 import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { CATALOG } from '@/core/furniture/catalog';
 import { counted } from '@/core/furniture/inventory';
-import { allListings, filterListings, type ListingFilter } from '@/core/furniture/listing';
-import { searchCatalog } from '@/core/furniture/search';
+import { allListings, filterListings, searchListings, type ListingFilter } from '@/core/furniture/listing';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
@@ -46,6 +46,8 @@ export function CatalogPanel(): ReactElement {
   const packs = useAppSelector(selectPacks);
   const [filter, setFilter] = useState<ListingFilter>({ query: '', shelf: lastShelf, ...ANY_SIZE });
   const [isSizing, setSizing] = useState(false);
+  // Enter in the width leads on to the depth.
+  const [depthTurn, setDepthTurn] = useState(0);
   const [editedId, setEditedId] = useState<string | null>(null);
   const everything = allListings(library.saved);
   const listings = useMemo(
@@ -63,7 +65,7 @@ export function CatalogPanel(): ReactElement {
 
   // A first search builds the index, which would otherwise hold up the first key.
   useEffect(() => {
-    const timer = setTimeout(() => searchCatalog('a', everything), WARM_UP_MS);
+    const timer = setTimeout(() => searchListings('a', everything), WARM_UP_MS);
     return () => clearTimeout(timer);
   }, [everything]);
 
@@ -71,6 +73,7 @@ export function CatalogPanel(): ReactElement {
   const handleShelf = useCallback((shelf: string): void => narrow({ shelf, query: '' }), [narrow]);
   const handleSizing = (): void => {
     setSizing(!isSizing);
+    setDepthTurn(0);
     narrow(ANY_SIZE);
   };
 
@@ -124,13 +127,17 @@ export function CatalogPanel(): ReactElement {
               label="Max width"
               placeholder="Any"
               valueMm={filter.mostWidth}
+              range={PIECE_SIZE}
               onCommit={(mostWidth) => narrow({ mostWidth })}
+              onDone={() => setDepthTurn(depthTurn + 1)}
             />
             <LengthField
               rough
               label="Max depth"
               placeholder="Any"
               valueMm={filter.mostDepth}
+              range={PIECE_SIZE}
+              focusKey={depthTurn}
               onCommit={(mostDepth) => narrow({ mostDepth })}
             />
           </FieldRow>

@@ -6,6 +6,7 @@ import { NumberField } from '@/components/length/NumberField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { PIECE_SIZE } from '@/config/limits.config';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { seatCount, tally } from '@/core/furniture/inventory';
 import { gridSize, usualGaps, type RepeatGrid } from '@/core/furniture/repeat';
@@ -18,6 +19,7 @@ import type { FurnitureItem } from '@/types/plan';
 import { FieldRow } from './FieldRow';
 
 const COUNT = { integer: true, min: 1, max: 100 } as const;
+const GAP = { min: 0, max: PIECE_SIZE.max } as const;
 
 interface RepeatFormProps {
   pieces: readonly FurnitureItem[];
@@ -63,13 +65,19 @@ export function RepeatForm({ pieces, onClose }: RepeatFormProps): ReactElement {
       </FieldRow>
       <FieldRow>
         <LengthField
-          rough
+          range={GAP}
           label="Column gap"
           testID="field-column-gap"
           valueMm={grid.columnGap}
           onCommit={setter('columnGap')}
         />
-        <LengthField rough label="Row gap" testID="field-row-gap" valueMm={grid.rowGap} onCommit={setter('rowGap')} />
+        <LengthField
+          range={GAP}
+          label="Row gap"
+          testID="field-row-gap"
+          valueMm={grid.rowGap}
+          onCommit={setter('rowGap')}
+        />
       </FieldRow>
       <Text variant="caption" tone="normal">
         {tally(cells * pieces.length, cells * seatCount(pieces))} · {lengthLabel(width, units)} ×{' '}

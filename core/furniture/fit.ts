@@ -1,10 +1,13 @@
 /** Whether pieces fit where they stand, in words. */
+import { isPresent } from '@/core/plan/roomShape';
 import { lengthLabel } from '@/core/units/format';
 import type { Floor, FurnitureItem } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
+import { entryOf } from './catalog';
 import { freeSpaceOf } from './clearance';
 import { collides, collisionOf, type Collision } from './collisions';
+import { roomOf } from './footprint';
 import { pieceName } from './inventory';
 import { clearanceOf, type PieceSide } from './sides';
 
@@ -26,23 +29,39 @@ export const SIDE_WORDS: Record<PieceSide, string> = {
   right: 'at right',
 };
 
+/** On a floor with no rooms yet, nothing is outside. */
+const isOutside = (floor: Floor, piece: FurnitureItem): boolean => !roomOf(floor, piece) && floor.rooms.some(isPresent);
+
+/** A tree or a car belongs there. */
+const outsideTone = (pieces: readonly FurnitureItem[]): Fit['tone'] =>
+  pieces.every(({ catalogKey }) => entryOf(catalogKey)?.category === 'outdoor') ? 'good' : 'warning';
+
 function pieceFit(floor: Floor, piece: FurnitureItem, units: Units): Fit {
   const name = pieceName(piece);
   const collision = collisionOf(floor, piece);
   if (collision) return { tone: 'danger', text: `${name} ${STRUCK[collision]}` };
   const tight = [...new Set(freeSpaceOf(floor, piece).flatMap(({ side, isTight }) => (isTight ? side : [])))];
-  if (!tight.length) return { tone: 'good', text: `${name} fits here` };
+  const outside = isOutside(floor, piece) && `${name} is outside every room`;
+  if (!tight.length)
+    return outside ? { tone: outsideTone([piece]), text: outside } : { tone: 'good', text: `${name} fits here` };
   const where = tight
     .map((side) => SIDE_WORDS[side])
     .join(', ')
     .replace(/, (?!.*,)/, ' and ');
   const wanted = [...new Set(tight.map((side) => lengthLabel(clearanceOf(piece, side), units)))].join(' and ');
-  return { tone: 'warning', text: `${name} fits, but is tight ${where}: ${wanted} is recommended` };
+  const lead = outside ? `${outside}, and` : `${name} fits, but`;
+  return { tone: 'warning', text: `${lead} is tight ${where}: ${wanted} is recommended` };
 }
 
 export function fitOf(floor: Floor, pieces: readonly FurnitureItem[], units: Units): Fit {
   if (pieces.length === 1) return pieceFit(floor, pieces[0], units);
   const struck = pieces.filter((piece) => collides(floor, piece)).length;
-  if (!struck) return { tone: 'good', text: 'None runs into anything' };
-  return { tone: 'danger', text: `${struck} of them ${struck === 1 ? 'runs' : 'run'} into something` };
+  const outside = pieces.filter((piece) => !collides(floor, piece) && isOutside(floor, piece));
+  const areOutside = `${outside.length === 1 ? 'is' : 'are'} outside every room`;
+  if (struck) {
+    const also = outside.length ? `, and ${outside.length} ${areOutside}` : '';
+    return { tone: 'danger', text: `${struck} of them ${struck === 1 ? 'runs' : 'run'} into something${also}` };
+  }
+  if (outside.length) return { tone: outsideTone(outside), text: `${outside.length} of them ${areOutside}` };
+  return { tone: 'good', text: 'None runs into anything' };
 }

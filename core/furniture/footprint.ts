@@ -5,9 +5,10 @@ import { memoByIdentity } from '@/core/geometry/memo';
 import { encloses } from '@/core/geometry/polygon';
 import { spatialSearch } from '@/core/geometry/spatial';
 import { fromHeading } from '@/core/geometry/vector';
+import { isPresent, roomHolds, roomsNear } from '@/core/plan/roomShape';
 import type { PieceSymbol } from '@/types/catalog';
 import type { Box, Point } from '@/types/geometry';
-import type { FurnitureItem, PieceShape } from '@/types/plan';
+import type { Floor, FurnitureItem, PieceShape, Room } from '@/types/plan';
 
 import { symbolOf } from './symbols';
 
@@ -42,3 +43,9 @@ export const pieceBody = memoByIdentity((piece: FurnitureItem): Point[][] => {
 export const pieceBox = memoByIdentity((piece: FurnitureItem): Box => boxOf(toPlan(piece, boxCorners(ownBox(piece)))));
 
 export const piecesNear = spatialSearch(pieceBox);
+
+/** The walled room that holds a piece's middle, or else the zone. */
+export function roomOf({ rooms }: Floor, piece: FurnitureItem): Room | undefined {
+  const holding = roomsNear(rooms, pieceBox(piece)).filter((room) => isPresent(room) && roomHolds(room, piece));
+  return holding.find(({ kind }) => kind === 'enclosed') ?? holding[0];
+}

@@ -10,13 +10,14 @@ import { searchCatalog } from './search';
 import { shapeOf } from './sizing';
 
 export interface Listing {
-  /** A catalog key, or the id of a saved piece. */
+  /** A catalog key, alone or with a standard size's name, or the id of a saved piece. */
   key: string;
   name: string;
   synonyms: readonly string[];
   /** A category's key, or `mine`. */
   shelf: string;
-  presets: readonly SizePreset[];
+  /** The same piece in each of its standard sizes. */
+  sizes: readonly Listing[];
   template: PieceTemplate;
   /** The standard size that the card stands for, where that isn't the default. */
   presetName?: string;
@@ -42,7 +43,16 @@ export function withPreset<Shape extends PieceShape>(shape: Shape, { width, dept
 
 function listingOf(entry: CatalogEntry): Listing {
   const { key, name, synonyms, category, presets } = entry;
-  return { key, name, synonyms, shelf: category, presets, template: { ...defaultShape(entry), label: '' } };
+  const plain = { key, name, synonyms, shelf: category, sizes: [], template: { ...defaultShape(entry), label: '' } };
+  const sizes = presets.map((preset) => ({
+    ...plain,
+    key: `${key}/${preset.name}`,
+    // Without "frame", a queen bed is as good a match for "queen" as the mattress is.
+    synonyms: [...new Set([preset.name, preset.name.replace(/ frame$/, '')]), ...synonyms],
+    template: withPreset(plain.template, preset),
+    presetName: preset.name,
+  }));
+  return { ...plain, sizes };
 }
 
 const BUNDLED = CATALOG.map(listingOf);
@@ -57,28 +67,43 @@ export const allListings = memoByIdentity((saved: readonly SavedPiece[]): Listin
       name: piece.name,
       synonyms,
       shelf: 'mine',
-      presets: [],
+      sizes: [],
       template: { ...shapeOf(piece), label: piece.name },
     };
   });
   return [...own, ...BUNDLED];
 });
 
+const withSizes = memoByIdentity((listings: Listing[]): Listing[] => [
+  ...listings,
+  ...listings.flatMap(({ sizes }) => sizes),
+]);
+
+/** The "size" of "king size" or "kingsize", also while it is being typed. */
+const SIZE_WORD = /([\s-]siz?|sized?)\b/gi;
+
+/** A piece comes in standard sizes where it takes their names to match, as "king bed" does. */
+export function searchListings(query: string, listings: Listing[]): Listing[] {
+  const found = searchCatalog(query.replace(SIZE_WORD, ''), withSizes(listings));
+  const unasked = new Set(found.flatMap(({ sizes }) => sizes));
+  return found.filter((listing) => !unasked.has(listing));
+}
+
 function onShelf(listings: Listing[], shelf: string, { favourites, recents }: Library): Listing[] {
   if (shelf === 'all') return listings;
   if (shelf !== 'recent' && shelf !== 'favourites') return listings.filter((listing) => listing.shelf === shelf);
   return (shelf === 'recent' ? recents : favourites).flatMap(
-    (key) => listings.find((listing) => listing.key === key) ?? [],
+    (key) => withSizes(listings).find((listing) => listing.key === key) ?? [],
   );
 }
 
 /** A piece that is too big as it comes is offered in its largest standard size that fits. */
 function fitted(listing: Listing, { mostWidth, mostDepth }: ListingFilter): Listing | null {
-  const fits = ({ width, depth }: Pick<PieceShape, 'width' | 'depth'>): boolean =>
+  const fits = ({ template: { width, depth } }: Listing): boolean =>
     width <= (mostWidth ?? Infinity) && depth <= (mostDepth ?? Infinity);
-  if (fits(listing.template)) return listing;
-  const preset = lowest(listing.presets.filter(fits), ({ width, depth }) => -width * depth);
-  return preset && { ...listing, template: withPreset(listing.template, preset), presetName: preset.name };
+  return fits(listing)
+    ? listing
+    : lowest(listing.sizes.filter(fits), ({ template }) => -template.width * template.depth);
 }
 
 /** A search looks through everything, whichever shelf is open. What is still to be bought comes last. */
@@ -89,6 +114,6 @@ export function filterListings(
   packs: readonly PackId[],
 ): Listing[] {
   const lockOf = ({ template }: Listing): number => (missingPack(template, packs) ? 1 : 0);
-  const found = filter.query.trim() ? searchCatalog(filter.query, listings) : onShelf(listings, filter.shelf, library);
-  return found.flatMap((listing) => fitted(listing, filter) ?? []).sort((a, b) => lockOf(a) - lockOf(b));
+  const found = filter.query.trim() ? searchListings(filter.query, listings) : onShelf(listings, filter.shelf, library);
+  return [...new Set(found.flatMap((listing) => fitted(listing, filter) ?? []))].sort((a, b) => lockOf(a) - lockOf(b));
 }

@@ -1,23 +1,28 @@
 /** Copies of pieces: one beside the original, or many in rows and columns. */
 
 import { lowest } from '@/core/geometry/spatial';
-import { advance, scale } from '@/core/geometry/vector';
+import { advance, clamp, scale } from '@/core/geometry/vector';
+import { removeById } from '@/core/plan/changes';
 import { newId } from '@/core/plan/ids';
 import { refuse, type Refusal } from '@/core/plan/refusal';
-import { roomHolds, roomsNear } from '@/core/plan/roomShape';
+import { regionOf, roomHolds } from '@/core/plan/roomShape';
+import { LEGROOM, ROW_GAPS } from '@/data/catalog/rows';
 import type { Point } from '@/types/geometry';
-import type { Floor, FurnitureItem } from '@/types/plan';
+import type { Floor, FurnitureItem, Room } from '@/types/plan';
 
-import { groupBox } from './arranging';
 import { overlapOf } from './collisions';
-import { spanAlong } from './convex';
-import { pieceOutline, pieceSolids } from './footprint';
+import { FLUSH_MM, spanAlong } from './convex';
+import { pieceOutline, pieceSolids, roomOf } from './footprint';
+import { seatCount } from './inventory';
 import { clearanceOf, OPPOSITE, outwardOf, type PieceSide } from './sides';
 import { movedTo } from './travel';
 
 const MOST_COPIES = 2500;
 /** How many pieces of a large group are tried when looking for the free side. */
 const SAMPLE = 12;
+/** Along each side of a block, how many places for it are tried, and how many of its cells. */
+const TRIES = 5;
+const GROWING_SIDES = ['right', 'front'] as const;
 
 /** Columns run along the first piece's width. Gaps lie between the pieces' own edges, chairs aside. */
 export interface RepeatGrid {
@@ -32,20 +37,28 @@ function lengthAlong(points: readonly Point[], axis: Point): number {
   return high - low;
 }
 
+const cornersOf = (pieces: readonly FurnitureItem[]): Point[] => pieces.flatMap(pieceSolids).flat();
+
 const blockSize = (pieces: readonly FurnitureItem[], side: PieceSide): number =>
   Math.round(lengthAlong(pieces.flatMap(pieceOutline), outwardOf(pieces[0], side)));
 
-/** The recommended free space, and never so little that chairs collide. */
+/** The recommended free space, and never so little that people can't get to their seats. */
 export function usualGaps(pieces: readonly FurnitureItem[]): Pick<RepeatGrid, 'columnGap' | 'rowGap'> {
-  const gap = (side: PieceSide): number => {
-    const chairs =
-      Math.round(lengthAlong(pieces.flatMap(pieceSolids).flat(), outwardOf(pieces[0], side))) - blockSize(pieces, side);
+  const [columnGap, rowGap] = GROWING_SIDES.map((side, axis) => {
+    const chairs = Math.round(lengthAlong(cornersOf(pieces), outwardOf(pieces[0], side))) - blockSize(pieces, side);
+    const isWayToSeats = chairs > FLUSH_MM || (side === 'front' && seatCount(pieces) > 0);
     return pieces.reduce(
-      (most, piece) => Math.max(most, clearanceOf(piece, side), clearanceOf(piece, OPPOSITE[side])),
-      chairs,
+      (most, piece) =>
+        Math.max(
+          most,
+          clearanceOf(piece, side),
+          clearanceOf(piece, OPPOSITE[side]),
+          ROW_GAPS.get(piece.catalogKey)?.[axis] ?? 0,
+        ),
+      chairs + (isWayToSeats ? LEGROOM : 0),
     );
-  };
-  return { columnGap: gap('right'), rowGap: gap('front') };
+  });
+  return { columnGap, rowGap };
 }
 
 /** From the first piece's edge to the last one's. */
@@ -70,23 +83,29 @@ function stepsOf(pieces: readonly FurnitureItem[], grid: Pick<RepeatGrid, 'colum
   return { across: step('right', grid.columnGap), down: step('front', grid.rowGap) };
 }
 
-const copiesAt = (
-  pieces: readonly FurnitureItem[],
-  { across, down }: Steps,
-  [column, row]: readonly number[],
-): FurnitureItem[] =>
-  pieces.map((piece) => movedTo({ ...piece, id: newId() }, advance(advance(piece, across, column), down, row)));
+/** A column and a row, counted from the originals. They need not be whole. */
+type Cell = readonly number[];
 
-/** How badly copies in these cells would stand: in something, or outside the original's room. */
-function troubleAt(floor: Floor, pieces: readonly FurnitureItem[], steps: Steps, cells: readonly number[][]): number {
-  const room = roomsNear(floor.rooms, groupBox(pieces)).find(
-    (each) => each.kind === 'enclosed' && roomHolds(each, pieces[0]),
-  );
-  const copies = cells.flatMap((cell) => copiesAt(pieces.slice(0, SAMPLE), steps, cell));
-  return copies.reduce(
-    (sum, copy) => sum + (room && !roomHolds(room, copy) ? 2 : 0) + (overlapOf(floor, copy) ? 1 : 0),
-    0,
-  );
+const movedToCell = (pieces: readonly FurnitureItem[], { across, down }: Steps, [column, row]: Cell): FurnitureItem[] =>
+  pieces.map((piece) => movedTo(piece, advance(advance(piece, across, column), down, row)));
+
+const copiesAt = (pieces: readonly FurnitureItem[], steps: Steps, cell: Cell): FurnitureItem[] =>
+  movedToCell(pieces, steps, cell).map((piece) => ({ ...piece, id: newId() }));
+
+/** Leaving the room is worse than running into any number of things in it. */
+const ASTRAY = 1000;
+
+/** How badly the pieces would stand in these cells. */
+function troubleAt(floor: Floor, pieces: readonly FurnitureItem[], steps: Steps, cells: readonly Cell[]): number {
+  const room = roomOf(floor, pieces[0]);
+  const troubleOf = (piece: FurnitureItem): number => {
+    if (room && !roomHolds(room, piece)) return 2 * ASTRAY;
+    const overlap = overlapOf(floor, piece);
+    return overlap === 'wall' ? ASTRAY : Number(overlap !== null);
+  };
+  return cells
+    .flatMap((cell) => movedToCell(pieces.slice(0, SAMPLE), steps, cell))
+    .reduce((sum, piece) => sum + troubleOf(piece), 0);
 }
 
 /** A copy on the first side that has room for it. */
@@ -105,23 +124,58 @@ export function duplicated(floor: Floor, pieces: readonly FurnitureItem[]): Furn
   return copiesAt(pieces, steps, cell);
 }
 
-/** The copies that fill a grid with the pieces in one corner. It grows to the right and the front, or where there is more room. */
-export function repeated(floor: Floor, pieces: readonly FurnitureItem[], grid: RepeatGrid): FurnitureItem[] | Refusal {
+const cellsOf = (columns: readonly number[], rows: readonly number[]): Cell[] =>
+  rows.flatMap((row) => columns.map((column) => [column, row]));
+
+const evenly = (from: number, length: number, count: number): number[] =>
+  Array.from({ length: count }, (_, i) => from + (i && (length * i) / (count - 1)));
+
+/** Where a line of `count` cells can start and stay within the room's extent, best first. */
+function startsWithin(room: Room, pieces: readonly FurnitureItem[], step: Point, count: number): number[] {
+  const unmoved = [...new Set([0, 1 - count])];
+  const pitch = Math.hypot(step.x, step.y);
+  const axis = scale(step, 1 / pitch);
+  const [[roomLow, roomHigh], [low, high]] = [spanAlong(regionOf(room)[0], axis), spanAlong(cornersOf(pieces), axis)];
+  const [least, most] = [(roomLow - low) / pitch, (roomHigh - high) / pitch + 1 - count];
+  if (count === 1 || least > most) return unmoved;
+  const fits = (start: number): boolean => Math.abs(clamp(start, least, most) - start) * pitch <= FLUSH_MM;
+  const centred = (1 - count) / 2;
+  const others = evenly(least, most - least, TRIES).sort((a, b) => Math.abs(a - centred) - Math.abs(b - centred));
+  return [...unmoved, centred, ...others].filter(fits);
+}
+
+/** Fills a grid that has the originals in one corner. Where that would leave their room, the block shifts, and they with it. */
+export function repeated(
+  floor: Floor,
+  pieces: readonly FurnitureItem[],
+  grid: RepeatGrid,
+): { originals: FurnitureItem[]; copies: FurnitureItem[] } | Refusal {
   const { columns, rows } = grid;
   const count = (columns * rows - 1) * pieces.length;
   if (count < 1) return refuse('Ask for more than one row or column');
   if (count > MOST_COPIES) return refuse(`Repeat adds at most ${MOST_COPIES} pieces at a time`);
   const steps = stepsOf(pieces, grid);
-  const cellsTowards = ([x, y]: number[]): number[][] =>
-    Array.from({ length: columns * rows }, (_, i) => [x * (i % columns), y * Math.floor(i / columns)]).slice(1);
-  const sampled = (cells: number[][]): number[][] =>
-    cells.filter((_, i) => (cells.length - 1 - i) % Math.ceil(cells.length / SAMPLE) === 0);
-  const ways = [
-    [1, 1],
-    [-1, 1],
-    [1, -1],
-    [-1, -1],
-  ].map(cellsTowards);
-  const cells = lowest(ways, (way) => troubleAt(floor, pieces, steps, sampled(way))) ?? ways[0];
-  return cells.flatMap((cell) => copiesAt(pieces, steps, cell));
+  const blockFrom = ([column, row]: Cell, most = Infinity): Cell[] =>
+    cellsOf(evenly(column, columns - 1, Math.min(columns, most)), evenly(row, rows - 1, Math.min(rows, most)));
+  const rest = {
+    ...floor,
+    furniture: removeById(
+      floor.furniture,
+      pieces.map(({ id }) => id),
+    ),
+  };
+  const troubleFrom = (start: Cell): number => troubleAt(rest, pieces, steps, blockFrom(start, TRIES));
+
+  const room = roomOf(floor, pieces[0]);
+  const unmoved = cellsOf([0, 1 - columns], [0, 1 - rows]);
+  const shifted = room
+    ? cellsOf(startsWithin(room, pieces, steps.across, columns), startsWithin(room, pieces, steps.down, rows))
+    : [];
+  const start = lowest(unmoved, troubleFrom, ASTRAY - 1) ?? lowest([...unmoved, ...shifted], troubleFrom) ?? [0, 0];
+  const cells = blockFrom(start);
+  const home = lowest(cells, (cell) => Math.hypot(...cell)) ?? start;
+  return {
+    originals: movedToCell(pieces, steps, home),
+    copies: cells.flatMap((cell) => (cell === home ? [] : copiesAt(pieces, steps, cell))),
+  };
 }

@@ -2,14 +2,14 @@
 
 import { ADD_ONS } from '@/config/addOns.config';
 import { missingPack } from '@/core/furniture/catalog';
-import { newPiece, withPiecesAdded, type PieceTemplate } from '@/core/furniture/edits';
+import { newPiece, withPieces, withPiecesAdded, type PieceTemplate } from '@/core/furniture/edits';
 import { numbered } from '@/core/furniture/marks';
 import { placedInView } from '@/core/furniture/placing';
 import { duplicated, repeated, type RepeatGrid } from '@/core/furniture/repeat';
 import { restingPlace } from '@/core/furniture/snapping';
 import { roundPoint } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
-import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
+import { isRefusal, refuse } from '@/core/plan/refusal';
 import type { Selection } from '@/types/editor';
 import type { Box } from '@/types/geometry';
 import type { FurnitureItem } from '@/types/plan';
@@ -25,10 +25,9 @@ const selectionOf = (pieces: readonly FurnitureItem[]): Selection => ({
 /** Adds the pieces and selects them, along with `alongside`. */
 function piecesAdded(
   { floor, packs }: ToolContext,
-  pieces: FurnitureItem[] | Refusal,
+  pieces: FurnitureItem[],
   alongside: readonly FurnitureItem[] = [],
 ): Outcome {
-  if (isRefusal(pieces)) return { floor: pieces };
   const [unbought] = pieces.flatMap((piece) => missingPack(piece, packs) ?? []);
   if (unbought) return { floor: refuse(`Buy ${ADD_ONS[unbought].name} in the Store to add its symbols`) };
   return {
@@ -59,5 +58,7 @@ export const duplicatePieces = (context: ToolContext, ids: readonly string[]): O
 
 export function repeatPieces(context: ToolContext, ids: readonly string[], grid: RepeatGrid): Outcome {
   const pieces = pickById(context.floor.furniture, ids);
-  return piecesAdded(context, repeated(context.floor, pieces, grid), pieces);
+  const block = repeated(context.floor, pieces, grid);
+  if (isRefusal(block)) return { floor: block };
+  return piecesAdded({ ...context, floor: withPieces(context.floor, block.originals) }, block.copies, pieces);
 }

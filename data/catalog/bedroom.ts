@@ -13,7 +13,7 @@ export const BEDROOM: readonly PieceDefinition[] = [
     [1680, 2120, 1000],
     { family: 'bed', frame: 'headboard' },
     {
-      also: 'bed, queen size, king size, full size',
+      also: 'bed, bedstead',
       clearance: BEDSIDE,
       presets: framed(DOUBLES, 80, 120),
     },
@@ -24,7 +24,7 @@ export const BEDROOM: readonly PieceDefinition[] = [
     [970, 2110, 900],
     { family: 'bed', frame: 'boards' },
     {
-      also: 'twin bed',
+      also: 'spare bed',
       clearance: only({ right: 610 }),
       presets: framed(SINGLES, 70, 110),
     },
