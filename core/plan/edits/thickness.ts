@@ -11,6 +11,7 @@ import { isWithin, roomBeside, TOUCH_MM } from './contacts';
 import { offsetWalls, shiftWall } from './moveWalls';
 import { gapsLess, type Gap } from './openingFit';
 import { reshapeWalls } from './reshape';
+import { keptOnFaces } from './resize/contents';
 import { networkOf } from './resize/rails';
 import { cutWall, stretchOf } from './splitJoin';
 
@@ -58,10 +59,8 @@ function thickened(floor: Floor, wall: Wall, thickness: number): Wall {
 export function setThickness(floor: Floor, ids: readonly string[], thicknessMm: number): Floor {
   const thickness = roundMm(thicknessMm);
   const walls = pickById(floor.walls, ids).filter((wall) => wall.thickness !== thickness);
-  return reshapeWalls(
-    floor,
-    offsetWalls(floor, new Map(walls.map((wall) => [wall, thickened(floor, wall, thickness)]))),
-  );
+  const changes = offsetWalls(floor, new Map(walls.map((wall) => [wall, thickened(floor, wall, thickness)])));
+  return { ...reshapeWalls(floor, changes), furniture: keptOnFaces(floor.furniture, changes) };
 }
 
 /** A wall that is a partition for part of its length is split there, so that only its outer part changes. */

@@ -1,10 +1,13 @@
-/** Shifts what stands in the rooms that a typed size moves. */
-import { boxAround, boxCentre } from '@/core/geometry/box';
+/** Shifts what stands in the rooms that a typed size moves, and against the faces that a typed thickness moves. */
+import { spanAlong } from '@/core/furniture/convex';
+import { pieceBox, pieceSolids } from '@/core/furniture/footprint';
+import { movedAlong } from '@/core/furniture/travel';
+import { boxAround, boxCentre, growBox } from '@/core/geometry/box';
 import { curveMiddle, distanceTo, locate } from '@/core/geometry/curve';
 import { shiftRing } from '@/core/geometry/polygon';
-import { add, dot, fromHeading, leftOf } from '@/core/geometry/vector';
-import { carryZones } from '@/core/plan/edits/carry';
-import { enclosedRoomAt, isAlongside, tangentAt, TOUCH_MM } from '@/core/plan/edits/contacts';
+import { add, dot, leftOf, scale } from '@/core/geometry/vector';
+import { carryZones, type WallChanges } from '@/core/plan/edits/carry';
+import { enclosedRoomAt, isAlongside, isWithin, tangentAt, TOUCH_MM } from '@/core/plan/edits/contacts';
 import { shiftWall } from '@/core/plan/edits/moveWalls';
 import { roomBox, roomHolds, sidesOf } from '@/core/plan/roomShape';
 import { wallsNear } from '@/core/plan/wallBodies';
@@ -16,15 +19,39 @@ import type { Movement } from './whatMoves';
 /** Furniture this close to a wall stands against it. */
 const AGAINST_MM = 60;
 
-function standsAgainst(piece: FurnitureItem, wall: Wall): boolean {
-  const [normal, across] = [leftOf(tangentAt(wall, piece)), fromHeading(piece.rotation)];
-  const reach = (Math.abs(dot(normal, across)) * piece.width + Math.abs(dot(normal, leftOf(across))) * piece.depth) / 2;
-  return isAlongside(wall, piece, 0) && Math.abs(locate(wall, piece).left) - wall.thickness / 2 - reach <= AGAINST_MM;
+/** The way from a wall's left (1) or right (−1) face out to a piece, and how far off the piece or a chair of it stands. */
+function standOff(
+  piece: FurnitureItem,
+  wall: Wall,
+  side = Math.sign(locate(wall, piece).left) || 1,
+): { away: Point; gap: number } {
+  const away = scale(leftOf(tangentAt(wall, piece)), side);
+  const reach = dot(piece, away) - spanAlong(pieceSolids(piece).flat(), away)[0];
+  return { away, gap: side * locate(wall, piece).left - wall.thickness / 2 - reach };
 }
+
+const standsAgainst = (piece: FurnitureItem, wall: Wall): boolean =>
+  isAlongside(wall, piece, 0) && standOff(piece, wall).gap <= AGAINST_MM;
+
+const wallsAgainst = (piece: FurnitureItem, walls: readonly Wall[]): Wall[] =>
+  wallsNear(walls, growBox(pieceBox(piece), AGAINST_MM)).filter((wall) => standsAgainst(piece, wall));
 
 function mapSome<Item>(items: Item[], change: (item: Item) => Item): Item[] {
   const changed = items.map(change);
   return changed.some((item, i) => item !== items[i]) ? changed : items;
+}
+
+/** Pieces that stood against a face follow it as its wall gets thicker or thinner. One that lies across the wall stays. */
+export function keptOnFaces(furniture: FurnitureItem[], changes: WallChanges): FurnitureItem[] {
+  const walls = [...changes.keys()];
+  return mapSome(furniture, (piece) =>
+    wallsAgainst(piece, walls).reduce((moved, wall) => {
+      const { gap } = standOff(piece, wall);
+      const now = standOff(moved, changes.get(wall) ?? wall, Math.sign(locate(wall, piece).left));
+      const isSettled = gap < -AGAINST_MM || isWithin(wall, piece) || Math.abs(gap - now.gap) < 0.5;
+      return isSettled ? moved : movedAlong(moved, now.away, gap - now.gap);
+    }, piece),
+  );
 }
 
 /** Room outlines move as well, so that each room is recognised in its new place. */
@@ -78,13 +105,9 @@ export function shiftContents(
         polygon: room.polygon.map((vertex) => (isOnPushed(vertex) ? { ...vertex, ...add(vertex, by) } : vertex)),
       };
     }),
-    furniture: mapSome(floor.furniture, (piece) => {
-      const near = (): Wall[] =>
-        wallsNear(pushed, boxAround(piece, Math.hypot(piece.width, piece.depth) / 2 + AGAINST_MM));
-      return isCarried(piece) || near().some((wall) => standsAgainst(piece, wall))
-        ? { ...piece, ...add(piece, by) }
-        : piece;
-    }),
+    furniture: mapSome(floor.furniture, (piece) =>
+      isCarried(piece) || wallsAgainst(piece, pushed).length ? { ...piece, ...add(piece, by) } : piece,
+    ),
     notes: mapSome(floor.notes, (note) =>
       note.points.length && isCarried(note.points[0])
         ? { ...note, points: note.points.map((point) => add(point, by)) }
