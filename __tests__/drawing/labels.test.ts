@@ -1,7 +1,8 @@
 import { drawFloor, floorBounds } from '@/core/drawing/drawFloor';
 import { annotationsIn } from '@/core/drawing/drawRooms';
 import { PAPER } from '@/core/drawing/palette';
-import { boxesTouch } from '@/core/geometry/box';
+import { pieceBox } from '@/core/furniture/footprint';
+import { boxesTouch, boxOf, boxWidth, growBox } from '@/core/geometry/box';
 import { roomHolds } from '@/core/plan/roomShape';
 
 import { floorWithWalls } from '../support/drawn';
@@ -62,3 +63,30 @@ test.each([0, 180])(
     expect(lengths.map(({ isCrowded }) => isCrowded)).toEqual([false]);
   },
 );
+
+test.each([8, 20, 30])('at %i mm a pixel, no length sits on a piece and the title spares a small one', (mmPerPx) => {
+  const bed = piece('double-bed', { x: 1600, y: 650, width: 3200, depth: 1300 });
+  const table = piece('nightstand', { x: 1600, y: 1510 });
+  const floor = furnished(room(3200, 3000), bed, table, { ...bed, id: 'other', y: 2370, depth: 1260 });
+  const [title, ...lengths] = annotationsIn(floor, viewOf(floor, mmPerPx));
+  expect([title.labels[0].text, boxesTouch(title.box, pieceBox(table))]).toEqual(['Room 1', false]);
+  expect(lengths.filter(({ box }) => floor.furniture.some((each) => boxesTouch(box, pieceBox(each))))).toEqual([]);
+});
+
+test('a wall-to-wall rug leaves a room its lengths', () => {
+  const floor = furnished(room(4000, 3000), piece('rug', { x: 2000, y: 1500, width: 4000, depth: 3000 }));
+  expect(texts(floor)).toEqual(['12.00 m²', '3.00 m', '4.00 m', 'Room 1']);
+});
+
+test('no dimension line runs through a narrow room’s title', () => {
+  const floor = room(6000, 800);
+  const [{ box }] = annotationsIn(floor, viewOf(floor, 20));
+  const { d } = drawFloor(floor, viewOf(floor, 20)).shapes.find(({ paint }) => paint === PAPER.dimensionInk);
+  const strokes = d
+    .split('M')
+    .slice(1)
+    .map((stroke) => stroke.split('L').map((point) => point.split(' ').map(Number)));
+  const boxes = strokes.map((points) => boxOf(points.map(([x, y]) => ({ x, y }))));
+  expect(boxes.some((stroke) => boxWidth(stroke) > 1000)).toBe(true);
+  expect(boxes.filter((stroke) => boxesTouch(stroke, growBox(box, -1)))).toEqual([]);
+});

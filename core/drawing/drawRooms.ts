@@ -3,6 +3,7 @@ import RBush from 'rbush';
 
 import { curveLength, flatten, pointAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
+import { gapsLess } from '@/core/plan/edits/openingFit';
 import { isInvalid, isPresent, regionOf, roomsNear } from '@/core/plan/roomShape';
 import { wallsNear } from '@/core/plan/wallBodies';
 import type { Box } from '@/types/geometry';
@@ -17,7 +18,7 @@ const TICK_PX = 3;
 
 const roomPath = memoByIdentity((room: Room): string => regionOf(room).map(polygon).join(''));
 
-function dimensionPath({ side, gap }: NonNullable<Annotation['dimension']>, mmPerPx: number): string {
+function dimensionPath({ side, gaps }: NonNullable<Annotation['dimension']>, mmPerPx: number): string {
   const [length, left, tick] = [curveLength(side), -DIMENSION_INSET_PX * mmPerPx, TICK_PX * mmPerPx];
   const arrow = (tip: number, back: number): string =>
     polyline([
@@ -25,13 +26,9 @@ function dimensionPath({ side, gap }: NonNullable<Annotation['dimension']>, mmPe
       pointAlong(side, tip, left),
       pointAlong(side, back, left - tick * 0.7),
     ]);
-  if (gap[0] < 3 * tick || length - gap[1] < 3 * tick) return '';
-  return (
-    polyline(flatten(side, 0, gap[0], left)) +
-    polyline(flatten(side, gap[1], length, left)) +
-    arrow(0, 2 * tick) +
-    arrow(length, length - 2 * tick)
-  );
+  if (gaps[0][0] < 3 * tick || length - gaps[0][1] < 3 * tick) return '';
+  const stretches = gapsLess([[0, length]], gaps).map(([from, to]) => polyline(flatten(side, from, to, left)));
+  return stretches.join('') + arrow(0, 2 * tick) + arrow(length, length - 2 * tick);
 }
 
 /** Every name and length in view that collides with none before it. Names go first. */

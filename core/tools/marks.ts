@@ -14,13 +14,16 @@ const TAG_GAP_PX = 6;
 
 type Placed = Extract<Mark, { at: Point }>;
 
+/** How far a tag's middle stands from what it keeps clear of, along a unit vector. */
+export const tagReach = (half: Point, away: Point, mmPerPx: number): number =>
+  Math.abs(away.x) * half.x + Math.abs(away.y) * half.y + TAG_GAP_PX * mmPerPx;
+
 /** Where a mark really stands, and half its width and height, in millimetres. */
 export function markFrame(mark: Placed, mmPerPx: number): { centre: Point; half: Point } {
   if (mark.kind !== 'tag') return { centre: mark.at, half: { x: 0, y: 0 } };
   const half = scale({ x: textWidthPx(mark.text, TAG_TEXT_PX) / 2 + 9, y: TAG_HEIGHT_PX / 2 }, mmPerPx);
   if (!mark.away) return { centre: mark.at, half };
-  const clearance = Math.abs(mark.away.x) * half.x + Math.abs(mark.away.y) * half.y + TAG_GAP_PX * mmPerPx;
-  return { centre: advance(mark.at, mark.away, clearance), half };
+  return { centre: advance(mark.at, mark.away, tagReach(half, mark.away, mmPerPx)), half };
 }
 
 /** A capsule; a circle where both halves are equal. */

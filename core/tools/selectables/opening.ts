@@ -1,15 +1,16 @@
 /** How doors, windows, plain openings and stairs answer to selecting. */
 import { openingOutline } from '@/core/drawing/drawWalls';
 import { boxAround, boxOf, EMPTY_BOX } from '@/core/geometry/box';
-import { band, curveLength, distanceTo, flatten, locate, tangentAlong } from '@/core/geometry/curve';
+import { band, curveLength, distanceTo, flatten, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { encloses } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
-import { dot } from '@/core/geometry/vector';
+import { advance, dot, scale, sub } from '@/core/geometry/vector';
 import { pickById, removeById } from '@/core/plan/changes';
 import { rehang } from '@/core/plan/edits/carry';
 import { clearancesOf, settled, withOpening } from '@/core/plan/edits/openings';
 import { jambsOf, openingsByWall } from '@/core/plan/openingShape';
 import { wallsById, wallsNear } from '@/core/plan/wallBodies';
+import { markFrame, tagReach } from '@/core/tools/marks';
 import { gridStep, roundToStep, TOUCH_PX } from '@/core/tools/snap';
 import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
@@ -94,16 +95,18 @@ export const openingSelectable: Selectable = {
   grips(selection, { floor, settings, mmPerPx }) {
     const hung = openingIn(floor, selection);
     if (!hung) return [];
-    return clearancesOf(floor, hung.wall, hung.opening).flatMap(({ stretch, length }, i): Grip[] =>
-      length > 0
-        ? [
-            {
-              mark: lengthTag(stretch, settings.units, TAG_OFFSET_PX * mmPerPx),
-              tap: () => ({ focus: CLEARANCE_FIELDS[i] }),
-            },
-          ]
-        : [],
-    );
+    const middle = pointAlong(hung.wall, hung.opening.offsetAlongWall);
+    const along = tangentAlong(hung.wall, hung.opening.offsetAlongWall);
+    return clearancesOf(floor, hung.wall, hung.opening).flatMap(({ stretch, length }, i): Grip[] => {
+      if (length <= 0) return [];
+      const tag = lengthTag(stretch, settings.units, TAG_OFFSET_PX * mmPerPx);
+      // Each tag keeps to its own side of the opening's middle, however short its stretch.
+      const outward = scale(along, i ? 1 : -1);
+      const { centre, half } = markFrame(tag, mmPerPx);
+      const lacking = tagReach(half, outward, mmPerPx) - Math.abs(dot(sub(centre, middle), outward));
+      const at = advance(tag.at, outward, Math.max(0, lacking));
+      return [{ mark: { ...tag, at }, tap: () => ({ focus: CLEARANCE_FIELDS[i] }) }];
+    });
   },
 
   drag(selection, from, context) {
