@@ -17,7 +17,6 @@ import {
 } from '@/core/geometry/box';
 import { curveLength, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
-import { lowest } from '@/core/geometry/spatial';
 import { add, distance, rotate } from '@/core/geometry/vector';
 import { roomArea } from '@/core/plan/areas';
 import { sameValue } from '@/core/plan/changes';
