@@ -29,9 +29,9 @@ const CONTROLS: { label: string; icon: IconName; change: (orbit: Orbit) => void 
 
 function GlSurface({ stage, width, height }: Size & { stage: FloorStage }): ReactElement {
   // Wrapped, since a restored context is the same object as the lost one and must be drawn on afresh.
-  const [context, setContext] = useState<{ gl: ExpoWebGLRenderingContext }>();
-  useEffect(() => context && stage.showOn(context.gl, { width, height }), [context, stage, width, height]);
-  return <GLView style={[styles.surface, { width, height }]} onContextCreate={(gl) => setContext({ gl })} />;
+  const [surface, setSurface] = useState<{ gl: ExpoWebGLRenderingContext }>();
+  useEffect(() => surface && stage.showOn(surface.gl, { width, height }), [surface, stage, width, height]);
+  return <GLView style={[styles.surface, { width, height }]} onContextCreate={(gl) => setSurface({ gl })} />;
 }
 
 interface OrbitViewProps {
