@@ -25,7 +25,10 @@ export function EntryField({ testID, placeholder, hideLabel, style, ...rules }: 
   const tracker = useActiveField();
   const entry = useFieldEntry(rules, input);
   const { objection, isFocused } = entry;
-  const frame = useKeptInView(isFocused);
+  const hasOffers = !!objection?.offers.length;
+  // Over a phone's keypad there is room for the field or for a question and its answers, not for both.
+  const frame = useKeptInView(isFocused && !hasOffers);
+  const answers = useKeptInView(isFocused && hasOffers);
 
   return (
     <View
@@ -57,23 +60,25 @@ export function EntryField({ testID, placeholder, hideLabel, style, ...rules }: 
         onSubmitEditing={entry.handleEnter}
         onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && entry.handleEscape()}
       />
-      {objection?.kind === 'question' && (
-        <Text role="alert" variant="caption" tone="warning">
-          {objection.message}
-        </Text>
-      )}
-      {!!objection?.offers.length && (
-        <View {...KEEPS_FOCUS} style={styles.offers}>
-          {objection.offers.map(({ label, value }, index) => (
-            <Button
-              key={label}
-              small
-              label={label}
-              tone={index === 0 ? 'tinted' : 'outlined'}
-              onPress={() => entry.handleOffer(value)}
-              style={styles.offer}
-            />
-          ))}
+      {hasOffers && (
+        <View ref={answers} collapsable={false} style={styles.field}>
+          {objection.kind === 'question' && (
+            <Text role="alert" variant="caption" tone="warning">
+              {objection.message}
+            </Text>
+          )}
+          <View {...KEEPS_FOCUS} style={styles.offers}>
+            {objection.offers.map(({ label, value }, index) => (
+              <Button
+                key={label}
+                small
+                label={label}
+                tone={index === 0 ? 'tinted' : 'outlined'}
+                onPress={() => entry.handleOffer(value)}
+                style={styles.offer}
+              />
+            ))}
+          </View>
         </View>
       )}
     </View>

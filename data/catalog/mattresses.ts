@@ -15,10 +15,10 @@ export const SINGLES: Mattresses = {
 export const DOUBLES: Mattresses = {
   'EU 140': [1400, 2000],
   'EU 160': [1600, 2000],
-  'EU 180, UK super king': [1800, 2000],
   'UK small double': [1200, 1900],
   'UK double': [1350, 1900],
   'UK king': [1500, 2000],
+  'UK super king, EU 180': [1800, 2000],
   'US full': [1372, 1905],
   'US queen': [1524, 2032],
   'US king': [1930, 2032],
