@@ -3,6 +3,7 @@ import { ownBox } from '@/core/furniture/footprint';
 import { collisionOf } from '@/core/furniture/collisions';
 import { isAgainstWall } from '@/core/furniture/contacts';
 import { rotate } from '@/core/geometry/vector';
+import { typedThickness } from '@/core/tools/selectables/wallSelection';
 
 import { gated } from '../support/drawn';
 import { furnished, piece, walled } from '../support/furnished';
@@ -37,4 +38,14 @@ test.each([
   for (const each of floor.furniture.slice(0, 2))
     expect([isAgainstWall(floor, each, 'back'), collisionOf(floor, each)]).toEqual([true, null]);
   expect(floor.furniture.slice(2)).toEqual(before.furniture.slice(2));
+});
+
+test('the rooms that a typed thickness shrinks are highlighted, and an outer wall shrinks none', () => {
+  const typed = (id) => typedThickness(flat(0), [id], 240, 'metric');
+  expect(
+    typed('wall-0')
+      .marks.flatMap(({ text }) => text ?? [])
+      .sort(),
+  ).toEqual(['2.93 m × 3.00 m', '3.93 m × 3.00 m']);
+  expect(typed('wall-1').marks).toBeUndefined();
 });

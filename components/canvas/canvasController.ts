@@ -74,6 +74,7 @@ export class CanvasController implements CanvasHandle {
       locked: !!plan?.locked,
       packs: selectPacks(state),
       mmPerPx,
+      sight: this.viewport.sight(),
     };
   };
 

@@ -1,6 +1,7 @@
 /** The live camera, and the picture that was last drawn for it. A gesture moves that picture without redrawing it. */
 import { boxAround, boxesTouch, boxHolds, growBox, isEmptyBox } from '@/core/geometry/box';
 import { fitted, holding, planPoint, revealing, viewedBox, type Camera, type Size } from '@/core/geometry/camera';
+import type { Sight } from '@/core/tools/types';
 import type { Box, Point } from '@/types/geometry';
 
 import { Signal } from './signal';
@@ -36,6 +37,11 @@ export class Viewport {
 
   visibleBox = (): Box => viewedBox(this.camera.get(), this.size);
 
+  sight(): Sight {
+    const corner = this.toPlan({ x: this.size.width - BUTTONS.width, y: this.size.height - BUTTONS.height });
+    return { view: this.visibleBox(), covered: viewedBox({ ...this.camera.get(), ...corner }, BUTTONS) };
+  }
+
   /** Puts a plan point under a finger. */
   hold(point: Point, onCanvas: Point, mmPerPx: number): void {
     this.camera.set(holding(point, onCanvas, mmPerPx));
@@ -44,10 +50,14 @@ export class Viewport {
 
   /** Sharpens the picture when a gesture ends. */
   settle(): void {
-    const seen = this.picture.get()?.seen;
+    const picture = this.picture.get();
+    const seen = picture?.seen;
     const { x, y, mmPerPx } = this.camera.get();
     const isCurrent = seen?.x === x && seen.y === y && seen.mmPerPx === mmPerPx;
     if (!isCurrent || seen.width < this.size.width || seen.height < this.size.height) this.redraw();
+    // A smaller canvas keeps its picture of the plan, and only the tags make way.
+    else if (picture && (seen.width > this.size.width || seen.height > this.size.height))
+      this.picture.set({ ...picture, seen: { ...seen, ...this.size } });
   }
 
   frame = (box: Box): void => {
@@ -64,11 +74,8 @@ export class Viewport {
   reveal = (box: Box): void => {
     const camera = this.camera.get();
     const { width, height } = this.size;
-    const buttons = viewedBox(
-      { ...camera, ...this.toPlan({ x: width - BUTTONS.width, y: height - BUTTONS.height }) },
-      BUTTONS,
-    );
-    const isInSight = boxHolds(growBox(this.visibleBox(), -8 * camera.mmPerPx), box) && !boxesTouch(box, buttons);
+    const { view, covered } = this.sight();
+    const isInSight = boxHolds(growBox(view, -8 * camera.mmPerPx), box) && !boxesTouch(box, covered);
     if (isEmptyBox(box) || isInSight) return;
     const aboveButtons = { width, height: Math.max(height / 2, height - BUTTONS.height + REVEAL_MARGIN_PX - 1) };
     this.camera.set(revealing(camera, box, aboveButtons, REVEAL_MARGIN_PX));

@@ -11,9 +11,9 @@ import { WALL_LENGTH } from '@/config/limits.config';
 import { curveMiddle } from '@/core/geometry/curve';
 import { updateById } from '@/core/plan/changes';
 import { joinWalls, nextToJoin } from '@/core/plan/edits/splitJoin';
-import { insideOf, setOuterThickness, setThickness } from '@/core/plan/edits/thickness';
+import { insideOf, setOuterThickness } from '@/core/plan/edits/thickness';
 import { faceLength } from '@/core/plan/faces';
-import { splitSelected, typedLength, wallChoice } from '@/core/tools/selectables/wallSelection';
+import { splitSelected, typedLength, typedThickness, wallChoice } from '@/core/tools/selectables/wallSelection';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useSettings } from '@/hooks/useSettings';
@@ -62,7 +62,7 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           role="thickness"
           valueMm={thickness}
           placeholder="Mixed"
-          onCommit={(mm) => edit((now) => setThickness(now, ids, mm), { quiet: true })}
+          onCommit={(mm) => apply(typedThickness(floor, ids, mm, units), { quiet: true })}
         />
       </FieldRow>
       {face && (

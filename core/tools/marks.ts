@@ -3,14 +3,18 @@
 import { polygon, polyline, type DisplayList, type Paint } from '@/core/drawing/displayList';
 import type { PlanPalette } from '@/core/drawing/palette';
 import { textWidthPx } from '@/core/drawing/text';
-import { add, advance, rotate, scale } from '@/core/geometry/vector';
-import type { Point } from '@/types/geometry';
+import { boxesTouch, boxOf, growBox } from '@/core/geometry/box';
+import { add, advance, rotate, scale, sub } from '@/core/geometry/vector';
+import type { Box, Point } from '@/types/geometry';
 
 import type { Mark, MarkTone } from './types';
 
 const TAG_TEXT_PX = 12;
 const TAG_HEIGHT_PX = 24;
 const TAG_GAP_PX = 6;
+/** Tags can overlap by their rims and still be read. */
+const TAG_RIM_PX = 4;
+const HANDLE_PX = 12;
 
 type Placed = Extract<Mark, { at: Point }>;
 
@@ -24,6 +28,18 @@ export function markFrame(mark: Placed, mmPerPx: number): { centre: Point; half:
   const half = scale({ x: textWidthPx(mark.text, TAG_TEXT_PX) / 2 + 9, y: TAG_HEIGHT_PX / 2 }, mmPerPx);
   if (!mark.away) return { centre: mark.at, half };
   return { centre: advance(mark.at, mark.away, tagReach(half, mark.away, mmPerPx)), half };
+}
+
+export function markBox(mark: Placed, mmPerPx: number): Box {
+  const { centre, half } = markFrame(mark, mmPerPx);
+  return growBox(boxOf([sub(centre, half), add(centre, half)]), mark.kind === 'tag' ? 0 : HANDLE_PX * mmPerPx);
+}
+
+/** A passing tag, such as a room's new size, comes last and takes the place of any that it would print over. */
+function coveredTags(marks: readonly Mark[], mmPerPx: number): Set<Mark> {
+  const tags = marks.filter((mark) => mark.kind === 'tag');
+  const boxes = tags.map((tag) => growBox(markBox(tag, mmPerPx), -TAG_RIM_PX * mmPerPx));
+  return new Set(tags.filter((_, i) => boxes.some((later, j) => j > i && boxesTouch(boxes[i], later))));
 }
 
 /** A capsule; a circle where both halves are equal. */
@@ -101,10 +117,11 @@ export function drawMarks(marks: readonly Mark[], palette: PlanPalette, mmPerPx:
       paint((mark.closed ? polygon : polyline)(mark.points), how);
     }
   }
+  const covered = coveredTags(marks, mmPerPx);
   for (const mark of marks) {
     if (mark.kind === 'snap')
       paint(disc(mark.at, 13), { fill: palette.accent, fillOpacity: 0.2, stroke: palette.accent, widthPx: 1.5 });
-    if (mark.kind === 'tag') {
+    if (mark.kind === 'tag' && !covered.has(mark)) {
       const { centre, half } = markFrame(mark, mmPerPx);
       paint(capsule(centre, half), { fill: colours[mark.tone] });
       list.labels.push({

@@ -12,6 +12,7 @@ import { areaLabel } from '@/core/units/format';
 import type { ObjectKind, Selection } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 
+import { keptInSight } from './inSight';
 import { markFrame } from './marks';
 import { LAYOUT_KINDS, SELECTABLES } from './selectables/kinds';
 import { TOUCH_PX } from './snap';
@@ -25,7 +26,9 @@ const isFrozen = ({ kind }: Selection, { locked }: ToolContext): boolean => lock
 
 export function gripsOf(context: ToolContext): Grip[] {
   const { selection } = context;
-  return selection && !isFrozen(selection, context) ? SELECTABLES[selection.kind].grips(selection, context) : [];
+  return selection && !isFrozen(selection, context)
+    ? keptInSight(SELECTABLES[selection.kind].grips(selection, context), context)
+    : [];
 }
 
 /** The nearest grip that answers to this kind of gesture. */

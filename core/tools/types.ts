@@ -6,6 +6,12 @@ import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 import type { Settings } from '@/types/settings';
 
+/** The part of the plan that the canvas shows, and the corner of it under the canvas's buttons. */
+export interface Sight {
+  view: Box;
+  covered: Box;
+}
+
 export interface ToolContext {
   floor: Floor;
   settings: Settings;
@@ -16,6 +22,7 @@ export interface ToolContext {
   /** The symbol packs from which new pieces may be added. */
   packs: readonly PackId[];
   mmPerPx: number;
+  sight?: Sight;
 }
 
 export type MarkTone = 'accent' | 'danger' | 'warning' | 'muted';

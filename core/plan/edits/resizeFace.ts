@@ -93,7 +93,7 @@ function keepsSize(was: Room, now: Room): boolean {
 }
 
 /** The neighbours that changed size; null where a room was lost or cut in two. */
-function changedRooms(before: Floor, after: Floor, own: Room | null): Room[] | null {
+export function changedRooms(before: Floor, after: Floor, own: Room | null): Room[] | null {
   const { added, removed } = changesBetween(before.rooms, after.rooms);
   const now = new Map(added.filter(({ kind }) => kind === 'enclosed').map((room) => [room.id, room]));
   const changed: Room[] = [];

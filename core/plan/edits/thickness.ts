@@ -3,6 +3,7 @@ import { boxAround } from '@/core/geometry/box';
 import { curveLength, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { leftOf, roundMm, roundPoint, scale, sub } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
+import { wholeMillimetres, withFreshRooms } from '@/core/plan/gate';
 import { claimSpace } from '@/core/plan/rooms';
 import { wallsNear } from '@/core/plan/wallBodies';
 import type { Floor, Wall } from '@/types/plan';
@@ -13,6 +14,7 @@ import { gapsLess, type Gap } from './openingFit';
 import { reshapeWalls } from './reshape';
 import { keptOnFaces } from './resize/contents';
 import { networkOf } from './resize/rails';
+import { changedRooms, type Resized } from './resizeFace';
 import { cutWall, stretchOf } from './splitJoin';
 
 const PROBE_MM = 250;
@@ -61,6 +63,12 @@ export function setThickness(floor: Floor, ids: readonly string[], thicknessMm: 
   const walls = pickById(floor.walls, ids).filter((wall) => wall.thickness !== thickness);
   const changes = offsetWalls(floor, new Map(walls.map((wall) => [wall, thickened(floor, wall, thickness)])));
   return { ...reshapeWalls(floor, changes), furniture: keptOnFaces(floor.furniture, changes) };
+}
+
+/** Also tells which rooms changed size by it. */
+export function changeThickness(floor: Floor, ids: readonly string[], thicknessMm: number): Omit<Resized, 'face'> {
+  const after = withFreshRooms(floor, wholeMillimetres(floor, setThickness(floor, ids, thicknessMm)));
+  return { floor: after, changed: changedRooms(floor, after, null) ?? [] };
 }
 
 /** A wall that is a partition for part of its length is split there, so that only its outer part changes. */

@@ -11,6 +11,7 @@ import { otherEnd, type End } from '@/core/plan/edits/contacts';
 import { defaultMovingEnd } from '@/core/plan/edits/faceEnds';
 import { resizeFace, resizeRoom, type Resized } from '@/core/plan/edits/resizeFace';
 import { splitWall } from '@/core/plan/edits/splitJoin';
+import { changeThickness } from '@/core/plan/edits/thickness';
 import { faceLength, faceNear, sideNear, wallsBehind, type Face } from '@/core/plan/faces';
 import { isRefusal } from '@/core/plan/refusal';
 import { rectangleSides, regionOf } from '@/core/plan/roomShape';
@@ -66,7 +67,7 @@ function sizeText(floor: Floor, room: Room, units: Units): string {
 }
 
 /** A neighbour that had to change is highlighted with its new size. */
-function resizedOutcome({ floor, changed }: Resized, units: Units): Outcome {
+function resizedOutcome({ floor, changed }: Omit<Resized, 'face'>, units: Units): Outcome {
   const marks = changed.flatMap((room): Mark[] => [
     { kind: 'area', rings: regionOf(room), tone: 'warning' },
     { kind: 'tag', at: roomCentre(room), text: sizeText(floor, room, units), tone: 'warning' },
@@ -103,6 +104,9 @@ export function typedRoomSize(
   const resized = resizeRoom(floor, room, dimension, lengthMm);
   return isRefusal(resized) ? { floor: resized } : resizedOutcome(resized, units);
 }
+
+export const typedThickness = (floor: Floor, ids: readonly string[], mm: number, units: Units): Outcome =>
+  resizedOutcome(changeThickness(floor, ids, mm), units);
 
 /** The selection's point, kept on the same face of a wall that has turned or bent. */
 export function followingFace(selection: Selection, wall: Wall, floor: Floor): Selection {
