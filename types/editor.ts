@@ -1,6 +1,6 @@
 /** What the Editor is doing: the tool in hand and what is selected. None of it is stored. */
 import type { Point } from './geometry';
-import type { Opening, Wall } from './plan';
+import type { Floor, Opening } from './plan';
 
 export type ToolName = 'select' | 'wall' | 'room' | 'opening' | 'furniture' | 'measure' | 'note' | 'underlay';
 
@@ -29,9 +29,19 @@ export interface ToolOptions {
   keepProportions: boolean;
 }
 
+/** 1 where the inside lies to the right of travel. */
+export type Hand = 1 | -1;
+
+/** A face's step from corner to corner, and how far it bows. */
+interface FaceSize {
+  span: Point;
+  rise: number;
+}
+
 /** One wall of a chain. */
 export interface ChainLeg {
   wallId: string;
+  thickness: number;
   /** A unit vector. */
   direction: Point;
   /** Where it was drawn to. */
@@ -39,21 +49,36 @@ export interface ChainLeg {
   /** Its inside face, where that was typed or rounded to the grid; otherwise `end` decides. */
   clear: number | null;
   typed: boolean;
-  /** What `end` snapped to. */
+  /** What `end` snapped to. A wall or a corner holds it against `clear`. */
   hold: 'nothing' | 'guide' | 'wall' | 'corner';
+  /** The wall that holds it. */
+  hostId?: string;
   /** Its bulge as a share of its chord. */
   bend: number;
+  /** The rise of its inside face, where that was typed. */
+  rise?: number;
+  /** For a wall that stood before the chain: the face that it keeps, by the side that turns out to be the inside. */
+  standing?: {
+    right: FaceSize;
+    left: FaceSize;
+    /** Other walls end on its run, which therefore can't move. */
+    isTied: boolean;
+  };
 }
 
 /** Walls drawn one after another. They are solved together, since each corner lengthens the wall before it. */
 export interface ChainDraft {
   kind: 'chain';
-  /** The floor's walls without the chain's. */
-  base: Wall[];
+  /** The floor as it was when the chain began. */
+  base: Floor;
   start: Point;
-  thickness: number;
+  /** The last is the wall in hand. */
   legs: ChainLeg[];
+  /** The standing walls that lead on from a free end that the last leg has met. */
+  onward: ChainLeg[];
   closed: boolean;
+  /** The chain before its last length was typed, so that a mistyped length leaves no trace. */
+  asDrawn?: ChainDraft;
 }
 
 export interface PolygonDraft {

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { lastWallOf, typeAngle, typeLength } from '@/core/tools/wallTool';
+import { lastWallOf, typeAngle, typeLength, typeRise } from '@/core/tools/wallTool';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -60,21 +60,34 @@ export function WallToolPanel(): ReactElement {
   const arc = useAppSelector(({ editor }) => editor.options.arc);
   const chain = useAppSelector(({ editor: { draft } }) => (draft?.kind === 'chain' ? draft : null));
   const focusKey = useFocusKey('length');
+  const riseFocusKey = useFocusKey('rise');
   const last = chain && lastWallOf(chain);
   return (
     <View style={styles.stack}>
       {chain && last ? (
-        <View style={styles.row}>
+        <View style={[styles.row, styles.wrapping]}>
           <LengthField
-            label={last.isArc ? 'Span' : 'Length'}
+            label={last.rise === null ? 'Length' : 'Span'}
             testID="field-length"
             valueMm={last.clear}
             range={WALL_LENGTH}
             rough
             focusKey={focusKey}
             onCommit={(mm) => apply(typeLength(chain, mm, canvas.toolContext()), { quiet: true })}
-            style={styles.grow}
+            onDone={() => last.rise !== null && dispatch(editorActions.focusRequested('rise'))}
+            style={styles.length}
           />
+          {last.rise !== null && (
+            <LengthField
+              label="Rise"
+              testID="field-rise"
+              valueMm={last.rise}
+              rough
+              focusKey={riseFocusKey}
+              onCommit={(mm) => apply(typeRise(chain, mm, canvas.toolContext()), { quiet: true })}
+              style={styles.length}
+            />
+          )}
           <NumberField
             label="Angle"
             testID="field-angle"
@@ -83,7 +96,7 @@ export function WallToolPanel(): ReactElement {
             min={-360}
             max={360}
             onCommit={(degrees) => apply(typeAngle(chain, degrees, canvas.toolContext()), { quiet: true })}
-            style={styles.grow}
+            style={styles.angle}
           />
         </View>
       ) : (
@@ -114,5 +127,9 @@ export const NoteToolPanel = (): ReactElement => <Hint>Tap to write a note there
 const styles = StyleSheet.create({
   stack: { gap: SPACE.md },
   row: { flexDirection: 'row', gap: SPACE.sm },
+  wrapping: { flexWrap: 'wrap' },
   grow: { flex: 1 },
+  // A length in feet and inches needs this much. In a side panel the angle then goes below an arc's two lengths.
+  length: { flexGrow: 1, flexBasis: 120 },
+  angle: { flexGrow: 1, flexBasis: 80 },
 });

@@ -1,14 +1,14 @@
 /** The lengths of walls that bound no room yet. */
 import { boxOf } from '@/core/geometry/box';
 import { curveLength, curveMiddle, locate, pointAlong } from '@/core/geometry/curve';
-import { lowest } from '@/core/geometry/spatial';
-import { faceLength, facesOf } from '@/core/plan/faces';
+import { facesOf } from '@/core/plan/faces';
 import { roomHolds, roomsNear } from '@/core/plan/roomShape';
+import { insideHandOf } from '@/core/plan/wallRuns';
 import type { Floor, Wall } from '@/types/plan';
 
 import { dimensionOf, SMALLEST_DIMENSIONED_PX, type Annotation, type Scale } from './annotations';
 
-/** The lengths on the inside of a wall that bounds no room. */
+/** They stand on the side that typed lengths go to, which is the same for a whole run of walls. */
 export function annotateLooseWall(floor: Floor, wall: Wall, scale: Scale): Annotation[] {
   const length = curveLength(wall);
   if (length < SMALLEST_DIMENSIONED_PX * scale.mmPerPx) return [];
@@ -18,12 +18,7 @@ export function annotateLooseWall(floor: Floor, wall: Wall, scale: Scale): Annot
   const rooms = roomsNear(floor.rooms, boxOf(beside)).filter(({ kind }) => kind === 'enclosed');
   if (rooms.some((room) => beside.some((point) => roomHolds(room, point)))) return [];
 
-  const faces = facesOf(floor, wall).filter((face) => !face.room);
-  const onRight = faces.filter((face) => locate(wall, curveMiddle(face)).left < 0);
-  const onLeft = faces.filter((face) => !onRight.includes(face));
-  const inside = lowest(
-    [onRight, onLeft].filter((side) => side.length),
-    (side) => side.reduce((sum, face) => sum + faceLength(face), 0),
-  );
-  return (inside ?? []).map((face) => dimensionOf(face, [], [], scale)).filter((dimension) => dimension !== null);
+  const hand = insideHandOf(floor, wall);
+  const inside = facesOf(floor, wall).filter((face) => !face.room && hand * locate(wall, curveMiddle(face)).left < 0);
+  return inside.map((face) => dimensionOf(face, [], [], scale)).filter((dimension) => dimension !== null);
 }

@@ -1,193 +1,219 @@
 /** Lays out a chain of walls so that each one's inside face has its clear length, whichever way the chain turns. */
 import { DEFAULT_HUE } from '@/config/plan.config';
-import { boxAround } from '@/core/geometry/box';
-import { distanceTo, locate, meetLine, tangentAlong } from '@/core/geometry/curve';
+import { curveLength, meetLine, pointAlong } from '@/core/geometry/curve';
+import { bulgeThrough } from '@/core/geometry/meet';
+import { memoByIdentity } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
 import {
   add,
   advance,
-  directionOf,
   distance,
   dot,
   intersectLines,
-  leftOf,
-  rotate,
+  magnitude,
+  ORIGIN,
+  roundMm,
   roundPoint,
   scale,
   sub,
-  toDegrees,
-  turnBetween,
 } from '@/core/geometry/vector';
-import type { ChainDraft, ChainLeg } from '@/types/editor';
-import type { Point } from '@/types/geometry';
-import type { Wall } from '@/types/plan';
+import type { ChainDraft, ChainLeg, Hand } from '@/types/editor';
+import type { Curve, Point } from '@/types/geometry';
+import type { Floor, Wall } from '@/types/plan';
 
-import { armAt, MITRE_REACH, wallsNear } from './wallBodies';
+import { changesBetween, sameValue } from './changes';
+import { carryOpenings, carryZones } from './edits/carry';
+import { hostsOf, isWithin } from './edits/contacts';
+import { faceOnHand, shorterHand, turnedRound, turningHand, wallsThrough } from './insideFaces';
+import { refuse, type Refusal } from './refusal';
+import { wallsById } from './wallBodies';
 
-const FULL_TURN = 2 * Math.PI;
-/** A last wall that bends to close the loop changes its corners, and so its neighbours' lengths. This settles it. */
-const PASSES = 3;
-
-/** A wall leaving a corner. */
-interface Spoke {
-  direction: Point;
-  half: number;
-}
-
-/** +1 where the inside lies to the right of travel. */
-type Hand = 1 | -1;
-
-const sweepOf = ({ bend }: ChainLeg): number => 4 * Math.atan(2 * bend);
-
-/** A leg's direction as it leaves one of its ends. */
-const leaving = (leg: ChainLeg, end: 'start' | 'end'): Point =>
-  end === 'start'
-    ? rotate(leg.direction, -toDegrees(sweepOf(leg)) / 2)
-    : scale(rotate(leg.direction, toDegrees(sweepOf(leg)) / 2), -1);
-
-function spokesAt(walls: readonly Wall[], point: Point): Spoke[] {
-  return wallsNear(walls, boxAround(point, 1))
-    .filter((wall) => distanceTo(wall, point) <= 1)
-    .flatMap((wall) => {
-      const tangent = tangentAlong(wall, locate(wall, point).along);
-      const end = (['start', 'end'] as const).find((which) => distance(wall[which], point) <= 1);
-      return (end ? [armAt(wall, end).direction] : [tangent, scale(tangent, -1)]).map((direction) => ({
-        direction,
-        half: wall.thickness / 2,
-      }));
-    });
-}
-
-/** How far from a corner the face on one hand of `own` begins. Negative where it reaches past the corner. */
-function setback(own: Spoke, hand: number, others: Spoke[]): number {
-  const angleTo = ({ direction }: Spoke): number =>
-    (hand * turnBetween(own.direction, direction) + FULL_TURN) % FULL_TURN;
-  const next = lowest(others, angleTo);
-  if (!next || Math.abs(Math.sin(angleTo(next))) < 1e-3) return 0;
-  const along = (next.half + own.half * Math.cos(angleTo(next))) / Math.sin(angleTo(next));
-  const isBevelled = along < 0 && Math.hypot(along, own.half) > MITRE_REACH * 2 * Math.max(own.half, next.half);
-  return isBevelled ? 0 : along;
-}
-
-function insideHand({ legs, base, start, thickness }: ChainDraft): Hand {
-  const turns = legs.flatMap((leg, i) => [
-    i ? turnBetween(scale(leaving(legs[i - 1], 'end'), -1), leaving(leg, 'start')) : 0,
-    sweepOf(leg),
-  ]);
-  const total = turns.reduce((sum, turn) => sum + turn, 0);
-  const turn = Math.abs(total) > 0.01 ? total : turns.find((each) => Math.abs(each) > 0.01);
-  if (turn) return turn > 0 ? 1 : -1;
-  const own = { direction: legs[0].direction, half: thickness / 2 };
-  return setback(own, -1, spokesAt(base, start)) > setback(own, 1, spokesAt(base, start)) ? -1 : 1;
-}
-
-const isPinned = ({ hold, typed }: ChainLeg): boolean => !typed && (hold === 'corner' || hold === 'wall');
-
-/** What each leg's inside face loses at its start and at its end, measured along its chord. */
-function lossesOf(chain: ChainDraft, legs: ChainLeg[], hand: Hand): [number, number][] {
-  const { base, closed, start } = chain;
-  const half = chain.thickness / 2;
-  const last = legs.length - 1;
-  const spoke = (leg: ChainLeg, end: 'start' | 'end'): Spoke => ({ direction: leaving(leg, end), half });
-  const loss = (own: Spoke, side: number, others: Spoke[], chord: Point): number =>
-    dot(add(scale(own.direction, setback(own, side, others)), scale(leftOf(own.direction), -side * half)), chord);
-  return legs.map((leg, i) => {
-    const before = i
-      ? [spoke(legs[i - 1], 'end')]
-      : [...spokesAt(base, start), ...(closed ? [spoke(legs[last], 'end')] : [])];
-    const held = isPinned(leg) || (closed && i === last) ? spokesAt(base, leg.end) : [];
-    const after = i < last || closed ? [spoke(legs[(i + 1) % legs.length], 'start'), ...held] : held;
-    return [
-      loss(spoke(leg, 'start'), hand, before, leg.direction),
-      loss(spoke(leg, 'end'), -hand, after, scale(leg.direction, -1)),
-    ];
-  });
-}
-
-/** Where a leg without a length of its own ends: on the wall that it was drawn to, or level with where it was drawn. */
-function drawnEnd(leg: ChainLeg, from: Point, base: readonly Wall[]): Point {
-  if (leg.hold === 'corner') return leg.end;
-  const walls =
-    leg.hold === 'wall' ? wallsNear(base, boxAround(leg.end, 1)).filter((wall) => distanceTo(wall, leg.end) <= 1) : [];
-  const landing = lowest(
-    walls.flatMap((wall) => meetLine(wall, from, leg.direction)),
-    (point) => distance(point, leg.end),
-  );
-  return landing ?? advance(from, leg.direction, dot(sub(leg.end, from), leg.direction));
-}
-
-function cornersOf(chain: ChainDraft, losses: [number, number][]): Point[] {
-  const { legs, closed, base } = chain;
-  // Closing makes a corner of the free start. It gives way backwards, so that the rest stays where it was drawn.
-  const givesWay = closed && legs[0].clear !== null && !spokesAt(base, chain.start).length;
-  const corners = [givesWay ? advance(chain.start, legs[0].direction, -losses[0][0]) : chain.start];
-  legs.forEach((leg, i) => {
-    const closes = closed && i === legs.length - 1;
-    const byLength =
-      leg.clear === null ? null : advance(corners[i], leg.direction, leg.clear + losses[i][0] + losses[i][1]);
-    const end = closes ? corners[0] : (byLength ?? drawnEnd(leg, corners[i], base));
-    corners.push(end);
-    // A wall tied to a corner keeps its direction if the wall before it has a length to spare.
-    const before = legs[i - 1];
-    if ((closes || (leg.hold === 'corner' && !leg.typed)) && before && !before.typed && !isPinned(before)) {
-      const met =
-        Math.abs(dot(before.direction, leg.direction)) < 0.97 &&
-        intersectLines(corners[i - 1], before.direction, end, leg.direction);
-      if (met && dot(sub(met, corners[i - 1]), before.direction) > 0) corners[i] = met;
-    }
-  });
-  return corners;
-}
+/** Corners decide where faces end, and faces where corners go. Square rooms settle in two passes, arcs in a few more. */
+const PASSES = 6;
+/** An arc whose corners fall on half millimetres never settles, unless its bulge is rounded the other way. */
+const ROUNDINGS = [roundMm, Math.floor, Math.ceil];
 
 interface ChainLayout {
-  /** One more than the legs. */
+  /** One for each leg and onward leg, in the chain's direction. */
+  walls: Wall[];
+  /** Their inside faces. */
+  faces: Curve[];
+  /** The start and each leg's end. */
   corners: Point[];
-  /** Each leg's inside face, end to end. */
-  clears: number[];
   hand: Hand;
 }
 
-export function layOutChain(chain: ChainDraft): ChainLayout {
-  if (!chain.legs.length) return { corners: [chain.start], clears: [], hand: 1 };
-  const hand = insideHand(chain);
-  let losses = lossesOf(chain, chain.legs, hand);
-  let corners = cornersOf(chain, losses);
-  for (let pass = 1; pass < PASSES; pass++) {
-    const placed = corners;
-    losses = lossesOf(
-      chain,
-      chain.legs.map((leg, i) => ({ ...leg, direction: directionOf(placed[i], placed[i + 1]) })),
-      hand,
-    );
-    corners = cornersOf(chain, losses);
-  }
-  const clears = losses.map(([atStart, atEnd], i) => distance(corners[i], corners[i + 1]) - atStart - atEnd);
-  return { corners: roundedCorners(chain, corners), clears, hand };
+type Pass = Omit<ChainLayout, 'corners'>;
+
+export const isInChain = ({ legs, onward }: ChainDraft, { id }: Wall): boolean =>
+  [legs, onward].some((part) => part.some(({ wallId }) => wallId === id));
+
+/** The other walls that the start of one of the chain's walls touches. */
+export const hostsAtStart = (chain: ChainDraft, wall: Wall): Wall[] =>
+  hostsOf(chain.base.walls, wall, 'start').filter((host) => !isInChain(chain, host));
+
+export const isPinned = ({ hold }: Pick<ChainLeg, 'hold'>): boolean => hold === 'corner' || hold === 'wall';
+
+/** The step in whole millimetres that keeps a length best. Mirrored steps come out alike, so a bay returns to its line. */
+export function wholeStep(direction: Point, length: number): Point {
+  const exact = scale({ x: Math.abs(direction.x), y: Math.abs(direction.y) }, length);
+  const nearby = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => add(roundPoint(exact), { x, y })));
+  const miss = (step: Point): number =>
+    roundMm(1000 * (Math.abs(magnitude(step) - length) + distance(step, exact) / 5));
+  const { x, y } = lowest(nearby, miss) ?? exact;
+  return { x: direction.x < 0 ? -x : x, y: direction.y < 0 ? -y : y };
 }
 
-/** Whole-millimetre corners. The end of a slanted wall with a set length takes the nearby point that keeps that length best. */
-function roundedCorners({ legs, closed }: ChainDraft, exact: Point[]): Point[] {
-  const corners = exact.map(roundPoint);
-  legs.forEach(({ clear, direction }, i) => {
-    const isSlanted = Math.abs(direction.x * direction.y) > 1e-6;
-    if (clear === null || !isSlanted || (closed && i === legs.length - 1)) return;
-    const length = distance(exact[i], exact[i + 1]);
-    const nearby = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => add(corners[i + 1], { x, y })));
-    const miss = (point: Point): number =>
-      Math.abs(distance(corners[i], point) - length) + distance(point, exact[i + 1]) / 5;
-    corners[i + 1] = lowest(nearby, miss) ?? corners[i + 1];
+/** What is set of a leg's inside face. */
+function wantedFace({ standing, clear, direction, rise }: ChainLeg, hand: Hand): { span?: Point; rise?: number } {
+  if (standing) return hand > 0 ? standing.right : standing.left;
+  return { span: clear === null ? undefined : wholeStep(direction, clear), rise };
+}
+
+/** The wall that a leg was drawn to, as it stands now. */
+export const hostOf = ({ base }: ChainDraft, { hostId }: ChainLeg, placed: readonly Wall[]): Wall | undefined =>
+  hostId ? (wallsById(placed).get(hostId) ?? wallsById(base.walls).get(hostId)) : undefined;
+
+/** Whether the walls beyond the last leg hang on nothing else, so that they can follow its end. */
+function canFollow(chain: ChainDraft, placed: readonly Wall[]): boolean {
+  const { onward, base, start } = chain;
+  const last = placed.at(-1);
+  if (!last || !onward.length || onward.some(({ standing }) => standing?.isTied)) return false;
+  const stood = onward.flatMap(({ wallId }) => wallsById(base.walls).get(wallId) ?? []);
+  const far = stood[stood.length - 1];
+  const inwards = dot(sub(far.end, far.start), sub(last.end, last.start)) > 0 ? turnedRound(far) : far;
+  return !hostsAtStart(chain, inwards).length && !stood.some((wall) => isWithin(wall, start));
+}
+
+/** What its corners take off a wall's inside face. Rounding must not tilt a wall that runs along an axis. */
+function lossOf({ direction, bend }: ChainLeg, wall: Wall, face: Curve): Point {
+  const loss = sub(sub(wall.end, wall.start), sub(face.end, face.start));
+  const isOnAxis = !bend && Math.abs(direction.x * direction.y) < 1e-6;
+  return isOnAxis ? roundPoint(scale(direction, dot(loss, direction))) : loss;
+}
+
+/** The corners that give each face its length, if corners take as much off the faces as in the pass before. */
+function cornersOf(chain: ChainDraft, { walls, faces, hand }: Pass): Point[] {
+  const legs = [...chain.legs, ...chain.onward];
+  const last = chain.legs.length - 1;
+  const spans = legs.map((leg) => wantedFace(leg, hand).span);
+  const losses = legs.map((leg, i) => (walls[i] ? lossOf(leg, walls[i], faces[i]) : ORIGIN));
+
+  // Closing makes a corner of the free start. It gives way backwards, so that the rest stays where it was drawn.
+  const givesWay = chain.closed && spans[0] && walls[0] && !hostsAtStart(chain, walls[0]).length;
+  const corners = [
+    givesWay ? add(chain.start, sub(faceOnHand(walls[0], hand, () => []).start, faces[0].start)) : chain.start,
+  ];
+  // So does the free end of the walls beyond.
+  const joint = spans.reduce<Point>(
+    (point, span, i) => (span && i > last ? sub(point, add(span, losses[i])) : point),
+    legs[legs.length - 1].end,
+  );
+
+  legs.forEach((leg, i) => {
+    const [from, span, before] = [add(corners[i], losses[i]), spans[i], legs[i - 1]];
+    if (leg.hold !== 'corner' || (span && canFollow(chain, walls))) {
+      const host = hostOf(chain, leg, walls);
+      const landing = host && lowest(meetLine(host, from, leg.direction), (point) => distance(point, leg.end));
+      const level = advance(from, leg.direction, dot(sub(leg.end, from), leg.direction));
+      corners.push(roundPoint(landing ?? (span ? add(from, span) : level)));
+      return;
+    }
+    const end = chain.closed ? corners[0] : joint;
+    corners.push(end);
+    // A wall tied to a corner keeps its direction if the wall before it has a length to spare.
+    if (!before || before.typed || Math.abs(dot(before.direction, leg.direction)) >= 0.97) return;
+    const behind = add(corners[i - 1], losses[i - 1]);
+    const met = intersectLines(behind, before.direction, sub(end, losses[i]), leg.direction);
+    if (met && dot(sub(met, corners[i - 1]), before.direction) > 0) corners[i] = roundPoint(met);
   });
   return corners;
 }
 
-export function chainWalls(chain: ChainDraft, { corners }: ChainLayout, floorId: string): Wall[] {
-  return chain.legs.map(({ wallId, bend }, i) => ({
-    id: wallId,
-    floorId,
-    start: corners[i],
-    end: corners[i + 1],
-    bulge: bend * distance(corners[i], corners[i + 1]),
-    thickness: chain.thickness,
-    hue: DEFAULT_HUE,
+/** The bulge that gives a wall's inside face its rise, if that face ends as it did in the pass before. */
+function bulgeForRise(
+  { start, end, thickness }: Wall,
+  index: number,
+  rise: number,
+  { walls, faces, hand }: Pass,
+): number {
+  const face = {
+    start: add(start, sub(faces[index].start, walls[index].start)),
+    end: add(end, sub(faces[index].end, walls[index].end)),
+    bulge: rise,
+  };
+  return bulgeThrough(start, pointAlong(face, curveLength(face) / 2, (hand * thickness) / 2), end);
+}
+
+function wallsOf(chain: ChainDraft, before: Pass, round = roundMm): Wall[] {
+  const corners = cornersOf(chain, before);
+  return [...chain.legs, ...chain.onward].map((leg, i) => {
+    const { wallId: id, thickness, bend } = leg;
+    const [start, end, was] = [corners[i], corners[i + 1], before.walls.at(i)];
+    const wall = {
+      id,
+      floorId: chain.base.id,
+      start,
+      end,
+      bulge: bend * distance(start, end),
+      thickness,
+      hue: DEFAULT_HUE,
+    };
+    const { rise } = wantedFace(leg, before.hand);
+    const bulge = was && rise ? bulgeForRise(wall, i, Math.sign(bend) * rise, before) : wall.bulge;
+    return { ...wall, bulge: round(bulge) };
+  });
+}
+
+export const layOutChain = memoByIdentity((chain: ChainDraft): ChainLayout => {
+  if (!chain.legs.length) return { walls: [], faces: [], corners: [chain.start], hand: 1 };
+  let walls = wallsOf(chain, { walls: [], faces: [], hand: 1 });
+  const wallsAt = (corner: Point): Wall[] => [
+    ...wallsThrough(chain.base.walls, corner).filter((wall) => !isInChain(chain, wall)),
+    ...wallsThrough(walls, corner),
+  ];
+  const path = [...chain.legs, ...chain.onward].map(({ direction, bend }) => ({
+    start: ORIGIN,
+    end: direction,
+    bulge: bend,
   }));
+  const hand = turningHand(path) ?? shorterHand(walls, wallsAt);
+  for (let pass = 1; ; pass++) {
+    const faces = walls.map((wall) => faceOnHand(wall, hand, wallsAt));
+    const round = ROUNDINGS.at(Math.floor(pass / PASSES));
+    const next = round ? wallsOf(chain, { walls, faces, hand }, round) : walls;
+    if (sameValue(next, walls) || runsBackwards(chain, walls)) {
+      const ends = walls.slice(0, chain.legs.length).map(({ end }) => end);
+      return { walls, faces, corners: [walls[0].start, ...ends], hand };
+    }
+    walls = next;
+  }
+});
+
+/** A face between two outside corners can't be shorter than those corners make it. */
+function runsBackwards({ legs, onward }: ChainDraft, walls: readonly Wall[]): boolean {
+  return [...legs, ...onward].some(
+    (leg, i) => !isPinned(leg) && dot(sub(walls[i].end, walls[i].start), leg.direction) <= 0,
+  );
+}
+
+/** The floor with the chain built. Walls that stood before keep their direction, hue and openings. */
+export function withChain(floor: Floor, chain: ChainDraft): Floor | Refusal {
+  const placed = layOutChain(chain).walls;
+  if (runsBackwards(chain, placed)) return refuse('That step is too small for walls this thick');
+  const stood = chain.base.walls.map((wall) => {
+    const now = wallsById(placed).get(wall.id);
+    if (!now) return wall;
+    const isTurned = dot(sub(now.end, now.start), sub(wall.end, wall.start)) < 0;
+    return { ...(isTurned ? turnedRound(now) : now), hue: wall.hue };
+  });
+  const walls = [...stood, ...placed.filter(({ id }) => !wallsById(chain.base.walls).has(id))];
+  const { added, removed } = changesBetween(floor.walls, walls);
+  const changes = new Map(removed.map((wall) => [wall, wallsById(added).get(wall.id) ?? wall]));
+  return {
+    ...floor,
+    walls,
+    openings: carryOpenings(floor.openings, changes),
+    rooms: carryZones(floor.rooms, floor.walls, changes),
+  };
 }

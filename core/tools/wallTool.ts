@@ -1,6 +1,6 @@
 /** The Wall tool: one swipe is one wall, swipes and taps chain, and the last wall's size can be typed. */
 
-import { bulgeTowards, curveMiddle } from '@/core/geometry/curve';
+import { bulgeTowards, curveMiddle, meetLine } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import {
   advance,
@@ -17,9 +17,24 @@ import {
   scale,
   sub,
 } from '@/core/geometry/vector';
-import { chainWalls, layOutChain } from '@/core/plan/chain';
+import { isPinned, layOutChain, withChain } from '@/core/plan/chain';
+import {
+  chainFrom,
+  closedUp,
+  endedAtCorner,
+  endOf,
+  isAsTyped,
+  isOpen,
+  lastClearOf,
+  lastFaceOf,
+  letGo,
+  withLastLeg,
+} from '@/core/plan/chainEnds';
+import { withLength } from '@/core/plan/chainLength';
+import { nearerEnd } from '@/core/plan/edits/contacts';
 import { newId } from '@/core/plan/ids';
-import { wallsEndingAt, armAt } from '@/core/plan/wallBodies';
+import { wallsThrough } from '@/core/plan/insideFaces';
+import { armAt, wallsById, wallsEndingAt } from '@/core/plan/wallBodies';
 import { lengthLabel } from '@/core/units/format';
 import type { ChainDraft, ChainLeg } from '@/types/editor';
 import type { Point } from '@/types/geometry';
@@ -39,54 +54,34 @@ import type { Mark, Outcome, Tool, ToolContext } from './types';
 
 /** A swipe that begins this near the chain's end goes on from it. */
 const CONTINUE_PX = 30;
-/** A typed wall that ends within this and a thickness of the start was meant to close the loop. */
-const CLOSING_MM = 200;
+/** Feet, inches and slanted walls are kept in whole millimetres, so lengths that agree can add up this far apart. */
+const ROUNDING_MM = 2;
 const DEFAULT_BEND = 0.25;
 const LEAST_BEND_PX = 10;
 
 const chainOf = ({ draft }: ToolContext): ChainDraft | null => (draft?.kind === 'chain' ? draft : null);
 
-const endOf = (chain: ChainDraft): Point => layOutChain(chain).corners[chain.legs.length];
+const beginChain = (at: Point, context: ToolContext): ChainDraft =>
+  chainFrom(context.floor, roundPoint(snapPoint(at, centreLineTargets(context.floor), context).point));
 
-/** A chain is over once it closes or lands on another wall. */
-function isOpen({ closed, legs }: ChainDraft): boolean {
-  const last = legs.at(-1);
-  return !closed && (!last || last.typed || last.hold === 'nothing' || last.hold === 'guide');
-}
-
-function beginChain(at: Point, context: ToolContext): ChainDraft {
-  const start = roundPoint(snapPoint(at, centreLineTargets(context.floor), context).point);
+/** The last wall as the panel shows it. A straight wall has no rise. */
+export function lastWallOf(chain: ChainDraft): { clear: number; heading: number; rise: number | null } | null {
+  const leg = chain.legs.at(-1);
+  if (!leg || leg.standing) return null;
+  const { start, end, bulge } = lastFaceOf(chain);
+  const heading = Math.round(headingOf(sub(end, start)) * 10) / 10;
   return {
-    kind: 'chain',
-    base: context.floor.walls,
-    start,
-    thickness: context.settings.defaultWallMm,
-    legs: [],
-    closed: false,
+    clear: roundMm(distance(start, end)),
+    heading: heading % 360,
+    rise: leg.bend ? roundMm(Math.abs(bulge)) : null,
   };
 }
 
-const withLastLeg = (chain: ChainDraft, change: Partial<ChainLeg>): ChainDraft => ({
-  ...chain,
-  legs: chain.legs.map((leg, i) => (i === chain.legs.length - 1 ? { ...leg, ...change } : leg)),
+const built = (chain: ChainDraft, { floor }: ToolContext, asDrawn?: ChainDraft): Outcome => ({
+  floor: withChain(floor, chain),
+  draft: { ...chain, asDrawn },
+  selection: null,
 });
-
-/** The last wall as the panel shows it. */
-export function lastWallOf(chain: ChainDraft): { clear: number; heading: number; isArc: boolean } | null {
-  const count = chain.legs.length;
-  if (!count) return null;
-  const { corners, clears } = layOutChain(chain);
-  const heading = Math.round(headingOf(sub(corners[count], corners[count - 1])) * 10) / 10;
-  return { clear: roundMm(clears[count - 1]), heading: heading % 360, isArc: chain.legs[count - 1].bend !== 0 };
-}
-
-function built(chain: ChainDraft, { floor }: ToolContext): Outcome {
-  return {
-    floor: { ...floor, walls: [...chain.base, ...chainWalls(chain, layOutChain(chain), floor.id)] },
-    draft: chain,
-    selection: null,
-  };
-}
 
 /** An arc follows the swipe's furthest swerve. A straight swipe or a tap bows outwards. */
 function bendOf(
@@ -108,11 +103,13 @@ function extend(chain: ChainDraft, to: Point, trail: readonly Point[], wallId: s
   const { floor, mmPerPx, settings } = context;
   const from = endOf(chain);
   const previous = chain.legs.at(-1);
-  const [joined] = wallsEndingAt(floor.walls, from);
+  const joined = layOutChain(chain).walls.at(-1) ?? wallsEndingAt(floor.walls, from).at(0);
   const square = joined && armAt(joined, samePoint(joined.start, from) ? 'start' : 'end').direction;
+  const first = previous && wallsById(floor.walls).get(chain.legs[0].wallId);
+  const start = first && first[nearerEnd(first, chain.start)];
   const targets = withCorners(
     centreLineTargets(floor, ({ id }) => id === previous?.wallId),
-    previous ? [chain.start] : [],
+    start ? [start] : [],
   );
   const snap = snapRay(from, to, targets, context, square);
 
@@ -121,22 +118,23 @@ function extend(chain: ChainDraft, to: Point, trail: readonly Point[], wallId: s
   const isNearlySquare = Math.abs(dot(sub(snap.point, from), leftOf(squared))) <= 2 * SNAP_PX * mmPerPx;
   const leg: ChainLeg = {
     wallId,
+    thickness: settings.defaultWallMm,
     direction: snap.hold === 'corner' && isNearlySquare ? squared : snap.direction,
     end: snap.point,
     clear: null,
     typed: false,
     hold: snap.hold,
+    hostId:
+      snap.hold === 'wall'
+        ? wallsThrough(floor.walls, snap.point).find((wall) => meetLine(wall, from, snap.direction).length)?.id
+        : undefined,
     bend: bendOf(chain, from, snap.point, trail, context),
   };
-  let longer = {
-    ...chain,
-    legs: [...chain.legs, leg],
-    closed: !!previous && snap.hold === 'corner' && samePoint(snap.point, chain.start),
-  };
-  if (snap.hold === 'nothing' && gridStep(context)) {
-    longer = withLastLeg(longer, {
-      clear: roundMm(roundLength(layOutChain(longer).clears[chain.legs.length], gridStep(context))),
-    });
+  let longer = { ...chain, legs: [...chain.legs, leg] };
+  if (snap.hold === 'corner') {
+    longer = start && samePoint(snap.point, start) ? closedUp(longer) : endedAtCorner(longer, snap.point);
+  } else if (snap.hold === 'nothing' && gridStep(context)) {
+    longer = withLastLeg(longer, { clear: roundMm(roundLength(lastClearOf(longer), gridStep(context))) });
   }
 
   const last = lastWallOf(longer);
@@ -148,7 +146,7 @@ function extend(chain: ChainDraft, to: Point, trail: readonly Point[], wallId: s
   const at = advance(
     isShort ? advance(from, leg.direction, -TOUCH_PX * mmPerPx) : middle,
     away,
-    chain.thickness / 2 + 8 * mmPerPx,
+    leg.thickness / 2 + 8 * mmPerPx,
   );
   return {
     ...built(longer, context),
@@ -157,42 +155,37 @@ function extend(chain: ChainDraft, to: Point, trail: readonly Point[], wallId: s
   };
 }
 
-/** Gives the last wall a clear length. In a closed loop it takes the difference instead, and says so. */
+/** Gives the last wall a clear length. Where its end is held and nothing gives way, it takes the difference and says so. */
 export function typeLength(chain: ChainDraft, clear: number, context: ToolContext): Outcome {
-  if (lastWallOf(chain)?.clear === clear && !isOpen(chain)) return { draft: chain };
-  let typed = withLastLeg(chain, { clear, typed: true });
-  const closes = chain.legs.length > 2 && distance(endOf(typed), chain.start) <= chain.thickness + CLOSING_MM;
-  if (closes) typed = { ...withLastLeg(typed, { end: chain.start }), closed: true };
-  if (!typed.closed) return built(typed, context);
-
-  // An earlier wall that runs the other way, and that was not typed, can give the length.
-  const last = chain.legs[chain.legs.length - 1];
-  const spare = typed.legs.findIndex((leg) => !leg.typed && dot(leg.direction, last.direction) < -0.999);
-  if (spare >= 0) {
-    const { clears } = layOutChain(typed);
-    const legs = typed.legs.map((leg, i) =>
-      i < clears.length - 1 ? { ...leg, clear: clears[i], hold: 'nothing' as const } : leg,
-    );
-    legs[spare].clear = clears[spare] + clear - clears[clears.length - 1];
-    typed = { ...typed, legs };
-  }
-  const actual = lastWallOf(typed)?.clear ?? clear;
+  const asDrawn = chain.asDrawn ?? chain;
+  const typed = withLength(asDrawn, clear);
+  const actual = roundMm(lastClearOf(typed));
+  const outcome = built(typed, context, asDrawn);
+  if (Math.abs(actual - clear) <= ROUNDING_MM) return outcome;
   const [shown, off] = [actual, Math.abs(actual - clear)].map((mm) => lengthLabel(mm, context.settings.units));
-  const notice =
-    actual === clear
-      ? undefined
-      : `The last wall closes the room at ${shown}, ${off} ${actual > clear ? 'more' : 'less'} than typed`;
-  return { ...built(typed, context), notice };
+  const ending = typed.closed ? 'closes the room' : 'meets another';
+  return {
+    ...outcome,
+    notice: `The last wall ${ending} at ${shown}, ${off} ${actual > clear ? 'more' : 'less'} than typed`,
+  };
 }
 
-/** Turns the last wall about its start. It lets go of whatever its end held on to. */
+/** Gives the last wall's inside face a rise. Its corners stay where they are. */
+export function typeRise(chain: ChainDraft, rise: number, context: ToolContext): Outcome {
+  const bend = (Math.sign(chain.legs[chain.legs.length - 1].bend) * rise) / lastClearOf(chain);
+  return built(
+    withLastLeg(chain, { rise, bend }),
+    context,
+    chain.asDrawn && withLastLeg(chain.asDrawn, { rise, bend }),
+  );
+}
+
+/** Turns the last wall about its start. It lets go of whatever its end held on to, unless that can follow. */
 export function typeAngle(chain: ChainDraft, degrees: number, context: ToolContext): Outcome {
   const last = lastWallOf(chain);
   if (!last || last.heading === degrees) return {};
-  return built(
-    { ...withLastLeg(chain, { direction: fromHeading(degrees), clear: last.clear, typed: true }), closed: false },
-    context,
-  );
+  const turned = withLastLeg(chain, { direction: fromHeading(degrees), clear: last.clear, typed: true });
+  return built(isAsTyped(turned) ? turned : letGo(turned), context);
 }
 
 export const wallTool: Tool = {
@@ -208,8 +201,8 @@ export const wallTool: Tool = {
     const continues = current && isOpen(current) && distance(from, endOf(current)) <= CONTINUE_PX * context.mmPerPx;
     const chain = continues ? current : beginChain(from, context);
     const wallId = newId();
-    // A start that only the grid has moved must not change the swipe's angle.
-    const isFree = !continues && snapPoint(from, centreLineTargets(context.floor), context).hold === 'nothing';
+    // A start that only the grid or a guide has moved must not change the swipe's angle.
+    const isFree = !continues && !isPinned(snapPoint(from, centreLineTargets(context.floor), context));
     return (to, trail) => {
       const aimed = isFree ? advance(chain.start, directionOf(from, to), distance(from, to)) : to;
       const caught = snapPoint(to, centreLineTargets(context.floor), context).hold === 'corner';
