@@ -8,7 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { MAX_COORDINATE } from '@/config/limits.config';
 import {
   angleOf,
-  bendWall,
+  bendFace,
+  keptFace,
   radiusOf,
   riseOf,
   setAngle,
@@ -66,9 +67,14 @@ export function WallShapeFields({ floor, selection, wall, face, movingEnd }: Wal
             small
             tone="outlined"
             label="Flip curve"
-            onPress={() => reshape(bendWall(floor, wall, -wall.bulge), false)}
+            onPress={() => reshape(bendFace(floor, wall, side, -keptFace(floor, wall, side).bulge), false)}
           />
-          <Button small tone="outlined" label="Straighten" onPress={() => reshape(bendWall(floor, wall, 0), false)} />
+          <Button
+            small
+            tone="outlined"
+            label="Straighten"
+            onPress={() => reshape(bendFace(floor, wall, side, 0), false)}
+          />
         </FieldRow>
       )}
       <NumberField

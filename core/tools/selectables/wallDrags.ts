@@ -3,7 +3,7 @@ import { bulgeTowards, curveLength, curveMiddle, distanceTo, partOf, pointAlong 
 import { lowest } from '@/core/geometry/spatial';
 import { add, advance, directionOf, distance, dot, leftOf, roundPoint, scale, sub } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
-import { bendWall, sideOfFace } from '@/core/plan/edits/bendWall';
+import { bendFace, keptFace, sideOfFace } from '@/core/plan/edits/bendWall';
 import { ENDS, hostsOf, inLineAt, nearerEnd, otherEnd, type End } from '@/core/plan/edits/contacts';
 import { moveCorner, moveWalls, wallsAtCorner } from '@/core/plan/edits/moveWalls';
 import { faceNear, type Face } from '@/core/plan/faces';
@@ -176,9 +176,12 @@ export function cornerDrag(selection: Selection, wall: Wall, end: End, from: Poi
   };
 }
 
-export const bendDrag =
-  (selection: Selection, wall: Wall, from: Point, context: ToolContext): Drag =>
-  (to) => {
-    const floor = bendWall(context.floor, wall, draggedBulge(wall, from, to, context));
+export function bendDrag(selection: Selection, wall: Wall, from: Point, context: ToolContext): Drag {
+  const { face } = wallChoice(context.floor, selection);
+  const side = face ? sideOfFace(wall, face) : 1;
+  const kept = keptFace(context.floor, wall, side);
+  return (to) => {
+    const floor = bendFace(context.floor, wall, side, draggedBulge(kept, from, to, context));
     return { floor, selection: followingFace(selection, wall, floor) };
   };
+}
