@@ -1,4 +1,6 @@
 /** Plain tests run in Node; those under __tests__/native run twice, as iOS and as Android. */
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   'react-native',
   '@react-native',
@@ -47,6 +49,8 @@ const device = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which is half of a small machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       ...common,
