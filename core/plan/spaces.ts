@@ -2,12 +2,13 @@
 
 import { boxCorners, boxHolds, boxOf, growBox } from '@/core/geometry/box';
 import { subtract } from '@/core/geometry/clip';
-import { arcOf, bulgeTowards, curveLength, locate, pointAlong } from '@/core/geometry/curve';
+import { arcOf, bulgeTowards, curveLength, line, locate, pointAlong } from '@/core/geometry/curve';
+import { meetCurves } from '@/core/geometry/meet';
 import { dropStraightCorners, encloses, fromTopLeft, growRing, shoelace } from '@/core/geometry/polygon';
 import { roundRing } from '@/core/geometry/roundRing';
 import { lowest, spatialSearch } from '@/core/geometry/spatial';
-import { midpoint, roundMm, roundPoint, samePoint } from '@/core/geometry/vector';
-import type { Box, Point, Vertex } from '@/types/geometry';
+import { distance, midpoint, roundMm, roundPoint, samePoint } from '@/core/geometry/vector';
+import type { Box, Curve, Point, Vertex } from '@/types/geometry';
 import type { Wall } from '@/types/plan';
 
 import { solidNear, wallsNear } from './wallBodies';
@@ -16,6 +17,7 @@ import { solidNear, wallsNear } from './wallBodies';
 const WELD_MM = 1.125;
 const CLIPPER_NOISE_MM = 0.15;
 const ON_ARC_MM = 0.6;
+const ARC_CORNER_MM = 3;
 /** A slanted wall that was split at a whole millimetre kinks by up to this much, and is still one side. */
 const STRAIGHT_MM = 0.75;
 const SHARPEST_TIP = 100;
@@ -32,7 +34,7 @@ export interface Space {
 
 /** The face of a curved wall: `left` of its centre line. */
 interface CurvedFace {
-  wall: Wall;
+  wall: Curve;
   left: number;
 }
 
@@ -55,6 +57,15 @@ function arcVertices({ wall, left }: CurvedFace, start: Point, end: Point): Vert
   return [{ ...start, bulge: roundMm(bulgeTowards(roundPoint(start), roundPoint(end), middle)) }];
 }
 
+/** Chords meet a little off the corner that their arc makes. An arc that runs on smoothly ends where its wall does. */
+function trueCorner(before: CurvedFace, after: CurvedFace, traced: Point): Point {
+  const arcs = [before, after].filter(({ wall }) => wall.bulge);
+  if (!arcs.length) return traced;
+  const met = meetCurves(before.wall, before.left, after.wall, after.left, traced);
+  const ends = arcs.flatMap(({ wall, left }) => [0, curveLength(wall)].map((along) => pointAlong(wall, along, left)));
+  return [met, ...ends].find((point) => point && distance(point, traced) <= ARC_CORNER_MM) ?? traced;
+}
+
 /** Turns each run of chords along a curved wall back into an arc. */
 function restoreArcs(points: Point[], faces: CurvedFace[]): Vertex[] {
   if (!faces.length) return points.map(({ x, y }) => ({ x, y, bulge: 0 }));
@@ -62,11 +73,11 @@ function restoreArcs(points: Point[], faces: CurvedFace[]): Vertex[] {
   const under = points.map((point, i) => faceUnder(faces, point, points[(i + 1) % count]));
   const starts = points.map((_, i) => i).filter((i) => !under[i] || under[i] !== under[(i + count - 1) % count]);
   if (starts.length < 2) return restoreArcs(points, []);
+  const sideAt = (i: number): CurvedFace => under[i] ?? { wall: line(points[i], points[(i + 1) % count]), left: 0 };
+  const corners = starts.map((i) => trueCorner(sideAt((i + count - 1) % count), sideAt(i), points[i]));
   return starts.flatMap((index, i) => {
     const face = under[index];
-    return face
-      ? arcVertices(face, points[index], points[starts[(i + 1) % starts.length]])
-      : [{ ...points[index], bulge: 0 }];
+    return face ? arcVertices(face, corners[i], corners[(i + 1) % starts.length]) : [{ ...corners[i], bulge: 0 }];
   });
 }
 
