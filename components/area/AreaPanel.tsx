@@ -99,7 +99,8 @@ export function AreaPanel({ floor }: { floor: Floor }): ReactElement {
     <FlatList
       data={rows}
       keyExtractor={(row) => (row.room ?? row.floor).id}
-      initialNumToRender={40}
+      initialNumToRender={16}
+      windowSize={5}
       renderItem={({ item }) =>
         item.room ? (
           <AreaRow room={item.room} area={roomArea(item.floor, item.room)} />

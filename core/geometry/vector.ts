@@ -9,10 +9,15 @@ export const scale = (v: Point, by: number): Point => ({ x: v.x * by, y: v.y * b
 export const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
 export const cross = (a: Point, b: Point): number => a.x * b.y - a.y * b.x;
 export const magnitude = (v: Point): number => Math.sqrt(v.x * v.x + v.y * v.y);
-export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 export const samePoint = (a: Point, b: Point): boolean => a.x === b.x && a.y === b.y;
 export const midpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
+
+export function distance(a: Point, b: Point): number {
+  const x = a.x - b.x;
+  const y = a.y - b.y;
+  return Math.sqrt(x * x + y * y);
+}
 
 export const advance = (from: Point, direction: Point, by: number): Point => ({
   x: from.x + direction.x * by,
@@ -21,8 +26,9 @@ export const advance = (from: Point, direction: Point, by: number): Point => ({
 
 /** The unit vector from `a` to `b`; along x where they coincide. */
 export function directionOf(a: Point, b: Point): Point {
-  const length = distance(a, b);
-  return length === 0 ? { x: 1, y: 0 } : { x: (b.x - a.x) / length, y: (b.y - a.y) / length };
+  const span = sub(b, a);
+  const length = magnitude(span);
+  return length === 0 ? { x: 1, y: 0 } : { x: span.x / length, y: span.y / length };
 }
 
 /** Left of travel on screen: where a positive bulge goes, and the outside of a clockwise ring. */

@@ -22,7 +22,8 @@ export const otherEnd = (end: End): End => (end === 'start' ? 'end' : 'start');
 export const nearerEnd = (curve: Curve, point: Point): End =>
   distance(curve.start, point) <= distance(curve.end, point) ? 'start' : 'end';
 
-export const tangentAt = (curve: Curve, point: Point): Point => tangentAlong(curve, locate(curve, point).along);
+export const tangentAt = (curve: Curve, point: Point): Point =>
+  tangentAlong(curve, curve.bulge ? locate(curve, point).along : 0);
 
 export const inLineAt = (a: Curve, b: Curve, point: Point): boolean =>
   Math.abs(cross(tangentAt(a, point), tangentAt(b, point))) < IN_LINE_SINE;
@@ -72,6 +73,8 @@ export function meetingNear(curve: Curve, host: Curve, near: Point, leftOfHost =
 /** The points where the centre lines of two touching walls meet. */
 export function crossingsOf(a: Wall, b: Wall): Point[] {
   const shared = [a.start, a.end].filter((point) => endsAt(b, point));
+  // Straight walls that make a corner meet nowhere else.
+  if (shared.length && !a.bulge && !b.bulge && !inLineAt(a, b, shared[0])) return shared;
   const resting = [
     ...ENDS.filter((end) => restsOn(a, end, b)).map((end) => a[end]),
     ...ENDS.filter((end) => restsOn(b, end, a)).map((end) => b[end]),
