@@ -38,12 +38,19 @@ interface CurvedFace {
   left: number;
 }
 
-function faceUnder(faces: CurvedFace[], a: Point, b: Point): CurvedFace | undefined {
-  const middle = midpoint(a, b);
-  return faces.find(({ wall, left }) => {
-    const at = locate(wall, middle);
-    if (Math.abs(at.left - left) > ON_ARC_MM || at.along < -2 || at.along > curveLength(wall) + 2) return false;
-    return [a, b].every((point) => Math.abs(locate(wall, point).left - left) <= ON_ARC_MM);
+function isChordOf({ wall, left }: CurvedFace, a: Point, b: Point): boolean {
+  const at = locate(wall, midpoint(a, b));
+  if (Math.abs(at.left - left) > ON_ARC_MM || at.along < -2 || at.along > curveLength(wall) + 2) return false;
+  return [a, b].every((point) => Math.abs(locate(wall, point).left - left) <= ON_ARC_MM);
+}
+
+/** The curved face, if any, that each edge of a ring follows. Chords come in runs, so the last face is tried first. */
+function facesUnder(points: Point[], faces: CurvedFace[]): (CurvedFace | undefined)[] {
+  let last: CurvedFace | undefined;
+  return points.map((point, i) => {
+    const next = points[(i + 1) % points.length];
+    if (!last || !isChordOf(last, point, next)) last = faces.find((face) => isChordOf(face, point, next));
+    return last;
   });
 }
 
@@ -70,7 +77,7 @@ function trueCorner(before: CurvedFace, after: CurvedFace, traced: Point): Point
 function restoreArcs(points: Point[], faces: CurvedFace[]): Vertex[] {
   if (!faces.length) return points.map(({ x, y }) => ({ x, y, bulge: 0 }));
   const count = points.length;
-  const under = points.map((point, i) => faceUnder(faces, point, points[(i + 1) % count]));
+  const under = facesUnder(points, faces);
   const starts = points.map((_, i) => i).filter((i) => !under[i] || under[i] !== under[(i + count - 1) % count]);
   if (starts.length < 2) return restoreArcs(points, []);
   const sideAt = (i: number): CurvedFace => under[i] ?? { wall: line(points[i], points[(i + 1) % count]), left: 0 };
