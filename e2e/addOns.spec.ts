@@ -49,7 +49,7 @@ test('only a confirmed purchase unlocks anything', async ({ page }) => {
   await expect(button(page, 'Buy House wiring')).toBeVisible();
 });
 
-test("without the pack, a plan's symbol can be selected but not multiplied", async ({ page }) => {
+test("without the pack, a plan's symbol can be selected but not multiplied @phone", async ({ page }) => {
   await openFurnished(page, LOUNGE, [{ catalogKey: 'fan-outlet', x: 1000, y: 1000, width: 600, depth: 600 }]);
   await tapAt(page, [1000, 1000]);
   await expect(page.getByPlaceholder('Fan outlet')).toBeVisible();

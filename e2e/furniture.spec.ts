@@ -36,7 +36,7 @@ test('5. Resize furniture @phone', async ({ page }) => {
   expect(await drawnWidth(page)).toBe(2134);
 });
 
-test('a two-room flat with a door, a window and a sofa takes at most 16 actions', async ({ page }) => {
+test('a two-room flat with a door, a window and a sofa takes at most 16 actions @phone', async ({ page }) => {
   await page.goto('/');
   await tapButton(page, 'New');
   const actions = actionCounter(page);

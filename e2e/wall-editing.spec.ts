@@ -42,14 +42,14 @@ test('a room’s width or depth leaves the other room alone @phone', async ({ pa
   await expectAreas(page, ['12.00 m²', '8.75 m²'], '20.75 m²');
 });
 
-test('the arrow swaps the end that moves', async ({ page }) => {
+test('the arrow swaps the end that moves @phone', async ({ page }) => {
   await openFurnished(page, roomWalls(4000, 3000));
   await tapAt(page, [1000, -50]);
   await tap(page, await beside(page, [4000, 0], -44, 26));
   await tap(page, await beside(page, [2000, 0], 0, 17));
   await typeOnKeypad(page, '3');
   await tapAt(page, [1100, 1500]);
-  await tapAt(page, [3500, 1500]);
+  await tapAt(page, [3200, 900]);
   await expect(page.getByTestId('room-area')).toHaveText('9.00 m²');
 });
 
@@ -166,7 +166,7 @@ test('a 150 mm notch is selected, typed and dragged with its room fitted @phone'
   await expectAreas(page, ['Room 1'], '11.91 m²');
 });
 
-test('focusing and leaving a length in imperial keeps its millimetres', async ({ page }) => {
+test('focusing and leaving a length in imperial keeps its millimetres @phone', async ({ page }) => {
   const useUnits = async (name) => {
     await goToTab(page, 'Settings');
     await tap(page, page.getByRole('button', { name }));
@@ -178,6 +178,7 @@ test('focusing and leaving a length in imperial keeps its millimetres', async ({
   await expect(field(page, 'length')).toHaveValue(`11' 4 1/8"`);
   await tap(page, field(page, 'length'));
   await tap(page, field(page, 'thickness'));
+  await tapButton(page, 'Hide keypad');
   await useUnits(/metric/i);
   await expect(field(page, 'length')).toHaveValue('3.456 m');
   await expect(button(page, 'Undo')).toBeDisabled();

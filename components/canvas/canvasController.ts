@@ -2,7 +2,7 @@
 import type { CanvasHandle, Carry } from '@/contexts/CanvasContext';
 import { floorBounds } from '@/core/drawing/drawFloor';
 import { boxHasPoint, boxHolds, boxOf, EMPTY_BOX, growBox, joinAll, overlapOf } from '@/core/geometry/box';
-import type { Size } from '@/core/geometry/camera';
+import { viewedBox, type Size } from '@/core/geometry/camera';
 import { sub } from '@/core/geometry/vector';
 import { layOutChain } from '@/core/plan/chain';
 import { isPresent, roomBox, roomsNear } from '@/core/plan/roomShape';
@@ -42,6 +42,8 @@ export class CanvasController implements CanvasHandle {
 
   private floor: Floor;
   private subject = { key: '', box: EMPTY_BOX };
+  /** The canvas's height with no sheet under it. */
+  private fullHeight = 0;
   private isApplying = false;
   private locate: Locator = () => undefined;
 
@@ -93,7 +95,8 @@ export class CanvasController implements CanvasHandle {
     if (!size.width || !size.height) return;
     const isFirst = !viewport.picture.get();
     if (!isFirst && size.height < SLIVER_PX) return;
-    const wanted = this.subject.key ? overlapOf(this.subject.box, this.visibleBox()) : this.roomsInSight();
+    const wanted = this.subject.key ? overlapOf(this.subject.box, this.visibleBox()) : this.roomsInSight(size);
+    this.fullHeight = size.width === viewport.size.width ? Math.max(this.fullHeight, size.height) : size.height;
     viewport.size = size;
     if (isFirst) return this.fit();
     if (!this.fingers.isBusy) viewport.reveal(wanted);
@@ -155,9 +158,11 @@ export class CanvasController implements CanvasHandle {
     };
   }
 
-  private roomsInSight(): Box {
-    const view = this.visibleBox();
-    const boxes = roomsNear(this.floor.rooms, view).filter(isPresent).map(roomBox);
+  /** When a taller sheet follows a short one, the rooms that the short one cut into count too. */
+  private roomsInSight(next: Size): Box {
+    const { camera, size } = this.viewport;
+    const view = viewedBox(camera.get(), next.height < size.height ? { ...size, height: this.fullHeight } : size);
+    const boxes = roomsNear(this.floor.rooms, this.visibleBox()).filter(isPresent).map(roomBox);
     return joinAll(boxes.filter((box) => boxHolds(view, box)));
   }
 }
