@@ -1,7 +1,9 @@
-/** The PDF reader's image decoders and symbol fonts ship as assets. */
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(module.path);
+// The PDF reader's image decoders and symbol fonts ship as assets.
 config.resolver.assetExts.push('wasm', 'pfb');
+// Checkouts on one machine share a cache, and a DOM component's cached code holds its checkout's absolute path.
+config.cacheVersion = module.path;
 
 module.exports = config;
