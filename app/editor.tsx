@@ -11,13 +11,12 @@ import { selectFloor } from '@/store/editorSelectors';
 import type { TabRoutes } from '@/types/navigation';
 
 export function EditorScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Editor'>): ReactElement {
-  const plan = useAppSelector(({ editor }) => editor.plan);
-  const floor = useAppSelector(selectFloor);
+  const isOpen = useAppSelector((state) => selectFloor(state) !== null);
   const timesOpened = useAppSelector(({ editor }) => editor.timesOpened);
   return (
     <Screen>
-      {plan && floor ? (
-        <Workspace key={timesOpened} plan={plan} floor={floor} />
+      {isOpen ? (
+        <Workspace key={timesOpened} />
       ) : (
         <EmptyState icon="create-outline" title="No plan is open" message="Choose a plan, or start a new one.">
           <Button label="Go to Plans" onPress={() => navigation.navigate('Plans')} />

@@ -9,6 +9,12 @@ import type { RootState } from './index';
 export const selectFloor = ({ editor }: RootState): Floor | null =>
   editor.plan?.floors.find(({ id }) => id === editor.floorId) ?? null;
 
+/** For the parts of the Editor, which exist only while a plan is open. */
+export function openFloor(floor: Floor | null): Floor {
+  if (!floor) throw new Error('No plan is open');
+  return floor;
+}
+
 /** The selection, less whatever an edit or Undo has removed. */
 export const selectSelection = createSelector(
   [selectFloor, ({ editor }: RootState) => editor.selection],

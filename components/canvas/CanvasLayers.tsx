@@ -9,6 +9,7 @@ import { boxHolds } from '@/core/geometry/box';
 import { viewedBox } from '@/core/geometry/camera';
 import { drawMarks } from '@/core/tools/marks';
 import { marksWith } from '@/core/tools/registry';
+import { useFloor } from '@/hooks/useFloor';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';
 import type { Floor } from '@/types/plan';
@@ -33,18 +34,20 @@ const viewOf = (surface: Surface, palette: PlanPalette, units: Units): PlanView 
   showsClashes: true,
 });
 
-export function StillLayer({ controller, floor, surface, palette }: LayerProps): ReactElement {
+function StillLayer({ controller, floor, surface, palette }: LayerProps): ReactElement {
   const { units, gridMm } = useSettings();
   const lifted = useSyncExternalStore(controller.session.lifted.subscribe, controller.session.lifted.get);
-  const lists = useMemo(() => {
-    const view = viewOf(surface, palette, units);
-    const plan = drawFloor(floor, { ...view, includes: lifted.size ? (id) => !lifted.has(id) : undefined });
-    return [gridMm && !floor.underlay ? drawGrid(view, gridMm) : { shapes: [], labels: [] }, plan];
-  }, [floor, gridMm, lifted, palette, surface, units]);
+  const view = useMemo(() => viewOf(surface, palette, units), [palette, surface, units]);
+  const step = floor.underlay ? 0 : gridMm;
+  const grid = useMemo(() => (step ? drawGrid(view, step) : { shapes: [], labels: [] }), [step, view]);
+  const lists = useMemo(
+    () => [grid, drawFloor(floor, { ...view, includes: lifted.size ? (id) => !lifted.has(id) : undefined })],
+    [floor, grid, lifted, view],
+  );
   return <DrawingSurface surface={surface} lists={lists} isStill testID="plan-picture" />;
 }
 
-export function LiveLayer({ controller, floor, surface, palette }: LayerProps): ReactElement {
+function LiveLayer({ controller, floor, surface, palette }: LayerProps): ReactElement {
   'use no memo';
   const settings = useSettings();
   // The whole editor state, and no memo, since any of it can change the marks through the controller.
@@ -70,4 +73,16 @@ export function LiveLayer({ controller, floor, surface, palette }: LayerProps): 
     );
   }
   return <DrawingSurface surface={surface} lists={lists} testID="plan-overlay" />;
+}
+
+export function CanvasLayers({ controller, palette }: Pick<LayerProps, 'controller' | 'palette'>): ReactElement | null {
+  const floor = useFloor();
+  const picture = useSyncExternalStore(controller.viewport.picture.subscribe, controller.viewport.picture.get);
+  if (!picture) return null;
+  return (
+    <>
+      <StillLayer controller={controller} floor={floor} surface={picture.whole} palette={palette} />
+      <LiveLayer controller={controller} floor={floor} surface={picture.seen} palette={palette} />
+    </>
+  );
 }

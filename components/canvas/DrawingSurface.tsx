@@ -1,12 +1,14 @@
 /** Shows display lists on one SVG surface. */
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Text } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { FONT } from '@/components/ui/theme';
 import { BASELINE_EM, type DisplayList, type Label, type Shape } from '@/core/drawing/displayList';
+import { sameValue } from '@/core/plan/changes';
 
 import { OWN_LAYER } from './browserInput';
+import { G, Path, Text } from './svgParts';
 import type { Surface } from './viewport';
 
 /** Surfaces are laid out in a world of this fixed zoom, which the camera then moves as a whole. */
@@ -21,12 +23,12 @@ const ShapePath = memo(
         fillOpacity={paint.fillOpacity}
         stroke={paint.stroke}
         strokeWidth={paint.widthPx && paint.widthPx * mmPerPx}
-        strokeDasharray={paint.dashPx?.map((px) => px * mmPerPx)}
+        strokeDasharray={paint.dashPx?.map((px) => px * mmPerPx).join(' ')}
         strokeMiterlimit={2}
       />
     );
   },
-  (a, b) => a.shape.paint === b.shape.paint && a.mmPerPx === b.mmPerPx && a.shape.d === b.shape.d,
+  (a, b) => a.mmPerPx === b.mmPerPx && a.shape.d === b.shape.d && sameValue(a.shape.paint, b.shape.paint),
 );
 
 const LabelText = memo(function LabelText({

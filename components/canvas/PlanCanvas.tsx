@@ -1,40 +1,32 @@
 /** The drawing area: takes raw touches, and moves its pictures with the camera. */
-import {
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useSyncExternalStore,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { UnderlayFlag } from '@/components/underlay/UnderlayFlag';
 import { UnderlayLayer } from '@/components/underlay/UnderlayLayer';
-import type { Floor } from '@/types/plan';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectFloor } from '@/store/editorSelectors';
 
 import { attachBrowserInput, OWN_LAYER } from './browserInput';
 import type { CanvasController } from './canvasController';
-import { LiveLayer, StillLayer } from './CanvasLayers';
+import { CanvasLayers } from './CanvasLayers';
 import { WORLD_MM_PER_PX } from './DrawingSurface';
 import { ScaleBar } from './ScaleBar';
 import { usePlanPalette } from './usePlanPalette';
 
 interface PlanCanvasProps {
   controller: CanvasController;
-  floor: Floor;
   /** Controls that float over the plan. */
   children?: ReactNode;
 }
 
-export function PlanCanvas({ controller, floor, children }: PlanCanvasProps): ReactElement {
+export function PlanCanvas({ controller, children }: PlanCanvasProps): ReactElement {
   const { viewport, fingers } = controller;
   const palette = usePlanPalette();
   const canvas = useRef<View>(null);
-  const picture = useSyncExternalStore(viewport.picture.subscribe, viewport.picture.get);
+  const floorName = useAppSelector((state) => selectFloor(state)?.name);
 
   const camera = useSharedValue(viewport.camera.get());
   useLayoutEffect(() => viewport.camera.subscribe(() => camera.set(viewport.camera.get())), [camera, viewport]);
@@ -74,19 +66,18 @@ export function PlanCanvas({ controller, floor, children }: PlanCanvasProps): Re
           collapsable={false}
           testID="plan-canvas"
           role="img"
-          aria-label={`Plan of ${floor.name}`}
+          aria-label={`Plan of ${floorName}`}
           onLayout={({ nativeEvent: { layout } }) => controller.resize({ width: layout.width, height: layout.height })}
           style={[styles.canvas, { backgroundColor: palette.paper }]}
         >
           <Animated.View style={[styles.world, OWN_LAYER, world]}>
-            <UnderlayLayer controller={controller} floor={floor} />
-            {picture && <StillLayer controller={controller} floor={floor} surface={picture.whole} palette={palette} />}
-            {picture && <LiveLayer controller={controller} floor={floor} surface={picture.seen} palette={palette} />}
+            <UnderlayLayer controller={controller} />
+            <CanvasLayers controller={controller} palette={palette} />
           </Animated.View>
         </View>
       </GestureDetector>
       <ScaleBar viewport={viewport} palette={palette} />
-      <UnderlayFlag floor={floor} />
+      <UnderlayFlag />
       {children}
     </View>
   );

@@ -10,7 +10,7 @@ import { underlayCorners } from '@/core/plan/underlayShape';
 import { SELECTABLES } from '@/core/tools/selectables/kinds';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import type { AppStore } from '@/store';
-import { selectFloor, selectSelection } from '@/store/editorSelectors';
+import { openFloor, selectFloor, selectSelection } from '@/store/editorSelectors';
 import { selectPacks } from '@/store/purchasesSlice';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
@@ -49,10 +49,9 @@ export class CanvasController implements CanvasHandle {
 
   constructor(
     private readonly store: AppStore,
-    floor: Floor,
     onOutcome: (outcome: Outcome) => void,
   ) {
-    this.floor = floor;
+    this.floor = openFloor(selectFloor(store.getState()));
     const apply = (outcome: Outcome): void => {
       this.isApplying = true;
       onOutcome(outcome);

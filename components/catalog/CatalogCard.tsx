@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PiecePicture } from '@/components/furniture/PiecePicture';
+import { PRESS } from '@/components/interactive/press';
 import { Icon } from '@/components/ui/Icon';
 import { selectedState } from '@/components/ui/selectedState';
 import { Text } from '@/components/ui/Text';
@@ -117,7 +118,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  pressed: { transform: [{ scale: 0.96 }] },
+  pressed: { transform: [{ scale: PRESS.scale }] },
   dimmed: { opacity: 0.4 },
   words: { textAlign: 'center', userSelect: 'none' },
   detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },

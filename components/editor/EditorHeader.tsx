@@ -11,20 +11,30 @@ import { usePalette } from '@/components/ui/usePalette';
 import { netArea } from '@/core/plan/areas';
 import { areaLabel } from '@/core/units/format';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
+import { useFloor } from '@/hooks/useFloor';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
 import { toggleLock } from '@/store/editThunks';
-import type { Floor, Plan } from '@/types/plan';
 
 import { toolIcon } from './ToolIcon';
 
-export function EditorHeader({ plan, floor }: { plan: Plan; floor: Floor }): ReactElement {
+function NetTotal(): ReactElement {
+  const total = areaLabel(netArea(useFloor()), useSettings().units);
+  return (
+    <Text variant="caption" tone="muted" numberOfLines={1}>
+      {total} net
+    </Text>
+  );
+}
+
+export function EditorHeader(): ReactElement {
   const { card, border } = usePalette();
-  const { units } = useSettings();
   const dispatch = useAppDispatch();
   const { undo, redo } = useEditorCommands();
+  const name = useAppSelector(({ editor }) => editor.plan?.name);
+  const isLocked = useAppSelector(({ editor }) => editor.plan?.locked);
   const canUndo = useAppSelector(({ editor }) => editor.past.length > 0);
   const canRedo = useAppSelector(({ editor }) => editor.future.length > 0);
   const showsArea = useAppSelector(({ editor }) => editor.panel === 'area');
@@ -34,19 +44,17 @@ export function EditorHeader({ plan, floor }: { plan: Plan; floor: Floor }): Rea
     <View style={[styles.header, { backgroundColor: card, borderColor: border }]}>
       <View style={styles.names}>
         <Text role="heading" variant="subtitle" numberOfLines={1}>
-          {plan.name}
+          {name}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {areaLabel(netArea(floor), units)} net
-        </Text>
+        <NetTotal />
       </View>
       <IconButton {...shared} label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={undo} />
       <IconButton {...shared} label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={redo} />
       <IconButton
         {...shared}
         label="Lock"
-        icon={plan.locked ? 'lock-closed' : 'lock-open-outline'}
-        active={plan.locked}
+        icon={isLocked ? 'lock-closed' : 'lock-open-outline'}
+        active={isLocked}
         onPress={() => dispatch(toggleLock())}
       />
       <MeterButton style={shared.style} />

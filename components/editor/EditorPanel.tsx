@@ -12,11 +12,11 @@ import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { pieceName } from '@/core/furniture/inventory';
 import { pickById } from '@/core/plan/changes';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
+import { useFloor } from '@/hooks/useFloor';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
 import { selectSelection } from '@/store/editorSelectors';
 import { editorActions } from '@/store/editorSlice';
-import type { Floor } from '@/types/plan';
 
 import { INSPECTORS, PANELS, TOOL_PANELS } from './panelContent';
 
@@ -68,7 +68,8 @@ function PanelFrame({ title, actions, isList = false, children }: FrameProps): R
   );
 }
 
-export function EditorPanel({ floor }: { floor: Floor }): ReactElement | null {
+export function EditorPanel(): ReactElement | null {
+  const floor = useFloor();
   const dispatch = useAppDispatch();
   const { removeSelection } = useEditorCommands();
   const panel = useAppSelector(({ editor }) => editor.panel && PANELS[editor.panel]);

@@ -7,17 +7,16 @@ import { SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { UnderlayButton } from '@/components/underlay/UnderlayButton';
 import { ViewerButton } from '@/components/viewer/ViewerButton';
-import type { Floor } from '@/types/plan';
 
-export function FloorBar({ floor }: { floor: Floor }): ReactElement {
+export function FloorBar(): ReactElement {
   const { card, border } = usePalette();
   return (
     <View style={[styles.bar, { backgroundColor: card, borderColor: border }]}>
       <View style={styles.tabs}>
         <FloorTabs />
       </View>
-      <UnderlayButton floor={floor} />
-      <ViewerButton floor={floor} />
+      <UnderlayButton />
+      <ViewerButton />
     </View>
   );
 }

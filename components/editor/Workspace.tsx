@@ -16,7 +16,6 @@ import { useAppStore } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { haptics } from '@/services/HapticsService';
 import { applyOutcome } from '@/store/editThunks';
-import type { Floor, Plan } from '@/types/plan';
 
 import { CanvasButtons } from './CanvasButtons';
 import { EditorHeader } from './EditorHeader';
@@ -24,12 +23,7 @@ import { EditorPanel } from './EditorPanel';
 import { FloorBar } from './FloorBar';
 import { Toolbar } from './Toolbar';
 
-interface WorkspaceProps {
-  plan: Plan;
-  floor: Floor;
-}
-
-function useCanvasController(floor: Floor): CanvasController {
+function useCanvasController(): CanvasController {
   const store = useAppStore();
   const toast = useToast();
   const dialogs = useDialogs();
@@ -42,7 +36,7 @@ function useCanvasController(floor: Floor): CanvasController {
       if (refusal) haptics.warning();
       else if (outcome.floor && outcome.focus) haptics.success();
     };
-    return new CanvasController(store, floor, (outcome) => {
+    return new CanvasController(store, (outcome) => {
       const { focus, question, prompt } = outcome;
       if (!focus) leaveActiveField();
       if (question) void dialogs.confirm(question).then((isYes) => isYes && apply(outcome));
@@ -59,8 +53,8 @@ function Shortcuts(): null {
   return null;
 }
 
-export function Workspace({ plan, floor }: WorkspaceProps): ReactElement {
-  const controller = useCanvasController(floor);
+export function Workspace(): ReactElement {
+  const controller = useCanvasController();
   const { paper } = usePlanPalette();
   const isWide = useWideLayout();
   const { width, height } = useWindowDimensions();
@@ -68,19 +62,19 @@ export function Workspace({ plan, floor }: WorkspaceProps): ReactElement {
   return (
     <CanvasContext value={controller}>
       <Shortcuts />
-      <EditorHeader plan={plan} floor={floor} />
+      <EditorHeader />
       <SaveBanner />
       <View style={[styles.body, isWide && styles.beside, { backgroundColor: paper }]}>
         <View style={styles.body}>
-          <FloorBar floor={floor} />
+          <FloorBar />
           <View style={[styles.body, styles.beside]}>
             {hasRail && <Toolbar isRail />}
-            <PlanCanvas controller={controller} floor={floor}>
+            <PlanCanvas controller={controller}>
               <CanvasButtons onFit={controller.fit} />
             </PlanCanvas>
           </View>
         </View>
-        <EditorPanel floor={floor} />
+        <EditorPanel />
       </View>
       {!hasRail && <Toolbar isRail={false} />}
     </CanvasContext>

@@ -1,42 +1,25 @@
 /** The base of every control: it shrinks under the finger, springs back and ticks. */
-import type { ReactElement, ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import type { ReactElement } from 'react';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 
 import { haptics } from '@/services/HapticsService';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+import type { PressProps } from './press';
+import { SpringPressable } from './SpringPressable';
 
-interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-}
-
-export function Tappable({ style, onPress, disabled, ...rest }: TappableProps): ReactElement {
-  const scale = useSharedValue(1);
-  const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
+export function Tappable({ style, onPress, disabled, ...rest }: PressProps): ReactElement {
   const handlePress = (event: GestureResponderEvent): void => {
     haptics.tick();
     onPress?.(event);
   };
 
   return (
-    <AnimatedPressable
+    <SpringPressable
       role="button"
       {...rest}
       disabled={disabled}
       onPress={handlePress}
-      onPressIn={() => scale.set(withTiming(0.96, { duration: 60 }))}
-      onPressOut={() => scale.set(withSpring(1, { duration: 120 }))}
-      style={[style, disabled && styles.disabled, pressed]}
+      style={[style, disabled && styles.disabled]}
     />
   );
 }

@@ -1,6 +1,7 @@
 /** The input that length and number fields share, with its message and one-tap corrections. */
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
@@ -20,7 +21,20 @@ export interface FieldLooks {
   style?: StyleProp<ViewStyle>;
 }
 
-export function EntryField({ testID, placeholder, hideLabel, style, ...rules }: FieldRules & FieldLooks): ReactElement {
+type EntryFieldProps = FieldRules & FieldLooks;
+
+/** Every edit makes a new `onCommit`, which alone is no reason to draw a field again. */
+export function EntryField({ onCommit, ...field }: EntryFieldProps): ReactElement {
+  return <SteadyField {...field} onCommit={useLatestCallback(onCommit)} />;
+}
+
+const SteadyField = memo(function SteadyField({
+  testID,
+  placeholder,
+  hideLabel,
+  style,
+  ...rules
+}: EntryFieldProps): ReactElement {
   const input = useRef<TextInput>(null);
   const tracker = useActiveField();
   const entry = useFieldEntry(rules, input);
@@ -83,7 +97,7 @@ export function EntryField({ testID, placeholder, hideLabel, style, ...rules }: 
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { minWidth: 0, gap: SPACE.xs },

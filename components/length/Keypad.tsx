@@ -2,6 +2,7 @@
 import { useContext, useEffect, useId, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { PRESS } from '@/components/interactive/press';
 import { DemoReadingButton } from '@/components/meter/DemoReadingButton';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -149,5 +150,5 @@ const styles = StyleSheet.create({
   block: { gap: SPACE.xs },
   row: { flex: 1, flexDirection: 'row', gap: SPACE.xs },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.sm },
-  pressed: { opacity: 0.6, transform: [{ scale: 0.96 }] },
+  pressed: { opacity: 0.6, transform: [{ scale: PRESS.scale }] },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Tappable } from '@/components/interactive/Tappable';
 
 import { Icon, type IconName } from './Icon';
+import { ink } from './ink';
 import { Text } from './Text';
 import { RADIUS, SPACE, TOUCH } from './theme';
 import { usePalette } from './usePalette';
@@ -37,7 +38,7 @@ export function Button({ label, icon, tone = 'solid', small = false, style, ...r
       style={[styles.button, small && styles.small, { backgroundColor, borderColor }, style]}
     >
       {icon && <Icon name={icon} color={color} size={small ? 18 : 22} />}
-      <Text variant={small ? 'label' : 'subtitle'} style={[styles.label, { color }]}>
+      <Text variant={small ? 'label' : 'subtitle'} style={[styles.label, ink(color)]}>
         {label}
       </Text>
     </Tappable>

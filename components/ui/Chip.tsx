@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/interactive/Tappable';
 
 import { Icon, type IconName } from './Icon';
+import { ink } from './ink';
 import { selectedState } from './selectedState';
 import { Text } from './Text';
 import { RADIUS, SPACE, TOUCH } from './theme';
@@ -26,7 +27,7 @@ export function Chip({ label, selected, icon, ...rest }: ChipProps): ReactElemen
   return (
     <Tappable {...rest} {...selectedState(selected)} aria-label={label} style={[styles.chip, { backgroundColor }]}>
       {icon && <Icon name={icon} color={color} size={16} />}
-      <Text variant="label" numberOfLines={1} style={{ color }}>
+      <Text variant="label" numberOfLines={1} style={ink(color)}>
         {label}
       </Text>
     </Tappable>

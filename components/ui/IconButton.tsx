@@ -5,6 +5,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Tappable } from '@/components/interactive/Tappable';
 
 import { Icon, type IconName } from './Icon';
+import { ink } from './ink';
 import { selectedState } from './selectedState';
 import { Text } from './Text';
 import { RADIUS, SPACE, TOUCH } from './theme';
@@ -40,7 +41,7 @@ export function IconButton({ label, icon, caption, active, danger, style, ...res
     >
       {typeof glyph === 'string' ? <Icon name={glyph} color={color} /> : glyph}
       {!!caption && (
-        <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color }}>
+        <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.2} style={ink(color)}>
           {caption === true ? label : caption}
         </Text>
       )}

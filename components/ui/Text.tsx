@@ -1,7 +1,8 @@
 /** Text in the app's type scale and tones. */
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { ink } from './ink';
 import { TYPE } from './theme';
 import { usePalette } from './usePalette';
 
@@ -25,5 +26,7 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'strong', style, ...rest }: TextProps): ReactElement {
   const color = usePalette()[TONE_COLOURS[tone]];
-  return <NativeText maxFontSizeMultiplier={1.6} {...rest} style={[TYPE[variant], { color }, style]} />;
+  return <NativeText maxFontSizeMultiplier={1.6} {...rest} style={[styles[variant], ink(color), style]} />;
 }
+
+const styles = StyleSheet.create(TYPE);

@@ -10,11 +10,12 @@ import { usePalette } from '@/components/ui/usePalette';
 import { LOCKED } from '@/core/plan/gate';
 import { useEdit } from '@/hooks/useEdit';
 import { useAppSelector } from '@/hooks/useStore';
-import type { Floor } from '@/types/plan';
+import { selectFloor } from '@/store/editorSelectors';
 
-export function UnderlayFlag({ floor: { underlay } }: { floor: Floor }): ReactElement | null {
+export function UnderlayFlag(): ReactElement | null {
   const { card, warning, warningText } = usePalette();
   const { apply } = useEdit();
+  const underlay = useAppSelector((state) => selectFloor(state)?.underlay);
   const isCalibrating = useAppSelector(({ editor }) => editor.tool === 'underlay' && !editor.panel);
   const isLocked = useAppSelector(({ editor }) => editor.plan?.locked);
   if (!underlay || underlay.pxPerMm || isCalibrating) return null;

@@ -2,16 +2,12 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 
 import type { CanvasController } from '@/components/canvas/canvasController';
-import type { Floor } from '@/types/plan';
+import { useFloor } from '@/hooks/useFloor';
 
 import { UnderlayPicture } from './UnderlayPicture';
 
-interface UnderlayLayerProps {
-  controller: CanvasController;
-  floor: Floor;
-}
-
-export function UnderlayLayer({ controller, floor }: UnderlayLayerProps): ReactElement | null {
+export function UnderlayLayer({ controller }: { controller: CanvasController }): ReactElement | null {
+  const floor = useFloor();
   const { preview } = controller.session;
   const underlay = useSyncExternalStore(preview.subscribe, () => (preview.get()?.floor ?? floor).underlay);
   return underlay && <UnderlayPicture key={underlay.filePath} planId={floor.planId} underlay={underlay} />;

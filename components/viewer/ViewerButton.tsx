@@ -4,20 +4,21 @@ import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectFloor } from '@/store/editorSelectors';
 import { selectOwns } from '@/store/purchasesSlice';
-import type { Floor } from '@/types/plan';
 
 import { ViewerSheet } from './ViewerSheet';
 
-export function ViewerButton({ floor }: { floor: Floor }): ReactElement {
+export function ViewerButton(): ReactElement {
   const navigation = useNavigation();
   const isOwned = useAppSelector((state) => selectOwns(state, 'viewer3d'));
   const [isOpen, setOpen] = useState(false);
+  const shown = useAppSelector((state) => (isOpen ? selectFloor(state) : null));
   const handlePress = (): void => (isOwned ? setOpen(true) : navigation.navigate('Store', { wanted: 'viewer3d' }));
   return (
     <>
       <IconButton label="3D View" caption="3D" icon="cube-outline" onPress={handlePress} />
-      {isOpen && <ViewerSheet floor={floor} onClose={() => setOpen(false)} />}
+      {shown && <ViewerSheet floor={shown} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -47,7 +47,7 @@ export interface Annotation extends Lettering {
   /** It lies over furniture, and needs a plate behind it. */
   isCrowded: boolean;
   /** For a length: what it measures, and the stretches where its line breaks for text, its own first. */
-  dimension?: { side: Curve; gaps: Gap[] };
+  dimension?: { side: Curve; gaps: Gap[]; mmPerPx: number };
 }
 
 /** The point furthest from the room's walls. */
@@ -196,7 +196,7 @@ export function dimensionOf(
       frame,
       box,
       isCrowded: !isClear(box, clutter),
-      dimension: { side, gaps: [[along - width / 2, along + width / 2]] },
+      dimension: { side, gaps: [[along - width / 2, along + width / 2]], mmPerPx },
     };
     if (!annotation.isCrowded) return annotation;
     crowded ??= annotation;
@@ -205,15 +205,15 @@ export function dimensionOf(
 }
 
 /** In a narrow room a length's line passes through the title, and breaks there. */
-function brokenAround(title: Annotation, length: Annotation, { mmPerPx }: Scale): Annotation {
+function brokenAround(title: Annotation, length: Annotation): Annotation {
   if (!length.dimension) return length;
-  const { side, gaps } = length.dimension;
+  const { side, gaps, mmPerPx } = length.dimension;
   const seen = boxOf(
     title.frame.map((corner) => locate(side, corner)).map(({ along, left }) => ({ x: along, y: -left })),
   );
   const inset = DIMENSION_INSET_PX * mmPerPx;
   if (seen.minY > inset || seen.maxY < inset) return length;
-  return { ...length, dimension: { side, gaps: [...gaps, [seen.minX, seen.maxX]] } };
+  return { ...length, dimension: { side, gaps: [...gaps, [seen.minX, seen.maxX]], mmPerPx } };
 }
 
 const saysTheSame = ({ labels: [a] }: Annotation, { labels: [b] }: Annotation): boolean =>
@@ -234,7 +234,7 @@ function layOutLabels(floor: Floor, room: Room, around: Surroundings): Annotatio
   for (const side of sides) {
     const taken = around.cards.concat(annotations.map((placed) => placed.box));
     const dimension = dimensionOf(side, taken, around.clutter, around, isAllowed);
-    if (dimension) annotations.push(title ? brokenAround(title, dimension, around) : dimension);
+    if (dimension) annotations.push(title ? brokenAround(title, dimension) : dimension);
   }
   // A length that only repeats the opposite side's is not worth covering anything for.
   return annotations.filter(

@@ -1,4 +1,5 @@
 /** What canvas, thumbnail, JPG and PDF all read: paths and text in plan millimetres. Widths and type are in pixels. */
+import { memoByIdentity } from '@/core/geometry/memo';
 import type { Point } from '@/types/geometry';
 
 /** Colours are six-digit hex. Fills use the nonzero rule. */
@@ -47,6 +48,8 @@ export function polyline(points: readonly Point[]): string {
 
 export const polygon = (points: readonly Point[]): string => (points.length ? `${polyline(points)}Z` : '');
 
+const paintKey = memoByIdentity((paint: Paint): string => Object.values(paint).join(' '));
+
 /** Gathers paths into one shape for each layer and paint, since thousands of elements would cost frames. */
 export class Painter {
   private readonly layers = new Map<number, Map<Paint, string[]>>();
@@ -69,7 +72,7 @@ export class Painter {
       .sort(([a], [b]) => a - b)
       .flatMap(([layer, batches]) =>
         [...batches].map(([paint, paths]) => ({
-          key: `${layer} ${Object.values(paint).join(' ')}`,
+          key: `${layer} ${paintKey(paint)}`,
           d: paths.join(''),
           paint,
         })),

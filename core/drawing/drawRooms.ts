@@ -18,7 +18,7 @@ const TICK_PX = 3;
 
 const roomPath = memoByIdentity((room: Room): string => regionOf(room).map(polygon).join(''));
 
-function dimensionPath({ side, gaps }: NonNullable<Annotation['dimension']>, mmPerPx: number): string {
+const dimensionPath = memoByIdentity(({ side, gaps, mmPerPx }: NonNullable<Annotation['dimension']>): string => {
   const [length, left, tick] = [curveLength(side), -DIMENSION_INSET_PX * mmPerPx, TICK_PX * mmPerPx];
   const arrow = (tip: number, back: number): string =>
     polyline([
@@ -29,7 +29,7 @@ function dimensionPath({ side, gaps }: NonNullable<Annotation['dimension']>, mmP
   if (gaps[0][0] < 3 * tick || length - gaps[0][1] < 3 * tick) return '';
   const stretches = gapsLess([[0, length]], gaps).map(([from, to]) => polyline(flatten(side, from, to, left)));
   return stretches.join('') + arrow(0, 2 * tick) + arrow(length, length - 2 * tick);
-}
+});
 
 /** Every name and length in view that collides with none before it. Names go first. */
 export function annotationsIn(
@@ -64,10 +64,10 @@ export function drawRooms(painter: Painter, floor: Floor, view: PlanView): void 
   }
 }
 
-export function drawAnnotations(painter: Painter, annotations: Annotation[], { palette, mmPerPx }: PlanView): void {
+export function drawAnnotations(painter: Painter, annotations: Annotation[], { palette }: PlanView): void {
   for (const { labels, frame, isCrowded, dimension } of annotations) {
     painter.write(...labels.map((label) => ({ ...label, color: dimension ? palette.faintText : palette.text })));
     if (isCrowded) painter.paint(LAYER.plates, palette.plateInk, polygon(frame));
-    if (dimension) painter.paint(LAYER.dimensions, palette.dimensionInk, dimensionPath(dimension, mmPerPx));
+    if (dimension) painter.paint(LAYER.dimensions, palette.dimensionInk, dimensionPath(dimension));
   }
 }

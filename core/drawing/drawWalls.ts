@@ -2,7 +2,7 @@
 
 import { growBox } from '@/core/geometry/box';
 import { band, flatten, pointAlong } from '@/core/geometry/curve';
-import { memoByIdentity } from '@/core/geometry/memo';
+import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
 import { advance, directionOf, midpoint } from '@/core/geometry/vector';
 import { jambsOf, openingsByWall, sideSign, swingsOf, threshold } from '@/core/plan/openingShape';
 import { mitresNear, wallBody, wallsNear } from '@/core/plan/wallBodies';
@@ -80,6 +80,8 @@ function openingSymbol(wall: Wall, opening: Opening): Strokes {
 
 const wholeWallPath = memoByIdentity((wall: Wall): string => polygon(wallBody(wall)));
 
+const mitresInView = memoByPair(mitresNear);
+
 /** An opening is drawn with its wall. */
 export function drawWalls(painter: Painter, floor: Floor, view: PlanView): void {
   const { palette, includes = () => true } = view;
@@ -98,7 +100,7 @@ export function drawWalls(painter: Painter, floor: Floor, view: PlanView): void 
       painter.paint(LAYER.openings + 1, palette.openingInks.dashed, dashed);
     }
   }
-  for (const { walls, points } of mitresNear(floor.walls, view.window)) {
+  for (const { walls, points } of mitresInView(floor.walls, view.window)) {
     if (view.isOverlay ? walls.some(({ id }) => includes(id)) : walls.every(({ id }) => includes(id))) {
       painter.paint(LAYER.walls, palette.wallInk(walls[0].hue), polygon(points));
     }

@@ -40,6 +40,10 @@ export function updateById<Item extends { id: string }>(
 }
 
 export function pickById<Item extends { id: string }>(items: readonly Item[], ids: readonly string[]): Item[] {
+  if (ids.length === 1) {
+    const found = items.find(({ id }) => id === ids[0]);
+    return found ? [found] : [];
+  }
   const wanted = new Set(ids);
   return items.filter(({ id }) => wanted.has(id));
 }
