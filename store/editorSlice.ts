@@ -1,5 +1,5 @@
 /** The open plan, its undo history, and what the user has in hand. */
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { UNDO_STEPS } from '@/config/limits.config';
 import type { Draft, PanelName, Selection, ToolName, ToolOptions } from '@/types/editor';
@@ -57,12 +57,11 @@ interface FloorsEdit extends Omit<HistoryStep, 'otherFloorId'> {
   mergeKey?: string;
 }
 
-/** Reducers work on the plain state: proxying thousands of walls and 200 steps would cost a frame. */
 function plain<Payload = void>(reduce: (state: EditorState, payload: Payload) => Partial<EditorState>) {
-  return (draft: EditorState, action: PayloadAction<Payload>): EditorState => {
-    const state = original(draft) ?? draft;
-    return { ...state, ...reduce(state, action.payload) };
-  };
+  return (state: EditorState, { payload }: PayloadAction<Payload>): EditorState => ({
+    ...state,
+    ...reduce(state, payload),
+  });
 }
 
 const unfocused = ({ focus }: EditorState): Partial<EditorState> => ({ focus: { ...focus, field: null } });
@@ -94,7 +93,7 @@ function travel(state: EditorState, from: 'past' | 'future', at: string): Partia
   };
 }
 
-export const editorSlice = createSlice({
+const editorSlice = createSlice({
   name: 'editor',
   initialState: CLOSED,
   reducers: {
@@ -155,3 +154,11 @@ export const editorSlice = createSlice({
 });
 
 export const editorActions = editorSlice.actions;
+
+const CASES = new Map<string, (state: EditorState, action: never) => EditorState>(
+  Object.entries(editorSlice.caseReducers).map(([name, reduce]) => [`${editorSlice.name}/${name}`, reduce]),
+);
+
+/** The slice's cases without Immer, which would walk and freeze every list of the plan. Frozen lists are slow to read. */
+export const editorReducer = (state = CLOSED, action: UnknownAction): EditorState =>
+  CASES.get(action.type)?.(state, action as never) ?? state;

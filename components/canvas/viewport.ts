@@ -55,9 +55,8 @@ export class Viewport {
     const { x, y, mmPerPx } = this.camera.get();
     const isCurrent = seen?.x === x && seen.y === y && seen.mmPerPx === mmPerPx;
     if (!isCurrent || seen.width < this.size.width || seen.height < this.size.height) this.redraw();
-    // A smaller canvas keeps its picture of the plan, and only the tags make way.
-    else if (picture && (seen.width > this.size.width || seen.height > this.size.height))
-      this.picture.set({ ...picture, seen: { ...seen, ...this.size } });
+    // A panel that opens or closes leaves the picture of the plan as it is. Only the tags are placed again.
+    else if (picture) this.picture.set({ ...picture, seen: { ...seen } });
   }
 
   frame = (box: Box): void => {

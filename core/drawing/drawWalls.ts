@@ -2,15 +2,16 @@
 
 import { growBox } from '@/core/geometry/box';
 import { band, flatten, pointAlong } from '@/core/geometry/curve';
-import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
+import { memoByIdentity } from '@/core/geometry/memo';
 import { advance, directionOf, midpoint } from '@/core/geometry/vector';
 import { jambsOf, openingsByWall, sideSign, swingsOf, threshold } from '@/core/plan/openingShape';
-import { mitresNear, wallBody, wallsNear } from '@/core/plan/wallBodies';
+import { wallBody, wallsNear } from '@/core/plan/wallBodies';
 import { wallPieces } from '@/core/plan/wallPieces';
 import type { Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
 import { polygon, polyline, type Painter } from './displayList';
+import { mitresInView } from './mitresInView';
 import type { PieceInks } from './palette';
 import { included, LAYER, type PlanView } from './view';
 
@@ -79,8 +80,6 @@ function openingSymbol(wall: Wall, opening: Opening): Strokes {
 }
 
 const wholeWallPath = memoByIdentity((wall: Wall): string => polygon(wallBody(wall)));
-
-const mitresInView = memoByPair(mitresNear);
 
 /** An opening is drawn with its wall. */
 export function drawWalls(painter: Painter, floor: Floor, view: PlanView): void {

@@ -3,7 +3,7 @@ import RBush from 'rbush';
 
 import type { Box } from '@/types/geometry';
 
-import { boxesTouch } from './box';
+import { boxesTouch, boxHolds, joinAll } from './box';
 import { memoByIdentity } from './memo';
 
 /** A tree is built only once scanning has cost as much. */
@@ -17,6 +17,7 @@ type Entry = Box & { index: number };
 interface Indexed<Item> {
   items: readonly Item[];
   tree: RBush<Entry>;
+  bounds: Box;
 }
 
 /** An edit leaves most of a list as it was, so it borrows an earlier list's tree and scans only the `loose` rest. */
@@ -43,7 +44,7 @@ export function spatialSearch<Item>(boxOfItem: (item: Item) => Box): (items: rea
     const entries = items
       .map(boxOfItem)
       .map(({ minX, minY, maxX, maxY }, index) => ({ minX, minY, maxX, maxY, index }));
-    const base = { items, tree: new RBush<Entry>().load(entries) };
+    const base = { items, tree: new RBush<Entry>().load(entries), bounds: joinAll(entries) };
     recent = [base, ...recent].slice(0, TREES_KEPT);
     scanned = 0;
     return { base, loose: [], boxes: [] };
@@ -59,8 +60,9 @@ export function spatialSearch<Item>(boxOfItem: (item: Item) => Box): (items: rea
     const found: number[] = [];
     for (let i = 0; i < boxes.length; i++) if (boxesTouch(boxes[i], box)) found.push(loose[i]);
     if (!base) return found.map((index) => items[index]);
+    if (found.length === loose.length && boxHolds(box, base.bounds)) return items.slice();
     for (const { index } of base.tree.search(box)) if (items[index] === base.items[index]) found.push(index);
-    const inOrder = Uint32Array.from(found).sort();
+    const inOrder = new Uint32Array(found).sort();
     return found.map((_, i) => items[inOrder[i]]);
   };
 }

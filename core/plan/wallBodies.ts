@@ -35,7 +35,8 @@ export const armAt = (wall: Wall, end: 'start' | 'end'): Arm => ({
 export const wallsEndingAt = (walls: readonly Wall[], corner: Point): Wall[] =>
   wallsNear(walls, boxAround(corner, 1)).filter(({ start, end }) => samePoint(start, corner) || samePoint(end, corner));
 
-interface Mitre {
+export interface Mitre {
+  corner: Point;
   walls: [Wall, Wall];
   /** Convex and clockwise. */
   points: Point[];
@@ -48,12 +49,12 @@ function mitreBetween(corner: Point, from: Arm, to: Arm): Mitre {
   const tip = intersectLines(first, from.direction, last, to.direction);
   const walls: [Wall, Wall] = [from.wall, to.wall];
   if (!tip || distance(tip, corner) > MITRE_REACH * Math.max(from.wall.thickness, to.wall.thickness)) {
-    return { walls, points: [corner, first, last] };
+    return { corner, walls, points: [corner, first, last] };
   }
   // At unequal thickness the tip can lie back along the thicker wall, on the far side of that wall's square end.
-  if (dot(sub(tip, first), from.direction) > 0) return { walls, points: [corner, tip, first, last] };
-  if (dot(sub(tip, last), to.direction) > 0) return { walls, points: [corner, first, last, tip] };
-  return { walls, points: [corner, first, tip, last] };
+  if (dot(sub(tip, first), from.direction) > 0) return { corner, walls, points: [corner, tip, first, last] };
+  if (dot(sub(tip, last), to.direction) > 0) return { corner, walls, points: [corner, first, last, tip] };
+  return { corner, walls, points: [corner, first, tip, last] };
 }
 
 function mitreAt(corner: Point, walls: Wall[]): Mitre | undefined {
@@ -65,7 +66,7 @@ function mitreAt(corner: Point, walls: Wall[]): Mitre | undefined {
 }
 
 /** One number for each integer point within the plan's limits. */
-const cornerKey = ({ x, y }: Point): number => x * 2 ** 24 + y;
+export const cornerKey = ({ x, y }: Point): number => x * 2 ** 24 + y;
 
 /** The mitres that can reach into a box. */
 export function mitresNear(walls: readonly Wall[], box: Box): Mitre[] {
