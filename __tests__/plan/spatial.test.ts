@@ -7,7 +7,7 @@ const anyBox = fc.tuple(fc.nat(1000), fc.nat(1000), fc.nat(150)).map(([x, y, rea
 const anyEdit = fc.tuple(fc.nat(120), fc.nat(2), fc.array(anyBox, { maxLength: 2 }));
 
 test('a search gives what a scan would, in order, through any run of edits and undos', () => {
-  const windows = fc.sample(anyBox, { seed: 1, numRuns: 50 });
+  const windows = [...fc.sample(anyBox, { seed: 1, numRuns: 50 }), boxAround({ x: 500, y: 500 }, 700)];
   fc.assert(
     fc.property(fc.array(anyBox, { minLength: 100, maxLength: 120 }), fc.array(anyEdit), (first, edits) => {
       const search = spatialSearch((box) => box);

@@ -32,8 +32,7 @@ export const line = (start: Point, end: Point): Curve => ({ start, end, bulge: 0
 
 export const reversed = ({ start, end, bulge }: Curve): Curve => ({ start: end, end: start, bulge: 0 - bulge });
 
-/** For curves with a bulge only. */
-export function arcOf({ start, end, bulge }: Curve): Arc {
+function circleThrough({ start, end, bulge }: Curve): Arc {
   const half = distance(start, end) / 2;
   const signedRadius = (half * half + bulge * bulge) / (2 * bulge);
   const centre = advance(midpoint(start, end), leftOf(directionOf(start, end)), bulge - signedRadius);
@@ -43,6 +42,14 @@ export function arcOf({ start, end, bulge }: Curve): Arc {
     sweep: 4 * Math.atan2(bulge, half),
     startAngle: Math.atan2(start.y - centre.y, start.x - centre.x),
   };
+}
+
+let last: { curve: Curve; arc: Arc } | undefined;
+
+/** For curves with a bulge only. Questions about one curve come in runs, so the last answer is kept. */
+export function arcOf(curve: Curve): Arc {
+  if (last?.curve !== curve) last = { curve, arc: circleThrough(curve) };
+  return last.arc;
 }
 
 export function curveLength(curve: Curve): number {
@@ -119,7 +126,9 @@ export function flatten(curve: Curve, from = 0, to = curveLength(curve), left = 
   const radius = radiusAt(arc, left);
   const [first, last] = [angleAlong(arc, from), angleAlong(arc, to)];
   const chords = clamp(Math.ceil(Math.abs(last - first) * Math.sqrt(radius / (8 * FLATTEN_MM))), 2, MAX_CHORDS);
-  return Array.from({ length: chords + 1 }, (_, i) => onCircle(arc, first + ((last - first) * i) / chords, radius));
+  const points: Point[] = [];
+  for (let i = 0; i <= chords; i++) points.push(onCircle(arc, first + ((last - first) * i) / chords, radius));
+  return points;
 }
 
 /** A clockwise band that reaches `half` to each side of the stretch, with square ends. */

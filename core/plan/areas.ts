@@ -60,7 +60,8 @@ const grossAreasOf = memoByPair((walls: Wall[], rooms: Room[]): GrossAreas => {
   // Shrinking and regrowing removes garden walls and overshoots; growing and reshrinking fills the partitions.
   const stub = thickest / 2 + 2;
   const outside = unite([...intersect(inflate(inflate(built, -stub), stub), built), ...floors]);
-  const inside = intersect(withoutHoles(inflate(inflate(floors, thickest), -thickest)), built);
+  const grown = unite(enclosed.flatMap((room) => inflate(regionOf(room), thickest)));
+  const inside = intersect(withoutHoles(inflate(grown, -thickest)), built);
 
   const leftOut = floor.rooms.filter((room) => room.excluded && roomArea(floor, room) !== null);
   const zonesOut = leftOut.filter(({ kind }) => kind === 'zone').flatMap(regionOf);

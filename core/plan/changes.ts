@@ -19,13 +19,17 @@ export function changesBetween<Item>(before: readonly Item[], after: readonly It
   return { added: come.filter((item) => !goneSet.has(item)), removed: gone.filter((item) => !comeSet.has(item)) };
 }
 
+export const sameItems = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
+  a.length === b.length && a.every((item, i) => item === b[i]);
+
 /** Deep equality of plain data. */
 export function sameValue(a: unknown, b: unknown): boolean {
   if (a === b) return true;
   if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
-  const entries = Object.entries(a);
+  if (Array.isArray(a) && Array.isArray(b)) return a.length === b.length && a.every((item, i) => sameValue(item, b[i]));
+  const keys = Object.keys(a);
   return (
-    entries.length === Object.keys(b).length && entries.every(([key, value]) => sameValue(value, Reflect.get(b, key)))
+    keys.length === Object.keys(b).length && keys.every((key) => sameValue(Reflect.get(a, key), Reflect.get(b, key)))
   );
 }
 

@@ -9,7 +9,7 @@ import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Measurement, Note, Opening, Room, Wall } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { changesBetween, sameValue } from './changes';
+import { changesBetween, sameItems, sameValue } from './changes';
 import { fitOpenings } from './edits/openingFit';
 import { isRefusal, refuse, type Refusal } from './refusal';
 import { reachOf, refreshRooms } from './rooms';
@@ -73,7 +73,7 @@ function rounded<Item extends { id: string }>(before: Item[], after: Item[], rou
     }),
   );
   const items = after.map((item, i) => (item === before[i] ? item : (fresh.get(item) ?? item)));
-  return items.length === before.length && items.every((item, i) => item === before[i]) ? before : items;
+  return sameItems(items, before) ? before : items;
 }
 
 function rangeRefusal(
@@ -169,12 +169,22 @@ export function wholeMillimetres(before: Floor, proposed: Floor): Floor {
   };
 }
 
+const settledFloors = new WeakSet<Floor>();
+
+/** Rounds a proposal and finds its rooms ahead of the gate, for an edit that measures its own result. */
+export function settled(before: Floor, proposed: Floor): Floor {
+  const after = withFreshRooms(before, wholeMillimetres(before, proposed));
+  settledFloors.add(after);
+  return after;
+}
+
 /** The floor that a proposed edit leads to. It is `before` itself where the edit changes nothing. */
 export function passGate(before: Floor, proposed: Floor | Refusal, { locked, units }: GateRules): Floor | Refusal {
   if (isRefusal(proposed)) return locked ? LOCKED : proposed;
-  const after = wholeMillimetres(before, proposed);
+  const isSettled = settledFloors.has(proposed);
+  const after = isSettled ? proposed : wholeMillimetres(before, proposed);
   if (!layoutDiffers(before, after) && sameValue(before, after)) return before;
   if (locked && layoutDiffers(before, after)) return LOCKED;
   const fitted = limitRefusal(before, after, units) ?? fitOpenings(before, after);
-  return isRefusal(fitted) ? fitted : withFreshRooms(before, fitted);
+  return isRefusal(fitted) || isSettled ? fitted : withFreshRooms(before, fitted);
 }

@@ -4,7 +4,7 @@ import { overlapArea } from '@/core/geometry/clip';
 import { spatialSearch } from '@/core/geometry/spatial';
 import type { Room } from '@/types/plan';
 
-import { sameValue } from './changes';
+import { sameItems, sameValue } from './changes';
 import { newId } from './ids';
 import { outlineArea, regionOf, roomBox, type Outlined } from './roomShape';
 
@@ -105,5 +105,5 @@ export function matchRooms(floorId: string, all: Room[], stale: Room[], spaces: 
   const makeRoom = roomMaker(floorId, rooms);
   for (const space of spaces)
     if (!taken.has(space) && outlineArea(space) >= MIN_ROOM_MM2) rooms.push(makeRoom(space, 'enclosed'));
-  return rooms.length === all.length && rooms.every((room, i) => room === all[i]) ? all : rooms;
+  return sameItems(rooms, all) ? all : rooms;
 }

@@ -1,7 +1,7 @@
 /** Traces the free floor between wall bodies, and gives its edges back as exact lines and arcs. */
 
-import { boxCorners, boxHolds, boxOf, growBox } from '@/core/geometry/box';
-import { subtract } from '@/core/geometry/clip';
+import { boxAround, boxHolds, boxOf, growBox } from '@/core/geometry/box';
+import { uncovered } from '@/core/geometry/clip';
 import { arcOf, bulgeTowards, curveLength, line, locate, pointAlong } from '@/core/geometry/curve';
 import { meetCurves } from '@/core/geometry/meet';
 import { dropStraightCorners, encloses, fromTopLeft, growRing, shoelace } from '@/core/geometry/polygon';
@@ -11,7 +11,7 @@ import { distance, midpoint, roundMm, roundPoint, samePoint } from '@/core/geome
 import type { Box, Curve, Point, Vertex } from '@/types/geometry';
 import type { Wall } from '@/types/plan';
 
-import { solidNear, wallsNear } from './wallBodies';
+import { solidNear, wallBox, wallsNear } from './wallBodies';
 
 /** Bodies grow by this much for the trace, so that gaps of up to 2 mm close. The outline then grows back. */
 const WELD_MM = 1.125;
@@ -38,18 +38,32 @@ interface CurvedFace {
   left: number;
 }
 
-function isChordOf({ wall, left }: CurvedFace, a: Point, b: Point): boolean {
-  const at = locate(wall, midpoint(a, b));
-  if (Math.abs(at.left - left) > ON_ARC_MM || at.along < -2 || at.along > curveLength(wall) + 2) return false;
-  return [a, b].every((point) => Math.abs(locate(wall, point).left - left) <= ON_ARC_MM);
+interface BoxedFace extends CurvedFace {
+  box: Box;
 }
 
+function isOnCircle({ wall, left }: CurvedFace, point: Point): boolean {
+  const { centre, radius, sweep } = arcOf(wall);
+  return Math.abs(distance(point, centre) - radius - Math.sign(sweep) * left) <= ON_ARC_MM;
+}
+
+function isChordOf(face: CurvedFace, a: Point, b: Point): boolean {
+  if (!isOnCircle(face, a) || !isOnCircle(face, b) || !isOnCircle(face, midpoint(a, b))) return false;
+  const { along } = locate(face.wall, midpoint(a, b));
+  return along >= -2 && along <= curveLength(face.wall) + 2;
+}
+
+const facesNear = spatialSearch(({ box }: BoxedFace) => box);
+
 /** The curved face, if any, that each edge of a ring follows. Chords come in runs, so the last face is tried first. */
-function facesUnder(points: Point[], faces: CurvedFace[]): (CurvedFace | undefined)[] {
+function facesUnder(points: Point[], faces: BoxedFace[]): (CurvedFace | undefined)[] {
   let last: CurvedFace | undefined;
   return points.map((point, i) => {
     const next = points[(i + 1) % points.length];
-    if (!last || !isChordOf(last, point, next)) last = faces.find((face) => isChordOf(face, point, next));
+    if (!last || !isChordOf(last, point, next))
+      last = facesNear(faces, boxAround(midpoint(point, next), ARC_CORNER_MM)).find((face) =>
+        isChordOf(face, point, next),
+      );
     return last;
   });
 }
@@ -74,7 +88,7 @@ function trueCorner(before: CurvedFace, after: CurvedFace, traced: Point): Point
 }
 
 /** Turns each run of chords along a curved wall back into an arc. */
-function restoreArcs(points: Point[], faces: CurvedFace[]): Vertex[] {
+function restoreArcs(points: Point[], faces: BoxedFace[]): Vertex[] {
   if (!faces.length) return points.map(({ x, y }) => ({ x, y, bulge: 0 }));
   const count = points.length;
   const under = facesUnder(points, faces);
@@ -88,15 +102,11 @@ function restoreArcs(points: Point[], faces: CurvedFace[]): Vertex[] {
   });
 }
 
-function exactRing(traced: Point[], curved: readonly Wall[]): Vertex[] {
+function exactRing(traced: Point[], curved: BoxedFace[]): Vertex[] {
   const corners = dropStraightCorners(fromTopLeft(traced), CLIPPER_NOISE_MM);
   if (corners.length < 3) return [];
   const points = growRing(corners, WELD_MM, SHARPEST_TIP);
-  const faces = curved.length
-    ? wallsNear(curved, growBox(boxOf(points), 2)).flatMap((wall) =>
-        [-1, 1].map((side) => ({ wall, left: (side * wall.thickness) / 2 })),
-      )
-    : [];
+  const faces = curved.length ? facesNear(curved, growBox(boxOf(points), 2)) : [];
   const ring = roundRing(
     dropStraightCorners(restoreArcs(points, faces), STRAIGHT_MM, (before, corner) => !before.bulge && !corner.bulge),
   );
@@ -116,7 +126,7 @@ const byTopLeft = ([a]: Vertex[], [b]: Vertex[]): number => a.y - b.y || a.x - b
 
 /** Every connected piece of free floor within a window, in reading order. */
 export function traceSpaces(walls: readonly Wall[], window: Box): Space[] {
-  const rings = subtract([boxCorners(window)], solidNear(walls, window, WELD_MM)).map((points): Outline => ({
+  const rings = uncovered(window, solidNear(walls, window, WELD_MM)).map((points): Outline => ({
     points,
     box: boxOf(points),
     area: shoelace(points),
@@ -129,7 +139,9 @@ export function traceSpaces(walls: readonly Wall[], window: Box): Space[] {
     );
     lowest(around, ({ area }) => area)?.islands.push(island.points);
   }
-  const curved = wallsNear(walls, window).filter(({ bulge }) => bulge);
+  const curved = wallsNear(walls, window)
+    .filter(({ bulge }) => bulge)
+    .flatMap((wall) => [-1, 1].map((side) => ({ wall, left: (side * wall.thickness) / 2, box: wallBox(wall) })));
   const inner = growBox(window, -0.5);
   return outlines
     .map(({ points, box, islands }) => ({

@@ -6,7 +6,7 @@ import { lowest } from '@/core/geometry/spatial';
 import { add, advance, directionOf, distance, dot, roundMm, roundPoint, scale } from '@/core/geometry/vector';
 import { changesBetween } from '@/core/plan/changes';
 import { faceLength, facesOf, roomFaces, type Face } from '@/core/plan/faces';
-import { withFreshRooms, wholeMillimetres } from '@/core/plan/gate';
+import { settled } from '@/core/plan/gate';
 import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
 import { rectangleSides, sidesOf } from '@/core/plan/roomShape';
 import { wallsNear } from '@/core/plan/wallBodies';
@@ -130,7 +130,7 @@ function solve(floor: Floor, face: Face, length: number, moving: End, method: Me
     face.room !== null &&
     sidesOf(face.room).some((side) => distance(side.start, face.start) + distance(side.end, face.end) < 1);
   const measure = (proposed: Floor): Omit<Resized, 'changed'> | null => {
-    const moved = withFreshRooms(floor, wholeMillimetres(floor, proposed));
+    const moved = settled(floor, proposed);
     const found = sameFace(moved, face, fixed, isWholeSide);
     return found && { floor: moved, face: found };
   };

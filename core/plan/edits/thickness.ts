@@ -3,7 +3,7 @@ import { boxAround } from '@/core/geometry/box';
 import { curveLength, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { leftOf, roundMm, roundPoint, scale, sub } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
-import { wholeMillimetres, withFreshRooms } from '@/core/plan/gate';
+import { settled } from '@/core/plan/gate';
 import { claimSpace } from '@/core/plan/rooms';
 import { wallsNear } from '@/core/plan/wallBodies';
 import type { Floor, Wall } from '@/types/plan';
@@ -67,7 +67,7 @@ export function setThickness(floor: Floor, ids: readonly string[], thicknessMm: 
 
 /** Also tells which rooms changed size by it. */
 export function changeThickness(floor: Floor, ids: readonly string[], thicknessMm: number): Omit<Resized, 'face'> {
-  const after = withFreshRooms(floor, wholeMillimetres(floor, setThickness(floor, ids, thicknessMm)));
+  const after = settled(floor, setThickness(floor, ids, thicknessMm));
   return { floor: after, changed: changedRooms(floor, after, null) ?? [] };
 }
 
