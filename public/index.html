@@ -26,6 +26,11 @@
       * {
         -webkit-tap-highlight-color: transparent;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         html,
         body {

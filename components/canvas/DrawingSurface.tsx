@@ -3,12 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { G, Path, Text } from '@/components/ui/svgParts';
 import { FONT } from '@/components/ui/theme';
 import { BASELINE_EM, type DisplayList, type Label, type Shape } from '@/core/drawing/displayList';
 import { sameValue } from '@/core/plan/changes';
 
 import { OWN_LAYER } from './browserInput';
-import { G, Path, Text } from './svgParts';
 import type { Surface } from './viewport';
 
 /** Surfaces are laid out in a world of this fixed zoom, which the camera then moves as a whole. */

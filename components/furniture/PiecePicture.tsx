@@ -1,7 +1,8 @@
 /** A piece's symbol, fitted into a box. */
 import { memo, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
+import { Path } from '@/components/ui/svgParts';
 import { usePalette } from '@/components/ui/usePalette';
 import { ownBox } from '@/core/furniture/footprint';
 import { pathData } from '@/core/furniture/path';
@@ -45,7 +46,7 @@ export const PiecePicture = memo(function PiecePicture({ shape, width, height }:
             stroke={layer === 'inked' ? 'none' : palette.normal}
             strokeWidth={STROKE_PX * mmPerPx}
             strokeLinejoin="round"
-            strokeDasharray={layer === 'dashed' ? [3 * mmPerPx, 2 * mmPerPx] : undefined}
+            strokeDasharray={layer === 'dashed' ? `${3 * mmPerPx} ${2 * mmPerPx}` : undefined}
           />
         ))}
     </Svg>
