@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type 
 import { useKeptInView } from '@/components/length/FieldScroll';
 
 import { Icon, type IconName } from './Icon';
+import { ink } from './ink';
 import { Text } from './Text';
 import { FONT, RADIUS, SPACE, TOUCH } from './theme';
 import { usePalette } from './usePalette';
@@ -51,7 +52,7 @@ export function Input({ label, hideLabel, icon, error, style, onFocus, onBlur, .
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: palette.strong }]}
+          style={[styles.input, ink(palette.strong)]}
         />
       </View>
       {!!error && (

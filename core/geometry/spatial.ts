@@ -62,7 +62,7 @@ export function spatialSearch<Item>(boxOfItem: (item: Item) => Box): (items: rea
     if (!base) return found.map((index) => items[index]);
     if (found.length === loose.length && boxHolds(box, base.bounds)) return items.slice();
     for (const { index } of base.tree.search(box)) if (items[index] === base.items[index]) found.push(index);
-    const inOrder = new Uint32Array(found).sort();
+    const inOrder = found.length > 1 ? new Uint32Array(found).sort() : found;
     return found.map((_, i) => items[inOrder[i]]);
   };
 }
@@ -77,7 +77,9 @@ export function lowest<Item>(
   let bestScore = Infinity;
   for (const item of items) {
     const value = score(item);
-    if (value <= limit && value < bestScore) [best, bestScore] = [item, value];
+    if (!(value <= limit && value < bestScore)) continue;
+    best = item;
+    bestScore = value;
   }
   return best;
 }
