@@ -35,7 +35,8 @@ function isCrowded(window: Box, rings: Ring[]): boolean {
     corners += points.length;
     crossings += (2 * boxHeight(box)) / boxHeight(window);
   }
-  return heights.size * crossings > CROWDED_SWEEP * corners;
+  // A ring also walks past half of those edges as it enters the sweep.
+  return (heights.size + rings.length / 2) * crossings > CROWDED_SWEEP * corners;
 }
 
 /** A ring that stays clear of the seam is complete. The others are united, and lose the corners that the cuts made. */
