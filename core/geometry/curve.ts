@@ -44,12 +44,12 @@ function circleThrough({ start, end, bulge }: Curve): Arc {
   };
 }
 
-let last: { curve: Curve; arc: Arc } | undefined;
+let lastAsked: { curve: Curve; arc: Arc } | undefined;
 
 /** For curves with a bulge only. Questions about one curve come in runs, so the last answer is kept. */
 export function arcOf(curve: Curve): Arc {
-  if (last?.curve !== curve) last = { curve, arc: circleThrough(curve) };
-  return last.arc;
+  if (lastAsked?.curve !== curve) lastAsked = { curve, arc: circleThrough(curve) };
+  return lastAsked.arc;
 }
 
 export function curveLength(curve: Curve): number {

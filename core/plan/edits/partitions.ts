@@ -1,7 +1,7 @@
 /** Places a partition by number. It trades space between its two rooms, so a measured outline stays as it is. */
 import { curveLength, locate, meetLine, pointAlong } from '@/core/geometry/curve';
 import { advance, clamp, directionOf, dot, leftOf, roundMm, roundPoint, scale, sub } from '@/core/geometry/vector';
-import { withFreshRooms } from '@/core/plan/gate';
+import { settled } from '@/core/plan/gate';
 import { refuse, type Refusal } from '@/core/plan/refusal';
 import { sidesOf } from '@/core/plan/roomShape';
 import type { Point } from '@/types/geometry';
@@ -44,7 +44,7 @@ export function withReach(
   { direction, mm }: Reach,
   wantedMm: number,
 ): { floor: Floor; near: Point } | Refusal {
-  const moved = withFreshRooms(floor, moveWalls(floor, [wall], roundPoint(scale(direction, mm - wantedMm))));
+  const moved = settled(floor, moveWalls(floor, [wall], roundPoint(scale(direction, mm - wantedMm))));
   const roomIds = (of: Floor): string =>
     of.walls
       .flatMap((each) => (each.id === wall.id ? reachesOf(of, each, near) : []))
