@@ -1,5 +1,5 @@
 /** The app's entry on every platform. */
-import './services/RandomService';
+import './services/polyfills/RandomService';
 
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';

@@ -2,7 +2,7 @@
 import { createContext, useContext, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { hasTouchScreen } from '@/services/FocusService';
+import { hasTouchScreen } from '@/services/device/FocusService';
 
 import { FieldTracker } from './activeField';
 

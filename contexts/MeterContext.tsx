@@ -11,8 +11,8 @@ import {
 
 import { METER_PROBLEM_WORDS } from '@/config/meter.config';
 import { DEMO_METER } from '@/services/meter/DemoLink';
+import { demoLink, meterLink } from '@/services/meter/MeterService';
 import { openSystemSettings } from '@/services/meter/systemSettings';
-import { demoLink, meterLink } from '@/services/MeterService';
 import type { FoundMeter, MeterDevice, MeterLink, MeterProblem } from '@/types/meter';
 
 import { useActiveField } from './ActiveFieldContext';

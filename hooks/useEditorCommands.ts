@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useToast } from '@/contexts/ToastContext';
 import { SELECTABLES } from '@/core/tools/selectables/kinds';
-import { haptics } from '@/services/HapticsService';
+import { haptics } from '@/services/device/HapticsService';
 import { editorActions } from '@/store/editorSlice';
 import { stepHistory } from '@/store/editThunks';
 import type { Point } from '@/types/geometry';

@@ -6,7 +6,7 @@ import { useCanvas, type Carry } from '@/contexts/CanvasContext';
 import { missingPack } from '@/core/furniture/catalog';
 import type { Listing } from '@/core/furniture/listing';
 import { carryPiece, placePiece } from '@/core/tools/addPieces';
-import { haptics } from '@/services/HapticsService';
+import { haptics } from '@/services/device/HapticsService';
 import { selectFloor } from '@/store/editorSelectors';
 import { libraryActions } from '@/store/librarySlice';
 import { selectPacks } from '@/store/purchasesSlice';

@@ -1,6 +1,6 @@
 /** Uploads the pending plans one at a time, and with Auto-backup on, queues those that have changed. */
-import { BackupOfflineError, BackupRefusedError, BackupTimeoutError, errorText } from '@/services/backupErrors';
-import { watchConnection } from '@/services/ConnectionService';
+import { BackupOfflineError, BackupRefusedError, BackupTimeoutError, errorText } from '@/services/backup/backupErrors';
+import { watchConnection } from '@/services/device/ConnectionService';
 import type { PlanRecord } from '@/types/storage';
 
 import { backupActions } from './backupSlice';

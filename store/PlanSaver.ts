@@ -4,8 +4,8 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { SAVE_DELAY_MS, SAVE_RETRY_MS } from '@/config/storage.config';
 import type { PlanBundle } from '@/core/formats/planFile';
 import { newId } from '@/core/plan/ids';
-import * as storage from '@/services/PlanStorageService';
-import { isOnlyTab } from '@/services/TabService';
+import * as storage from '@/services/storage/PlanStorageService';
+import { isOnlyTab } from '@/services/storage/TabService';
 import type { Plan } from '@/types/plan';
 
 import { editorActions } from './editorSlice';

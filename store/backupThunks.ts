@@ -1,6 +1,6 @@
 /** What the user can ask of the backup. A thunk rejects with an error whose message names the cause. */
-import { BackupRefusedError, BackupTimeoutError } from '@/services/backupErrors';
-import { backupStore } from '@/services/BackupService';
+import { BackupRefusedError, BackupTimeoutError } from '@/services/backup/backupErrors';
+import { backupStore } from '@/services/backup/BackupService';
 import type { BackupCopy } from '@/types/backup';
 import type { Plan } from '@/types/plan';
 import type { PlanRecord } from '@/types/storage';

@@ -4,7 +4,7 @@ import { withNewIds } from '@/core/formats/withNewIds';
 import { blankFloor } from '@/core/plan/blank';
 import { removeById, updateById } from '@/core/plan/changes';
 import { LOCKED } from '@/core/plan/gate';
-import { copyUnderlay } from '@/services/PlanStorageService';
+import { copyUnderlay } from '@/services/storage/PlanStorageService';
 import type { Floor, Plan } from '@/types/plan';
 
 import { editorActions } from './editorSlice';

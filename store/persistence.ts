@@ -8,7 +8,7 @@ import { persistReducer, REHYDRATE, type PersistedState } from 'redux-persist';
 import type { ZodType } from 'zod';
 
 import { READ_PATIENCE_MS, SAVE_RETRY_MS } from '@/config/storage.config';
-import { watchOtherTabs } from '@/services/TabService';
+import { watchOtherTabs } from '@/services/storage/TabService';
 
 import { savingActions, type StoreTrouble } from './savingSlice';
 

@@ -1,8 +1,8 @@
 /** Brings the Plan List's records in line with the plans' files, after a crash or when the records are lost. */
 import { READ_PATIENCE_MS } from '@/config/storage.config';
 import { blankPlan } from '@/core/plan/blank';
-import { DamagedPlanError, listPlans, readStoredPlan, removeStoredPlan } from '@/services/PlanStorageService';
-import { isOnlyTab } from '@/services/TabService';
+import { DamagedPlanError, listPlans, readStoredPlan, removeStoredPlan } from '@/services/storage/PlanStorageService';
+import { isOnlyTab } from '@/services/storage/TabService';
 import type { PlanRecord } from '@/types/storage';
 
 import type { AppThunk } from './index';

@@ -3,7 +3,7 @@ import { thumbnailSvg } from '@/core/drawing/thumbnail';
 import { readPlanFile, writePlanFile } from '@/core/formats/planFile';
 import { withNewIds } from '@/core/formats/withNewIds';
 import { blankPlan, now } from '@/core/plan/blank';
-import { bundleOf, pathIn, writeThumbnail } from '@/services/PlanStorageService';
+import { bundleOf, pathIn, writeThumbnail } from '@/services/storage/PlanStorageService';
 import type { Plan } from '@/types/plan';
 
 import { editorActions } from './editorSlice';

@@ -1,6 +1,6 @@
 /** Buying and restoring. Each resolves to the message that tells the user how it went. */
 import { ADD_ONS } from '@/config/addOns.config';
-import { billing } from '@/services/BillingService';
+import { billing } from '@/services/billing/BillingService';
 import type { ProductId, Transaction } from '@/types/purchases';
 
 import type { AppThunk } from './index';

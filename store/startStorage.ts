@@ -1,7 +1,7 @@
 /** Connects a store to storage: reads what is there, then saves what changes. */
 import { persistStore } from 'redux-persist';
 
-import { askBeforeClosing } from '@/services/TabService';
+import { askBeforeClosing } from '@/services/storage/TabService';
 
 import type { AppStore } from './index';
 import { indexPlans, patiently } from './planIndex';

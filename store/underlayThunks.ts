@@ -6,7 +6,7 @@ import { boxCentre, isEmptyBox } from '@/core/geometry/box';
 import { ORIGIN } from '@/core/geometry/vector';
 import { blankPlan } from '@/core/plan/blank';
 import { newUnderlay, withUnderlay, type StoredPicture } from '@/core/plan/edits/underlay';
-import { writeUnderlay } from '@/services/PlanStorageService';
+import { writeUnderlay } from '@/services/storage/PlanStorageService';
 import type { ImportedPicture } from '@/types/raster';
 
 import { selectFloor } from './editorSelectors';

@@ -1,5 +1,5 @@
 /** What every BackupStore must do. A new implementation's test calls this with a harness for its own service. */
-import { BackupOfflineError, BackupRefusedError } from '@/services/backupErrors';
+import { BackupOfflineError, BackupRefusedError } from '@/services/backup/backupErrors';
 import type { BackupStore } from '@/types/backup';
 
 interface Harness<Store extends BackupStore> {

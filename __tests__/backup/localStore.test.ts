@@ -1,6 +1,6 @@
 import { momentsOf, pathsLike, restartApp } from '../support/storedApp';
-import { writeFile } from '@/services/FileService';
-import { LocalBackupStore } from '@/services/LocalBackupStore';
+import { writeFile } from '@/services/files/FileService';
+import { LocalBackupStore } from '@/services/backup/LocalBackupStore';
 
 import { backupStoreContract } from './backupStoreContract';
 

@@ -1,8 +1,8 @@
 import { addNote, failWith, healStorage, notesOf, pass, recordsOf, restartApp } from '../support/storedApp';
 import NetInfo from '@react-native-community/netinfo';
 import { readPlanFile } from '@/core/formats/planFile';
-import { backupStore } from '@/services/BackupService';
-import type { LocalBackupStore } from '@/services/LocalBackupStore';
+import { backupStore } from '@/services/backup/BackupService';
+import type { LocalBackupStore } from '@/services/backup/LocalBackupStore';
 import { BackupQueue } from '@/store/BackupQueue';
 import {
   backUpNow,

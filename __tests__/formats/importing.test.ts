@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import { MEGABYTE } from '@/config/storage.config';
 import { checkImagePixels, importTypeOf, SIGNATURE_BYTES } from '@/core/formats/importType';
 import { PlanFileError } from '@/core/formats/PlanFileError';
-import { heicToJpeg } from '@/services/HeicService';
-import { pictureFrom } from '@/services/ImportService';
+import { heicToJpeg } from '@/services/raster/HeicService';
+import { pictureFrom } from '@/services/files/ImportService';
 import { runJob } from '@/services/raster/runJob';
 
 import { fixture } from '../support/plans';
 
-jest.mock('@/services/HeicService', () => ({ heicToJpeg: jest.fn() }));
+jest.mock('@/services/raster/HeicService', () => ({ heicToJpeg: jest.fn() }));
 jest.mock('@/services/raster/runJob', () => ({ runJob: jest.fn(async () => ({})) }));
 
 const sample = (name) => fixture(`imports/${name}`);

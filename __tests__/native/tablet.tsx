@@ -1,6 +1,6 @@
 /** Runs the real app root on the stand-in system, and works it as a finger would. */
 import { setAppState, setOnline } from './system';
-import '@/services/RandomService';
+import '@/services/polyfills/RandomService';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';

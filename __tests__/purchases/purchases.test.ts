@@ -1,6 +1,6 @@
 import { keyStore, pass, restartApp, startApp } from '../support/storedApp';
-import { billing } from '@/services/BillingService';
-import { SandboxBilling } from '@/services/SandboxBilling';
+import { billing } from '@/services/billing/BillingService';
+import { SandboxBilling } from '@/services/billing/SandboxBilling';
 import { selectOwns, selectPacks } from '@/store/purchasesSlice';
 import { buyAddOn, restoreAddOns } from '@/store/purchaseThunks';
 

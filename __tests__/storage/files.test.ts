@@ -1,4 +1,4 @@
-import { listFiles, readBytes, writeFile } from '@/services/FileService';
+import { listFiles, readBytes, writeFile } from '@/services/files/FileService';
 
 import { disk } from '../support/fileSystem';
 

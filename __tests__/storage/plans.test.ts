@@ -14,7 +14,7 @@ import {
   startApp,
 } from '../support/storedApp';
 import { readPlanFile } from '@/core/formats/planFile';
-import { DamagedPlanError, readUnderlay, writeUnderlay } from '@/services/PlanStorageService';
+import { DamagedPlanError, readUnderlay, writeUnderlay } from '@/services/storage/PlanStorageService';
 import { stepHistory } from '@/store/editThunks';
 import * as plans from '@/store/planThunks';
 

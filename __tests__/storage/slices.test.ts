@@ -9,8 +9,8 @@ import {
   startApp,
 } from '../support/storedApp';
 import { readPlanFile } from '@/core/formats/planFile';
-import { backupStore } from '@/services/BackupService';
-import { writeFile } from '@/services/FileService';
+import { backupStore } from '@/services/backup/BackupService';
+import { writeFile } from '@/services/files/FileService';
 import { libraryActions } from '@/store/librarySlice';
 import { createPlan, openPlan, packPlan } from '@/store/planThunks';
 import { selectPacks } from '@/store/purchasesSlice';

@@ -8,7 +8,7 @@ import {
   restartApp,
   startApp,
 } from '../support/storedApp';
-import { readUnderlay } from '@/services/PlanStorageService';
+import { readUnderlay } from '@/services/storage/PlanStorageService';
 import { stepHistory } from '@/store/editThunks';
 import { deleteFloor, duplicateFloor } from '@/store/floorThunks';
 import { createPlan, deletePlan, duplicatePlan, openPlan } from '@/store/planThunks';

@@ -1,7 +1,7 @@
 /** The store's prices, asked for when the Store is first shown. */
 import { useCallback, useEffect, useState } from 'react';
 
-import { billing } from '@/services/BillingService';
+import { billing } from '@/services/billing/BillingService';
 import type { Product, ProductId } from '@/types/purchases';
 
 interface Prices {

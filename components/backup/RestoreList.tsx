@@ -10,7 +10,7 @@ import { SettingRow } from '@/components/ui/SettingRow';
 import { useToast } from '@/contexts/ToastContext';
 import { PlanFileError } from '@/core/formats/PlanFileError';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { errorText } from '@/services/backupErrors';
+import { errorText } from '@/services/backup/backupErrors';
 import { listBackups, restoreBackup } from '@/store/backupThunks';
 import type { BackupCopy } from '@/types/backup';
 

@@ -6,7 +6,7 @@ import { isRefusal } from '@/core/plan/refusal';
 import { liveSelection } from '@/core/plan/selection';
 import { dragWith, marksWith, tapWith } from '@/core/tools/registry';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
-import { haptics } from '@/services/HapticsService';
+import { haptics } from '@/services/device/HapticsService';
 import type { ToolName } from '@/types/editor';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';

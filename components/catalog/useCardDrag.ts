@@ -4,7 +4,7 @@ import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-ges
 
 import type { Carry } from '@/contexts/CanvasContext';
 import type { Listing } from '@/core/furniture/listing';
-import { haptics } from '@/services/HapticsService';
+import { haptics } from '@/services/device/HapticsService';
 
 import { holdScrollWhile } from './scrollHold';
 

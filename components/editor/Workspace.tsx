@@ -14,7 +14,7 @@ import type { Outcome } from '@/core/tools/types';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { useAppStore } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
-import { haptics } from '@/services/HapticsService';
+import { haptics } from '@/services/device/HapticsService';
 import { applyOutcome } from '@/store/editThunks';
 
 import { CanvasButtons } from './CanvasButtons';

@@ -6,8 +6,8 @@ import { useDialogs } from '@/contexts/DialogContext';
 import type { ExportDraft } from '@/core/formats/exportDraft';
 import { PlanFileError } from '@/core/formats/PlanFileError';
 import { useAppDispatch } from '@/hooks/useStore';
+import { printPdf, shareFile } from '@/services/files/ShareService';
 import { notLoaded, RasterError } from '@/services/raster/RasterError';
-import { printPdf, shareFile } from '@/services/ShareService';
 import { packPlan } from '@/store/planThunks';
 import type { OutgoingFile } from '@/types/storage';
 
@@ -16,7 +16,7 @@ const SPINNER_LEAD_MS = 20;
 const OTHER_FAULT = 'The file could not be made or handed on. Check that the device has free space, and try again.';
 const NOT_LOADED = 'This part of the app could not be loaded. Check the connection, and try again.';
 
-const loadPdfService = () => import('@/services/PdfService').catch(notLoaded);
+const loadPdfService = () => import('@/services/files/PdfService').catch(notLoaded);
 
 function causeOf(error: unknown): string {
   if (error instanceof PlanFileError) return error.message;

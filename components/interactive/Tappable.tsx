@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type GestureResponderEvent } from 'react-native';
 
-import { haptics } from '@/services/HapticsService';
+import { haptics } from '@/services/device/HapticsService';
 
 import type { PressProps } from './press';
 import { SpringPressable } from './SpringPressable';

@@ -8,7 +8,7 @@ import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { useActiveField } from '@/contexts/ActiveFieldContext';
-import { KEEPS_FOCUS, SELECTS_ON_FOCUS } from '@/services/FocusService';
+import { KEEPS_FOCUS, SELECTS_ON_FOCUS } from '@/services/device/FocusService';
 
 import { useKeptInView } from './FieldScroll';
 import { useFieldEntry, type FieldRules } from './useFieldEntry';

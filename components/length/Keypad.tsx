@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { DockContext, useActiveField } from '@/contexts/ActiveFieldContext';
-import { KEEPS_FOCUS } from '@/services/FocusService';
-import { haptics } from '@/services/HapticsService';
+import { KEEPS_FOCUS } from '@/services/device/FocusService';
+import { haptics } from '@/services/device/HapticsService';
 
 export const KEYPAD_BESIDE_WIDTH = 304;
 

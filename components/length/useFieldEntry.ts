@@ -6,8 +6,8 @@ import type { ActiveField } from '@/contexts/activeField';
 import { DockContext, useActiveField } from '@/contexts/ActiveFieldContext';
 import { refused, textAfterKey, type Objection, type Verdict } from '@/core/units/entry';
 import { MAX_LENGTH_TEXT } from '@/core/units/parse';
-import { selectText, takeFocus } from '@/services/FocusService';
-import { haptics } from '@/services/HapticsService';
+import { selectText, takeFocus } from '@/services/device/FocusService';
+import { haptics } from '@/services/device/HapticsService';
 
 export type EntrySource = 'manual' | 'meter';
 

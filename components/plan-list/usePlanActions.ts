@@ -7,9 +7,9 @@ import { useDialogs } from '@/contexts/DialogContext';
 import type { PlanFileError } from '@/core/formats/PlanFileError';
 import { checkPlanFileSize } from '@/core/formats/zipReader';
 import { useAppDispatch } from '@/hooks/useStore';
-import { haptics } from '@/services/HapticsService';
-import { pickFile } from '@/services/PickerService';
-import { DamagedPlanError } from '@/services/PlanStorageService';
+import { haptics } from '@/services/device/HapticsService';
+import { pickFile } from '@/services/files/PickerService';
+import { DamagedPlanError } from '@/services/storage/PlanStorageService';
 import {
   addPlanFromFile,
   createPlan,

@@ -2,7 +2,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from '@/hooks/useStore';
-import { fileUri } from '@/services/FileService';
+import { fileUri } from '@/services/files/FileService';
 import { drawThumbnail } from '@/store/planThunks';
 import type { PlanRecord } from '@/types/storage';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { PLAN_FILE } from '@/config/storage.config';
 import { useToast } from '@/contexts/ToastContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { shareFile } from '@/services/ShareService';
+import { shareFile } from '@/services/files/ShareService';
 import { rescuePlan } from '@/store/planThunks';
 import { savingActions } from '@/store/savingSlice';
 

@@ -1,6 +1,6 @@
 /** The menu of a plan or a floor, with its questions. */
 import type { Dialogs } from '@/contexts/DialogContext';
-import { haptics } from '@/services/HapticsService';
+import { haptics } from '@/services/device/HapticsService';
 
 const MENU = [
   { value: 'rename', label: 'Rename', icon: 'pencil-outline' },

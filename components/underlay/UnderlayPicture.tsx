@@ -9,7 +9,7 @@ import { usePlanPalette } from '@/components/canvas/usePlanPalette';
 import { useToast } from '@/contexts/ToastContext';
 import { PAPER } from '@/core/drawing/palette';
 import { underlayMmPerPx } from '@/core/plan/underlayShape';
-import { underlayUri } from '@/services/PlanStorageService';
+import { underlayUri } from '@/services/storage/PlanStorageService';
 import type { Underlay } from '@/types/plan';
 
 /** iOS has no invert filter, but the difference from a white ground is the same picture. */

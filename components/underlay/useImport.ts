@@ -2,10 +2,10 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { failureWording } from '@/components/plan-list/failureWording';
-import { haptics } from '@/services/HapticsService';
-import { pictureFrom } from '@/services/ImportService';
-import { pickFile } from '@/services/PickerService';
-import type { PdfPages } from '@/services/RasterService';
+import { haptics } from '@/services/device/HapticsService';
+import { pictureFrom } from '@/services/files/ImportService';
+import { pickFile } from '@/services/files/PickerService';
+import type { PdfPages } from '@/services/raster/RasterService';
 import type { ImportedPicture } from '@/types/raster';
 
 export interface PageChoice {

@@ -1,5 +1,5 @@
 /** A floor as a three.js scene of three meshes. It draws a frame only when something has changed. */
-import '@/services/FinalizationService';
+import '@/services/polyfills/FinalizationService';
 
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import {

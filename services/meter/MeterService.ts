@@ -1,9 +1,9 @@
 /** The one place that chooses the MeterLink. */
 import type { MeterLink } from '@/types/meter';
 
-import { DemoLink } from './meter/DemoLink';
-import { DistoLink } from './meter/DistoLink';
-import { radio } from './meter/radio';
+import { DemoLink } from './DemoLink';
+import { DistoLink } from './DistoLink';
+import { radio } from './radio';
 
 export const meterLink: MeterLink = new DistoLink(radio);
 

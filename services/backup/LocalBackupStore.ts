@@ -4,11 +4,11 @@
  */
 import { PLAN_FILE } from '@/config/storage.config';
 import { newId } from '@/core/plan/ids';
+import { createFile, listFiles, readBytes, readText, removeFile, writeFile } from '@/services/files/FileService';
+import { OutcomeScript } from '@/services/OutcomeScript';
 import type { BackupCopy, BackupStore } from '@/types/backup';
 
 import { BackupOfflineError, BackupRefusedError } from './backupErrors';
-import { createFile, listFiles, readBytes, readText, removeFile, writeFile } from './FileService';
-import { OutcomeScript } from './OutcomeScript';
 
 export const BACKUP_FOLDER = 'backups';
 const TOKEN = `${BACKUP_FOLDER}/connected`;

@@ -1,5 +1,5 @@
 /** Makes a plan's PDF and JPG files. It brings in pdf-lib and fontkit, so load it with `import()` when it is needed. */
-import './TextDecoderService';
+import '@/services/polyfills/TextDecoderService';
 
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -13,13 +13,13 @@ import { documentPages, picturePage } from '@/core/formats/pdf/composePages';
 import type { FloorLayout } from '@/core/formats/pdf/floorLayout';
 import type { Page } from '@/core/formats/pdf/page';
 import { writePdf } from '@/core/formats/pdf/writePdf';
+import { notLoaded } from '@/services/raster/RasterError';
+import { flattenImage, pdfToJpeg, textToPng } from '@/services/raster/RasterService';
+import { readUnderlay } from '@/services/storage/PlanStorageService';
 import type { Plan } from '@/types/plan';
 import type { OutgoingFile } from '@/types/storage';
 
 import { readAsset } from './AssetService';
-import { readUnderlay } from './PlanStorageService';
-import { notLoaded } from './raster/RasterError';
-import { flattenImage, pdfToJpeg, textToPng } from './RasterService';
 
 /** A JPEG goes into a PDF as it is. pdf-lib would unpack and repack a PNG in JavaScript, and freeze a tablet. */
 async function underlayJpeg(planId: string, filePath: string): Promise<Uint8Array | null> {

@@ -2,7 +2,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import type { PickedFile } from './PickerService';
+import type { PickedFile } from '@/services/files/PickerService';
 
 export async function heicToJpeg({ uri }: PickedFile): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);

@@ -1,6 +1,7 @@
 /** Turns a HEIC photo into an upright JPEG. Most browsers have no decoder, so one is loaded on demand. */
-import type { PickedFile } from './PickerService';
-import { notLoaded } from './raster/RasterError';
+import type { PickedFile } from '@/services/files/PickerService';
+
+import { notLoaded } from './RasterError';
 
 export async function heicToJpeg(file: PickedFile): Promise<Uint8Array> {
   const { heicTo } = await import('heic-to').catch(notLoaded);

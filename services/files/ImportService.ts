@@ -2,11 +2,11 @@
 import { FILE_LIMITS, IMPORT_LIMITS } from '@/config/storage.config';
 import { checkImagePixels, checkPageCount, DAMAGED, importTypeOf, SIGNATURE_BYTES } from '@/core/formats/importType';
 import { PlanFileError } from '@/core/formats/PlanFileError';
+import { heicToJpeg } from '@/services/raster/HeicService';
+import { flattenImage, pdfPages, type PdfPages } from '@/services/raster/RasterService';
 import type { ImportedPicture, RasterFault } from '@/types/raster';
 
-import { heicToJpeg } from './HeicService';
 import type { PickedFile } from './PickerService';
-import { flattenImage, pdfPages, type PdfPages } from './RasterService';
 
 /** Resolves to the index of the page to import. */
 type PageQuestion = (pages: PdfPages, count: number) => Promise<number>;

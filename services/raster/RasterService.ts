@@ -2,8 +2,8 @@
 import { newId } from '@/core/plan/ids';
 import type { ImageJob, LineStyle, PdfJob, Raster, RasterJob } from '@/types/raster';
 
-import { RasterError } from './raster/RasterError';
-import { runJob } from './raster/runJob';
+import { RasterError } from './RasterError';
+import { runJob } from './runJob';
 
 type PageRequest = Omit<Extract<PdfJob, { kind: 'page' }>, 'kind' | 'pdfId'>;
 

@@ -6,8 +6,6 @@ import { newUnderlayPath, underlayPaths, type PlanBundle } from '@/core/formats/
 import { NewerVersionError, PlanFileError } from '@/core/formats/PlanFileError';
 import { readPlanJson, writePlanJson } from '@/core/formats/planJson';
 import { newId } from '@/core/plan/ids';
-import type { Plan } from '@/types/plan';
-
 import {
   createFile,
   fileUri,
@@ -17,7 +15,8 @@ import {
   removeFile,
   removeFolder,
   writeFile,
-} from './FileService';
+} from '@/services/files/FileService';
+import type { Plan } from '@/types/plan';
 
 const ROOT = 'plans';
 const DRAWING_NAME = /\/drawing-(\d+)\.json$/;

@@ -1,9 +1,8 @@
 /** A store that charges nothing. It keeps its own history, so Restore works when the app's records are lost. */
 import { newId } from '@/core/plan/ids';
+import { readText, writeFile } from '@/services/files/FileService';
+import { OutcomeScript } from '@/services/OutcomeScript';
 import type { Billing, Product, ProductId, PurchaseStatus, Transaction } from '@/types/purchases';
-
-import { readText, writeFile } from './FileService';
-import { OutcomeScript } from './OutcomeScript';
 
 const PRODUCTS: Product[] = [
   { productId: 'viewer3d', price: '$4.99' },
