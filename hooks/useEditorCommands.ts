@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useToast } from '@/contexts/ToastContext';
-import { SELECTABLES } from '@/core/tools/selectables/kinds';
+import { SELECTABLES } from '@/core/tools/select/kinds';
 import { haptics } from '@/services/device/HapticsService';
 import { editorActions } from '@/store/editorSlice';
 import { stepHistory } from '@/store/editThunks';

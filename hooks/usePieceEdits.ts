@@ -1,5 +1,5 @@
 /** Edits to the selected pieces. */
-import { withPieces } from '@/core/furniture/edits';
+import { withPieces } from '@/core/furniture/edits/putPieces';
 import { pickById } from '@/core/plan/changes';
 import { isRefusal, type Refusal } from '@/core/plan/refusal';
 import type { Floor, FurnitureItem } from '@/types/plan';

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useCanvas, type Carry } from '@/contexts/CanvasContext';
-import { missingPack } from '@/core/furniture/catalog';
-import type { Listing } from '@/core/furniture/listing';
-import { carryPiece, placePiece } from '@/core/tools/addPieces';
+import { missingPack } from '@/core/furniture/catalog/entries';
+import type { Listing } from '@/core/furniture/catalog/listing';
+import { carryPiece, placePiece } from '@/core/tools/furniture/addPieces';
 import { haptics } from '@/services/device/HapticsService';
 import { selectFloor } from '@/store/editorSelectors';
 import { libraryActions } from '@/store/librarySlice';

@@ -5,8 +5,8 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
-import { CATALOG, defaultShape } from '@/core/furniture/catalog';
-import { pathData } from '@/core/furniture/path';
+import { CATALOG, defaultShape } from '@/core/furniture/catalog/entries';
+import { pathData } from '@/core/furniture/symbols/path';
 import { symbolOf } from '@/core/furniture/symbols';
 import { boxHeight, boxOf, boxWidth } from '@/core/geometry/box';
 import type { CatalogEntry } from '@/types/catalog';

@@ -1,7 +1,7 @@
 /** The catalog's data and its search. */
 import { PIECE_SIZE } from '@/config/limits.config';
-import { CATALOG, CATEGORIES, defaultShape, entryOf } from '@/core/furniture/catalog';
-import { searchCatalog } from '@/core/furniture/search';
+import { CATALOG, CATEGORIES, defaultShape, entryOf } from '@/core/furniture/catalog/entries';
+import { searchCatalog } from '@/core/furniture/catalog/search';
 import { symbolOf } from '@/core/furniture/symbols';
 
 const keysFor = (query) => searchCatalog(query, CATALOG).map(({ key }) => key);

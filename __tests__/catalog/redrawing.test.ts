@@ -1,6 +1,6 @@
 /** Resized pieces are redrawn: parts keep their size and multiply. */
-import { defaultShape, entryOf } from '@/core/furniture/catalog';
-import { pathData } from '@/core/furniture/path';
+import { defaultShape, entryOf } from '@/core/furniture/catalog/entries';
+import { pathData } from '@/core/furniture/symbols/path';
 import { symbolOf } from '@/core/furniture/symbols';
 import { boxHeight, boxOf, boxWidth } from '@/core/geometry/box';
 import { depthOutside, subpaths } from './measure';

@@ -1,8 +1,8 @@
 /** What holds for the drawing of every piece, at any size. */
 import fc from 'fast-check';
 import { PIECE_SIZE } from '@/config/limits.config';
-import { CATALOG, defaultShape } from '@/core/furniture/catalog';
-import { pathData } from '@/core/furniture/path';
+import { CATALOG, defaultShape } from '@/core/furniture/catalog/entries';
+import { pathData } from '@/core/furniture/symbols/path';
 import { symbolOf } from '@/core/furniture/symbols';
 import { boxOf } from '@/core/geometry/box';
 import { allSteps, depthOutside, FILLED, isConvex, signedArea, subpaths } from './measure';

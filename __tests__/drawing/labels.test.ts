@@ -3,7 +3,7 @@ import { annotationsIn } from '@/core/drawing/drawRooms';
 import { PAPER } from '@/core/drawing/palette';
 import { pieceBox } from '@/core/furniture/footprint';
 import { boxesTouch, boxOf, boxWidth, growBox } from '@/core/geometry/box';
-import { roomHolds } from '@/core/plan/roomShape';
+import { roomHolds } from '@/core/plan/rooms/shape';
 
 import { floorWithWalls } from '../support/drawn';
 import { furnished, piece, room } from '../support/furnished';

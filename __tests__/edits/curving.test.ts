@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import { curveMiddle } from '@/core/geometry/curve';
 import { add, distance } from '@/core/geometry/vector';
-import { bendFace, radiusOf, riseOf, setRadius, setRise } from '@/core/plan/edits/bendWall';
-import { splitWall } from '@/core/plan/edits/splitJoin';
-import { setThickness } from '@/core/plan/edits/thickness';
-import { sidesOf } from '@/core/plan/roomShape';
-import { bendDrag } from '@/core/tools/selectables/wallDrags';
-import { lastWallOf } from '@/core/tools/wallTool';
+import { bendFace, radiusOf, riseOf, setRadius, setRise } from '@/core/plan/edits/walls/bendWall';
+import { splitWall } from '@/core/plan/edits/walls/splitJoin';
+import { setThickness } from '@/core/plan/edits/walls/thickness';
+import { sidesOf } from '@/core/plan/rooms/shape';
+import { bendDrag } from '@/core/tools/walls/drags';
+import { lastWallOf } from '@/core/tools/walls/wallTool';
 
 import { contextOf, floorWithWalls, gated } from '../support/drawn';
 import { gridFloor, roomWalls, wallLoop } from '../support/planDocuments';

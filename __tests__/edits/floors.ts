@@ -1,11 +1,11 @@
 /** Floors to edit, and ways to read the result. */
 import { readdirSync } from 'node:fs';
 
-import { roomArea } from '@/core/plan/areas';
-import { faceNear } from '@/core/plan/faces';
+import { roomArea } from '@/core/plan/rooms/areas';
+import { faceNear } from '@/core/plan/walls/faces';
 import { distanceTo } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { enclosedRoomAt, ENDS, hostsOf } from '@/core/plan/edits/contacts';
+import { enclosedRoomAt, ENDS, hostsOf } from '@/core/plan/walls/junctions';
 
 import { floorWithWalls } from '../support/drawn';
 import { segment, roomWalls } from '../support/planDocuments';

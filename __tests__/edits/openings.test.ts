@@ -1,8 +1,8 @@
 import { pointAlong } from '@/core/geometry/curve';
-import { moveWalls } from '@/core/plan/edits/moveWalls';
-import { atClearance, atWidth, clearancesOf, newOpening, withOpening } from '@/core/plan/edits/openings';
-import { joinWalls, splitWall } from '@/core/plan/edits/splitJoin';
-import { swingsOf } from '@/core/plan/openingShape';
+import { moveWalls } from '@/core/plan/edits/walls/moveWalls';
+import { atClearance, atWidth, clearancesOf, newOpening, withOpening } from '@/core/plan/edits/openings/placeOpening';
+import { joinWalls, splitWall } from '@/core/plan/edits/walls/splitJoin';
+import { swingsOf } from '@/core/plan/walls/openingShape';
 
 import { door, twoRooms } from './floors';
 import { segment, roomWalls } from '../support/planDocuments';

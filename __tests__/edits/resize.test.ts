@@ -2,11 +2,11 @@ import fc from 'fast-check';
 
 import { curveLength, pointAlong } from '@/core/geometry/curve';
 import { rotate, roundPoint } from '@/core/geometry/vector';
-import { defaultMovingEnd } from '@/core/plan/edits/faceEnds';
-import { resizeFace, resizeRoom } from '@/core/plan/edits/resizeFace';
-import { faceLength, roomFaces } from '@/core/plan/faces';
-import { roomMaker } from '@/core/plan/roomIdentity';
-import { rectangleSides } from '@/core/plan/roomShape';
+import { defaultMovingEnd } from '@/core/plan/edits/walls/faceEnds';
+import { resizeFace, resizeRoom } from '@/core/plan/edits/walls/resizeFace';
+import { faceLength, roomFaces } from '@/core/plan/walls/faces';
+import { roomMaker } from '@/core/plan/rooms/identity';
+import { rectangleSides } from '@/core/plan/rooms/shape';
 import { toVertices } from '@/core/geometry/polygon';
 
 import { gridFloor, segment, wallLoop, roomWalls } from '../support/planDocuments';

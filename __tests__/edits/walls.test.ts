@@ -1,14 +1,14 @@
 import { curveLength, distanceTo, pointAlong } from '@/core/geometry/curve';
 import { toVertices } from '@/core/geometry/polygon';
-import { grossAreas } from '@/core/plan/areas';
-import { angleOf, bendWall, radiusOf, riseOf, setAngle, setRadius, setRise } from '@/core/plan/edits/bendWall';
-import { moveCorner, moveWalls } from '@/core/plan/edits/moveWalls';
-import { resizeRoom } from '@/core/plan/edits/resizeFace';
-import { deleteRoom, deleteWalls, joinWalls, splitWall } from '@/core/plan/edits/splitJoin';
-import { setOuterThickness, setThickness } from '@/core/plan/edits/thickness';
-import { faceLength } from '@/core/plan/faces';
-import { roomMaker } from '@/core/plan/roomIdentity';
-import { mitresNear } from '@/core/plan/wallBodies';
+import { grossAreas } from '@/core/plan/rooms/areas';
+import { angleOf, bendWall, radiusOf, riseOf, setAngle, setRadius, setRise } from '@/core/plan/edits/walls/bendWall';
+import { moveCorner, moveWalls } from '@/core/plan/edits/walls/moveWalls';
+import { resizeRoom } from '@/core/plan/edits/walls/resizeFace';
+import { deleteRoom, deleteWalls, joinWalls, splitWall } from '@/core/plan/edits/walls/splitJoin';
+import { setOuterThickness, setThickness } from '@/core/plan/edits/walls/thickness';
+import { faceLength } from '@/core/plan/walls/faces';
+import { roomMaker } from '@/core/plan/rooms/identity';
+import { mitresNear } from '@/core/plan/walls/bodies';
 import { boxAround } from '@/core/geometry/box';
 
 import { gridFloor, segment, roomWalls } from '../support/planDocuments';

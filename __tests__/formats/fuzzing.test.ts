@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { readPlanFile, writePlanFile } from '@/core/formats/planFile';
 import { PlanFileError } from '@/core/formats/PlanFileError';
-import { netArea } from '@/core/plan/areas';
+import { netArea } from '@/core/plan/rooms/areas';
 
 import { drawingOf } from '../support/plans';
 import { changedSample, SAMPLE } from './sample';

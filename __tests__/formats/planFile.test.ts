@@ -3,9 +3,9 @@ import { readPlanFile, writePlanFile } from '@/core/formats/planFile';
 import { PlanFileError } from '@/core/formats/PlanFileError';
 import { writePlanJson } from '@/core/formats/planJson';
 import { withNewIds } from '@/core/formats/withNewIds';
-import { entryOf } from '@/core/furniture/catalog';
-import { netArea } from '@/core/plan/areas';
-import * as roomFinder from '@/core/plan/rooms';
+import { entryOf } from '@/core/furniture/catalog/entries';
+import { netArea } from '@/core/plan/rooms/areas';
+import * as roomFinder from '@/core/plan/rooms/findRooms';
 
 import { gridFloor, minimalDocument, wallLoop } from '../support/planDocuments';
 import { drawingOf, unzip, zipOf } from '../support/plans';

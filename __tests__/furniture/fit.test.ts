@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { collides, collisionOf } from '@/core/furniture/collisions';
-import { fitOf } from '@/core/furniture/fit';
-import { withGap } from '@/core/furniture/gaps';
+import { collides, collisionOf } from '@/core/furniture/fit/collisions';
+import { fitOf } from '@/core/furniture/fit/verdict';
+import { withGap } from '@/core/furniture/fit/gaps';
 import { SIDES } from '@/core/furniture/sides';
 import { rotate, roundPoint } from '@/core/geometry/vector';
 

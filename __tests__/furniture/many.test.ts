@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 
-import { aligned, spacedEvenly, turned } from '@/core/furniture/arranging';
-import { CATALOG } from '@/core/furniture/catalog';
-import { collisionOf } from '@/core/furniture/collisions';
-import { fitOf } from '@/core/furniture/fit';
-import { inventoryOf, seatCount } from '@/core/furniture/inventory';
-import { allListings, filterListings } from '@/core/furniture/listing';
-import { usualGaps } from '@/core/furniture/repeat';
+import { aligned, spacedEvenly, turned } from '@/core/furniture/edits/arranging';
+import { CATALOG } from '@/core/furniture/catalog/entries';
+import { collisionOf } from '@/core/furniture/fit/collisions';
+import { fitOf } from '@/core/furniture/fit/verdict';
+import { inventoryOf, seatCount } from '@/core/furniture/catalog/inventory';
+import { allListings, filterListings } from '@/core/furniture/catalog/listing';
+import { usualGaps } from '@/core/furniture/edits/repeat';
 import { rotate } from '@/core/geometry/vector';
 import { sameValue } from '@/core/plan/changes';
-import { duplicatePieces, repeatPieces } from '@/core/tools/addPieces';
-import { furnitureSelectable } from '@/core/tools/selectables/furniture';
+import { duplicatePieces, repeatPieces } from '@/core/tools/furniture/addPieces';
+import { furnitureSelectable } from '@/core/tools/furniture/selectable';
 import { ROW_GAPS } from '@/data/catalog/rows';
 
 import { EMPTY, furnished, gapsIn, piece, room, SEEDED, selected, template } from '../support/furnished';

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 
 import { thumbnailSvg } from '@/core/drawing/thumbnail';
-import { CATALOG } from '@/core/furniture/catalog';
-import { collisionOf } from '@/core/furniture/collisions';
+import { CATALOG } from '@/core/furniture/catalog/entries';
+import { collisionOf } from '@/core/furniture/fit/collisions';
 import { toPlan } from '@/core/furniture/footprint';
-import { allListings, filterListings } from '@/core/furniture/listing';
-import { pathData } from '@/core/furniture/path';
-import { withSize } from '@/core/furniture/sizing';
+import { allListings, filterListings } from '@/core/furniture/catalog/listing';
+import { pathData } from '@/core/furniture/symbols/path';
+import { withSize } from '@/core/furniture/edits/sizing';
 import { symbolOf } from '@/core/furniture/symbols';
 import { rotate } from '@/core/geometry/vector';
-import { carryPiece, duplicatePieces, placePiece, repeatPieces } from '@/core/tools/addPieces';
+import { carryPiece, duplicatePieces, placePiece, repeatPieces } from '@/core/tools/furniture/addPieces';
 
 import { depthOutside, subpaths } from '../catalog/measure';
 import { dragged, furnished, gapsIn, piece, room, SEEDED, template } from '../support/furnished';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { CATALOG } from '@/core/furniture/catalog';
-import { collisionOf } from '@/core/furniture/collisions';
-import { isAgainstWall } from '@/core/furniture/contacts';
+import { CATALOG } from '@/core/furniture/catalog/entries';
+import { collisionOf } from '@/core/furniture/fit/collisions';
+import { isAgainstWall } from '@/core/furniture/fit/contacts';
 import { rotate, roundPoint } from '@/core/geometry/vector';
-import { carryPiece, placePiece } from '@/core/tools/addPieces';
-import { furnitureSelectable } from '@/core/tools/selectables/furniture';
+import { carryPiece, placePiece } from '@/core/tools/furniture/addPieces';
+import { furnitureSelectable } from '@/core/tools/furniture/selectable';
 
 import {
   dragged,

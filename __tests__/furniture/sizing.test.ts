@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { mirrored, turnedInPlace } from '@/core/furniture/arranging';
-import { collisionOf } from '@/core/furniture/collisions';
+import { mirrored, turnedInPlace } from '@/core/furniture/edits/arranging';
+import { collisionOf } from '@/core/furniture/fit/collisions';
 import { pieceOutline } from '@/core/furniture/footprint';
 import { dimensionOf, middleOfSide, OPPOSITE, outwardOf, SIDES } from '@/core/furniture/sides';
-import { reshaped, withLeg, withSize } from '@/core/furniture/sizing';
+import { reshaped, withLeg, withSize } from '@/core/furniture/edits/sizing';
 import { encloses } from '@/core/geometry/polygon';
 import { advance, distance, rotate, roundPoint } from '@/core/geometry/vector';
-import { sizeDrag, turnDrag } from '@/core/tools/selectables/furnitureDrags';
+import { sizeDrag, turnDrag } from '@/core/tools/furniture/drags';
 
 import { changed, dragged, EMPTY, furnished, gapsIn, piece, room, SEEDED } from '../support/furnished';
 import { contextOf, gated } from '../support/drawn';

@@ -6,7 +6,7 @@ import { PAPER } from '@/core/drawing/palette';
 import { boxCentre, boxesTouch, boxHolds } from '@/core/geometry/box';
 import { drawMarks, markBox } from '@/core/tools/marks';
 import { tapWith } from '@/core/tools/registry';
-import { gripsOf } from '@/core/tools/selectTool';
+import { gripsOf } from '@/core/tools/select/selectTool';
 
 import { contextOf, hands } from '../support/drawn';
 import { furnished, piece, room, SEEDED, selected } from '../support/furnished';

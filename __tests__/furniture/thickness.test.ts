@@ -1,9 +1,9 @@
-import { setThickness } from '@/core/plan/edits/thickness';
+import { setThickness } from '@/core/plan/edits/walls/thickness';
 import { ownBox } from '@/core/furniture/footprint';
-import { collisionOf } from '@/core/furniture/collisions';
-import { isAgainstWall } from '@/core/furniture/contacts';
+import { collisionOf } from '@/core/furniture/fit/collisions';
+import { isAgainstWall } from '@/core/furniture/fit/contacts';
 import { rotate } from '@/core/geometry/vector';
-import { typedThickness } from '@/core/tools/selectables/wallSelection';
+import { typedThickness } from '@/core/tools/walls/selection';
 
 import { gated } from '../support/drawn';
 import { furnished, piece, walled } from '../support/furnished';

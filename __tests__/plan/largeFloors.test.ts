@@ -1,10 +1,10 @@
 import { mitresInView } from '@/core/drawing/mitresInView';
 import { boxAround, growBox } from '@/core/geometry/box';
 import { ORIGIN, rotate, roundPoint } from '@/core/geometry/vector';
-import { grossAreas, netArea } from '@/core/plan/areas';
-import { refreshRooms } from '@/core/plan/rooms';
-import { outlineArea, roomBox } from '@/core/plan/roomShape';
-import { cornerKey, mitresNear } from '@/core/plan/wallBodies';
+import { grossAreas, netArea } from '@/core/plan/rooms/areas';
+import { refreshRooms } from '@/core/plan/rooms/findRooms';
+import { outlineArea, roomBox } from '@/core/plan/rooms/shape';
+import { cornerKey, mitresNear } from '@/core/plan/walls/bodies';
 
 import { floorWithWalls } from '../support/drawn';
 import { estateWalls } from '../support/estates';

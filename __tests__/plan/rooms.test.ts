@@ -5,11 +5,11 @@ import fc from 'fast-check';
 import { curveLength, partOf, reversed } from '@/core/geometry/curve';
 import { encloses, growRing, shoelace } from '@/core/geometry/polygon';
 import { rotate, roundPoint } from '@/core/geometry/vector';
-import { grossAreas, netArea, roomArea } from '@/core/plan/areas';
-import { claimSpace, findRooms } from '@/core/plan/rooms';
-import { roomHolds } from '@/core/plan/roomShape';
-import { addRoom } from '@/core/plan/roomWalls';
-import { mitresNear } from '@/core/plan/wallBodies';
+import { grossAreas, netArea, roomArea } from '@/core/plan/rooms/areas';
+import { claimSpace, findRooms } from '@/core/plan/rooms/findRooms';
+import { roomHolds } from '@/core/plan/rooms/shape';
+import { addRoom } from '@/core/plan/edits/rooms/addRoom';
+import { mitresNear } from '@/core/plan/walls/bodies';
 
 import { areasOf, floorWithWalls, gated } from '../support/drawn';
 import { segment, wallLoop } from '../support/planDocuments';

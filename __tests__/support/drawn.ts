@@ -1,9 +1,9 @@
 /** Floors made from plain wall data, and a pair of hands that works the tools without a screen. */
 import { DEFAULT_SETTINGS } from '@/config/plan.config';
-import { roomArea } from '@/core/plan/areas';
+import { roomArea } from '@/core/plan/rooms/areas';
 import { blankFloor } from '@/core/plan/blank';
 import { passGate } from '@/core/plan/gate';
-import { findRooms } from '@/core/plan/rooms';
+import { findRooms } from '@/core/plan/rooms/findRooms';
 import { dragWith, tapWith } from '@/core/tools/registry';
 import { editorReducer } from '@/store/editorSlice';
 

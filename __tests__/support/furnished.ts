@@ -1,10 +1,10 @@
 /** Floors with furniture, and edits that pass the gate as they do in the app. */
-import { defaultShape, entryOf } from '@/core/furniture/catalog';
-import { newPiece, withPiece } from '@/core/furniture/edits';
-import { gapsOf } from '@/core/furniture/gaps';
+import { defaultShape, entryOf } from '@/core/furniture/catalog/entries';
+import { newPiece, withPiece } from '@/core/furniture/edits/putPieces';
+import { gapsOf } from '@/core/furniture/fit/gaps';
 import { rotate } from '@/core/geometry/vector';
 import { blankFloor } from '@/core/plan/blank';
-import { furnitureSelectable } from '@/core/tools/selectables/furniture';
+import { furnitureSelectable } from '@/core/tools/furniture/selectable';
 
 import { contextOf, gated } from './drawn';
 import { roomWalls } from './planDocuments';

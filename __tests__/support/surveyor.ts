@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { annotateLooseWall } from '@/core/drawing/looseWallLabels';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, distance, fromHeading } from '@/core/geometry/vector';
-import { faceLength } from '@/core/plan/faces';
-import { sidesOf } from '@/core/plan/roomShape';
-import { typeAngle, typeLength, typeRise } from '@/core/tools/wallTool';
+import { faceLength } from '@/core/plan/walls/faces';
+import { sidesOf } from '@/core/plan/rooms/shape';
+import { typeAngle, typeLength, typeRise } from '@/core/tools/walls/wallTool';
 
 import { strayEnds } from '../edits/floors';
 import { areasOf, floorWithWalls, hands } from './drawn';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { distance, fromHeading, headingOf, sub } from '@/core/geometry/vector';
-import { faceLength, facesOf } from '@/core/plan/faces';
-import { lastWallOf, typeAngle, typeLength } from '@/core/tools/wallTool';
+import { faceLength, facesOf } from '@/core/plan/walls/faces';
+import { lastWallOf, typeAngle, typeLength } from '@/core/tools/walls/wallTool';
 
 import { areasOf, floorWithWalls, hands } from '../support/drawn';
 import { segment } from '../support/planDocuments';

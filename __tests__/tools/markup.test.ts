@@ -4,7 +4,7 @@ import { drawFloor } from '@/core/drawing/drawFloor';
 import { measuredLength } from '@/core/drawing/markupLayout';
 import { PAPER } from '@/core/drawing/palette';
 import { frameAround, textWidthPx, wrapped } from '@/core/drawing/text';
-import { newPiece } from '@/core/furniture/edits';
+import { newPiece } from '@/core/furniture/edits/putPieces';
 import { boxAround, boxesTouch, boxOf } from '@/core/geometry/box';
 import { withLength } from '@/core/plan/edits/markup';
 

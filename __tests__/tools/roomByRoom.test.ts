@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { reachesOf, withReach } from '@/core/plan/edits/partitions';
-import { roomBox } from '@/core/plan/roomShape';
-import { typedRoomSize } from '@/core/tools/selectables/wallSelection';
+import { reachesOf, withReach } from '@/core/plan/edits/walls/partitions';
+import { roomBox } from '@/core/plan/rooms/shape';
+import { typedRoomSize } from '@/core/tools/walls/selection';
 
 import { areasOf, floorWithWalls, gated, hands } from '../support/drawn';
 import { roomWalls, segment } from '../support/planDocuments';

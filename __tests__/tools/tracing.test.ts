@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { shoelace } from '@/core/geometry/polygon';
 import { distance, ORIGIN } from '@/core/geometry/vector';
 import { newUnderlay } from '@/core/plan/edits/underlay';
-import { squaredOutline } from '@/core/tools/roomSnap';
+import { squaredOutline } from '@/core/tools/rooms/roomSnap';
 import { TOUCH_PX } from '@/core/tools/snap';
 
 import { areasOf, floorWithWalls, hands } from '../support/drawn';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { distance, ORIGIN } from '@/core/geometry/vector';
 import { newUnderlay, turnedUnderlay } from '@/core/plan/edits/underlay';
 import { pixelOnPlan } from '@/core/plan/underlayShape';
-import { typeDistance } from '@/core/tools/underlayTool';
+import { typeDistance } from '@/core/tools/underlay/underlayTool';
 
 import { floorWithWalls, hands } from '../support/drawn';
 import { roomWalls } from '../support/planDocuments';

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 
 import { pointAlong } from '@/core/geometry/curve';
 import { advance, fromHeading } from '@/core/geometry/vector';
-import { deleteWalls } from '@/core/plan/edits/splitJoin';
-import { faceLength } from '@/core/plan/faces';
-import { lastWallOf } from '@/core/tools/wallTool';
+import { deleteWalls } from '@/core/plan/edits/walls/splitJoin';
+import { faceLength } from '@/core/plan/walls/faces';
+import { lastWallOf } from '@/core/tools/walls/wallTool';
 
 import { door, faceAt, roomAt, strayEnds, twoRooms } from '../edits/floors';
 import { roomWalls, segment } from '../support/planDocuments';

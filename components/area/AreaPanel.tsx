@@ -7,7 +7,7 @@ import { SwitchRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { grossAreas, netArea, roomArea } from '@/core/plan/areas';
+import { grossAreas, netArea, roomArea } from '@/core/plan/rooms/areas';
 import { areaLabel } from '@/core/units/format';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';

@@ -10,7 +10,7 @@ import { useCanvas } from '@/contexts/CanvasContext';
 import { PAPER } from '@/core/drawing/palette';
 import { flattenRing } from '@/core/geometry/polygon';
 import { LOCKED } from '@/core/plan/gate';
-import { perimeterOf, regionOf, roomBox } from '@/core/plan/roomShape';
+import { perimeterOf, regionOf, roomBox } from '@/core/plan/rooms/shape';
 import { areaLabel, lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { SPACE } from '@/components/ui/theme';
-import type { Listing } from '@/core/furniture/listing';
+import type { Listing } from '@/core/furniture/catalog/listing';
 import { usePlacing } from '@/hooks/usePlacing';
 
 import { CatalogCard } from './CatalogCard';

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { SPACE, TOUCH } from '@/components/ui/theme';
-import { CATEGORIES } from '@/core/furniture/catalog';
+import { CATEGORIES } from '@/core/furniture/catalog/entries';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPacks } from '@/store/purchasesSlice';
 import type { ProductId } from '@/types/purchases';

@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 
 import type { Carry } from '@/contexts/CanvasContext';
-import type { Listing } from '@/core/furniture/listing';
+import type { Listing } from '@/core/furniture/catalog/listing';
 import { haptics } from '@/services/device/HapticsService';
 
 import { holdScrollWhile } from './scrollHold';

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { lastWallOf, typeAngle, typeLength, typeRise } from '@/core/tools/wallTool';
+import { lastWallOf, typeAngle, typeLength, typeRise } from '@/core/tools/walls/wallTool';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';

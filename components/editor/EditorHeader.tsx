@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { netArea } from '@/core/plan/areas';
+import { netArea } from '@/core/plan/rooms/areas';
 import { areaLabel } from '@/core/units/format';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
 import { useFloor } from '@/hooks/useFloor';

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
-import { pieceName } from '@/core/furniture/inventory';
+import { pieceName } from '@/core/furniture/catalog/inventory';
 import { pickById } from '@/core/plan/changes';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
 import { useFloor } from '@/hooks/useFloor';

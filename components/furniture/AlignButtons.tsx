@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { aligned, spacedEvenly, type Axis } from '@/core/furniture/arranging';
+import { aligned, spacedEvenly, type Axis } from '@/core/furniture/edits/arranging';
 import type { ChangePieces } from '@/hooks/usePieceEdits';
 
 import { FieldRow } from './FieldRow';

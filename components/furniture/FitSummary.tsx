@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text, TONE_COLOURS } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { fitOf, type Fit } from '@/core/furniture/fit';
+import { fitOf, type Fit } from '@/core/furniture/fit/verdict';
 import { useSettings } from '@/hooks/useSettings';
 import type { Floor, FurnitureItem } from '@/types/plan';
 

@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 
 import { LengthField } from '@/components/length/LengthField';
-import { SIDE_WORDS } from '@/core/furniture/fit';
-import { gapsOf, withGap } from '@/core/furniture/gaps';
+import { gapsOf, withGap } from '@/core/furniture/fit/gaps';
+import { SIDE_WORDS } from '@/core/furniture/fit/verdict';
 import type { PieceSide } from '@/core/furniture/sides';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import type { ChangePieces } from '@/hooks/usePieceEdits';

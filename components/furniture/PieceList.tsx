@@ -9,7 +9,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { counted, footprintLabel, inventoryOf, seatCount, tally, type InventoryLine } from '@/core/furniture/inventory';
+import {
+  counted,
+  footprintLabel,
+  inventoryOf,
+  seatCount,
+  tally,
+  type InventoryLine,
+} from '@/core/furniture/catalog/inventory';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';

@@ -5,8 +5,8 @@ import Svg from 'react-native-svg';
 import { Path } from '@/components/ui/svgParts';
 import { usePalette } from '@/components/ui/usePalette';
 import { ownBox } from '@/core/furniture/footprint';
-import { pathData } from '@/core/furniture/path';
 import { symbolOf } from '@/core/furniture/symbols';
+import { pathData } from '@/core/furniture/symbols/path';
 import { boxCentre, boxHeight, boxWidth } from '@/core/geometry/box';
 import type { PieceShape } from '@/types/plan';
 

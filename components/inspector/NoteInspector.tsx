@@ -6,7 +6,7 @@ import { HueSlider } from '@/components/ui/HueSlider';
 import { Input } from '@/components/ui/Input';
 import { pickById } from '@/core/plan/changes';
 import { changeNotes } from '@/core/plan/edits/markup';
-import { MAX_NOTE_TEXT } from '@/core/tools/noteTool';
+import { MAX_NOTE_TEXT } from '@/core/tools/markup/noteTool';
 import { useEdit } from '@/hooks/useEdit';
 import type { Note } from '@/types/plan';
 

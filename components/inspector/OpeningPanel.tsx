@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { OpeningType } from '@/core/plan/edits/openings';
+import type { OpeningType } from '@/core/plan/edits/openings/placeOpening';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { editorActions } from '@/store/editorSlice';
 

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { Segmented } from '@/components/ui/Segmented';
-import type { OpeningType } from '@/core/plan/edits/openings';
+import type { OpeningType } from '@/core/plan/edits/openings/placeOpening';
 
 const KINDS = [
   { value: 'door', label: 'Door' },

@@ -5,7 +5,7 @@ import { FieldRow } from '@/components/furniture/FieldRow';
 import { LengthField } from '@/components/length/LengthField';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { curveMiddle } from '@/core/geometry/curve';
-import { reachesOf, withReach, type Reach } from '@/core/plan/edits/partitions';
+import { reachesOf, withReach, type Reach } from '@/core/plan/edits/walls/partitions';
 import { isRefusal } from '@/core/plan/refusal';
 import { useEdit } from '@/hooks/useEdit';
 import type { Wall } from '@/types/plan';

@@ -16,11 +16,11 @@ import {
   setRadius,
   setRise,
   sideOfFace,
-} from '@/core/plan/edits/bendWall';
-import { otherEnd, type End } from '@/core/plan/edits/contacts';
-import type { Face } from '@/core/plan/faces';
+} from '@/core/plan/edits/walls/bendWall';
 import { isRefusal, type Refusal } from '@/core/plan/refusal';
-import { followingFace } from '@/core/tools/selectables/wallSelection';
+import type { Face } from '@/core/plan/walls/faces';
+import { otherEnd, type End } from '@/core/plan/walls/junctions';
+import { followingFace } from '@/core/tools/walls/selection';
 import { useEdit } from '@/hooks/useEdit';
 import type { Floor, Wall } from '@/types/plan';
 

@@ -5,7 +5,7 @@ import { LengthField } from '@/components/length/LengthField';
 import { Text } from '@/components/ui/Text';
 import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { typeDistance } from '@/core/tools/underlayTool';
+import { typeDistance } from '@/core/tools/underlay/underlayTool';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useWideLayout } from '@/hooks/useWideLayout';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { underlayMmPerPx } from '@/core/plan/underlayShape';
-import { calibrationPoints } from '@/core/tools/underlayTool';
+import { calibrationPoints } from '@/core/tools/underlay/underlayTool';
 import { lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';

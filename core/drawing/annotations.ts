@@ -1,9 +1,8 @@
 /** Where a room's name, area and side lengths go, clear of each other and, if they can, of furniture and doors. */
 import polylabel from 'polylabel';
 
-import { anyOverlap, convexBox } from '@/core/furniture/convex';
+import { levelOf, swingsNear } from '@/core/furniture/fit/obstacles';
 import { pieceBox, pieceSolids, piecesNear } from '@/core/furniture/footprint';
-import { levelOf, swingsNear } from '@/core/furniture/obstacles';
 import {
   boxCentre,
   boxesTouch,
@@ -15,14 +14,15 @@ import {
   isEmptyBox,
   overlapOf,
 } from '@/core/geometry/box';
+import { anyOverlap, convexBox } from '@/core/geometry/convex';
 import { curveLength, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { add, distance, rotate } from '@/core/geometry/vector';
-import { roomArea } from '@/core/plan/areas';
 import { sameValue } from '@/core/plan/changes';
-import type { Gap } from '@/core/plan/edits/openingFit';
-import { faceLength } from '@/core/plan/faces';
-import { isInvalid, rectangleSides, regionOf, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/roomShape';
+import type { Gap } from '@/core/plan/edits/openings/fitOpenings';
+import { roomArea } from '@/core/plan/rooms/areas';
+import { isInvalid, rectangleSides, regionOf, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/rooms/shape';
+import { faceLength } from '@/core/plan/walls/faces';
 import { areaLabel, lengthLabel } from '@/core/units/format';
 import type { Box, Curve, Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Room } from '@/types/plan';

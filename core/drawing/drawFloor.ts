@@ -3,8 +3,8 @@
 import { pieceBox } from '@/core/furniture/footprint';
 import { boxOf, joinAll } from '@/core/geometry/box';
 import { memoByIdentity } from '@/core/geometry/memo';
-import { isPresent, roomBox } from '@/core/plan/roomShape';
-import { wallBox, wallsById } from '@/core/plan/wallBodies';
+import { isPresent, roomBox } from '@/core/plan/rooms/shape';
+import { wallBox, wallsById } from '@/core/plan/walls/bodies';
 import type { Box } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 

@@ -1,11 +1,11 @@
 /** Furniture symbols, batched so that a piece still hides what lies under it. */
 
-import { entryOf } from '@/core/furniture/catalog';
-import { collides } from '@/core/furniture/collisions';
+import { entryOf } from '@/core/furniture/catalog/entries';
+import { isMark } from '@/core/furniture/catalog/marks';
+import { collides } from '@/core/furniture/fit/collisions';
 import { pieceBox, pieceOutline, piecesNear } from '@/core/furniture/footprint';
-import { isMark } from '@/core/furniture/marks';
-import { pathData } from '@/core/furniture/path';
 import { symbolOf } from '@/core/furniture/symbols';
+import { pathData } from '@/core/furniture/symbols/path';
 import { boxesTouch, boxOf, growBox } from '@/core/geometry/box';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { fromHeading } from '@/core/geometry/vector';

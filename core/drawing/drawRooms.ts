@@ -3,9 +3,9 @@ import RBush from 'rbush';
 
 import { curveLength, flatten, pointAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
-import { gapsLess } from '@/core/plan/edits/openingFit';
-import { isInvalid, isPresent, regionOf, roomsNear } from '@/core/plan/roomShape';
-import { wallsNear } from '@/core/plan/wallBodies';
+import { gapsLess } from '@/core/plan/edits/openings/fitOpenings';
+import { isInvalid, isPresent, regionOf, roomsNear } from '@/core/plan/rooms/shape';
+import { wallsNear } from '@/core/plan/walls/bodies';
 import type { Box } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 

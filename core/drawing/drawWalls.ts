@@ -4,9 +4,9 @@ import { growBox } from '@/core/geometry/box';
 import { band, flatten, pointAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { advance, directionOf, midpoint } from '@/core/geometry/vector';
-import { jambsOf, openingsByWall, sideSign, swingsOf, threshold } from '@/core/plan/openingShape';
-import { wallBody, wallsNear } from '@/core/plan/wallBodies';
-import { wallPieces } from '@/core/plan/wallPieces';
+import { wallBody, wallsNear } from '@/core/plan/walls/bodies';
+import { jambsOf, openingsByWall, sideSign, swingsOf, threshold } from '@/core/plan/walls/openingShape';
+import { wallPieces } from '@/core/plan/walls/solidStretches';
 import type { Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 

@@ -1,17 +1,17 @@
 /** Raises a floor's own outlines into upright prisms, for the 3D View. */
 import { HEIGHTS } from '@/config/viewer.config';
+import { isMark } from '@/core/furniture/catalog/marks';
+import { levelOf } from '@/core/furniture/fit/obstacles';
 import { pieceBody, pieceOutline, pieceSolids, piecesNear } from '@/core/furniture/footprint';
-import { isMark } from '@/core/furniture/marks';
-import { levelOf } from '@/core/furniture/obstacles';
 import { boxAround } from '@/core/geometry/box';
 import type { Region } from '@/core/geometry/clip';
 import { band } from '@/core/geometry/curve';
 import { encloses } from '@/core/geometry/polygon';
 import { clamp, samePoint } from '@/core/geometry/vector';
-import { jambsOf, openingsByWall } from '@/core/plan/openingShape';
-import { isInvalid, isPresent, regionOf } from '@/core/plan/roomShape';
-import { mitresNear } from '@/core/plan/wallBodies';
-import { wallPieces } from '@/core/plan/wallPieces';
+import { isInvalid, isPresent, regionOf } from '@/core/plan/rooms/shape';
+import { mitresNear } from '@/core/plan/walls/bodies';
+import { jambsOf, openingsByWall } from '@/core/plan/walls/openingShape';
+import { wallPieces } from '@/core/plan/walls/solidStretches';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Opening, Wall } from '@/types/plan';
 

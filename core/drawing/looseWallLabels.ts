@@ -1,9 +1,9 @@
 /** The lengths of walls that bound no room yet. */
 import { boxOf } from '@/core/geometry/box';
 import { curveLength, curveMiddle, locate, pointAlong } from '@/core/geometry/curve';
-import { facesOf } from '@/core/plan/faces';
-import { roomHolds, roomsNear } from '@/core/plan/roomShape';
-import { insideHandOf } from '@/core/plan/wallRuns';
+import { roomHolds, roomsNear } from '@/core/plan/rooms/shape';
+import { facesOf } from '@/core/plan/walls/faces';
+import { insideHandOf } from '@/core/plan/walls/looseRuns';
 import type { Floor, Wall } from '@/types/plan';
 
 import { dimensionOf, SMALLEST_DIMENSIONED_PX, type Annotation, type Scale } from './annotations';

@@ -1,7 +1,7 @@
 /** The mitres that a picture shows. While the view stands still, only the corners of edited walls are worked out again. */
 import { boxOf } from '@/core/geometry/box';
 import { changesBetween } from '@/core/plan/changes';
-import { cornerKey, mitresNear, type Mitre } from '@/core/plan/wallBodies';
+import { cornerKey, mitresNear, type Mitre } from '@/core/plan/walls/bodies';
 import type { Box } from '@/types/geometry';
 import type { Wall } from '@/types/plan';
 

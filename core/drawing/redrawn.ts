@@ -1,7 +1,7 @@
 /** What an edit makes it necessary to draw again. */
 import { growBox } from '@/core/geometry/box';
 import { changesBetween, pickById } from '@/core/plan/changes';
-import { roomBox, roomsNear } from '@/core/plan/roomShape';
+import { roomBox, roomsNear } from '@/core/plan/rooms/shape';
 import type { Box } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 

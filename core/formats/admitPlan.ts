@@ -4,7 +4,7 @@ import { FILE_LIMITS } from '@/config/storage.config';
 import { roundMm } from '@/core/geometry/vector';
 import { blankFloor } from '@/core/plan/blank';
 import { limitRefusal, objectCount, wholeMillimetres, withFreshRooms } from '@/core/plan/gate';
-import { isPresent } from '@/core/plan/roomShape';
+import { isPresent } from '@/core/plan/rooms/shape';
 import type { Point } from '@/types/geometry';
 import type { Floor, Plan } from '@/types/plan';
 

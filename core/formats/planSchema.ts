@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_HUE } from '@/config/plan.config';
-import { entryOf } from '@/core/furniture/catalog';
+import { entryOf } from '@/core/furniture/catalog/entries';
 
 const UNKNOWN_PIECE_HEIGHT = 750;
 

@@ -5,7 +5,7 @@ import { memoByIdentity } from '@/core/geometry/memo';
 import { encloses } from '@/core/geometry/polygon';
 import { spatialSearch } from '@/core/geometry/spatial';
 import { fromHeading } from '@/core/geometry/vector';
-import { isPresent, roomHolds, roomsNear } from '@/core/plan/roomShape';
+import { isPresent, roomHolds, roomsNear } from '@/core/plan/rooms/shape';
 import type { PieceSymbol } from '@/types/catalog';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, PieceShape, Room } from '@/types/plan';

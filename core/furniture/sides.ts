@@ -4,7 +4,7 @@ import type { Clearance } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
 import type { FurnitureItem, PieceShape } from '@/types/plan';
 
-import { entryOf } from './catalog';
+import { entryOf } from './catalog/entries';
 
 export type PieceSide = keyof Clearance;
 export type Dimension = 'width' | 'depth';

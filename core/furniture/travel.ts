@@ -1,12 +1,11 @@
 /** How far convex shapes can travel in a straight line before they meet others, and moves that land on whole millimetres. */
 
 import { boxOf, joinAll } from '@/core/geometry/box';
+import { FLUSH_MM, isUpright, type Convex } from '@/core/geometry/convex';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, distance, dot, leftOf, roundMm, scale, sub } from '@/core/geometry/vector';
 import type { Box, Point } from '@/types/geometry';
 import type { FurnitureItem } from '@/types/plan';
-
-import { FLUSH_MM, isUpright, type Convex } from './convex';
 
 /** Shapes that only graze each other sideways pass. */
 const GRAZE_MM = FLUSH_MM + 0.5;

@@ -10,10 +10,10 @@ import type { Floor, FurnitureItem, Measurement, Note, Opening, Room, Wall } fro
 import type { Units } from '@/types/settings';
 
 import { changesBetween, sameItems, sameValue } from './changes';
-import { fitOpenings } from './edits/openingFit';
+import { fitOpenings } from './edits/openings/fitOpenings';
 import { isRefusal, refuse, type Refusal } from './refusal';
-import { reachOf, refreshRooms } from './rooms';
-import { roomBox } from './roomShape';
+import { reachOf, refreshRooms } from './rooms/findRooms';
+import { roomBox } from './rooms/shape';
 
 interface GateRules {
   locked: boolean;

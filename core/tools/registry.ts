@@ -3,16 +3,16 @@ import { LOCKED } from '@/core/plan/gate';
 import type { ToolName } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 
-import { furnitureTool } from './furnitureTool';
-import { measureTool } from './measureTool';
-import { noteTool } from './noteTool';
-import { openingTool } from './openingTool';
-import { roomTool } from './roomTool';
-import { SELECTABLES } from './selectables/kinds';
-import { gripAt, gripsOf, selectTool } from './selectTool';
+import { furnitureTool } from './furniture/furnitureTool';
+import { measureTool } from './markup/measureTool';
+import { noteTool } from './markup/noteTool';
+import { openingTool } from './openings/openingTool';
+import { roomTool } from './rooms/roomTool';
+import { SELECTABLES } from './select/kinds';
+import { gripAt, gripsOf, selectTool } from './select/selectTool';
 import type { Drag, Mark, Outcome, Tool, ToolContext } from './types';
-import { underlayTool } from './underlayTool';
-import { wallTool } from './wallTool';
+import { underlayTool } from './underlay/underlayTool';
+import { wallTool } from './walls/wallTool';
 
 interface ToolEntry {
   tool: Tool;

@@ -13,8 +13,8 @@ import {
   intersectLines,
   sub,
 } from '@/core/geometry/vector';
-import { roomsNear, isPresent, sidesOf } from '@/core/plan/roomShape';
-import { wallsNear } from '@/core/plan/wallBodies';
+import { roomsNear, isPresent, sidesOf } from '@/core/plan/rooms/shape';
+import { wallsNear } from '@/core/plan/walls/bodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 

@@ -1,5 +1,5 @@
 /** Draws any piece at any size through its family. */
-import { isMark } from '@/core/furniture/marks';
+import { isMark } from '@/core/furniture/catalog/marks';
 import { DEFINITIONS } from '@/data/catalog';
 import type { DrawnShape, PieceSymbol } from '@/types/catalog';
 import type { FamilyName, FamilyOptions, SymbolRecipe } from '@/types/symbols';

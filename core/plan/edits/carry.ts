@@ -2,12 +2,11 @@
 import { boxAround, boxesTouch, growBox, joinAll } from '@/core/geometry/box';
 import { curveLength, locate, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { distance, dot, samePoint, sub } from '@/core/geometry/vector';
-import { roomBox } from '@/core/plan/roomShape';
-import { wallBox, wallsNear } from '@/core/plan/wallBodies';
+import { roomBox } from '@/core/plan/rooms/shape';
+import { wallBox, wallsNear } from '@/core/plan/walls/bodies';
+import { inLineAt, isAlongside, meetingNear, TOUCH_MM } from '@/core/plan/walls/junctions';
 import type { Point, Vertex } from '@/types/geometry';
 import type { Opening, Room, Wall } from '@/types/plan';
-
-import { inLineAt, isAlongside, meetingNear, TOUCH_MM } from './contacts';
 
 /** Old walls and what they became. */
 export type WallChanges = ReadonlyMap<Wall, Wall>;

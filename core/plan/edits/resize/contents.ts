@@ -1,16 +1,16 @@
 /** Shifts what stands in the rooms that a typed size moves, and against the faces that a typed thickness moves. */
-import { spanAlong } from '@/core/furniture/convex';
 import { pieceBox, pieceSolids } from '@/core/furniture/footprint';
 import { movedAlong } from '@/core/furniture/travel';
 import { boxAround, boxCentre, growBox } from '@/core/geometry/box';
+import { spanAlong } from '@/core/geometry/convex';
 import { curveMiddle, distanceTo, locate } from '@/core/geometry/curve';
 import { shiftRing } from '@/core/geometry/polygon';
 import { add, dot, leftOf, scale } from '@/core/geometry/vector';
 import { carryZones, type WallChanges } from '@/core/plan/edits/carry';
-import { enclosedRoomAt, isAlongside, isWithin, tangentAt, TOUCH_MM } from '@/core/plan/edits/contacts';
-import { shiftWall } from '@/core/plan/edits/moveWalls';
-import { roomBox, roomHolds, sidesOf } from '@/core/plan/roomShape';
-import { wallsNear } from '@/core/plan/wallBodies';
+import { shiftWall } from '@/core/plan/edits/walls/moveWalls';
+import { roomBox, roomHolds, sidesOf } from '@/core/plan/rooms/shape';
+import { wallsNear } from '@/core/plan/walls/bodies';
+import { enclosedRoomAt, isAlongside, isWithin, tangentAt, TOUCH_MM } from '@/core/plan/walls/junctions';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Room, Wall } from '@/types/plan';
 

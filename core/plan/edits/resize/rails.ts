@@ -3,6 +3,7 @@ import { curveLength, distanceTo, line, locate, partOf, pointAlong } from '@/cor
 import { memoByIdentity } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
 import { distance } from '@/core/geometry/vector';
+import { wallsEndingAt } from '@/core/plan/walls/bodies';
 import {
   crossingsOf,
   ENDS,
@@ -14,8 +15,7 @@ import {
   TOUCH_MM,
   wallsAround,
   type End,
-} from '@/core/plan/edits/contacts';
-import { wallsEndingAt } from '@/core/plan/wallBodies';
+} from '@/core/plan/walls/junctions';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 

@@ -4,10 +4,10 @@ import { distanceTo, locate, pointAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { add, advance, clamp, directionOf, distance, dot, ORIGIN, roundPoint, sub } from '@/core/geometry/vector';
 import { alongAfter, rehang } from '@/core/plan/edits/carry';
-import { meetingNear, withEnds } from '@/core/plan/edits/contacts';
-import { shiftWall } from '@/core/plan/edits/moveWalls';
+import { shiftWall } from '@/core/plan/edits/walls/moveWalls';
 import { newId } from '@/core/plan/ids';
-import { openingsByWall } from '@/core/plan/openingShape';
+import { meetingNear, withEnds } from '@/core/plan/walls/junctions';
+import { openingsByWall } from '@/core/plan/walls/openingShape';
 import type { Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 

@@ -2,8 +2,8 @@
 import { curveLength, curveMiddle, distanceTo, locate, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { cross, directionOf, dot, leftOf } from '@/core/geometry/vector';
-import { enclosedRoomAt, inLineAt, otherEnd, type End } from '@/core/plan/edits/contacts';
-import { wallsBehind, type Face } from '@/core/plan/faces';
+import { wallsBehind, type Face } from '@/core/plan/walls/faces';
+import { enclosedRoomAt, inLineAt, otherEnd, type End } from '@/core/plan/walls/junctions';
 import type { Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 

@@ -1,0 +1,100 @@
+/** How rooms and zones answer to selecting. A room follows its walls; only a zone is reshaped directly. */
+import { boxAround, joinAll } from '@/core/geometry/box';
+import { curveLength, curveMiddle } from '@/core/geometry/curve';
+import { edgesOf } from '@/core/geometry/polygon';
+import { lowest } from '@/core/geometry/spatial';
+import { add, distance, sub } from '@/core/geometry/vector';
+import { pickById } from '@/core/plan/changes';
+import { reshapeZone } from '@/core/plan/edits/rooms/zones';
+import { deleteRoom } from '@/core/plan/edits/walls/splitJoin';
+import { refuse } from '@/core/plan/refusal';
+import { isPresent, regionOf, roomBox, roomHolds, roomsNear } from '@/core/plan/rooms/shape';
+import { faceTargets, TOUCH_PX, withCorners } from '@/core/tools/snap';
+import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
+import { draggedBulge, snapCorner } from '@/core/tools/walls/drags';
+import type { Selection } from '@/types/editor';
+import type { Point } from '@/types/geometry';
+import type { Floor, Room } from '@/types/plan';
+
+const roomIn = (floor: Floor, { ids }: Selection): Room | undefined => pickById(floor.rooms, ids)[0];
+
+const shiftZone = (floor: Floor, zone: Room, by: Point): Floor => reshapeZone(floor, zone, (vertex) => add(vertex, by));
+
+function zoneGrips(zone: Room, context: ToolContext): Grip[] {
+  const { floor, mmPerPx } = context;
+  const sides = edgesOf(zone.polygon);
+  const corners = sides.map(({ start, end }, index): Grip => ({
+    mark: { kind: 'handle', shape: 'corner', at: start },
+    drag: (from) => (to) => {
+      const targets = withCorners(faceTargets(floor, zone.id), [
+        end,
+        sides[(index + sides.length - 1) % sides.length].start,
+      ]);
+      const { point, marks } = snapCorner(start, add(start, sub(to, from)), targets, context);
+      return { floor: reshapeZone(floor, zone, (_, i) => (i === index ? point : null)), marks };
+    },
+  }));
+  const bends = sides.map((side, index): Grip => ({
+    mark: { kind: 'handle', shape: 'bend', at: curveMiddle(side) },
+    drag: (from) => (to) => ({
+      floor: reshapeZone(floor, zone, (_, i) =>
+        i === index ? { bulge: draggedBulge(side, from, to, context) } : null,
+      ),
+    }),
+  }));
+  return [...corners, ...bends.filter((_, i) => curveLength(sides[i]) >= 4 * TOUCH_PX * mmPerPx)];
+}
+
+export const roomSelectable: Selectable = {
+  hit(at, { floor }) {
+    const under = roomsNear(floor.rooms, boxAround(at, 0)).filter((room) => isPresent(room) && roomHolds(room, at));
+    const room = under.filter(({ kind }) => kind === 'zone').at(-1) ?? under[0];
+    return room ? { selection: { kind: 'room', ids: [room.id], near: at }, distance: 0 } : null;
+  },
+
+  marks(selection, { floor }) {
+    const room = roomIn(floor, selection);
+    if (!room) return [];
+    const [rings, tone] = [regionOf(room), isPresent(room) ? 'accent' : 'warning'] as const;
+    const outlines = rings.map((points): Mark => ({
+      kind: 'line',
+      points,
+      tone,
+      closed: true,
+      bold: true,
+      dashed: !isPresent(room),
+    }));
+    return [{ kind: 'area', rings, tone }, ...outlines];
+  },
+
+  grips(selection, context) {
+    const room = roomIn(context.floor, selection);
+    return room?.kind === 'zone' ? zoneGrips(room, context) : [];
+  },
+
+  drag(selection, from, context) {
+    const { floor } = context;
+    const zone = roomIn(floor, selection);
+    // An unselected zone pans like any other floor.
+    if (zone?.kind !== 'zone' || !context.selection?.ids.includes(zone.id)) return null;
+    const corner = lowest(zone.polygon, (vertex) => distance(vertex, from)) ?? from;
+    return (to) => {
+      const { point, marks } = snapCorner(corner, add(corner, sub(to, from)), faceTargets(floor, zone.id), context);
+      return { floor: shiftZone(floor, zone, sub(point, corner)), marks };
+    };
+  },
+
+  nudge(selection, by, floor) {
+    const room = roomIn(floor, selection);
+    return room?.kind === 'zone'
+      ? shiftZone(floor, room, by)
+      : refuse('A room follows its walls. Select a wall to move it');
+  },
+
+  remove(selection, floor) {
+    const room = roomIn(floor, selection);
+    return room ? deleteRoom(floor, room) : floor;
+  },
+
+  bounds: ({ ids }, floor) => joinAll(pickById(floor.rooms, ids).map(roomBox)),
+};

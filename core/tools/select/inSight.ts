@@ -1,0 +1,46 @@
+/** Keeps a selection's tags, and the handles that float beside it, on the canvas and clear of its buttons and each other. */
+import { boxesTouch, boxHolds, growBox } from '@/core/geometry/box';
+import { lowest } from '@/core/geometry/spatial';
+import { add } from '@/core/geometry/vector';
+import { markBox } from '@/core/tools/marks';
+import type { Grip, ToolContext } from '@/core/tools/types';
+import type { Box, Point } from '@/types/geometry';
+
+const SPACE_PX = 2;
+/** Any further, and it would no longer seem to belong to its object: that has been panned out of sight. */
+const FURTHEST_PX = 110;
+
+type Placed = Grip['mark'];
+
+/** A handle on a corner or an edge means that very point. */
+const isPinned = (mark: Placed): boolean => mark.kind === 'handle' && mark.shape !== 'turn' && mark.shape !== 'arrow';
+
+/** The shortest move into a free place: along each axis it stays, or stops beside an edge of the view or of a taken box. */
+function wayOut(box: Box, view: Box, taken: readonly Box[], mmPerPx: number): Point | null {
+  const isFree = ({ x, y }: Point): boolean => {
+    const moved = { minX: box.minX + x, minY: box.minY + y, maxX: box.maxX + x, maxY: box.maxY + y };
+    return boxHolds(view, moved) && !taken.some((other) => boxesTouch(moved, other));
+  };
+  if (isFree({ x: 0, y: 0 })) return null;
+  const spaced = growBox(box, SPACE_PX * mmPerPx);
+  const stops = (min: keyof Box, max: keyof Box): number[] => [
+    0,
+    view[min] - spaced[min],
+    view[max] - spaced[max],
+    ...taken.flatMap((other) => [other[min] - spaced[max], other[max] - spaced[min]]),
+  ];
+  const moves = stops('minX', 'maxX').flatMap((x) => stops('minY', 'maxY').map((y) => ({ x, y })));
+  return lowest(moves.filter(isFree), ({ x, y }) => Math.hypot(x, y), FURTHEST_PX * mmPerPx);
+}
+
+export function keptInSight(grips: Grip[], { sight, mmPerPx }: ToolContext): Grip[] {
+  if (!sight) return grips;
+  const taken = [sight.covered, ...grips.flatMap(({ mark }) => (isPinned(mark) ? markBox(mark, mmPerPx) : []))];
+  return grips.map((grip) => {
+    if (isPinned(grip.mark)) return grip;
+    const by = wayOut(markBox(grip.mark, mmPerPx), sight.view, taken, mmPerPx);
+    const mark = by ? { ...grip.mark, at: add(grip.mark.at, by) } : grip.mark;
+    taken.push(markBox(mark, mmPerPx));
+    return { ...grip, mark };
+  });
+}

@@ -1,0 +1,144 @@
+/** The Select tool: finds what a finger means, and hands the gesture to that kind of object. */
+
+import { annotationsIn } from '@/core/drawing/drawRooms';
+import { boxAround, boxCorners, boxHasPoint, boxOf, growBox } from '@/core/geometry/box';
+import { distanceTo, nearestOn } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { LOCKED } from '@/core/plan/gate';
+import { claimSpace } from '@/core/plan/rooms/findRooms';
+import { outlineArea } from '@/core/plan/rooms/shape';
+import { wallsBehind } from '@/core/plan/walls/faces';
+import { markFrame } from '@/core/tools/marks';
+import { TOUCH_PX } from '@/core/tools/snap';
+import type { Drag, Grip, Hit, Outcome, Tool, ToolContext } from '@/core/tools/types';
+import { areaLabel } from '@/core/units/format';
+import type { ObjectKind, Selection } from '@/types/editor';
+import type { Point } from '@/types/geometry';
+
+import { keptInSight } from './inSight';
+import { LAYOUT_KINDS, SELECTABLES } from './kinds';
+
+/** A drag takes an object that is not selected only from this near; further off it pans. */
+const GRAB_PX = 10;
+const LABEL_SLACK_PX = 5;
+
+const isFrozen = ({ kind }: Selection, { locked }: ToolContext): boolean => locked && LAYOUT_KINDS.includes(kind);
+
+export function gripsOf(context: ToolContext): Grip[] {
+  const { selection } = context;
+  return selection && !isFrozen(selection, context)
+    ? keptInSight(SELECTABLES[selection.kind].grips(selection, context), context)
+    : [];
+}
+
+/** The nearest grip that answers to this kind of gesture. */
+export function gripAt(at: Point, gesture: 'tap' | 'drag', context: ToolContext): Grip | null {
+  const reachPx = ({ mark }: Grip): number => {
+    const { centre, half } = markFrame(mark, context.mmPerPx);
+    const outside = Math.hypot(
+      Math.max(0, Math.abs(at.x - centre.x) - half.x),
+      Math.max(0, Math.abs(at.y - centre.y) - half.y),
+    );
+    return outside / context.mmPerPx + (mark.kind === 'tag' ? TOUCH_PX / 2 : 0);
+  };
+  return lowest(
+    gripsOf(context).filter((grip) => grip[gesture]),
+    reachPx,
+    TOUCH_PX,
+  );
+}
+
+/** A room is what a finger means only when nothing else is near. */
+function hitAt(at: Point, context: ToolContext): Hit | null {
+  const hits = Object.values(SELECTABLES)
+    .map((kind) => kind.hit(at, context))
+    .filter((hit) => hit !== null);
+  return lowest(
+    hits,
+    ({ selection, distance }) => distance + (selection.kind === 'room' ? GRAB_PX * 1.5 * context.mmPerPx : 0),
+  );
+}
+
+/** A length written on the plan selects its face, ready for typing. */
+function lengthAt(at: Point, { floor, settings, mmPerPx }: ToolContext): Selection | null {
+  const annotations = annotationsIn(floor, {
+    units: settings.units,
+    mmPerPx,
+    window: boxAround(at, 2 * TOUCH_PX * mmPerPx),
+  });
+  const side = annotations.find(
+    ({ box, dimension }) => dimension && boxHasPoint(growBox(box, LABEL_SLACK_PX * mmPerPx), at),
+  )?.dimension?.side;
+  if (!side) return null;
+  const wall = lowest(wallsBehind(floor.walls, side), (behind) => distanceTo(behind, at));
+  const isRoomSide = !('room' in side);
+  return wall && { kind: 'wall', ids: [wall.id], near: isRoomSide ? nearestOn(side, at) : at, wholeSide: isRoomSide };
+}
+
+function offerVoid(at: Point, { floor, settings, locked }: ToolContext): Outcome | null {
+  const claimed = locked ? null : claimSpace(floor, at);
+  const room = claimed?.rooms.at(-1);
+  if (!claimed || !room) return null;
+  const message = `This space of ${areaLabel(outlineArea(room), settings.units)} is not counted, like a shaft or a gap between walls.`;
+  return {
+    floor: claimed,
+    selection: { kind: 'room', ids: [room.id] },
+    question: { title: 'Make it a room?', message, confirmLabel: 'Make a room' },
+  };
+}
+
+function toggled(current: Selection | null, tapped: Selection): Selection | null {
+  if (current?.kind !== tapped.kind || !SELECTABLES[tapped.kind].within) return tapped;
+  const [id] = tapped.ids;
+  const ids = current.ids.includes(id) ? current.ids.filter((other) => other !== id) : [...current.ids, id];
+  return ids.length ? { kind: tapped.kind, ids } : null;
+}
+
+/** A box takes furniture if it holds any, and otherwise walls. */
+function dragBox(from: Point, { floor, selection }: ToolContext): Drag {
+  const kinds: ObjectKind[] = [...(selection ? [selection.kind] : []), 'furniture', 'wall'];
+  return (to) => {
+    const box = boxOf([from, to]);
+    const found = kinds
+      .map((kind) => ({ kind, ids: SELECTABLES[kind].within?.(box, floor) ?? [] }))
+      .find(({ ids }) => ids.length);
+    const kept = found && found.kind === selection?.kind ? selection.ids : [];
+    return {
+      selection: found ? { kind: found.kind, ids: [...new Set([...kept, ...found.ids])] } : selection,
+      marks: [
+        { kind: 'area', rings: [boxCorners(box)], tone: 'accent' },
+        { kind: 'line', points: boxCorners(box), closed: true, dashed: true, tone: 'accent' },
+      ],
+    };
+  };
+}
+
+const refuseDrag: Drag = () => ({ floor: LOCKED });
+
+export const selectTool: Tool = {
+  tap(at, context) {
+    const { selectMany } = context.options;
+    const hit = hitAt(at, context);
+    const isOnObject = hit?.distance === 0 && hit.selection.kind !== 'room';
+    const length = isOnObject || selectMany ? null : lengthAt(at, context);
+    const selection = length ?? hit?.selection;
+    if (selection && isFrozen(selection, context)) return { floor: LOCKED };
+    if (length) return { selection: length, focus: 'length' };
+    const offer = hit?.distance === 0 ? null : offerVoid(at, context);
+    if (offer || !selection) return offer ?? { selection: null };
+    return { selection: selectMany ? toggled(context.selection, selection) : selection };
+  },
+
+  drag(from, context) {
+    const { selection: current, options, mmPerPx } = context;
+    const hit = hitAt(from, context);
+    const isSelected = hit && current?.kind === hit.selection.kind && current.ids.includes(hit.selection.ids[0]);
+    const isGrabbed = hit && hit.selection.kind !== 'room' && hit.distance <= GRAB_PX * mmPerPx;
+    if (options.selectMany && !isSelected) return context.locked ? refuseDrag : dragBox(from, context);
+    const selection = isSelected ? current : isGrabbed ? hit.selection : null;
+    if (!selection) return null;
+    if (isFrozen(selection, context)) return refuseDrag;
+    const drag = SELECTABLES[selection.kind].drag(selection, from, { ...context, selection });
+    return drag && ((to, trail) => ({ selection, ...drag(to, trail) }));
+  },
+};

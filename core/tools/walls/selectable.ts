@@ -1,0 +1,109 @@
+/** How walls answer to selecting. */
+import { boxHasPoint, joinAll } from '@/core/geometry/box';
+import { curveBox, curveLength, distanceTo, flatten, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { distance, headingOf, scale } from '@/core/geometry/vector';
+import { pickById } from '@/core/plan/changes';
+import { sideOfFace } from '@/core/plan/edits/walls/bendWall';
+import { moveWalls } from '@/core/plan/edits/walls/moveWalls';
+import { deleteWalls } from '@/core/plan/edits/walls/splitJoin';
+import { wallBody, wallBox, wallsNear } from '@/core/plan/walls/bodies';
+import type { Face } from '@/core/plan/walls/faces';
+import { ENDS, type End } from '@/core/plan/walls/junctions';
+import { markFrame } from '@/core/tools/marks';
+import { TOUCH_PX } from '@/core/tools/snap';
+import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
+import type { Selection } from '@/types/editor';
+import type { Wall } from '@/types/plan';
+
+import { bendDrag, cornerDrag, sidewaysDrag } from './drags';
+import { lengthTag, wallChoice, wallUnder } from './selection';
+
+/** On a shorter wall, handles would leave nothing to drag it by. They come back on zooming in. */
+const SHORTEST_WITH_HANDLES_PX = 4 * TOUCH_PX;
+/** A shorter face has no room for the arrow beside its length, so the arrow stands behind it. */
+const SHORTEST_WITH_ARROW_PX = 130;
+/** The bend handle stands off the wall, so that the wall can still be dragged by its middle. */
+const BEND_OFFSET_PX = 34;
+
+function faceGrips(selection: Selection, face: Face, movingEnd: End, { settings, mmPerPx }: ToolContext): Grip[] {
+  const length = curveLength(face);
+  const isShort = length < SHORTEST_WITH_ARROW_PX * mmPerPx;
+  const fromEnd = isShort ? length / 2 : Math.min(44 * mmPerPx, length / 6);
+  const along = movingEnd === 'end' ? length - fromEnd : fromEnd;
+  const heading = headingOf(scale(tangentAlong(face, along), movingEnd === 'end' ? 1 : -1));
+  const tag = lengthTag(face, settings.units);
+  const behindTag = 2 * distance(tag.at, markFrame(tag, mmPerPx).centre) + 14 * mmPerPx;
+  return [
+    { mark: tag, tap: () => ({ focus: 'length' }) },
+    {
+      mark: {
+        kind: 'handle',
+        shape: 'arrow',
+        heading,
+        at: pointAlong(face, along, isShort ? -behindTag : -26 * mmPerPx),
+      },
+      tap: () => ({ selection: { ...selection, flipped: !selection.flipped } }),
+    },
+  ];
+}
+
+function shapeGrips(selection: Selection, wall: Wall, face: Face | null, context: ToolContext): Grip[] {
+  const length = curveLength(wall);
+  if (length < SHORTEST_WITH_HANDLES_PX * context.mmPerPx) return [];
+  const away = (face ? -sideOfFace(wall, face) : 1) * (wall.thickness / 2 + BEND_OFFSET_PX * context.mmPerPx);
+  return [
+    ...ENDS.map((end): Grip => ({
+      mark: { kind: 'handle', shape: 'corner', at: wall[end] },
+      drag: (from) => cornerDrag(selection, wall, end, from, context),
+    })),
+    {
+      mark: { kind: 'handle', shape: 'bend', at: pointAlong(wall, length / 2, away) },
+      drag: (from) => bendDrag(selection, wall, from, context),
+    },
+  ];
+}
+
+export const wallSelectable: Selectable = {
+  hit(at, { floor, mmPerPx }) {
+    const wall = wallUnder(floor, at, TOUCH_PX * mmPerPx);
+    return (
+      wall && {
+        selection: { kind: 'wall', ids: [wall.id], near: at },
+        distance: Math.max(0, distanceTo(wall, at) - wall.thickness / 2),
+      }
+    );
+  },
+
+  within: (box, floor) =>
+    wallsNear(floor.walls, box)
+      .filter(({ start, end }) => boxHasPoint(box, start) && boxHasPoint(box, end))
+      .map(({ id }) => id),
+
+  marks(selection, { floor }) {
+    const { walls, face } = wallChoice(floor, selection);
+    const bodies = walls.flatMap((wall): Mark[] => [
+      { kind: 'area', rings: [wallBody(wall)], tone: 'accent' },
+      { kind: 'line', points: wallBody(wall), tone: 'accent', closed: true },
+    ]);
+    return face ? [...bodies, { kind: 'line', points: flatten(face), tone: 'accent', bold: true }] : bodies;
+  },
+
+  grips(selection, context) {
+    const { walls, face, movingEnd } = wallChoice(context.floor, selection);
+    return [
+      ...(face ? faceGrips(selection, face, movingEnd, context) : []),
+      ...(walls.length === 1 ? shapeGrips(selection, walls[0], face, context) : []),
+    ];
+  },
+
+  drag: sidewaysDrag,
+
+  nudge: ({ ids }, by, floor) => moveWalls(floor, pickById(floor.walls, ids), by),
+
+  remove: ({ ids }, floor) => deleteWalls(floor, ids),
+
+  bounds(selection, floor) {
+    const { walls, face } = wallChoice(floor, selection);
+    return face ? curveBox(face) : joinAll(walls.map(wallBox));
+  },
+};
