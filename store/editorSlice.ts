@@ -1,5 +1,5 @@
 /** The open plan, its undo history, and what the user has in hand. */
-import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { UNDO_STEPS } from '@/config/limits.config';
 import type { Draft, PanelName, Selection, ToolName, ToolOptions } from '@/types/editor';
@@ -57,47 +57,34 @@ interface FloorsEdit extends Omit<HistoryStep, 'otherFloorId'> {
   mergeKey?: string;
 }
 
-function plain<Payload = void>(reduce: (state: EditorState, payload: Payload) => Partial<EditorState>) {
-  return (state: EditorState, { payload }: PayloadAction<Payload>): EditorState => ({
-    ...state,
-    ...reduce(state, payload),
-  });
-}
-
-const unfocused = ({ focus }: EditorState): Partial<EditorState> => ({ focus: { ...focus, field: null } });
-
 /** What was in hand belongs to the floor that is left. */
-function onFloor(state: EditorState, floorId: string): Partial<EditorState> {
-  if (floorId === state.floorId) return {};
-  return {
-    ...unfocused(state),
-    floorId,
-    selection: null,
-    draft: null,
-    tool: state.tool === 'underlay' ? 'select' : state.tool,
-  };
+function showFloor(state: EditorState, floorId: string): void {
+  if (floorId === state.floorId) return;
+  state.floorId = floorId;
+  state.selection = null;
+  state.draft = null;
+  state.focus.field = null;
+  if (state.tool === 'underlay') state.tool = 'select';
 }
 
-function travel(state: EditorState, from: 'past' | 'future', at: string): Partial<EditorState> {
-  const step = state[from].at(-1);
-  if (!step || !state.plan) return {};
-  const to = from === 'past' ? 'future' : 'past';
-  return {
-    plan: { ...state.plan, floors: step.floors, modifiedAt: at },
-    ...onFloor(state, step.floorId),
-    [from]: state[from].slice(0, -1),
-    [to]: [...state[to], { floors: state.plan.floors, floorId: step.otherFloorId, otherFloorId: step.floorId }],
-    mergeKey: null,
-    draft: null,
-    ...unfocused(state),
-  };
+/** Goes to the newest step of `from`, and leaves the way back on `to`. */
+function takeStep(state: EditorState, from: HistoryStep[], to: HistoryStep[], at: string): void {
+  const step = from.pop();
+  if (!step || !state.plan) return;
+  to.push({ floors: state.plan.floors, floorId: step.otherFloorId, otherFloorId: step.floorId });
+  state.plan.floors = step.floors;
+  state.plan.modifiedAt = at;
+  showFloor(state, step.floorId);
+  state.mergeKey = null;
+  state.draft = null;
+  state.focus.field = null;
 }
 
-const editorSlice = createSlice({
+export const editorSlice = createSlice({
   name: 'editor',
   initialState: CLOSED,
   reducers: {
-    planOpened: plain<Plan>(({ timesOpened }, plan) => {
+    planOpened({ timesOpened }, { payload: plan }: PayloadAction<Plan>): EditorState {
       const isEmpty = plan.floors.every(
         (floor) => floor.walls.length + floor.rooms.length + floor.furniture.length === 0 && !floor.underlay,
       );
@@ -108,57 +95,68 @@ const editorSlice = createSlice({
         floorId: plan.floors[0].id,
         tool: isEmpty && !plan.locked ? 'room' : 'select',
       };
-    }),
-    planClosed: plain(() => CLOSED),
+    },
+    planClosed: () => CLOSED,
     /** Changes that Undo leaves alone. */
-    planAmended: plain<Partial<Pick<Plan, 'name' | 'locked'>> & Pick<Plan, 'modifiedAt'>>(({ plan }, change) =>
-      plan ? { plan: { ...plan, ...change } } : {},
-    ),
+    planAmended(
+      { plan },
+      { payload }: PayloadAction<Partial<Pick<Plan, 'name' | 'locked'>> & Pick<Plan, 'modifiedAt'>>,
+    ) {
+      if (plan) Object.assign(plan, payload);
+    },
     /** Dispatched only by the edit thunks, which pass the change through the gate first. */
-    floorsEdited: plain<FloorsEdit>((state, { floors, floorId, at, mergeKey = null }) => {
-      if (!state.plan) return {};
-      const merges = mergeKey !== null && mergeKey === state.mergeKey;
-      const before = { floors: state.plan.floors, floorId: state.floorId, otherFloorId: floorId };
-      return {
-        plan: { ...state.plan, floors, modifiedAt: at },
-        ...onFloor(state, floorId),
-        past: merges ? state.past : [...state.past.slice(1 - UNDO_STEPS), before],
-        future: [],
-        mergeKey,
-        draft: null,
-      };
-    }),
-    floorShown: plain<string>(onFloor),
-    undone: plain<string>((state, at) => travel(state, 'past', at)),
-    redone: plain<string>((state, at) => travel(state, 'future', at)),
-    toolChosen: plain<ToolName>((state, tool) => ({
-      ...unfocused(state),
-      tool,
-      draft: null,
+    floorsEdited(state, { payload: { floors, floorId, at, mergeKey } }: PayloadAction<FloorsEdit>) {
+      if (!state.plan) return;
+      if (mergeKey === undefined || mergeKey !== state.mergeKey) {
+        state.past.push({ floors: state.plan.floors, floorId: state.floorId, otherFloorId: floorId });
+        if (state.past.length > UNDO_STEPS) state.past.shift();
+      }
+      state.plan.floors = floors;
+      state.plan.modifiedAt = at;
+      showFloor(state, floorId);
+      state.future = [];
+      state.mergeKey = mergeKey ?? null;
+      state.draft = null;
+    },
+    floorShown(state, { payload: floorId }: PayloadAction<string>) {
+      showFloor(state, floorId);
+    },
+    undone(state, { payload: at }: PayloadAction<string>) {
+      takeStep(state, state.past, state.future, at);
+    },
+    redone(state, { payload: at }: PayloadAction<string>) {
+      takeStep(state, state.future, state.past, at);
+    },
+    toolChosen(state, { payload: tool }: PayloadAction<ToolName>) {
+      state.tool = tool;
+      state.draft = null;
+      state.focus.field = null;
       // A new piece goes into the selected room.
-      selection: tool === 'furniture' && state.selection?.kind === 'room' ? state.selection : null,
-      panel: tool === 'furniture' ? 'catalog' : null,
-    })),
-    optionsChanged: plain<Partial<ToolOptions>>(({ options }, change) => ({ options: { ...options, ...change } })),
+      if (tool !== 'furniture' || state.selection?.kind !== 'room') state.selection = null;
+      state.panel = tool === 'furniture' ? 'catalog' : null;
+    },
+    optionsChanged({ options }, { payload }: PayloadAction<Partial<ToolOptions>>) {
+      Object.assign(options, payload);
+    },
     /** Selecting something shows its Inspector in place of any other panel. */
-    selected: plain<Selection | null>((state, selection) => ({
-      ...unfocused(state),
-      selection,
-      mergeKey: null,
-      panel: selection ? null : state.panel,
-    })),
-    focusRequested: plain<string>(({ focus }, field) => ({ focus: { field, count: focus.count + 1 } })),
-    draftChanged: plain<Draft | null>((_, draft) => ({ draft })),
-    panelShown: plain<PanelName | null>((state, panel) => ({ ...unfocused(state), panel })),
+    selected(state, { payload: selection }: PayloadAction<Selection | null>) {
+      state.selection = selection;
+      state.mergeKey = null;
+      state.focus.field = null;
+      if (selection) state.panel = null;
+    },
+    focusRequested({ focus }, { payload: field }: PayloadAction<string>) {
+      focus.field = field;
+      focus.count += 1;
+    },
+    draftChanged(state, { payload: draft }: PayloadAction<Draft | null>) {
+      state.draft = draft;
+    },
+    panelShown(state, { payload: panel }: PayloadAction<PanelName | null>) {
+      state.panel = panel;
+      state.focus.field = null;
+    },
   },
 });
 
 export const editorActions = editorSlice.actions;
-
-const CASES = new Map<string, (state: EditorState, action: never) => EditorState>(
-  Object.entries(editorSlice.caseReducers).map(([name, reduce]) => [`${editorSlice.name}/${name}`, reduce]),
-);
-
-/** The slice's cases without Immer, which would walk and freeze every list of the plan. Frozen lists are slow to read. */
-export const editorReducer = (state = CLOSED, action: UnknownAction): EditorState =>
-  CASES.get(action.type)?.(state, action as never) ?? state;

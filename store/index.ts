@@ -2,7 +2,7 @@
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { BACKUP_SHAPE, backupSlice } from './backupSlice';
-import { editorReducer } from './editorSlice';
+import { editorSlice } from './editorSlice';
 import { librarySlice } from './librarySlice';
 import { persistence } from './persistence';
 import { PlanSaver } from './PlanSaver';
@@ -14,7 +14,7 @@ import { LIBRARY_SHAPE, PLANS_SHAPE, SETTINGS_SHAPE } from './storedShapes';
 
 function rootReducer(persisted: ReturnType<typeof persistence>) {
   return combineReducers({
-    editor: editorReducer,
+    editor: editorSlice.reducer,
     saving: savingSlice.reducer,
     settings: persisted(settingsSlice, SETTINGS_SHAPE),
     plans: persisted(plansSlice, PLANS_SHAPE),

@@ -5,7 +5,7 @@ import { blankFloor } from '@/core/plan/blank';
 import { passGate } from '@/core/plan/gate';
 import { findRooms } from '@/core/plan/rooms/findRooms';
 import { dragWith, tapWith } from '@/core/tools/registry';
-import { editorReducer } from '@/store/editorSlice';
+import { editorSlice } from '@/store/editorSlice';
 
 export function floorWithWalls(walls, more = {}) {
   const floor = blankFloor('plan', 'Ground', 0);
@@ -39,7 +39,7 @@ export const ALL_PACKS = ['base', 'wiring', 'crimeScene'];
 export const contextOf = (floor, { settings = {}, options = {}, ...more } = {}) => ({
   floor,
   settings: { ...DEFAULT_SETTINGS, ...settings },
-  options: { ...editorReducer(undefined, { type: 'start' }).options, ...options },
+  options: { ...editorSlice.getInitialState().options, ...options },
   selection: null,
   draft: null,
   locked: false,

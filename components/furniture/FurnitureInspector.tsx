@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { inspectorStyles } from '@/components/inspector/inspectorParts';
-import { LaterFields } from '@/components/inspector/LaterFields';
 import { NumberField } from '@/components/length/NumberField';
 import { Button } from '@/components/ui/Button';
 import { HueSlider } from '@/components/ui/HueSlider';
@@ -62,29 +61,27 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
           />
         </>
       )}
-      <LaterFields>
-        <HueSlider value={pieces[0].hue} onChange={(hue) => change((all) => all.map((piece) => ({ ...piece, hue })))} />
-        <NumberField
-          integer
-          label="Layer"
-          testID="field-layer"
-          min={1}
-          max={floor.furniture.length}
-          value={floor.furniture.indexOf(pieces[0]) + 1}
-          onCommit={(layer) => handleLayer(layer - 1)}
-        />
-        <FieldRow>
-          <Button small tone="outlined" label="To back" onPress={() => handleLayer(0)} />
-          <Button small tone="outlined" label="To front" onPress={() => handleLayer(floor.furniture.length)} />
-        </FieldRow>
-        <Button
-          small
-          tone="tinted"
-          icon="list-outline"
-          label="Piece list"
-          onPress={() => dispatch(editorActions.panelShown('pieces'))}
-        />
-      </LaterFields>
+      <HueSlider value={pieces[0].hue} onChange={(hue) => change((all) => all.map((piece) => ({ ...piece, hue })))} />
+      <NumberField
+        integer
+        label="Layer"
+        testID="field-layer"
+        min={1}
+        max={floor.furniture.length}
+        value={floor.furniture.indexOf(pieces[0]) + 1}
+        onCommit={(layer) => handleLayer(layer - 1)}
+      />
+      <FieldRow>
+        <Button small tone="outlined" label="To back" onPress={() => handleLayer(0)} />
+        <Button small tone="outlined" label="To front" onPress={() => handleLayer(floor.furniture.length)} />
+      </FieldRow>
+      <Button
+        small
+        tone="tinted"
+        icon="list-outline"
+        label="Piece list"
+        onPress={() => dispatch(editorActions.panelShown('pieces'))}
+      />
     </View>
   );
 }

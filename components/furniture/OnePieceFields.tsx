@@ -1,7 +1,6 @@
 /** The Inspector's fields for a single piece. */
 import type { ReactElement } from 'react';
 
-import { LaterFields } from '@/components/inspector/LaterFields';
 import { NumberField } from '@/components/length/NumberField';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -77,44 +76,36 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
         </ChipRow>
       )}
       <PieceActions pieces={[piece]} onChange={onChange} />
-      <LaterFields>
-        <GapFields floor={floor} piece={piece} onChange={onChange} />
-        <FieldRow>
-          {!isMark(piece) && <SizeField {...fields} dimension="height" label="Height" />}
-          <NumberField
-            label="Angle"
-            testID="field-angle"
-            suffix="°"
-            value={piece.rotation}
-            focusKey={angleFocusKey}
-            onCommit={handleAngle}
-          />
-        </FieldRow>
-        <PartFields {...fields} />
-        {!entry?.rigid && (
-          <SwitchRow
-            label="Keep proportions"
-            value={keepProportions}
-            onChange={(value) => dispatch(editorActions.optionsChanged({ keepProportions: value }))}
-          />
-        )}
-        {usual && !sameValue(usual, shapeOf(piece)) && (
-          <Button
-            small
-            tone="outlined"
-            icon="arrow-undo-outline"
-            label="Reset size"
-            onPress={() => handleShape(usual)}
-          />
-        )}
-        <Input
-          label="Label"
-          value={piece.label}
-          placeholder={pieceName(piece)}
-          maxLength={MAX_PIECE_NAME}
-          onChangeText={handleLabel}
+      <GapFields floor={floor} piece={piece} onChange={onChange} />
+      <FieldRow>
+        {!isMark(piece) && <SizeField {...fields} dimension="height" label="Height" />}
+        <NumberField
+          label="Angle"
+          testID="field-angle"
+          suffix="°"
+          value={piece.rotation}
+          focusKey={angleFocusKey}
+          onCommit={handleAngle}
         />
-      </LaterFields>
+      </FieldRow>
+      <PartFields {...fields} />
+      {!entry?.rigid && (
+        <SwitchRow
+          label="Keep proportions"
+          value={keepProportions}
+          onChange={(value) => dispatch(editorActions.optionsChanged({ keepProportions: value }))}
+        />
+      )}
+      {usual && !sameValue(usual, shapeOf(piece)) && (
+        <Button small tone="outlined" icon="arrow-undo-outline" label="Reset size" onPress={() => handleShape(usual)} />
+      )}
+      <Input
+        label="Label"
+        value={piece.label}
+        placeholder={pieceName(piece)}
+        maxLength={MAX_PIECE_NAME}
+        onChangeText={handleLabel}
+      />
     </>
   );
 }

@@ -20,7 +20,6 @@ import { useSettings } from '@/hooks/useSettings';
 import { useTypeToFocus } from '@/hooks/useTypeToFocus';
 
 import { inspectorStyles, type InspectorProps } from './inspectorParts';
-import { LaterFields } from './LaterFields';
 import { PartitionFields } from './PartitionFields';
 import { WallShapeFields } from './WallShapeFields';
 
@@ -70,44 +69,42 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           Length is clear, along the blue face. The arrow shows which end moves; tap it to swap.
         </Text>
       )}
-      <LaterFields>
-        {walls.length === 1 && <PartitionFields floor={floor} selection={selection} wall={wall} />}
-        {isOuter && thickness !== null && (
+      {walls.length === 1 && <PartitionFields floor={floor} selection={selection} wall={wall} />}
+      {isOuter && thickness !== null && (
+        <Button
+          small
+          tone="tinted"
+          label="Use for all outer walls"
+          icon="scan-outline"
+          onPress={() =>
+            apply({ floor: setOuterThickness(floor, thickness), notice: 'All outer walls have this thickness' })
+          }
+        />
+      )}
+      {face && walls.length === 1 && (
+        <WallShapeFields floor={floor} selection={selection} wall={wall} face={face} movingEnd={movingEnd} />
+      )}
+      <FieldRow>
+        {walls.length === 1 && (
           <Button
             small
-            tone="tinted"
-            label="Use for all outer walls"
-            icon="scan-outline"
-            onPress={() =>
-              apply({ floor: setOuterThickness(floor, thickness), notice: 'All outer walls have this thickness' })
-            }
+            tone="outlined"
+            label="Split"
+            icon="cut-outline"
+            onPress={() => apply(splitSelected(floor, wall, selection.near ?? curveMiddle(wall)))}
           />
         )}
-        {face && walls.length === 1 && (
-          <WallShapeFields floor={floor} selection={selection} wall={wall} face={face} movingEnd={movingEnd} />
+        {joinable && (
+          <Button
+            small
+            tone="outlined"
+            label="Join"
+            icon="link-outline"
+            onPress={() => apply({ floor: joinWalls(floor, joinable, among) })}
+          />
         )}
-        <FieldRow>
-          {walls.length === 1 && (
-            <Button
-              small
-              tone="outlined"
-              label="Split"
-              icon="cut-outline"
-              onPress={() => apply(splitSelected(floor, wall, selection.near ?? curveMiddle(wall)))}
-            />
-          )}
-          {joinable && (
-            <Button
-              small
-              tone="outlined"
-              label="Join"
-              icon="link-outline"
-              onPress={() => apply({ floor: joinWalls(floor, joinable, among) })}
-            />
-          )}
-        </FieldRow>
-        <HueSlider value={wall.hue} onChange={handleHue} />
-      </LaterFields>
+      </FieldRow>
+      <HueSlider value={wall.hue} onChange={handleHue} />
     </View>
   );
 }
