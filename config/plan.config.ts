@@ -15,5 +15,5 @@ export const DEFAULT_SETTINGS: Settings = {
   autoBackup: false,
 };
 
-/** New rooms take these in turn. */
-export const ROOM_HUES = [212, 36, 150, 268, 348, 184] as const;
+/** A room's colour until its name or kind gives it one. */
+export const ROOM_HUE = 212;

@@ -100,7 +100,7 @@ export const editorSlice = createSlice({
     /** Changes that Undo leaves alone. */
     planAmended(
       { plan },
-      { payload }: PayloadAction<Partial<Pick<Plan, 'name' | 'locked'>> & Pick<Plan, 'modifiedAt'>>,
+      { payload }: PayloadAction<Partial<Pick<Plan, 'name' | 'locked' | 'headline'>> & Pick<Plan, 'modifiedAt'>>,
     ) {
       if (plan) Object.assign(plan, payload);
     },

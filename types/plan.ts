@@ -9,6 +9,12 @@ export interface Wall extends Curve {
   hue: number;
 }
 
+/** A kind of area. Only `living` is in the headline; each other kind has its own subtotal. */
+export type RoomUse = 'living' | 'outdoor' | 'garage' | 'unfinished' | 'openToBelow';
+
+/** How far an area reaches: the clear floor, to the inside faces of the outer walls, or to their outside faces. */
+export type AreaBasis = 'net' | 'inside' | 'outside';
+
 export interface Room {
   id: string;
   floorId: string;
@@ -24,6 +30,7 @@ export interface Room {
    * joined a larger room: both wait to give their name back when the space closes again.
    */
   kind: 'enclosed' | 'zone' | 'open' | 'merged';
+  use: RoomUse;
   /** Left out of the totals, like a courtyard. */
   excluded: boolean;
 }
@@ -120,5 +127,7 @@ export interface Plan {
   createdAt: string;
   modifiedAt: string;
   locked: boolean;
+  /** Which total is the headline, and how the subtotals are measured. */
+  headline: AreaBasis;
   floors: Floor[];
 }

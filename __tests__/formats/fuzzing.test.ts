@@ -65,8 +65,8 @@ test('any changed value gives a message, or a plan that can be saved and opened 
     const opened = await outcomeOf(bytes);
     if (!opened) return;
     const again = await readPlanFile(await writePlanFile(opened));
-    expect(opened.plan.floors.map(netArea).every(Number.isFinite)).toBe(true);
-    expect(again.plan.floors.map(netArea)).toEqual(opened.plan.floors.map(netArea));
+    expect(opened.plan.floors.map((floor) => netArea(floor)).every(Number.isFinite)).toBe(true);
+    expect(again.plan.floors.map((floor) => netArea(floor))).toEqual(opened.plan.floors.map((floor) => netArea(floor)));
   });
   await fc.assert(property, { seed: 11, numRuns: 800 });
 });

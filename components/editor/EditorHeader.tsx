@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { netArea } from '@/core/plan/rooms/areas';
+import { BASIS_WORDS, totalArea } from '@/core/plan/rooms/totals';
 import { areaLabel } from '@/core/units/format';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
 import { useFloor } from '@/hooks/useFloor';
@@ -20,11 +20,12 @@ import { toggleLock } from '@/store/editThunks';
 
 import { toolIcon } from './ToolIcon';
 
-function NetTotal(): ReactElement {
-  const total = areaLabel(netArea(useFloor()), useSettings().units);
+function Headline(): ReactElement {
+  const basis = useAppSelector(({ editor }) => editor.plan?.headline ?? 'net');
+  const total = areaLabel(totalArea([useFloor()], basis), useSettings().units);
   return (
     <Text variant="caption" tone="muted" numberOfLines={1}>
-      {total} net
+      {total} {BASIS_WORDS[basis].short}
     </Text>
   );
 }
@@ -46,7 +47,7 @@ export function EditorHeader(): ReactElement {
         <Text role="heading" variant="subtitle" numberOfLines={1}>
           {name}
         </Text>
-        <NetTotal />
+        <Headline />
       </View>
       <IconButton {...shared} label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={undo} />
       <IconButton {...shared} label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={redo} />

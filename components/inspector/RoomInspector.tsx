@@ -2,12 +2,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RoomNaming } from '@/components/area/RoomNaming';
 import { FieldRow } from '@/components/furniture/FieldRow';
 import { LengthField } from '@/components/length/LengthField';
 import { NumberField } from '@/components/length/NumberField';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { HueSlider } from '@/components/ui/HueSlider';
-import { Input } from '@/components/ui/Input';
 import { SwitchRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
 import { WALL_LENGTH } from '@/config/limits.config';
@@ -24,20 +23,6 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { Floor, Room } from '@/types/plan';
 
 import { inspectorStyles, type InspectorProps } from './inspectorParts';
-
-const COMMON_NAMES = [
-  'Living room',
-  'Kitchen',
-  'Bedroom',
-  'Bathroom',
-  'Hall',
-  'Dining room',
-  'Office',
-  'WC',
-  'Storage',
-  'Balcony',
-];
-const MAX_NAME = 60;
 
 interface RoomPartProps {
   floor: Floor;
@@ -118,18 +103,7 @@ export function RoomInspector({ floor, selection: { ids } }: InspectorProps): Re
     <View style={inspectorStyles.fields}>
       <SizeFields floor={floor} room={room} />
       <Figures floor={floor} room={room} />
-      <ChipRow>
-        {COMMON_NAMES.map((name) => (
-          <Chip key={name} label={name} selected={name === room.name} onPress={() => change({ name })} />
-        ))}
-      </ChipRow>
-      <Input
-        label="Name"
-        value={room.name}
-        maxLength={MAX_NAME}
-        selectTextOnFocus
-        onChangeText={(name) => change({ name }, `name-${room.id}`)}
-      />
+      <RoomNaming room={room} onChange={change} />
       <HueSlider value={room.hue} onChange={(hue) => change({ hue })} />
       <View>
         <SwitchRow label="Show label" value={room.labelVisible} onChange={(labelVisible) => change({ labelVisible })} />

@@ -37,6 +37,7 @@ export function writePlanJson(plan: Plan): string {
   const { floors } = plan;
   const head = JSON.stringify({
     ...planFields(plan),
+    headline: plan.headline,
     floors: floors.map(({ id, name, order, underlay }) => ({
       id,
       planId: plan.id,
@@ -134,6 +135,6 @@ export function readPlanJson(text: string): ParsedPlan {
   readRows(header, 'measurements', schemas.measurementSchema).forEach((line) => floorOf(line).measurements.push(line));
   readRows(header, 'notes', schemas.noteSchema).forEach((note) => floorOf(note).notes.push(note));
 
-  const { id, name, createdAt, modifiedAt, locked } = header;
-  return { plan: { id, name, createdAt, modifiedAt, locked, floors: [...floors.values()] }, assumedRoomIds };
+  const { id, name, createdAt, modifiedAt, locked, headline } = header;
+  return { plan: { id, name, createdAt, modifiedAt, locked, headline, floors: [...floors.values()] }, assumedRoomIds };
 }

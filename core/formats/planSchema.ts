@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import { DEFAULT_HUE } from '@/config/plan.config';
 import { entryOf } from '@/core/furniture/catalog/entries';
+import { AREA_BASES } from '@/core/plan/rooms/totals';
+import { ROOM_USES } from '@/core/plan/rooms/uses';
 
 const UNKNOWN_PIECE_HEIGHT = 750;
 
@@ -26,6 +28,7 @@ export const headerSchema = z.object({
   createdAt: date,
   modifiedAt: date,
   locked: z.boolean().default(false),
+  headline: z.enum(AREA_BASES).default('net'),
   floorIds: rows,
   floors: rows,
   underlays: rows,
@@ -78,6 +81,7 @@ export const roomSchema = z.object({
   hue,
   labelVisible: z.boolean().default(true),
   kind: z.enum(['enclosed', 'zone', 'open', 'merged']).optional(),
+  use: z.enum(ROOM_USES).default('living'),
   excluded: z.boolean().default(false),
 });
 

@@ -43,6 +43,9 @@ export const uncovered = (box: Box, taken: Region): Point[][] =>
 export const intersect = (a: Region, b: Region): Point[][] =>
   toMm(booleanOp(ClipType.Intersection, toSteps(a), toSteps(b), FillRule.NonZero));
 
+export const subtract = (a: Region, b: Region): Point[][] =>
+  toMm(booleanOp(ClipType.Difference, toSteps(a), toSteps(b), FillRule.NonZero));
+
 /** Grows a region, or shrinks it for a negative distance. Corners stay sharp. */
 export const inflate = (region: Region, by: number): Point[][] =>
   toMm(

@@ -14,5 +14,13 @@ export function blankFloor(planId: string, name: string, order: number): Floor {
 export function blankPlan(name: string): Plan {
   const id = newId();
   const createdAt = now();
-  return { id, name, createdAt, modifiedAt: createdAt, locked: false, floors: [blankFloor(id, 'Ground', 0)] };
+  return {
+    id,
+    name,
+    createdAt,
+    modifiedAt: createdAt,
+    locked: false,
+    headline: 'net',
+    floors: [blankFloor(id, 'Ground', 0)],
+  };
 }

@@ -1,10 +1,10 @@
 /** Areas in mm², unrounded. No floor is counted twice: a zone's area comes out of whatever lies under it. */
 
 import { growBox, joinAll } from '@/core/geometry/box';
-import { inflate, intersect, overlapArea, regionArea, unite, withoutHoles } from '@/core/geometry/clip';
+import { inflate, intersect, overlapArea, regionArea, subtract, unite, withoutHoles } from '@/core/geometry/clip';
 import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
 import { solidNear, wallBox } from '@/core/plan/walls/bodies';
-import type { Floor, Room, Wall } from '@/types/plan';
+import type { Floor, Room, RoomUse, Wall } from '@/types/plan';
 
 import { isInvalid, isPresent, outlineArea, regionOf, roomBox, roomsNear } from './shape';
 
@@ -27,15 +27,11 @@ export function roomArea(floor: Shell, room: Room): number | null {
   return validZones(floor.rooms).length ? areaLessOverlaps(floor, room) : outlineArea(room);
 }
 
-const sumOf = (floor: Shell, rooms: Room[]): number =>
-  rooms.reduce((sum, room) => sum + (roomArea(floor, room) ?? 0), 0);
+/** The clear floor of one kind of area. */
+export const netArea = (floor: Shell, use: RoomUse = 'living'): number =>
+  floor.rooms.reduce((sum, room) => (countsAs(room, use) ? sum + (roomArea(floor, room) ?? 0) : sum), 0);
 
-export const netArea = memoByIdentity((floor: Floor): number =>
-  sumOf(
-    floor,
-    floor.rooms.filter(({ excluded }) => !excluded),
-  ),
-);
+const countsAs = (room: Room, use: RoomUse): boolean => room.use === use && !room.excluded;
 
 interface GrossAreas {
   /** To the inside faces of the outer walls, partitions included. */
@@ -45,30 +41,61 @@ interface GrossAreas {
 }
 
 const WELD_MM = 1;
+/** A wall between two kinds belongs to the earlier. */
+const WALL_OWNERS: readonly RoomUse[] = ['living', 'unfinished', 'garage', 'outdoor'];
 
-/** Both leave out the floor of excluded rooms, and all that lies outside the walls. */
-export const grossAreas = ({ walls, rooms }: Floor): GrossAreas => grossAreasOf(walls, rooms);
+/** A stairwell lies within the house, whose walls stay living area. */
+const shellOf = ({ use }: Room): RoomUse => (use === 'openToBelow' ? 'living' : use);
 
-const grossAreasOf = memoByPair((walls: Wall[], rooms: Room[]): GrossAreas => {
-  const floor = { walls, rooms };
-  const enclosed = floor.rooms.filter(({ kind }) => kind === 'enclosed');
-  if (!enclosed.length) return { inside: 0, outside: 0 };
-  const thickest = floor.walls.reduce((most, { thickness }) => Math.max(most, thickness), 0);
-  const floors = enclosed.flatMap(regionOf);
-  const everything = growBox(joinAll(floor.walls.map(wallBox)), 1);
-  const built = inflate(withoutHoles(unite(solidNear(floor.walls, everything, WELD_MM))), -WELD_MM);
+function shellAreas(walls: Wall[], own: Room[], others: Room[]): GrossAreas {
+  if (!own.length) return { inside: 0, outside: 0 };
+  const thickest = walls.reduce((most, { thickness }) => Math.max(most, thickness), 0);
+  const everything = growBox(joinAll(walls.map(wallBox)), 1);
+  const whole = inflate(withoutHoles(unite(solidNear(walls, everything, WELD_MM))), -WELD_MM);
+  const built = subtract(whole, others.flatMap(regionOf));
   // Shrinking and regrowing removes garden walls and overshoots; growing and reshrinking fills the partitions.
   const stub = thickest / 2 + 2;
-  const outside = unite([...intersect(inflate(inflate(built, -stub), stub), built), ...floors]);
-  const grown = unite(enclosed.flatMap((room) => inflate(regionOf(room), thickest)));
+  const outside = unite([...intersect(inflate(inflate(built, -stub), stub), built), ...own.flatMap(regionOf)]);
+  const grown = unite(own.flatMap((room) => inflate(regionOf(room), thickest)));
   const inside = intersect(withoutHoles(inflate(grown, -thickest)), built);
+  return { inside: regionArea(inside), outside: regionArea(outside) };
+}
 
-  const leftOut = floor.rooms.filter((room) => room.excluded && roomArea(floor, room) !== null);
-  const zonesOut = leftOut.filter(({ kind }) => kind === 'zone').flatMap(regionOf);
-  const excluded =
-    sumOf(
-      floor,
-      leftOut.filter(({ kind }) => kind === 'enclosed'),
-    ) + overlapArea(floors, zonesOut);
-  return { inside: regionArea(inside) - excluded, outside: regionArea(outside) - excluded };
+/** What zones and stairwells add to a kind's walled area, or take from it. A living zone counts only within walls. */
+function floorGained(floor: Shell, use: RoomUse): number {
+  const enclosed = floor.rooms.filter(({ kind }) => kind === 'enclosed');
+  const walled = enclosed.filter((room) => !room.excluded && shellOf(room) === use);
+  const zones = validZones(floor.rooms);
+  const outdoors = zones.map((zone, i) => {
+    if (use !== 'living' || !countsAs(zone, use)) return 0;
+    const covering = [...roomsNear(enclosed, roomBox(zone)), ...zones.slice(i + 1)].flatMap(regionOf);
+    return regionArea(subtract(regionOf(zone), covering.concat(solidNear(floor.walls, roomBox(zone)))));
+  });
+  return [...outdoors, ...walled.map(outlineArea)].reduce((left, area) => left - area, netArea(floor, use));
+}
+
+const grossAreasOf = memoByPair((walls: Wall[], rooms: Room[]) => {
+  const known: Partial<Record<RoomUse, GrossAreas>> = {};
+  const enclosed = rooms.filter(({ kind }) => kind === 'enclosed');
+  const shell = (uses: readonly RoomUse[]): GrossAreas => {
+    const isOwn = (room: Room): boolean => !room.excluded && uses.includes(shellOf(room));
+    return shellAreas(
+      walls,
+      enclosed.filter(isOwn),
+      enclosed.filter((room) => !isOwn(room)),
+    );
+  };
+  const measure = (use: RoomUse): GrossAreas => {
+    const gained = floorGained({ walls, rooms }, use);
+    const alone = shell([use]);
+    const earlier = WALL_OWNERS.slice(0, Math.max(0, WALL_OWNERS.indexOf(use)));
+    const outside =
+      earlier.length && alone.inside ? shell([...earlier, use]).outside - shell(earlier).outside : alone.outside;
+    return { inside: alone.inside + gained, outside: outside + gained };
+  };
+  return (use: RoomUse): GrossAreas => (known[use] ??= measure(use));
 });
+
+/** One kind of area with its walls. Rooms that are left out add neither floor nor walls. */
+export const grossAreas = ({ walls, rooms }: Shell, use: RoomUse = 'living'): GrossAreas =>
+  grossAreasOf(walls, rooms)(use);

@@ -1,5 +1,5 @@
 /** Decides which stored room each freshly traced space is, so that names and settings follow the floor. */
-import { ROOM_HUES } from '@/config/plan.config';
+import { ROOM_HUE } from '@/config/plan.config';
 import { overlapArea } from '@/core/geometry/clip';
 import { spatialSearch } from '@/core/geometry/spatial';
 import { sameItems, sameValue } from '@/core/plan/changes';
@@ -52,15 +52,23 @@ export function roomMaker(
     number =
       1 + (number ?? rooms.reduce((most, { name }) => Math.max(most, Number(NUMBERED_NAME.exec(name)?.[1] ?? 0)), 0));
     const name = `${kind === 'zone' ? 'Zone' : 'Room'} ${number}`;
-    const hue = ROOM_HUES[(number - 1) % ROOM_HUES.length];
-    return { id: newId(), floorId, name, polygon, holes, hue, labelVisible: true, kind, excluded: false };
+    return {
+      id: newId(),
+      floorId,
+      name,
+      polygon,
+      holes,
+      hue: ROOM_HUE,
+      labelVisible: true,
+      kind,
+      use: 'living',
+      excluded: false,
+    };
   };
 }
 
-function isCustomised({ name, hue, excluded, labelVisible }: Room): boolean {
-  const number = NUMBERED_NAME.exec(name)?.[1];
-  return !number || excluded || !labelVisible || hue !== ROOM_HUES[(Number(number) - 1) % ROOM_HUES.length];
-}
+const isCustomised = ({ name, hue, use, excluded, labelVisible }: Room): boolean =>
+  !NUMBERED_NAME.test(name) || excluded || !labelVisible || use !== 'living' || hue !== ROOM_HUE;
 
 /** Returns `all` with `stale`, a part of it, matched to `spaces`. */
 export function matchRooms(floorId: string, all: Room[], stale: Room[], spaces: Outlined[]): Room[] {

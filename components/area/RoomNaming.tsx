@@ -1,0 +1,71 @@
+/** A room's name and its kind of area, which the common names set too. */
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Input } from '@/components/ui/Input';
+import { SettingRow } from '@/components/ui/SettingRow';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/components/ui/theme';
+import { COMMON_NAMES, pickedName, pickedUse, ROOM_USES, typedName, USE_NAMES } from '@/core/plan/rooms/uses';
+import type { Room, RoomUse } from '@/types/plan';
+
+const MAX_NAME = 60;
+
+interface RoomNamingProps {
+  room: Room;
+  /** Changes in a row with one `mergeKey` are one undo step. */
+  onChange: (part: Partial<Room>, mergeKey?: string) => void;
+}
+
+function KindChooser({ room, onChange }: RoomNamingProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const handlePick = (use: RoomUse): void => {
+    if (use !== room.use) onChange(pickedUse(room, use));
+    setIsOpen(false);
+  };
+  return (
+    <View>
+      <SettingRow label="Kind of area" onPress={() => setIsOpen(!isOpen)}>
+        <Text variant="label" tone="accent" testID="room-kind">
+          {USE_NAMES[room.use]}
+        </Text>
+      </SettingRow>
+      {isOpen && (
+        <ChipRow wrap>
+          {ROOM_USES.map((use) => (
+            <Chip
+              key={use}
+              testID={`kind-${use}`}
+              label={USE_NAMES[use]}
+              selected={use === room.use}
+              onPress={() => handlePick(use)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+export function RoomNaming({ room, onChange }: RoomNamingProps): ReactElement {
+  return (
+    <View style={styles.stack}>
+      <ChipRow wrap>
+        {COMMON_NAMES.map((name) => (
+          <Chip key={name} label={name} selected={name === room.name} onPress={() => onChange(pickedName(name))} />
+        ))}
+      </ChipRow>
+      <Input
+        label="Name"
+        value={room.name}
+        maxLength={MAX_NAME}
+        selectTextOnFocus
+        onChangeText={(name) => onChange(typedName(room, name), `name-${room.id}`)}
+      />
+      <KindChooser room={room} onChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: SPACE.md } });
