@@ -20,6 +20,8 @@ const asStored = ({ bytes, width, height, sourceType, pageIndex }: ImportedPictu
   filePath: newUnderlayPath(bytes),
   sourceType,
   pageIndex,
+  paperMm: null,
+  documentKey: null,
   widthPx: width,
   heightPx: height,
 });

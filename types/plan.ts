@@ -103,6 +103,20 @@ export interface Underlay {
   rotation: number;
   widthPx: number;
   heightPx: number;
+  /** The ids of what was on the floor before the picture, and so owes nothing to its scale. */
+  drawnBefore: string[];
+  /** For a PDF page: its long side on paper, which turns a printed scale into a true one. */
+  paperMm: number | null;
+  /** The same for every page of one PDF. */
+  documentKey: string | null;
+}
+
+/** A rough tracing whose picture has since been rescaled or removed. It waits to be scaled to match, or kept. */
+export interface Tracing {
+  ids: string[];
+  /** Where the picture's middle lay under it, and how long the picture was. */
+  middle: Point;
+  spanMm: number;
 }
 
 /** Within each list, later objects lie on top. */
@@ -112,6 +126,7 @@ export interface Floor {
   name: string;
   order: number;
   underlay: Underlay | null;
+  tracing: Tracing | null;
   walls: Wall[];
   rooms: Room[];
   openings: Opening[];

@@ -38,12 +38,13 @@ export function writePlanJson(plan: Plan): string {
   const head = JSON.stringify({
     ...planFields(plan),
     headline: plan.headline,
-    floors: floors.map(({ id, name, order, underlay }) => ({
+    floors: floors.map(({ id, name, order, underlay, tracing }) => ({
       id,
       planId: plan.id,
       name,
       order,
       underlayId: underlay?.id ?? null,
+      tracing,
     })),
     underlays: floors.flatMap((floor) => floor.underlay ?? []),
   });

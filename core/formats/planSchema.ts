@@ -45,6 +45,10 @@ export const floorSchema = z.object({
   name: nameOr('Floor'),
   order: number,
   underlayId: id.nullable().default(null),
+  tracing: z
+    .object({ ids: z.array(id), middle: point, spanMm: number.positive() })
+    .nullable()
+    .default(null),
 });
 
 export const underlaySchema = z.object({
@@ -60,6 +64,9 @@ export const underlaySchema = z.object({
   /** 0 until the image itself has been measured. */
   widthPx: number.min(0).default(0),
   heightPx: number.min(0).default(0),
+  drawnBefore: z.array(id).default([]),
+  paperMm: number.positive().nullable().default(null),
+  documentKey: z.string().nullable().default(null),
 });
 
 export const wallSchema = z.object({

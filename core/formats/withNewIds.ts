@@ -1,13 +1,28 @@
 /** Copies that share no id with their original. */
 import { newId } from '@/core/plan/ids';
+import { drawnIds } from '@/core/plan/tracing';
 import type { Floor, Plan } from '@/types/plan';
+
+function withRenewedTracing(original: Floor, copy: Floor): Floor {
+  const { underlay, tracing } = copy;
+  if (!underlay && !tracing) return copy;
+  const renewed = (ids: string[]): string[] => {
+    const [wanted, old] = [new Set(ids), drawnIds(original)];
+    return drawnIds(copy).filter((_, index) => wanted.has(old[index]));
+  };
+  return {
+    ...copy,
+    underlay: underlay && { ...underlay, drawnBefore: renewed(underlay.drawnBefore) },
+    tracing: tracing && { ...tracing, ids: renewed(tracing.ids) },
+  };
+}
 
 function renewFloor(floor: Floor, planId: string): Floor {
   const floorId = newId();
   const renew = <Row extends { id: string; floorId: string }>(row: Row): Row => ({ ...row, id: newId(), floorId });
   const walls = floor.walls.map(renew);
   const wallIds = new Map(floor.walls.map((wall, index) => [wall.id, walls[index].id]));
-  return {
+  const copy = {
     ...floor,
     id: floorId,
     planId,
@@ -23,6 +38,7 @@ function renewFloor(floor: Floor, planId: string): Floor {
     measurements: floor.measurements.map(renew),
     notes: floor.notes.map(renew),
   };
+  return withRenewedTracing(floor, copy);
 }
 
 /** A floor's copy stays in the same plan. Underlays keep their `filePath`, which is relative to the plan. */

@@ -3,13 +3,17 @@ import { MAX_COORDINATE } from '@/config/limits.config';
 import { add, distance, ORIGIN, roundPoint, sub, wrapDegrees } from '@/core/geometry/vector';
 import { newId } from '@/core/plan/ids';
 import { refuse, type Refusal } from '@/core/plan/refusal';
+import { drawnIds, isTraced } from '@/core/plan/tracing';
 import { pixelOnPlan, underlayCorners } from '@/core/plan/underlayShape';
 import type { Point } from '@/types/geometry';
 import type { Floor, Underlay } from '@/types/plan';
 
 const DEFAULT_OPACITY = 0.6;
 
-export type StoredPicture = Pick<Underlay, 'filePath' | 'sourceType' | 'pageIndex' | 'widthPx' | 'heightPx'>;
+export type StoredPicture = Pick<
+  Underlay,
+  'filePath' | 'sourceType' | 'pageIndex' | 'widthPx' | 'heightPx' | 'paperMm' | 'documentKey'
+>;
 
 const middleOf = ({ widthPx, heightPx }: Underlay): Point => ({ x: widthPx / 2, y: heightPx / 2 });
 
@@ -22,9 +26,20 @@ const pinned = (underlay: Underlay, pixel: Point, at: Point): Underlay =>
   movedUnderlay(underlay, sub(at, pixelOnPlan(underlay, pixel)));
 
 /** It takes the place of the floor's own, or else lies around `centre`. Its scale is unknown either way. */
-export function newUnderlay({ id: floorId, underlay: old }: Floor, picture: StoredPicture, centre: Point): Underlay {
+export function newUnderlay(floor: Floor, picture: StoredPicture, centre: Point): Underlay {
+  const { id: floorId, underlay: old } = floor;
+  const drawnBefore = drawnIds(floor).filter((id) => !isTraced(floor, id));
   const opacity = old?.opacity || DEFAULT_OPACITY;
-  const underlay = { ...picture, id: newId(), floorId, pxPerMm: null, opacity, offset: ORIGIN, rotation: 0 };
+  const underlay = {
+    ...picture,
+    id: newId(),
+    floorId,
+    pxPerMm: null,
+    opacity,
+    offset: ORIGIN,
+    rotation: 0,
+    drawnBefore,
+  };
   return pinned(underlay, middleOf(underlay), old ? pixelOnPlan(old, middleOf(old)) : centre);
 }
 
