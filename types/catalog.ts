@@ -20,10 +20,40 @@ export interface Clearance {
   right: number;
 }
 
-/** Pieces collide with, and measure gaps to, pieces of their own level. Marks do neither. */
-export type PieceLevel = 'under' | 'floor' | 'surface' | 'wall' | 'ceiling' | 'wallMark' | 'mark';
+/** What holds a piece up. `top` is any table or unit, `worktop` a kitchen unit. Marks are signs that take no room. */
+export type Mount = 'floor' | 'top' | 'worktop' | 'wall' | 'ceiling' | 'wallMark' | 'mark';
 
-export interface CatalogEntry {
+/**
+ * What can stand on a piece or in it.
+ * - `table` and `worktop` carry small things, and `platform` anything, at their own height.
+ * - `covering` (a rug) lies under anything. So does `keptClear` (a dance floor), but with a warning.
+ * - `enclosure` (a shower) takes fittings on its walls. `steps` are walked on, so they may meet a doorway.
+ */
+export type PieceTop = 'none' | 'table' | 'worktop' | 'platform' | 'covering' | 'keptClear' | 'enclosure' | 'steps';
+
+/** A piece that is solid only near its top, so that lower things go under it. */
+export interface OpenBelow {
+  /** Of the table top, roof or crown. */
+  thickness: number;
+  legs: 'corners' | 'centre' | 'left' | 'back' | 'none';
+}
+
+/** Where a piece is in height, and what it shares its floor with. */
+export interface Standing {
+  mount: Mount;
+  /** The usual height of its underside, for a piece on a wall. */
+  hangsAt: number;
+  top: PieceTop;
+  openBelow: OpenBelow | null;
+  /** A seat that slides under a table as far as its back. */
+  tucks: boolean;
+  /** Part of the building: it may pass the ceiling, and is not carried in. */
+  builtIn: boolean;
+  /** Belongs in front of a window or a door, like curtains. */
+  dressesOpenings: boolean;
+}
+
+export interface CatalogEntry extends Standing {
   key: string;
   name: string;
   category: string;
@@ -36,7 +66,6 @@ export interface CatalogEntry {
   synonyms: readonly string[];
   presets: readonly SizePreset[];
   clearance: Clearance;
-  level: PieceLevel;
   /** Width and depth are one diameter. */
   round: boolean;
   /** Width and depth always keep their proportion. */

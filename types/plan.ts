@@ -47,6 +47,9 @@ export interface Opening {
   /** The side of the wall that it opens to, seen travelling from start to end on screen. */
   side: 'left' | 'right';
   leaf: 'single' | 'double' | 'sliding';
+  /** Clear, from the floor or a window's sill. Absent until typed: `heightsOf` gives the usual figures. */
+  height?: number;
+  sill?: number;
 }
 
 /** What decides a piece's drawing. */
@@ -69,6 +72,12 @@ export interface FurnitureItem extends PieceShape, Point {
   rotation: number;
   hue: number;
   label: string;
+  /** Its underside above the floor, where typed. Otherwise it hangs at its usual height or rests on what is beneath. */
+  elevation?: number;
+  /** Shared by the pieces of one group on a floor. */
+  groupId?: string;
+  /** Its size as it is carried in, where that differs. */
+  packed?: Pick<PieceShape, 'width' | 'depth' | 'height'>;
 }
 
 export interface Measurement {
@@ -125,6 +134,8 @@ export interface Floor {
   planId: string;
   name: string;
   order: number;
+  /** Absent until typed: `ceilingOf` gives the usual figure. */
+  ceilingHeight?: number;
   underlay: Underlay | null;
   tracing: Tracing | null;
   walls: Wall[];

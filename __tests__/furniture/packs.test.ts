@@ -62,7 +62,7 @@ test('a search offers what is still locked after everything that can be placed',
 });
 
 test('every wall symbol sits on the face of a wall at any angle, and its drawing reaches that face', () => {
-  const keys = CATALOG.filter(({ level }) => level === 'wallMark').map(({ key }) => key);
+  const keys = CATALOG.filter(({ mount }) => mount === 'wallMark').map(({ key }) => key);
   for (const key of keys) {
     const { body, raised, outline } = symbolOf(template(key));
     expect(

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FieldRow } from '@/components/furniture/FieldRow';
+import { OpeningHeightFields } from '@/components/furniture/OpeningHeightFields';
 import { LengthField } from '@/components/length/LengthField';
 import { Button } from '@/components/ui/Button';
 import { WALL_LENGTH } from '@/config/limits.config';
@@ -91,6 +92,7 @@ export function OpeningInspector({ floor, selection }: InspectorProps): ReactEle
           />
         </FieldRow>
       )}
+      <OpeningHeightFields floor={floor} opening={opening} />
       {!isPlacing && <OpeningTypeChooser type={opening} onChange={(type) => change(asType(opening, type))} />}
     </View>
   );

@@ -38,11 +38,12 @@ export function writePlanJson(plan: Plan): string {
   const head = JSON.stringify({
     ...planFields(plan),
     headline: plan.headline,
-    floors: floors.map(({ id, name, order, underlay, tracing }) => ({
+    floors: floors.map(({ id, name, order, ceilingHeight, underlay, tracing }) => ({
       id,
       planId: plan.id,
       name,
       order,
+      ceilingHeight,
       underlayId: underlay?.id ?? null,
       tracing,
     })),

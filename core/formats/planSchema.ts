@@ -1,6 +1,7 @@
 /** The shape of plan.json. A field that is added later needs a default here, so that older files still open. */
 import { z } from 'zod';
 
+import { HEIGHT_RANGE, PIECE_SIZE } from '@/config/limits.config';
 import { DEFAULT_HUE } from '@/config/plan.config';
 import { entryOf } from '@/core/furniture/catalog/entries';
 import { AREA_BASES } from '@/core/plan/rooms/totals';
@@ -19,6 +20,8 @@ const date = z
   .transform((text) => new Date(text).toISOString());
 const point = z.object({ x: number, y: number });
 const ring = z.array(point.extend({ bulge: number.default(0) }));
+const wholeMm = ({ min, max }: { min: number; max: number }) => number.min(min).max(max).transform(Math.round);
+const pieceSize = wholeMm(PIECE_SIZE);
 const rows = z.array(z.unknown()).default([]);
 
 export const headerSchema = z.object({
@@ -44,6 +47,7 @@ export const floorSchema = z.object({
   id,
   name: nameOr('Floor'),
   order: number,
+  ceilingHeight: wholeMm(HEIGHT_RANGE.ceiling).optional(),
   underlayId: id.nullable().default(null),
   tracing: z
     .object({ ids: z.array(id), middle: point, spanMm: number.positive() })
@@ -101,6 +105,8 @@ export const openingSchema = z.object({
   swing: z.enum(['left', 'right', 'none']).default('none'),
   side: z.enum(['left', 'right']).default('right'),
   leaf: z.enum(['single', 'double', 'sliding']).default('single'),
+  height: wholeMm(HEIGHT_RANGE.opening).optional(),
+  sill: wholeMm(HEIGHT_RANGE.aboveFloor).optional(),
 });
 
 const pieceShapeSchema = z.object({
@@ -117,7 +123,18 @@ const pieceShapeSchema = z.object({
 });
 
 export const furnitureSchema = pieceShapeSchema
-  .extend({ id, floorId: id, x: number, y: number, rotation: number.default(0), hue, label: z.string().default('') })
+  .extend({
+    id,
+    floorId: id,
+    x: number,
+    y: number,
+    rotation: number.default(0),
+    hue,
+    label: z.string().default(''),
+    elevation: wholeMm(HEIGHT_RANGE.aboveFloor).optional(),
+    groupId: id.optional(),
+    packed: z.object({ width: pieceSize, depth: pieceSize, height: pieceSize }).optional(),
+  })
   .transform((piece) => ({
     ...piece,
     height: piece.height ?? entryOf(piece.catalogKey)?.defaultHeight ?? UNKNOWN_PIECE_HEIGHT,

@@ -21,7 +21,7 @@ export const ACCESSIBILITY: readonly PieceDefinition[] = [
     { family: 'turningCircle' },
     {
       also: 'wheelchair space, clear floor, ADA',
-      level: 'under',
+      top: 'keptClear',
       presets: sizes({ US: 1525, UK: 1500 }),
     },
   ),
@@ -83,10 +83,10 @@ export const ACCESSIBILITY: readonly PieceDefinition[] = [
     { family: 'showerSeat' },
     {
       also: 'fold-down seat, shower bench',
-      level: 'wall',
+      hangsAt: 0,
     },
   ),
-  piece('grab-bar', 'Grab bar', [600, 90, 35], { family: 'grabBar' }, { also: 'grab rail, handrail', level: 'wall' }),
+  piece('grab-bar', 'Grab bar', [600, 90, 35], { family: 'grabBar' }, { also: 'grab rail, handrail', hangsAt: 850 }),
   piece(
     'ramp',
     'Ramp',

@@ -76,7 +76,7 @@ export const APPLIANCES: readonly PieceDefinition[] = [
     { family: 'hob', heat: 'gas' },
     {
       also: 'cooktop, burners, stovetop',
-      level: 'surface',
+      mount: 'worktop',
       presets: HOBS,
     },
   ),
@@ -87,7 +87,7 @@ export const APPLIANCES: readonly PieceDefinition[] = [
     { family: 'hob', heat: 'induction' },
     {
       also: 'cooktop, ceramic hob, stovetop',
-      level: 'surface',
+      mount: 'worktop',
       presets: HOBS,
     },
   ),
@@ -97,6 +97,7 @@ export const APPLIANCES: readonly PieceDefinition[] = [
     [600, 600, 900],
     { family: 'appliance', mark: 'oven' },
     {
+      top: 'worktop',
       also: 'wall oven, oven housing',
       clearance: AISLE,
     },
@@ -108,7 +109,7 @@ export const APPLIANCES: readonly PieceDefinition[] = [
     { family: 'hood' },
     {
       also: 'extractor, range hood, vent',
-      level: 'wall',
+      hangsAt: 1550,
     },
   ),
   piece(
@@ -117,6 +118,7 @@ export const APPLIANCES: readonly PieceDefinition[] = [
     [600, 600, 850],
     { family: 'appliance', mark: 'dishes' },
     {
+      top: 'worktop',
       also: 'dish washer',
       clearance: AISLE,
       presets: sizes({ Slim: [450, 600], Metric: [600, 600], US: [610, 610] }),
@@ -129,7 +131,7 @@ export const APPLIANCES: readonly PieceDefinition[] = [
     { family: 'microwave' },
     {
       also: 'microwave oven',
-      level: 'surface',
+      mount: 'top',
     },
   ),
   piece(
@@ -139,9 +141,9 @@ export const APPLIANCES: readonly PieceDefinition[] = [
     { family: 'coffeeMachine' },
     {
       also: 'espresso maker',
-      level: 'surface',
+      mount: 'top',
     },
   ),
-  piece('toaster', 'Toaster', [300, 180, 200], { family: 'toaster' }, { also: 'toast', level: 'surface' }),
-  piece('kettle', 'Kettle', [230, 160, 250], { family: 'kettle' }, { also: 'jug, water boiler', level: 'surface' }),
+  piece('toaster', 'Toaster', [300, 180, 200], { family: 'toaster' }, { also: 'toast', mount: 'top' }),
+  piece('kettle', 'Kettle', [230, 160, 250], { family: 'kettle' }, { also: 'jug, water boiler', mount: 'top' }),
 ];

@@ -164,7 +164,7 @@ export const BATHROOM: readonly PieceDefinition[] = [
     { family: 'towelRail' },
     {
       also: 'towel warmer, towel bar, towel radiator',
-      level: 'wall',
+      hangsAt: 600,
     },
   ),
   piece(

@@ -129,6 +129,7 @@ export const BEDROOM: readonly PieceDefinition[] = [
     [1100, 450, 760],
     { family: 'cabinet', front: 'drawers', bay: 370, holds: 'mirror' },
     {
+      openBelow: { thickness: 130, legs: 'corners' },
       also: 'vanity, makeup table',
       clearance: inFront(914),
     },

@@ -97,7 +97,7 @@ export const CHILDREN: readonly PieceDefinition[] = [
     { family: 'playMat' },
     {
       also: 'foam tiles, baby mat',
-      level: 'under',
+      top: 'covering',
     },
   ),
 ];

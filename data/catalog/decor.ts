@@ -12,7 +12,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'arcLamp' },
     {
       also: 'arched floor light',
-      level: 'ceiling',
+      openBelow: { thickness: 300, legs: 'left' },
     },
   ),
   piece(
@@ -22,7 +22,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'lamp', kind: 'table' },
     {
       also: 'bedside light',
-      level: 'surface',
+      mount: 'top',
     },
   ),
   piece(
@@ -32,7 +32,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'deskLamp' },
     {
       also: 'task light, reading light',
-      level: 'surface',
+      mount: 'top',
     },
   ),
   piece(
@@ -42,7 +42,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'lamp', kind: 'pendant' },
     {
       also: 'ceiling light, hanging lamp',
-      level: 'ceiling',
+      mount: 'ceiling',
     },
   ),
   piece(
@@ -52,7 +52,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'lamp', kind: 'chandelier' },
     {
       also: 'ceiling light, candelabra',
-      level: 'ceiling',
+      mount: 'ceiling',
     },
   ),
   piece(
@@ -62,7 +62,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'lamp', kind: 'downlight' },
     {
       also: 'recessed light, spotlight, can light',
-      level: 'ceiling',
+      mount: 'ceiling',
     },
   ),
   piece(
@@ -72,7 +72,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'trackLights' },
     {
       also: 'spotlights, light rail',
-      level: 'ceiling',
+      mount: 'ceiling',
     },
   ),
   piece(
@@ -82,10 +82,10 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'sconce' },
     {
       also: 'sconce, uplighter',
-      level: 'wall',
+      hangsAt: 1700,
     },
   ),
-  piece('ceiling-fan', 'Ceiling fan', [1320, 350], { family: 'ceilingFan' }, { also: 'fan light', level: 'ceiling' }),
+  piece('ceiling-fan', 'Ceiling fan', [1320, 350], { family: 'ceilingFan' }, { also: 'fan light', mount: 'ceiling' }),
   piece(
     'rug',
     'Rug',
@@ -93,7 +93,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'rug', form: 'rectangle' },
     {
       also: 'carpet, area rug, mat',
-      level: 'under',
+      top: 'covering',
       presets: sizes({ Small: [1700, 1200], Medium: [2300, 1600], Large: [3000, 2000], 'US 8 by 10': [3048, 2438] }),
     },
   ),
@@ -104,7 +104,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'rug', form: 'round' },
     {
       also: 'circular carpet, mat',
-      level: 'under',
+      top: 'covering',
     },
   ),
   piece(
@@ -114,7 +114,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'rug', form: 'runner' },
     {
       also: 'hall rug, carpet, aisle runner',
-      level: 'under',
+      top: 'covering',
     },
   ),
   piece(
@@ -143,7 +143,7 @@ export const DECOR: readonly PieceDefinition[] = [
     { family: 'curtains' },
     {
       also: 'drapes, curtain pole',
-      level: 'wall',
+      hangsAt: 0,
     },
   ),
   piece(

@@ -1,11 +1,13 @@
 /** Shorthand for writing catalog entries. All lengths are millimetres. */
 import { PIECE_SIZE } from '@/config/limits.config';
-import type { Clearance, PieceDefinition, SizePreset } from '@/types/catalog';
+import type { Clearance, PieceDefinition, SizePreset, Standing } from '@/types/catalog';
 import type { SymbolRecipe } from '@/types/symbols';
+
+import { usualStanding } from './standing';
 
 type Size = [width: number, depth: number, height: number] | [diameter: number, height: number];
 
-interface Details extends Partial<Pick<PieceDefinition, 'presets' | 'clearance' | 'level'>> {
+interface Details extends Partial<Pick<PieceDefinition, 'presets' | 'clearance'>>, Partial<Standing> {
   /** Other names that people search by, separated by commas. */
   also: string;
 }
@@ -25,11 +27,11 @@ export function sizes(named: Record<string, number | [number, number]>): SizePre
   });
 }
 
-/** A size of two numbers makes the piece round. */
+/** A size of two numbers makes the piece round. `hangsAt` puts it on a wall. Its family gives the rest of its standing. */
 export function piece(key: string, name: string, size: Size, recipe: SymbolRecipe, details: Details): PieceDefinition {
   const round = size.length === 2;
   const [defaultWidth, defaultDepth, defaultHeight] = round ? [size[0], ...size] : size;
-  const { also, presets = [], clearance = allRound(0), level = 'floor' } = details;
+  const { also, presets = [], clearance = allRound(0), ...standing } = details;
   const synonyms = also.split(', ');
   return {
     key,
@@ -43,7 +45,9 @@ export function piece(key: string, name: string, size: Size, recipe: SymbolRecip
     synonyms,
     presets,
     clearance,
-    level,
+    ...usualStanding(recipe),
+    ...(standing.hangsAt !== undefined && { mount: 'wall' }),
+    ...standing,
   };
 }
 
@@ -51,9 +55,9 @@ export type MarkSize = [width: number, depth: number];
 
 /** A mark has no height to speak of, so it takes the least. */
 const markOf =
-  (level: 'mark' | 'wallMark', rigid: boolean) =>
+  (mount: 'mark' | 'wallMark', rigid: boolean) =>
   (key: string, name: string, size: MarkSize, recipe: SymbolRecipe, also: string): PieceDefinition => ({
-    ...piece(key, name, [...size, PIECE_SIZE.min], recipe, { also, level }),
+    ...piece(key, name, [...size, PIECE_SIZE.min], recipe, { also, mount }),
     rigid,
   });
 

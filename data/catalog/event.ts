@@ -134,7 +134,7 @@ export const EVENT: readonly PieceDefinition[] = [
     { family: 'danceFloor' },
     {
       also: 'parquet, disco',
-      level: 'under',
+      top: 'keptClear',
       presets: sizes({ Small: [3658, 3658], Medium: [4572, 4572], Large: [5486, 5486] }),
     },
   ),
@@ -185,7 +185,7 @@ export const EVENT: readonly PieceDefinition[] = [
     { family: 'projection' },
     {
       also: 'projection screen, home cinema, beamer',
-      level: 'ceiling',
+      openBelow: { thickness: 200, legs: 'back' },
     },
   ),
   piece(
@@ -213,7 +213,7 @@ export const EVENT: readonly PieceDefinition[] = [
     { family: 'roof', kind: 'marquee' },
     {
       also: 'party tent, canopy',
-      level: 'ceiling',
+      openBelow: { thickness: 1000, legs: 'corners' },
       presets: sizes({ Small: [6000, 4000], Medium: [9000, 6000], Large: [12000, 6000] }),
     },
   ),

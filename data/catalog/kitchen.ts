@@ -42,6 +42,7 @@ export const KITCHEN: readonly PieceDefinition[] = [
     [600, 600, 900],
     { family: 'cabinet', front: 'doors', bay: 500 },
     {
+      top: 'worktop',
       also: 'kitchen cabinet, cupboard, counter, worktop',
       clearance: AISLE,
       presets: modules(600),
@@ -53,6 +54,7 @@ export const KITCHEN: readonly PieceDefinition[] = [
     [600, 600, 900],
     { family: 'cabinet', front: 'drawers', bay: 800 },
     {
+      top: 'worktop',
       also: 'kitchen drawers, base cabinet, counter',
       clearance: AISLE,
       presets: modules(600),
@@ -64,6 +66,7 @@ export const KITCHEN: readonly PieceDefinition[] = [
     [900, 900, 900],
     { family: 'cornerCabinet', kind: 'base' },
     {
+      top: 'worktop',
       also: 'lazy Susan, carousel, corner cabinet',
     },
   ),
@@ -74,7 +77,7 @@ export const KITCHEN: readonly PieceDefinition[] = [
     { family: 'wallUnit' },
     {
       also: 'upper cabinet, wall cupboard',
-      level: 'wall',
+      hangsAt: 1400,
       presets: modules(320),
     },
   ),
@@ -85,7 +88,7 @@ export const KITCHEN: readonly PieceDefinition[] = [
     { family: 'wallUnit', corner: true },
     {
       also: 'upper corner cabinet',
-      level: 'wall',
+      hangsAt: 1400,
     },
   ),
   piece(

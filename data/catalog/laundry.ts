@@ -88,7 +88,7 @@ export const LAUNDRY: readonly PieceDefinition[] = [
     { family: 'appliance', mark: 'flame' },
     {
       also: 'combi, furnace, gas heater',
-      level: 'wall',
+      hangsAt: 1300,
     },
   ),
 ];

@@ -115,7 +115,7 @@ export const LEISURE: readonly PieceDefinition[] = [
     { family: 'yogaMat' },
     {
       also: 'exercise mat, pilates',
-      level: 'under',
+      top: 'keptClear',
     },
   ),
   piece(

@@ -201,6 +201,7 @@ export const LIVING: readonly PieceDefinition[] = [
     [1200, 350, 800],
     { family: 'lowTable', form: 'rectangle', holds: 'vase' },
     {
+      openBelow: { thickness: 120, legs: 'corners' },
       also: 'hall table, sofa table, entry table',
     },
   ),
@@ -221,7 +222,7 @@ export const LIVING: readonly PieceDefinition[] = [
     { family: 'television' },
     {
       also: 'television, telly, flat screen',
-      level: 'wall',
+      hangsAt: 900,
       presets: sizes({ '43 inch': [965, 100], '55 inch': [1230, 100], '65 inch': [1450, 100], '75 inch': [1675, 100] }),
     },
   ),

@@ -63,7 +63,7 @@ export const OUTDOOR: readonly PieceDefinition[] = [
     { family: 'parasol' },
     {
       also: 'patio umbrella, sunshade',
-      level: 'ceiling',
+      openBelow: { thickness: 400, legs: 'centre' },
     },
   ),
   piece(
@@ -143,7 +143,7 @@ export const OUTDOOR: readonly PieceDefinition[] = [
     { family: 'plant', kind: 'tree' },
     {
       also: 'garden tree, canopy',
-      level: 'ceiling',
+      openBelow: { thickness: 2900, legs: 'centre' },
     },
   ),
   piece('shrub', 'Shrub', [1000, 1000], { family: 'plant', kind: 'shrub' }, { also: 'bush, topiary' }),
@@ -156,7 +156,7 @@ export const OUTDOOR: readonly PieceDefinition[] = [
     { family: 'roof', kind: 'pergola' },
     {
       also: 'arbor, trellis roof',
-      level: 'ceiling',
+      openBelow: { thickness: 200, legs: 'corners' },
     },
   ),
   piece(
@@ -166,7 +166,7 @@ export const OUTDOOR: readonly PieceDefinition[] = [
     { family: 'roof', kind: 'gazebo' },
     {
       also: 'pop-up canopy, pavilion',
-      level: 'ceiling',
+      openBelow: { thickness: 600, legs: 'corners' },
     },
   ),
   piece(

@@ -71,7 +71,7 @@ export const STORAGE: readonly PieceDefinition[] = [
     { family: 'cabinet', front: 'open', bay: 2000, holds: 'ornaments' },
     {
       also: 'floating shelf, ledge',
-      level: 'wall',
+      hangsAt: 1400,
     },
   ),
   piece(
@@ -92,7 +92,7 @@ export const STORAGE: readonly PieceDefinition[] = [
     { family: 'coatHooks' },
     {
       also: 'peg rail, coat rack',
-      level: 'wall',
+      hangsAt: 1600,
     },
   ),
   piece(

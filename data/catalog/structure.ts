@@ -77,7 +77,7 @@ export const STRUCTURE: readonly PieceDefinition[] = [
     { family: 'beam' },
     {
       also: 'joist, lintel, girder, bulkhead',
-      level: 'ceiling',
+      mount: 'ceiling',
     },
   ),
   piece('railing', 'Railing', [2400, 80, 1000], { family: 'railing' }, { also: 'balustrade, banister, fence, guard' }),
@@ -89,7 +89,7 @@ export const STRUCTURE: readonly PieceDefinition[] = [
     { family: 'skylight' },
     {
       also: 'roof window, rooflight, loft hatch',
-      level: 'ceiling',
+      mount: 'ceiling',
     },
   ),
   piece(
@@ -148,7 +148,7 @@ export const STRUCTURE: readonly PieceDefinition[] = [
     { family: 'airConditioner' },
     {
       also: 'AC, aircon, mini split, heat pump',
-      level: 'wall',
+      hangsAt: 2000,
     },
   ),
 ];

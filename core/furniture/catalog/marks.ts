@@ -3,8 +3,8 @@ import { DEFINITIONS } from '@/data/catalog';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
 export function isMark({ catalogKey }: PieceShape): boolean {
-  const level = DEFINITIONS.get(catalogKey)?.level;
-  return level === 'mark' || level === 'wallMark';
+  const mount = DEFINITIONS.get(catalogKey)?.mount;
+  return mount === 'mark' || mount === 'wallMark';
 }
 
 const takesNumber = ({ catalogKey, label }: FurnitureItem): boolean =>

@@ -1,9 +1,8 @@
 /** Puts new and changed pieces on a floor. */
 import { DEFAULT_HUE } from '@/config/plan.config';
-import { levelOf } from '@/core/furniture/fit/obstacles';
+import { levelOf, type PieceLevel } from '@/core/furniture/fit/obstacles';
 import { newId } from '@/core/plan/ids';
 import { isRefusal, type Refusal } from '@/core/plan/refusal';
-import type { PieceLevel } from '@/types/catalog';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
 import { shapeOf } from './sizing';

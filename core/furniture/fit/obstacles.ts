@@ -9,11 +9,17 @@ import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
 import { spatialSearch } from '@/core/geometry/spatial';
 import { mitresNear, wallBody, wallsById, wallsNear } from '@/core/plan/walls/bodies';
 import { swingsOf } from '@/core/plan/walls/openingShape';
-import type { PieceLevel } from '@/types/catalog';
 import type { Box } from '@/types/geometry';
 import type { Floor, FurnitureItem, Opening, PieceShape, Wall } from '@/types/plan';
 
-export const levelOf = ({ catalogKey }: PieceShape): PieceLevel => entryOf(catalogKey)?.level ?? 'floor';
+export type PieceLevel = 'under' | 'floor' | 'surface' | 'wall' | 'ceiling' | 'wallMark' | 'mark';
+
+export function levelOf({ catalogKey, height }: PieceShape): PieceLevel {
+  const { mount = 'floor', top, openBelow } = entryOf(catalogKey) ?? {};
+  if (top === 'covering' || top === 'keptClear') return 'under';
+  if (mount === 'floor' && openBelow && height - openBelow.thickness >= 1800) return 'ceiling';
+  return mount === 'top' || mount === 'worktop' ? 'surface' : mount;
+}
 
 export const wallParts = memoByIdentity((wall: Wall): Convex[] => {
   if (!wall.bulge) return [wallBody(wall)];

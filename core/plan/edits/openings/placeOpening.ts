@@ -127,5 +127,7 @@ export function atWidth(floor: Floor, wall: Wall, opening: Opening, width: numbe
 export const asType = (opening: Opening, type: OpeningType): Opening => ({
   ...opening,
   ...type,
+  // A window's height is no use to a door.
+  ...((type.kind === 'window') !== (opening.kind === 'window') && { height: undefined, sill: undefined }),
   swing: type.kind !== 'door' ? 'none' : opening.swing === 'none' ? 'left' : opening.swing,
 });
