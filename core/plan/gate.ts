@@ -12,6 +12,7 @@ import type { Units } from '@/types/settings';
 import { changesBetween, sameItems, sameValue } from './changes';
 import { fitOpenings } from './edits/openings/fitOpenings';
 import { isRefusal, refuse, type Refusal } from './refusal';
+import { reachOfDoorways } from './rooms/doorways';
 import { reachOf, refreshRooms } from './rooms/findRooms';
 import { roomBox } from './rooms/shape';
 
@@ -153,7 +154,11 @@ export function withFreshRooms(before: Floor, after: Floor): Floor {
   const touchedRooms = [...rooms.added, ...rooms.removed].filter(({ kind }) => kind === 'enclosed');
   return refreshRooms(
     after,
-    joinAll([reachOf([...walls.added, ...walls.removed], after.walls), ...touchedRooms.map(roomBox)]),
+    joinAll([
+      reachOf([...walls.added, ...walls.removed], after.walls),
+      ...touchedRooms.map(roomBox),
+      reachOfDoorways(before, after),
+    ]),
   );
 }
 

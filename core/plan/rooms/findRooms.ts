@@ -16,8 +16,9 @@ import { MITRE_REACH, wallBox, wallsNear } from '@/core/plan/walls/bodies';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
+import { hasDoorway } from './doorways';
 import { matchRooms, roomMaker } from './identity';
-import { roomBox, roomHolds, roomsNear } from './shape';
+import { enclosedRoomAt, roomBox, roomHolds, roomsNear } from './shape';
 import { traceSpaces, type Space } from './spaces';
 
 const WINDOW_MARGIN_MM = 50;
@@ -65,7 +66,7 @@ export function refreshRooms(floor: Floor, dirty: Box): Floor {
   for (const room of floor.rooms) {
     if ((room.kind === 'open' || room.kind === 'merged') && boxesTouch(roomBox(room), reach)) awake.add(room);
   }
-  const rooms = matchRooms(floor.id, floor.rooms, [...awake], spaces);
+  const rooms = matchRooms(floor.id, floor.rooms, [...awake], spaces, (space) => hasDoorway(floor, space));
   return rooms === floor.rooms ? floor : { ...floor, rooms };
 }
 
@@ -85,7 +86,7 @@ export const findRooms = (floor: Floor): Floor =>
 /** Makes a room of the enclosed space at a point, however small. Null if it is outdoors, in a wall, or a room already. */
 export function claimSpace(floor: Floor, point: Point): Floor | null {
   const at = boxAround(point, 0);
-  if (roomsNear(floor.rooms, at).some((room) => room.kind === 'enclosed' && roomHolds(room, point))) return null;
+  if (enclosedRoomAt(floor.rooms, point)) return null;
   const space = enclosedSpaces(floor.walls, at, boxAround(point, 1000)).find((found) => roomHolds(found, point));
   return space ? { ...floor, rooms: [...floor.rooms, roomMaker(floor.id, floor.rooms)(space, 'enclosed')] } : null;
 }

@@ -8,8 +8,8 @@ import type { Room } from '@/types/plan';
 
 import { outlineArea, regionOf, roomBox, type Outlined } from './shape';
 
-/** A smaller hole is a void, unless a stored room claims it. */
-const MIN_ROOM_MM2 = 500_000;
+/** A smaller hole is a void, unless a stored room claims it or a doorway leads into it. */
+export const MIN_ROOM_MM2 = 500_000;
 /** Of the smaller of the two: less than this is a wall that moved, not the same room. */
 const MIN_SHARE = 0.25;
 const SAME_PLACE_SHARE = 0.8;
@@ -71,7 +71,13 @@ const isCustomised = ({ name, hue, use, excluded, labelVisible }: Room): boolean
   !NUMBERED_NAME.test(name) || excluded || !labelVisible || use !== 'living' || hue !== ROOM_HUE;
 
 /** Returns `all` with `stale`, a part of it, matched to `spaces`. */
-export function matchRooms(floorId: string, all: Room[], stale: Room[], spaces: Outlined[]): Room[] {
+export function matchRooms(
+  floorId: string,
+  all: Room[],
+  stale: Room[],
+  spaces: Outlined[],
+  hasDoorway: (space: Outlined) => boolean,
+): Room[] {
   const claims = stale.map((room) => ({ room, overlaps: overlapsOf(room, spaces), area: outlineArea(room) }));
   const waiting = claims.filter(({ room }) => room.kind !== 'enclosed');
   const awaited = new Set(
@@ -112,6 +118,7 @@ export function matchRooms(floorId: string, all: Room[], stale: Room[], spaces: 
   }
   const makeRoom = roomMaker(floorId, rooms);
   for (const space of spaces)
-    if (!taken.has(space) && outlineArea(space) >= MIN_ROOM_MM2) rooms.push(makeRoom(space, 'enclosed'));
+    if (!taken.has(space) && (outlineArea(space) >= MIN_ROOM_MM2 || hasDoorway(space)))
+      rooms.push(makeRoom(space, 'enclosed'));
   return sameItems(rooms, all) ? all : rooms;
 }

@@ -1,5 +1,6 @@
 /** What follows from a room's stored outline alone. */
 
+import { boxAround } from '@/core/geometry/box';
 import type { Region } from '@/core/geometry/clip';
 import { curveLength } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
@@ -29,6 +30,9 @@ export const perimeterOf = ({ polygon }: Outlined): number =>
 
 export const roomHolds = ({ polygon, holes }: Outlined, point: Point): boolean =>
   encloses(flattenRing(polygon), point) && !holes.some((hole) => encloses(flattenRing(hole), point));
+
+export const enclosedRoomAt = (rooms: readonly Room[], point: Point): Room | undefined =>
+  roomsNear(rooms, boxAround(point, 0)).find((room) => room.kind === 'enclosed' && roomHolds(room, point));
 
 /** Only a zone can cross itself: an enclosed room's outline is traced. */
 export const isInvalid = memoByIdentity(

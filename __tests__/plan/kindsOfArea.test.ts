@@ -1,0 +1,163 @@
+import { readPlanJson, writePlanJson } from '@/core/formats/planJson';
+import { blankPlan } from '@/core/plan/blank';
+import { subtotals, totalArea } from '@/core/plan/rooms/totals';
+import { pickedName, pickedUse, typedName } from '@/core/plan/rooms/uses';
+
+import { areasOf, floorWithWalls, gated } from '../support/drawn';
+import { roomWalls, segment, wallLoop } from '../support/planDocuments';
+
+const FOOT = 304.8;
+const mm = (feet) => Math.round(feet * FOOT);
+const squareFeet = (mm2) => mm2 / FOOT ** 2;
+
+const changed = (floor, index, part) => ({
+  ...floor,
+  rooms: floor.rooms.with(index, { ...floor.rooms[index], ...part }),
+});
+
+function withZone(floor, name, left, top, width, depth) {
+  const corners = [0, 1, 2, 3].map((i) => ({ x: left + (i % 3 ? width : 0), y: top + (i > 1 ? depth : 0), bulge: 0 }));
+  const zone = {
+    ...floor.rooms[0],
+    id: name,
+    kind: 'zone',
+    polygon: corners,
+    holes: [],
+    excluded: false,
+    ...pickedName(name),
+  };
+  return { ...floor, rooms: [...floor.rooms, zone] };
+}
+
+/** A house measured from outside, with a garage built onto its right wall `down` from the top. */
+function house(thickness, down) {
+  const half = thickness / 2;
+  const [right, bottom, porchLeft, porchRight] = [mm(40.2) - half, mm(28.4) - half, mm(12) + half, mm(28.2) - half];
+  const [far, top, foot] = [mm(61.7) - half, down + half, down + mm(22.3) - half];
+  const loop = (...flat) =>
+    wallLoop(
+      flat.flatMap((x, i) => (i % 2 ? [] : [[x, flat[i + 1]]])),
+      thickness,
+    );
+  const front = bottom + mm(4);
+  const ground = floorWithWalls([
+    ...loop(
+      half,
+      half,
+      right,
+      half,
+      right,
+      bottom,
+      porchRight,
+      bottom,
+      porchRight,
+      front,
+      porchLeft,
+      front,
+      porchLeft,
+      bottom,
+      half,
+      bottom,
+    ),
+    ...loop(right, top, far, top, far, foot, right, foot).slice(0, 3),
+  ]);
+  const upper = floorWithWalls(loop(half, half, right, half, right, bottom, half, bottom));
+  return [
+    withZone(changed(ground, 1, pickedName('Garage')), 'Porch', mm(11), mm(32.4), mm(18), mm(6)),
+    withZone(upper, 'Open to below', thickness, thickness, mm(10), mm(7)),
+  ];
+}
+
+test.each([
+  [114, 0],
+  [114, 900],
+  [300, 0],
+  [300, 900],
+])('a house with %i mm walls and its garage %i mm down reads as it was taped from outside', (thickness, down) => {
+  const floors = house(thickness, down);
+  expect(squareFeet(totalArea(floors, 'outside'))).toBeCloseTo(2278.2, 0);
+  expect(subtotals(floors, 'outside').map(({ use, area }) => [use, squareFeet(area)])).toEqual([
+    ['outdoor', expect.closeTo(108, 0)],
+    ['garage', expect.closeTo(479.5, 0)],
+    ['openToBelow', expect.closeTo(70, 0)],
+  ]);
+});
+
+describe('a room beside a 4 × 3 m living room', () => {
+  const pair = floorWithWalls([...roomWalls(6600, 3000), segment(4050, -50, 4050, 3050)]);
+  const figures = (floor, use) =>
+    ['net', 'inside', 'outside'].map((basis) => +(totalArea([floor], basis, use) / 1e6).toFixed(3));
+
+  test.each([{ use: 'garage' }, { use: 'outdoor' }, { use: 'unfinished' }, { excluded: true }])(
+    'adds no wall to it as %j',
+    (part) => {
+      expect(figures(changed(pair, 1, part))).toEqual([12, 12, 13.44]);
+    },
+  );
+
+  test('has its own walls in its subtotal, but not the shared one', () => {
+    expect(figures(changed(pair, 1, { use: 'garage' }), 'garage')).toEqual([7.5, 7.5, 8.32]);
+  });
+
+  test('takes only its floor from the house when it is open to below', () => {
+    const floor = changed(pair, 1, { use: 'openToBelow' });
+    expect([figures(floor), figures(floor, 'openToBelow')]).toEqual([
+      [12, 12.3, 14.26],
+      [7.5, 7.5, 7.5],
+    ]);
+  });
+
+  test('gives a living zone inside it to the living area', () => {
+    const floor = withZone(changed(pair, 1, { use: 'garage' }), 'Study', 5000, 0, 1000, 2000);
+    expect([figures(floor), figures(floor, 'garage')]).toEqual([
+      [14, 14, 15.44],
+      [5.5, 5.5, 6.32],
+    ]);
+  });
+});
+
+test('a name sets the kind, and no typed name puts a room back into the living area', () => {
+  const [room] = floorWithWalls(roomWalls(3000, 3000)).rooms;
+  const terrace = { ...room, ...typedName(room, ' terrace 2') };
+  expect([terrace.use, typedName(terrace, 'Hall'), typedName(room, 'constructor')]).toEqual([
+    'outdoor',
+    { name: 'Hall' },
+    { name: 'constructor' },
+  ]);
+  expect([pickedName('Hall').use, pickedUse(terrace, 'living')]).toEqual(['living', { use: 'living', hue: room.hue }]);
+});
+
+test('kinds and the headline are stored, and a plan without them keeps its total', () => {
+  const plan = { ...blankPlan('House'), headline: 'outside', floors: house(114, 0).slice(0, 1) };
+  const { plan: read } = readPlanJson(writePlanJson(plan));
+  expect([read.headline, read.floors[0].rooms.map(({ use }) => use)]).toEqual([
+    'outside',
+    ['living', 'garage', 'outdoor'],
+  ]);
+  const { plan: old } = readPlanJson(writePlanJson(plan).replace(/"(use|headline)":"\w+",/g, ''));
+  expect([old.headline, subtotals(old.floors, 'net')]).toEqual(['net', []]);
+});
+
+describe('a closet of 0.8 × 0.6 m', () => {
+  const closed = floorWithWalls([...roomWalls(4000, 3000), segment(-50, 650, 850, 650), segment(850, 650, 850, -50)]);
+  const opened = (kind) => {
+    const opening = {
+      id: 'door',
+      wallId: 'wall-4',
+      kind,
+      offsetAlongWall: 450,
+      width: 600,
+      swing: 'left',
+      side: 'right',
+      leaf: 'single',
+    };
+    return gated(closed, { ...closed, openings: [opening] });
+  };
+
+  test.each(['door', 'other'])('becomes a room with an opening of the kind %s', (kind) => {
+    expect(areasOf(opened(kind))).toEqual([11.37, 0.48]);
+    expect(areasOf(floorWithWalls(closed.walls, { openings: opened(kind).openings }))).toEqual([11.37, 0.48]);
+  });
+
+  test('stays a void behind a window', () => expect(areasOf(opened('window'))).toEqual([11.37]));
+});
