@@ -2,7 +2,7 @@
 
 export const MEGABYTE = 1024 * 1024;
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 export const PLAN_FILE = { extension: 'floorplan', mimeType: 'application/octet-stream' } as const;
 
 export const FILE_LIMITS = {

@@ -49,7 +49,7 @@ test('a file that is no plan, or is from a newer version, says so and adds nothi
   await chooseNativeFile(page, Buffer.from('milk, eggs'));
   await expect(page.getByText("Can't open this file")).toBeVisible();
   await tapButton(page, 'OK');
-  await chooseNativeFile(page, await packFloor({ name: 'Later' }, { schemaVersion: 2 }));
+  await chooseNativeFile(page, await packFloor({ name: 'Later' }, { schemaVersion: 3 }));
   await expect(page.getByText('Made with a newer version')).toBeVisible();
   await tapButton(page, 'OK');
   await expect(page.getByTestId('plan-card')).toHaveCount(1);

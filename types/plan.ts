@@ -5,8 +5,25 @@ import type { Curve, Point, Vertex } from './geometry';
 export interface Wall extends Curve {
   id: string;
   floorId: string;
+  /** At its middle. */
   thickness: number;
+  /** How much thicker a straight wall is at its end than at its start, between rooms that are out of square. */
+  taper?: number;
+  /** Its thickness was typed, so tape error never goes into it. */
+  isMeasured?: boolean;
   hue: number;
+}
+
+/** A figure that was typed or came from the meter, and the two places on faces or corners that it was taken between. */
+export interface Measured {
+  /** A `length` runs along `heading`, a `diagonal` straight from `a` to `b`. The others belong to the curved face between them. */
+  kind: 'length' | 'diagonal' | 'rise' | 'arc';
+  a: Point;
+  b: Point;
+  heading: number;
+  mm: number;
+  /** Its places are a zone's corners, not wall faces. */
+  onZone?: boolean;
 }
 
 /** A kind of area. Only `living` is in the headline; each other kind has its own subtotal. */
@@ -47,6 +64,8 @@ export interface Opening {
   /** The side of the wall that it opens to, seen travelling from start to end on screen. */
   side: 'left' | 'right';
   leaf: 'single' | 'double' | 'sliding';
+  /** Its typed distance along a face, from a corner to the nearer jamb. */
+  measured?: { from: Point; mm: number };
   /** Clear, from the floor or a window's sill. Absent until typed: `heightsOf` gives the usual figures. */
   height?: number;
   sill?: number;
@@ -144,6 +163,8 @@ export interface Floor {
   furniture: FurnitureItem[];
   measurements: Measurement[];
   notes: Note[];
+  /** Oldest first. */
+  measured: Measured[];
 }
 
 /** A plan with its whole drawing. */

@@ -1,3 +1,5 @@
+import * as roomFinder from '@/core/plan/rooms/findRooms';
+
 import { FILE_LIMITS } from '@/config/storage.config';
 import { readPlanFile, writePlanFile } from '@/core/formats/planFile';
 import { PlanFileError } from '@/core/formats/PlanFileError';
@@ -5,11 +7,10 @@ import { writePlanJson } from '@/core/formats/planJson';
 import { withNewIds } from '@/core/formats/withNewIds';
 import { entryOf } from '@/core/furniture/catalog/entries';
 import { netArea } from '@/core/plan/rooms/areas';
-import * as roomFinder from '@/core/plan/rooms/findRooms';
 
+import { changedSample, SAMPLE } from './sample';
 import { gridFloor, minimalDocument, wallLoop } from '../support/planDocuments';
 import { drawingOf, unzip, zipOf } from '../support/plans';
-import { changedSample, SAMPLE } from './sample';
 
 const ROOM = wallLoop([
   [-50, -50],
@@ -167,7 +168,7 @@ describe('opening', () => {
 
 describe('refusing', () => {
   test.each([
-    ['Made with a newer version', (json) => Object.assign(json, { schemaVersion: 2, walls: 'anything' })],
+    ['Made with a newer version', (json) => Object.assign(json, { schemaVersion: 3, walls: 'anything' })],
     ['not a floor plan', (json) => delete json.schemaVersion],
     ['wrong value at walls.1.start.x', (json) => (json.walls[1].start.x = '12')],
     ['no floors', (json) => (json.floors = [])],

@@ -1,6 +1,8 @@
 /** plan.json: a plan as flat arrays. The plan file and the app's own storage both hold this text. */
 import type { ZodType } from 'zod';
 
+import * as schemas from './planSchema';
+
 import { MAX_OBJECTS } from '@/config/limits.config';
 import { FILE_LIMITS, SCHEMA_VERSION } from '@/config/storage.config';
 import { memoByIdentity } from '@/core/geometry/memo';
@@ -8,7 +10,6 @@ import { OBJECT_LISTS, objectCount, type ObjectList } from '@/core/plan/gate';
 import type { Floor, Plan } from '@/types/plan';
 
 import { NewerVersionError, PlanFileError } from './PlanFileError';
-import * as schemas from './planSchema';
 
 type Header = ReturnType<typeof schemas.headerSchema.parse>;
 type ListName = ObjectList | 'floors' | 'underlays';
@@ -38,7 +39,7 @@ export function writePlanJson(plan: Plan): string {
   const head = JSON.stringify({
     ...planFields(plan),
     headline: plan.headline,
-    floors: floors.map(({ id, name, order, ceilingHeight, underlay, tracing }) => ({
+    floors: floors.map(({ id, name, order, ceilingHeight, underlay, tracing, measured }) => ({
       id,
       planId: plan.id,
       name,
@@ -46,6 +47,7 @@ export function writePlanJson(plan: Plan): string {
       ceilingHeight,
       underlayId: underlay?.id ?? null,
       tracing,
+      measured,
     })),
     underlays: floors.flatMap((floor) => floor.underlay ?? []),
   });

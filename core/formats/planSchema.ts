@@ -1,7 +1,7 @@
 /** The shape of plan.json. A field that is added later needs a default here, so that older files still open. */
 import { z } from 'zod';
 
-import { HEIGHT_RANGE, PIECE_SIZE } from '@/config/limits.config';
+import { HEIGHT_RANGE, MAX_COORDINATE, MAX_OBJECTS, PIECE_SIZE } from '@/config/limits.config';
 import { DEFAULT_HUE } from '@/config/plan.config';
 import { entryOf } from '@/core/furniture/catalog/entries';
 import { AREA_BASES } from '@/core/plan/rooms/totals';
@@ -43,10 +43,24 @@ export const headerSchema = z.object({
   notes: rows,
 });
 
+const reach = number.min(-MAX_COORDINATE).max(MAX_COORDINATE);
+const place = z.object({ x: reach, y: reach });
+const figure = wholeMm({ min: 0, max: MAX_COORDINATE });
+
+const measuredSchema = z.object({
+  kind: z.enum(['length', 'diagonal', 'rise', 'arc']),
+  a: place,
+  b: place,
+  heading: number,
+  mm: figure,
+  onZone: z.boolean().optional(),
+});
+
 export const floorSchema = z.object({
   id,
   name: nameOr('Floor'),
   order: number,
+  measured: z.array(measuredSchema).max(MAX_OBJECTS).default([]),
   ceilingHeight: wholeMm(HEIGHT_RANGE.ceiling).optional(),
   underlayId: id.nullable().default(null),
   tracing: z
@@ -80,6 +94,8 @@ export const wallSchema = z.object({
   end: point,
   bulge: number.default(0),
   thickness: number,
+  taper: number.optional(),
+  isMeasured: z.boolean().optional(),
   hue,
 });
 
@@ -106,6 +122,7 @@ export const openingSchema = z.object({
   side: z.enum(['left', 'right']).default('right'),
   leaf: z.enum(['single', 'double', 'sliding']).default('single'),
   height: wholeMm(HEIGHT_RANGE.opening).optional(),
+  measured: z.object({ from: place, mm: figure }).optional(),
   sill: wholeMm(HEIGHT_RANGE.aboveFloor).optional(),
 });
 

@@ -8,7 +8,7 @@ export const now = (): string => new Date().toISOString();
 
 export function blankFloor(planId: string, name: string, order: number): Floor {
   const objects = { walls: [], rooms: [], openings: [], furniture: [], measurements: [], notes: [] };
-  return { id: newId(), planId, name, order, underlay: null, tracing: null, ...objects };
+  return { id: newId(), planId, name, order, underlay: null, tracing: null, measured: [], ...objects };
 }
 
 export function blankPlan(name: string): Plan {

@@ -1,18 +1,44 @@
 /** The solid that walls take up: a band along each centre line, and a mitre outside each shared corner. */
 import { WALL_THICKNESS } from '@/config/limits.config';
 import { boxAround, boxHasPoint, boxOf, growBox } from '@/core/geometry/box';
-import { band, curveLength, tangentAlong } from '@/core/geometry/curve';
+import { band, curveLength, line, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { dropStraightCorners, growRing } from '@/core/geometry/polygon';
 import { spatialSearch } from '@/core/geometry/spatial';
 import { advance, cross, distance, dot, intersectLines, leftOf, samePoint, scale, sub } from '@/core/geometry/vector';
-import type { Box, Point } from '@/types/geometry';
+import type { Box, Curve, Point } from '@/types/geometry';
 import type { Wall } from '@/types/plan';
 
 /** A mitre tip further from its corner than this many thicknesses of the thicker wall is bevelled. */
 export const MITRE_REACH = 2;
 
-export const wallBody = memoByIdentity((wall: Wall): Point[] => band(wall, 0, curveLength(wall), wall.thickness / 2));
+/** 1 for a wall's left as it runs on screen, −1 for its right. */
+export type Side = 1 | -1;
+export const SIDES: readonly Side[] = [1, -1];
+
+/** From the centre line to either face. */
+export const halfAt = (wall: Wall, along: number): number =>
+  (wall.thickness + (wall.taper ? wall.taper * (along / curveLength(wall) - 0.5) : 0)) / 2;
+
+export const pointOnFace = (wall: Wall, along: number, side: number, beyond = 0): Point =>
+  pointAlong(wall, along, side * (halfAt(wall, along) + beyond));
+
+/** One whole face, running the wall's way. */
+export function faceOf(wall: Wall, side: number): Curve {
+  const length = curveLength(wall);
+  return wall.bulge
+    ? partOf(wall, 0, length, (side * wall.thickness) / 2)
+    : line(pointOnFace(wall, 0, side), pointOnFace(wall, length, side));
+}
+
+/** A stretch of a wall's body as a clockwise ring, reaching `beyond` past both faces. */
+export function wallBand(wall: Wall, from: number, to: number, beyond = 0): Point[] {
+  if (!wall.taper) return band(wall, from, to, wall.thickness / 2 + beyond);
+  const corner = (along: number, side: Side): Point => pointOnFace(wall, along, side, beyond);
+  return [corner(from, 1), corner(to, 1), corner(to, -1), corner(from, -1)];
+}
+
+export const wallBody = memoByIdentity((wall: Wall): Point[] => wallBand(wall, 0, curveLength(wall)));
 
 export const wallBox = memoByIdentity((wall: Wall): Box => boxOf(wallBody(wall)));
 
@@ -25,12 +51,16 @@ interface Arm {
   wall: Wall;
   /** Leaving that point. */
   direction: Point;
+  /** The wall's half thickness there, and its growth for each millimetre that it leads away. */
+  half: number;
+  flare: number;
 }
 
-export const armAt = (wall: Wall, end: 'start' | 'end'): Arm => ({
-  wall,
-  direction: end === 'start' ? tangentAlong(wall, 0) : scale(tangentAlong(wall, curveLength(wall)), -1),
-});
+export function armAt(wall: Wall, end: 'start' | 'end'): Arm {
+  const [along, way] = end === 'start' ? [0, 1] : [curveLength(wall), -1];
+  const flare = wall.taper ? (way * wall.taper) / 2 / curveLength(wall) : 0;
+  return { wall, direction: scale(tangentAlong(wall, along), way), half: halfAt(wall, along), flare };
+}
 
 export const wallsEndingAt = (walls: readonly Wall[], corner: Point): Wall[] =>
   wallsNear(walls, boxAround(corner, 1)).filter(({ start, end }) => samePoint(start, corner) || samePoint(end, corner));
@@ -44,9 +74,14 @@ export interface Mitre {
 
 /** Fills the gap of more than 180° that runs clockwise from one arm to the next. */
 function mitreBetween(corner: Point, from: Arm, to: Arm): Mitre {
-  const first = advance(corner, leftOf(from.direction), -from.wall.thickness / 2);
-  const last = advance(corner, leftOf(to.direction), to.wall.thickness / 2);
-  const tip = intersectLines(first, from.direction, last, to.direction);
+  const first = advance(corner, leftOf(from.direction), -from.half);
+  const last = advance(corner, leftOf(to.direction), to.half);
+  const tip = intersectLines(
+    first,
+    advance(from.direction, leftOf(from.direction), -from.flare),
+    last,
+    advance(to.direction, leftOf(to.direction), to.flare),
+  );
   const walls: [Wall, Wall] = [from.wall, to.wall];
   if (!tip || distance(tip, corner) > MITRE_REACH * Math.max(from.wall.thickness, to.wall.thickness)) {
     return { corner, walls, points: [corner, first, last] };
@@ -94,6 +129,6 @@ export function solidNear(walls: readonly Wall[], box: Box, weld = 0): Point[][]
   const mitres = mitresNear(walls, box).map(({ points }) => points);
   if (!weld) return near.map(wallBody).concat(mitres);
   return near
-    .map((wall) => band(wall, -weld, curveLength(wall) + weld, wall.thickness / 2 + weld))
+    .map((wall) => wallBand(wall, -weld, curveLength(wall) + weld, weld))
     .concat(mitres.map((points) => growRing(dropStraightCorners(points, 1e-3), weld, 2)));
 }

@@ -10,7 +10,7 @@ import { traceSpaces } from '@/core/plan/rooms/spaces';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { wallsNear } from './bodies';
+import { halfAt, wallsNear } from './bodies';
 import { hostsOf, nearerEnd } from './junctions';
 
 /** Room corners are rounded to whole millimetres, so a side can stand this far off its wall's true face. */
@@ -31,7 +31,7 @@ function stretchOn(side: Curve, wall: Wall): [number, number] | null {
   if (to - from < 1) return null;
   const [first, middle, last] = [from, (from + to) / 2, to].map((along) => locate(wall, pointAlong(side, along)));
   const isOnFace = [first, middle, last].every(
-    ({ left }) => Math.abs(left - (Math.sign(middle.left) * wall.thickness) / 2) <= ON_FACE_MM,
+    ({ along, left }) => Math.abs(left - Math.sign(middle.left) * halfAt(wall, along)) <= ON_FACE_MM,
   );
   const runsAlong = Math.abs(last.along - first.along) > (to - from) / 20;
   return isOnFace && runsAlong && middle.along > 0 && middle.along < curveLength(wall) ? stretch : null;

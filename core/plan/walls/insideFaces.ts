@@ -22,7 +22,11 @@ import { tangentAt } from './junctions';
 const FULL_TURN = 2 * Math.PI;
 const LEAST_TURN = 0.01;
 
-export const turnedRound = (wall: Wall): Wall => ({ ...wall, ...reversed(wall) });
+export const turnedRound = (wall: Wall): Wall => ({
+  ...wall,
+  ...reversed(wall),
+  ...(wall.taper && { taper: -wall.taper }),
+});
 
 /** The walls whose centre lines pass through a point. */
 export const wallsThrough = (walls: readonly Wall[], point: Point): Wall[] =>

@@ -7,7 +7,7 @@ import { roomHolds, roomsNear } from '@/core/plan/rooms/shape';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { wallBox, wallsNear } from './bodies';
+import { armAt, halfAt, pointOnFace, wallBox, wallsNear } from './bodies';
 
 export type End = 'start' | 'end';
 
@@ -38,19 +38,19 @@ export function isAlongside(curve: Curve, point: Point, slack: number): boolean 
   return along >= -slack && along <= curveLength(curve) + slack;
 }
 
-export const isWithin = (wall: Wall, point: Point): boolean =>
-  Math.abs(locate(wall, point).left) <= wall.thickness / 2 + TOUCH_MM && isAlongside(wall, point, TOUCH_MM);
+export function isWithin(wall: Wall, point: Point): boolean {
+  const { along, left } = locate(wall, point);
+  return Math.abs(left) <= halfAt(wall, along) + TOUCH_MM && isAlongside(wall, point, TOUCH_MM);
+}
 
 /** Whether one end of a wall touches the host's body. */
 export function restsOn(wall: Wall, end: End, host: Wall): boolean {
   const point = wall[end];
   const [own, hosts] = [tangentAt(wall, point), tangentAt(host, point)];
-  const half = wall.thickness / 2;
-  const across = host.thickness / 2 + half * Math.abs(dot(own, hosts)) + TOUCH_MM;
-  return (
-    Math.abs(locate(host, point).left) <= across &&
-    isAlongside(host, point, half * Math.abs(cross(own, hosts)) + TOUCH_MM)
-  );
+  const { half } = armAt(wall, end);
+  const { along, left } = locate(host, point);
+  const across = halfAt(host, along) + half * Math.abs(dot(own, hosts)) + TOUCH_MM;
+  return Math.abs(left) <= across && isAlongside(host, point, half * Math.abs(cross(own, hosts)) + TOUCH_MM);
 }
 
 export const wallsAround = (walls: readonly Wall[], wall: Wall): Wall[] =>
@@ -58,7 +58,7 @@ export const wallsAround = (walls: readonly Wall[], wall: Wall): Wall[] =>
 
 /** The other walls that one end of a wall touches. */
 export const hostsOf = (walls: readonly Wall[], wall: Wall, end: End): Wall[] =>
-  wallsNear(walls, boxAround(wall[end], wall.thickness / 2 + TOUCH_MM)).filter(
+  wallsNear(walls, boxAround(wall[end], armAt(wall, end).half + TOUCH_MM)).filter(
     (host) => host.id !== wall.id && restsOn(wall, end, host),
   );
 
@@ -111,4 +111,4 @@ export const enclosedRoomAt = (floor: Floor, point: Point): Room | null =>
 
 /** The room just off a wall's face: `side` is 1 for its left and −1 for its right. */
 export const roomBeside = (floor: Floor, wall: Wall, along: number, side: number): Room | null =>
-  enclosedRoomAt(floor, pointAlong(wall, along, side * (wall.thickness / 2 + 2 * TOUCH_MM)));
+  enclosedRoomAt(floor, pointOnFace(wall, along, side, 2 * TOUCH_MM));

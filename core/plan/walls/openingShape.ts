@@ -1,10 +1,10 @@
 /** Where an opening lies on its wall, and the floor that its leaves sweep. */
-
-import { pointAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
-import { advance, directionOf, distance, leftOf, scale, turnBetween, rotate, toDegrees } from '@/core/geometry/vector';
+import { advance, directionOf, distance, leftOf, rotate, scale, toDegrees, turnBetween } from '@/core/geometry/vector';
 import type { Point } from '@/types/geometry';
 import type { Opening, Wall } from '@/types/plan';
+
+import { pointOnFace } from './bodies';
 
 const SWING_CHORDS = 24;
 
@@ -26,9 +26,7 @@ export const sideSign = ({ side }: Opening): number => (side === 'left' ? 1 : -1
 
 /** Its jambs on the face that it opens from, and the direction away from that face. */
 export function threshold(wall: Wall, opening: Opening): { first: Point; second: Point; outward: Point } {
-  const [first, second] = jambsOf(opening).map((along) =>
-    pointAlong(wall, along, (sideSign(opening) * wall.thickness) / 2),
-  );
+  const [first, second] = jambsOf(opening).map((along) => pointOnFace(wall, along, sideSign(opening)));
   return { first, second, outward: scale(leftOf(directionOf(first, second)), sideSign(opening)) };
 }
 
