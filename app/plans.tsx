@@ -8,6 +8,7 @@ import { StartButtons } from '@/components/plan-list/StartButtons';
 import { PICKED_FILE, usePlanActions } from '@/components/plan-list/usePlanActions';
 import { SaveBanner } from '@/components/storage/SaveBanner';
 import { StoreNotices } from '@/components/storage/StoreNotices';
+import { useIncomingFiles } from '@/components/storage/useIncomingFiles';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, useGutter } from '@/components/ui/Screen';
 import { SPACE } from '@/components/ui/theme';
@@ -30,6 +31,7 @@ export function PlansScreen(): ReactElement {
     await dispatch(startPlanFromPicture(picture));
     navigation.navigate('Editor');
   });
+  useIncomingFiles(actions.openGiven, importing.startWith);
   const gutter = useGutter();
   const isEmpty = records.length === 0;
   const buttons = (

@@ -1,10 +1,14 @@
 /** What the generated iOS and Android projects declare. */
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { PLAN_FILE } from '@/config/storage.config';
 import { imageSize } from '@/core/formats/imageSize';
+import { BACKUP_FOLDER } from '@/services/backup/LocalBackupStore';
 
+import appConfig from '../../app.config';
 import { dependencies } from '../../package.json';
 
 const ROOT = path.resolve(__dirname, '../..');
@@ -84,4 +88,31 @@ test('the icons and the splash are 1024 px square, and the App Store icon is opa
   pictures.forEach((bytes) => expect(imageSize(bytes)).toMatchObject({ width: 1024, height: 1024 }));
   const [colourTypeAt, rgb] = [25, 2];
   expect(pictures[0][colourTypeAt]).toBe(rgb);
+});
+
+test('iOS starts the app in a scene', () => {
+  const [scene] = infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate');
+});
+
+test('both systems offer the app for plan files, PDFs and pictures', () => {
+  const [planType] = infoPlist.UTExportedTypeDeclarations;
+  expect(planType.UTTypeTagSpecification['public.filename-extension']).toEqual([PLAN_FILE.extension]);
+  expect(infoPlist.CFBundleDocumentTypes.flatMap((type) => type.LSItemContentTypes)).toEqual(
+    expect.arrayContaining([planType.UTTypeIdentifier, 'com.adobe.pdf', 'public.jpeg', 'public.heic']),
+  );
+  const opened = application.activity[0]['intent-filter'].flatMap(({ data = [] }) => data);
+  expect(opened.map(({ $ }) => $['android:mimeType'])).toEqual(
+    expect.arrayContaining([PLAN_FILE.mimeType, 'application/pdf', 'image/jpeg', 'image/heic']),
+  );
+});
+
+test("Android's system backup leaves out the app's own backups", async () => {
+  const platformProjectRoot = mkdtempSync(path.join(tmpdir(), 'android-'));
+  await appConfig({ config: {} }).mods.android.dangerous({ modRequest: { platformProjectRoot }, modResults: {} });
+  for (const attribute of ['android:fullBackupContent', 'android:dataExtractionRules']) {
+    const rules = path.join(platformProjectRoot, 'app/src/main/res', `${application.$[attribute].slice(1)}.xml`);
+    expect(readFileSync(rules, 'utf8')).toContain(`<exclude domain="file" path="${BACKUP_FOLDER}/"/>`);
+  }
+  rmSync(platformProjectRoot, { recursive: true });
 });

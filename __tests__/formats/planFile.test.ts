@@ -215,6 +215,22 @@ describe('refusing', () => {
     expect(await refusalOf(stating(SAMPLE, FILE_LIMITS.imageBytes + 1))).toContain('image is larger than 50 MB');
   });
 
+  test('a zip in the 64-bit layout, or with a folder name in an old code page, opens', async () => {
+    const drawing = JSON.stringify(minimalDocument({ name: 'Flat', walls: ROOM }));
+    const zip = Buffer.from(await zipOf({ 'K?che/plan.json': drawing }));
+    for (let at; (at = zip.indexOf('K?che')) >= 0;) zip[at + 1] = 0x81;
+    const end = zip.lastIndexOf('PK\x05\x06');
+    const end64 = Buffer.alloc(56 + 20);
+    end64.write('PK\x06\x06\x2c');
+    for (const at of [24, 32]) end64.writeUInt32LE(zip.readUInt16LE(end + 10), at);
+    end64.writeUInt32LE(zip.readUInt32LE(end + 12), 40);
+    end64.writeUInt32LE(zip.readUInt32LE(end + 16), 48);
+    end64.write('PK\x06\x07', 56);
+    end64.writeUInt32LE(end, 64);
+    const zip64 = Buffer.concat([zip.subarray(0, end), end64, Buffer.from(zip.subarray(end)).fill(0xff, 8, 20)]);
+    for (const bytes of [zip, zip64]) expect((await readPlanFile(bytes)).plan.floors[0].walls).toHaveLength(4);
+  });
+
   test('a fault on the last floor is refused before any room is looked for', async () => {
     const refreshRooms = jest.spyOn(roomFinder, 'refreshRooms');
     expect(await refusalOf(await changedSample((json) => (json.walls.at(-1).thickness = 1)))).toContain('thickness');

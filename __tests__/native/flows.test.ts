@@ -9,7 +9,8 @@ import { Linking, PermissionsAndroid, Platform, StyleSheet } from 'react-native'
 import { fakeDisto } from '../meter/fakeDisto';
 import { blePlx, plugIntoBlePlx } from '../support/blePlx';
 import { disk } from '../support/fileSystem';
-import { fixture } from '../support/plans';
+import { minimalDocument, roomWalls } from '../support/planDocuments';
+import { fixture, zipOf } from '../support/plans';
 import { heicDecoder, printDialog, setAppState, setOnline, shareSheet, willPick } from './system';
 import { PICTURES, rasteriser, WebView } from './webView';
 
@@ -230,3 +231,67 @@ if (Platform.OS === 'android') {
     expect(await afterBack()).toEqual([]);
   });
 }
+
+describe('a file that another app opens in this one', () => {
+  /** iOS leaves a copy in the Inbox. Android lends a stream, often without a name. */
+  async function handOver(name: string, bytes: Uint8Array) {
+    const url = Platform.OS === 'ios' ? `file:///app/Documents/Inbox/${name}` : 'content://mail/attachments/7';
+    disk.files.set(url, Uint8Array.from(bytes));
+    await emit('url', { url });
+    return url;
+  }
+
+  test('a plan file becomes a new plan beside the one being edited, and leaves no copy', async () => {
+    await drawRoom();
+    const drawing = minimalDocument({ name: 'Sent', walls: roomWalls(5000, 3000) });
+    const url = await handOver('Sent.FLOORPLAN', await zipOf({ 'plan.json': JSON.stringify(drawing) }));
+    await screen.findByText(/^15.00 m²/);
+    await pass(1000);
+    expect(disk.files.has(url)).toBe(Platform.OS === 'android');
+    expect(cachedFiles()).toEqual([]);
+    await tap('Plans');
+    expect(await screen.findAllByText('1 floor')).toHaveLength(2);
+  });
+
+  test('a PDF too large for one read is imported whole, and a damaged plan file is explained', async () => {
+    await handOver('Cut.floorplan', Buffer.from('PK cut short'));
+    await screen.findByText(/incomplete, damaged/);
+    await tap('OK');
+    const pdf = Buffer.alloc(8_500_001, '%PDF-1.7 ÿ');
+    await handOver('Scan.pdf', pdf);
+    await screen.findByTestId('underlay');
+    expect(rasteriser.mock.lastCall[1].equals(pdf)).toBe(true);
+  });
+});
+
+test('a shared export stays for the receiving app, and is cleared an hour later', async () => {
+  await drawRoom();
+  for (const name of ['Export', 'Native', 'Share']) await tap(name);
+  const { uri } = await sharedFile();
+  await act(async () => setAppState('background'));
+  expect(cachedFiles()).toEqual([uri]);
+  jest.setSystemTime(Date.now() + 61 * 60_000);
+  await act(async () => setAppState('active'));
+  expect(cachedFiles()).toEqual([]);
+});
+
+test('a drag repaints only a small surface, labels are placed by matrices, and Arabic is drawn whole', async () => {
+  const note = { kind: 'text', points: [{ x: 1000, y: 1000 }], text: 'غرفة النوم' };
+  const drawing = minimalDocument({ name: 'Flat', walls: roomWalls(9000, 7000), notes: [note] });
+  willPick('Flat.floorplan', await zipOf({ 'plan.json': JSON.stringify(drawing) }));
+  await tap('Open native file');
+  const picture = await screen.findByTestId('plan-picture');
+  const placed = picture.findAll(({ props }) => props.transform);
+  expect(placed.length).toBeGreaterThan(2);
+  expect(placed.filter(({ props }) => typeof props.transform === 'string')).toEqual([]);
+  const isLetterByLetter = picture.findAll(({ props }) => props.content === note.text).length > 0;
+  expect([isLetterByLetter, !!screen.queryByText(note.text)]).toEqual([Platform.OS === 'ios', Platform.OS !== 'ios']);
+
+  await tap('Measure');
+  await touch('down', [300, 400]);
+  await touch('move', [400, 400]);
+  await pass(50);
+  const { width, height } = screen.getByTestId('plan-overlay').props;
+  expect(width).toBeGreaterThan(100);
+  expect(width * height).toBeLessThan((760 * 620) / 6);
+});

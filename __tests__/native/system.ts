@@ -5,7 +5,7 @@ import { randomFillSync } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { Asset } from 'expo-asset';
-import { AppState, DeviceEventEmitter, NativeModules, TextInput, View } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, NativeModules, TextInput, View } from 'react-native';
 
 import { disk } from '../support/fileSystem';
 
@@ -49,6 +49,10 @@ Object.assign(TextInput.prototype, {
 jest
   .mocked(AppState.addEventListener)
   .mockImplementation((type, listener) => DeviceEventEmitter.addListener(`app-${type}`, listener));
+
+jest
+  .mocked(Linking.addEventListener)
+  .mockImplementation((type, listener) => DeviceEventEmitter.addListener(type, listener));
 
 export function setAppState(state: 'active' | 'background') {
   AppState.currentState = state;

@@ -5,6 +5,7 @@
 export const disk = {
   files: new Map<string, Uint8Array>(),
   folders: new Set<string>(),
+  writtenAt: new Map<string, number>(),
   /** As on Android, a write of bytes stops silently where the space ends. */
   freeBytes: Infinity,
   beforeStep: (_step: string, _path: string): void => undefined,
@@ -20,6 +21,12 @@ export const disk = {
     disk.folders.clear();
   },
 };
+
+/** Android passes each read through its Java heap. This one is small, so that a test's file can be. */
+function throughHeap(bytes: Uint8Array) {
+  if (bytes.length > 8 * 1024 * 1024) throw new Error('java.lang.OutOfMemoryError');
+  return bytes;
+}
 
 class Entry {
   uri: string;
@@ -73,6 +80,15 @@ export class File extends Entry {
     return disk.files.get(this.uri)?.length ?? 0;
   }
 
+  get lastModified() {
+    return disk.writtenAt.get(this.uri) ?? null;
+  }
+
+  async copy(target: File) {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    target.write(disk.files.get(this.uri)!);
+  }
+
   write(content: string | Uint8Array) {
     if (!this.parentDirectory.exists) throw new Error(`No folder for ${this.uri}`);
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content.subarray(0, disk.freeBytes);
@@ -87,6 +103,7 @@ export class File extends Entry {
     if (target.exists) target.delete();
     disk.beforeStep('move', this.uri);
     disk.files.set(target.uri, disk.files.get(this.uri)!);
+    disk.writtenAt.set(target.uri, Date.now());
     disk.files.delete(this.uri);
     this.uri = target.uri;
   }
@@ -99,7 +116,7 @@ export class File extends Entry {
   async bytes() {
     await disk.beforeRead(this.uri);
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
-    return disk.files.get(this.uri)!;
+    return throughHeap(disk.files.get(this.uri)!);
   }
 
   async arrayBuffer() {
@@ -107,7 +124,10 @@ export class File extends Entry {
   }
 
   open() {
-    return { readBytes: (count: number) => disk.files.get(this.uri)!.slice(0, count), close() {} };
+    if (this.uri.startsWith('content:')) throw new Error(`File handle is not supported for ${this.uri}`);
+    let offset = 0;
+    const readBytes = (count: number) => throughHeap(disk.files.get(this.uri)!.slice(offset, (offset += count)));
+    return { readBytes, close() {} };
   }
 
   async text() {

@@ -16,6 +16,7 @@ import type { Floor } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import type { CanvasController } from './canvasController';
+import { croppedSurface } from './croppedSurface';
 import { DrawingSurface } from './DrawingSurface';
 import type { Surface } from './viewport';
 
@@ -72,7 +73,7 @@ function LiveLayer({ controller, floor, surface, palette }: LayerProps): ReactEl
       }),
     );
   }
-  return <DrawingSurface surface={surface} lists={lists} testID="plan-overlay" />;
+  return <DrawingSurface surface={croppedSurface(surface, lists)} lists={lists} testID="plan-overlay" />;
 }
 
 export function CanvasLayers({ controller, palette }: Pick<LayerProps, 'controller' | 'palette'>): ReactElement | null {

@@ -3,12 +3,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { G, Path, Text } from '@/components/ui/svgParts';
+import { G, Path, Text, transformOf } from '@/components/ui/svgParts';
 import { FONT } from '@/components/ui/theme';
 import { BASELINE_EM, type DisplayList, type Label, type Shape } from '@/core/drawing/displayList';
 import { sameValue } from '@/core/plan/changes';
 
 import { OWN_LAYER } from './browserInput';
+import { JoinedLabel, needsJoining } from './JoinedLabel';
 import type { Surface } from './viewport';
 
 /** Surfaces are laid out in a world of this fixed zoom, which the camera then moves as a whole. */
@@ -40,9 +41,10 @@ const LabelText = memo(function LabelText({
   bold,
   color,
 }: Omit<Label, 'at'> & { x: number; y: number }): ReactElement {
+  const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)];
   return (
     <Text
-      transform={`translate(${x} ${y}) rotate(${angle})`}
+      transform={transformOf([cos, sin, -sin, cos, x, y])}
       y={sizePx * BASELINE_EM}
       fontSize={sizePx}
       fontFamily={bold ? FONT.semibold : FONT.regular}
@@ -74,18 +76,25 @@ export function DrawingSurface({ surface, lists, isStill = false, testID }: Draw
     <View style={[styles.surface, OWN_LAYER, { width, height, transform }]}>
       <Svg width={width} height={height} testID={testID}>
         {lists.map(({ shapes, labels }, order) => (
-          <G key={order} transform={`translate(${-x / mmPerPx} ${-y / mmPerPx})`}>
-            <G transform={`scale(${1 / mmPerPx})`}>
+          <G key={order} transform={transformOf([1, 0, 0, 1, -x / mmPerPx, -y / mmPerPx])}>
+            <G transform={transformOf([1 / mmPerPx, 0, 0, 1 / mmPerPx, 0, 0])}>
               {shapes.map((shape) => (
                 <ShapePath key={shape.key} shape={shape} mmPerPx={mmPerPx} />
               ))}
             </G>
-            {labels.map(({ at, ...label }, i) => (
-              <LabelText key={isStill ? `${at.x} ${at.y}` : i} x={at.x / mmPerPx} y={at.y / mmPerPx} {...label} />
-            ))}
+            {labels
+              .filter((label) => !needsJoining(label))
+              .map(({ at, ...label }, i) => (
+                <LabelText key={isStill ? `${at.x} ${at.y}` : i} x={at.x / mmPerPx} y={at.y / mmPerPx} {...label} />
+              ))}
           </G>
         ))}
       </Svg>
+      {lists
+        .flatMap(({ labels }) => labels.filter(needsJoining))
+        .map((label, i) => (
+          <JoinedLabel key={i} label={label} surface={surface} />
+        ))}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import type { PlanFileError } from '@/core/formats/PlanFileError';
 import { checkPlanFileSize } from '@/core/formats/zipReader';
 import { useAppDispatch } from '@/hooks/useStore';
 import { haptics } from '@/services/device/HapticsService';
-import { pickFile } from '@/services/files/PickerService';
+import { pickFile, type PickedFile } from '@/services/files/PickerService';
 import { DamagedPlanError } from '@/services/storage/PlanStorageService';
 import {
   addPlanFromFile,
@@ -32,6 +32,8 @@ export interface PlanActions {
   create: () => void;
   open: (record: PlanRecord) => void;
   openFile: () => void;
+  /** Opens a file that another app has handed over, or explains why it could not be had. */
+  openGiven: (file: Promise<PickedFile>) => void;
   showMenu: (record: PlanRecord) => void;
 }
 
@@ -71,8 +73,7 @@ export function usePlanActions(): { actions: PlanActions; busyId: string | null 
       if (isWanted()) navigation.navigate('Editor');
     }
 
-    async function openFile(): Promise<void> {
-      const picking = pickFile();
+    async function openFile(picking: Promise<PickedFile | null>): Promise<void> {
       if ((await picking.catch(() => undefined)) === null) return;
       await attempt(PICKED_FILE, "Couldn't add the plan", async () => {
         const file = await picking;
@@ -104,7 +105,8 @@ export function usePlanActions(): { actions: PlanActions; busyId: string | null 
         navigation.navigate('Editor');
       },
       open: ({ id }) => void attempt(id, "Can't open this plan", () => show(() => id)),
-      openFile: () => void openFile(),
+      openFile: () => void openFile(pickFile()),
+      openGiven: (file) => void openFile(file),
       showMenu: (record) => void showMenu(record),
     };
   }, [dialogs, dispatch, navigation]);

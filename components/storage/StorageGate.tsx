@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { useAppStore } from '@/hooks/useStore';
+import { clearOldExports } from '@/services/files/ShareService';
 import { saveNow } from '@/store/planThunks';
 import { startStorage } from '@/store/startStorage';
 
@@ -10,12 +11,19 @@ interface StorageGateProps {
   children: ReactNode;
 }
 
+/** What can't be removed now is removed the next time. */
+const tidyCache = (): void => void clearOldExports().catch(() => undefined);
+
 export function StorageGate({ children }: StorageGateProps): ReactNode {
   const store = useAppStore();
   const [isLoaded, setLoaded] = useState(false);
   useEffect(() => {
     void startStorage(store).then(() => setLoaded(true));
-    const subscription = AppState.addEventListener('change', () => void store.dispatch(saveNow()));
+    tidyCache();
+    const subscription = AppState.addEventListener('change', () => {
+      void store.dispatch(saveNow());
+      tidyCache();
+    });
     return () => subscription.remove();
   }, [store]);
   return isLoaded ? children : null;

@@ -2,3 +2,5 @@
 export const G = 'g';
 export const Path = 'path';
 export const Text = 'text';
+
+export const transformOf = (matrix: number[]): string => `matrix(${matrix.join(' ')})`;

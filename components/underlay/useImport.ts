@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { failureWording } from '@/components/plan-list/failureWording';
 import { haptics } from '@/services/device/HapticsService';
 import { pictureFrom } from '@/services/files/ImportService';
-import { pickFile } from '@/services/files/PickerService';
+import { pickFile, type PickedFile } from '@/services/files/PickerService';
 import type { PdfPages } from '@/services/raster/RasterService';
 import type { ImportedPicture } from '@/types/raster';
 
@@ -22,6 +22,8 @@ type ImportStep =
 export interface Importing {
   step: ImportStep | null;
   start: () => void;
+  /** Imports a file that another app has handed over. */
+  startWith: (file: PickedFile) => void;
   cancel: () => void;
 }
 
@@ -31,13 +33,14 @@ export function useImport(keep: (picture: ImportedPicture) => Promise<void>): Im
   const running = useRef<AbortController | null>(null);
   useEffect(() => () => running.current?.abort(), []);
 
-  async function start(): Promise<void> {
+  async function start(given?: PickedFile): Promise<void> {
     const controller = new AbortController();
     const { signal } = controller;
     try {
       // Any file may be picked, since its content decides what it is.
-      const file = await pickFile();
+      const file = given ?? (await pickFile());
       if (!file) return;
+      running.current?.abort();
       running.current = controller;
       const reading = { kind: 'reading', fileName: file.name } as const;
       const askPage = async (pages: PdfPages, count: number): Promise<number> => {
@@ -65,5 +68,5 @@ export function useImport(keep: (picture: ImportedPicture) => Promise<void>): Im
     setStep(null);
   };
 
-  return { step, start: () => void start(), cancel };
+  return { step, start: () => void start(), startWith: (file) => void start(file), cancel };
 }

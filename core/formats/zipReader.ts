@@ -4,11 +4,15 @@ import JSZip from 'jszip';
 import { FILE_LIMITS, MEGABYTE } from '@/config/storage.config';
 
 import { PlanFileError } from './PlanFileError';
+import { decodeZipName, readZipDirectory, type StatedEntry } from './zipDirectory';
 
-/** What JSZip knows of a loaded entry but leaves out of its types. An empty entry has neither figure. */
-interface ZipEntry extends JSZip.JSZipObject {
-  _data: { uncompressedSize?: number; crc32?: number };
+/** `internalStream` is in JSZip's documented API, but not in its types. */
+interface StreamingFile extends JSZip.JSZipObject {
   internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
+}
+
+interface ZipEntry extends StatedEntry {
+  file: StreamingFile;
 }
 
 export type ZipEntries = Map<string, ZipEntry>;
@@ -23,10 +27,10 @@ const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
 function crc32(bytes: Uint8Array): number {
   let crc = -1;
   for (let index = 0; index < bytes.length; index += 1) crc = (crc >>> 8) ^ CRC_TABLE[(crc ^ bytes[index]) & 0xff];
-  return ~crc;
+  return ~crc >>> 0;
 }
 
-const statedSize = (entry: ZipEntry): number => (entry._data.uncompressedSize ?? 0) >>> 0;
+export const startsAsZip = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b;
 
 export function checkSize(what: string, bytes: number, limit: number): void {
   if (bytes > limit) throw new PlanFileError(`${what} is larger than ${limit / MEGABYTE} MB.`);
@@ -37,31 +41,34 @@ export const checkPlanFileSize = (bytes: number): void => checkSize('It', bytes,
 /** Windows writes backslashes and macOS decomposes accents; neither minds the case. */
 export const entryKey = (path: string): string => path.replace(/\\/g, '/').normalize('NFC').toLowerCase();
 
+async function loadEntries(bytes: Uint8Array): Promise<ZipEntry[]> {
+  const zip = await JSZip.loadAsync(bytes, { decodeFileName: (name) => decodeZipName(name as Uint8Array) });
+  const directory = readZipDirectory(bytes);
+  const files = zip.filter((_, { dir }) => !dir) as StreamingFile[];
+  // An entry that the directory doesn't name counts as empty, so unpacking it finds it damaged.
+  return files.map((file) => ({ size: 0, crc32: 0, ...directory.get(file.unsafeOriginalName ?? file.name), file }));
+}
+
 /** The zip's files by `entryKey`. Nothing is unpacked yet. */
 export async function listZip(bytes: Uint8Array): Promise<ZipEntries> {
   if (bytes.length === 0) throw new PlanFileError('It is empty.');
   checkPlanFileSize(bytes.length);
-  const zip = await JSZip.loadAsync(bytes).catch(() => {
-    const startsAsZip = bytes[0] === 0x50 && bytes[1] === 0x4b;
+  const entries = await loadEntries(bytes).catch(() => {
     throw new PlanFileError(
-      startsAsZip ? 'It is incomplete, damaged or protected by a password.' : 'It is not a .floorplan file.',
+      startsAsZip(bytes) ? 'It is incomplete, damaged or protected by a password.' : 'It is not a .floorplan file.',
     );
   });
-  const entries = zip.filter((_, entry) => !entry.dir) as ZipEntry[];
-  checkSize(
-    'Unpacked, it',
-    entries.reduce((sum, entry) => sum + statedSize(entry), 0),
-    FILE_LIMITS.totalBytes,
-  );
-  return new Map(entries.map((entry) => [entryKey(entry.name), entry]));
+  const unpackedSize = entries.reduce((sum, { size }) => sum + size, 0);
+  checkSize('Unpacked, it', unpackedSize, FILE_LIMITS.totalBytes);
+  return new Map(entries.map((entry) => [entryKey(entry.file.name), entry]));
 }
 
 export async function unpackEntry(entry: ZipEntry, what: string, limit: number): Promise<Uint8Array> {
-  checkSize(what, statedSize(entry), limit);
-  const bytes = new Uint8Array(statedSize(entry));
+  checkSize(what, entry.size, limit);
+  const bytes = new Uint8Array(entry.size);
   const isWhole = await new Promise<boolean>((resolve) => {
     let filled = 0;
-    const stream = entry.internalStream('uint8array');
+    const stream = entry.file.internalStream('uint8array');
     stream.on('data', (chunk) => {
       filled += chunk.length;
       if (filled <= bytes.length) return bytes.set(chunk, filled - chunk.length);
@@ -73,7 +80,6 @@ export async function unpackEntry(entry: ZipEntry, what: string, limit: number):
     stream.on('end', () => resolve(true));
     stream.resume();
   });
-  if (!isWhole || crc32(bytes) !== (entry._data.crc32 ?? 0))
-    throw new PlanFileError(`${what} is incomplete or damaged.`);
+  if (!isWhole || crc32(bytes) !== entry.crc32) throw new PlanFileError(`${what} is incomplete or damaged.`);
   return bytes;
 }

@@ -3,6 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { newId } from '@/core/plan/ids';
 
+import { readInChunks } from './readInChunks';
+
 const fileAt = (path: string): File => new File(Paths.document, path);
 
 /** `write` is not atomic, so the content gets its name only once it is whole. */
@@ -41,7 +43,7 @@ export async function readText(path: string): Promise<string | null> {
 
 export async function readBytes(path: string): Promise<Uint8Array | null> {
   const file = fileAt(path);
-  return file.exists ? file.bytes() : null;
+  return file.exists ? readInChunks(file) : null;
 }
 
 /** An address that an image view can show. */

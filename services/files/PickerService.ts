@@ -1,8 +1,10 @@
 /** The system's file picker. Whatever fails here throws a PlanFileError. */
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
 import { PlanFileError } from '@/core/formats/PlanFileError';
+
+import { readInChunks } from './readInChunks';
 
 interface Content {
   /** Known before the file is read, so that one past a limit costs no memory. */
@@ -18,32 +20,29 @@ export interface PickedFile extends Content {
   uri: string;
 }
 
-function unreadable(): never {
+export function unreadable(): never {
   throw new PlanFileError('It could not be read. If it is kept online, download it first.');
 }
 
 const inBrowser = (blob: Blob, uri: string): Content => ({
   size: blob.size,
-  read: async (count) => new Uint8Array(await blob.slice(0, count).arrayBuffer()),
+  read: async (count) => new Uint8Array(await blob.slice(0, count).arrayBuffer().catch(unreadable)),
   discard: () => URL.revokeObjectURL(uri),
 });
 
-const inCache = (file: File): Content => ({
-  size: file.size,
-  read: async (count) => {
-    if (count === undefined) return file.bytes();
-    // `slice` would read the whole file first.
-    const handle = file.open(FileMode.ReadOnly);
-    try {
-      return handle.readBytes(Math.min(count, file.size));
-    } finally {
-      handle.close();
-    }
-  },
-  discard: () => {
-    if (file.exists) file.delete();
-  },
-});
+/** A file in the app's cache, which `discard` deletes. */
+export function cachedFile(uri: string, name: string): PickedFile {
+  const file = new File(uri);
+  return {
+    name,
+    uri,
+    size: file.size,
+    read: (count) => readInChunks(file, count).catch(unreadable),
+    discard: () => {
+      if (file.exists) file.delete();
+    },
+  };
+}
 
 /** Resolves to null if the user cancels. */
 export async function pickFile(mimeTypes: string[] = ['*/*']): Promise<PickedFile | null> {
@@ -51,6 +50,5 @@ export async function pickFile(mimeTypes: string[] = ['*/*']): Promise<PickedFil
   const asset = (await getDocumentAsync(options).catch(unreadable)).assets?.[0];
   if (!asset) return null;
   const { name, uri, file } = asset;
-  const content = file ? inBrowser(file, uri) : inCache(new File(uri));
-  return { ...content, name, uri, read: (count) => content.read(count).catch(unreadable) };
+  return file ? { ...inBrowser(file, uri), name, uri } : cachedFile(uri, name);
 }

@@ -1,5 +1,5 @@
 /** Hands a file to the system's share sheet or print dialog. */
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Orientation, printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -12,9 +12,21 @@ import { writeWhole } from './FileService';
 /** How iOS reports that its print dialog was closed without printing. */
 const PRINT_CANCELLED = 'ERR_PRINT_INCOMPLETE';
 
-/** The file stays in the cache, since the receiving app or the printer may read it after the call has returned. */
+/** The receiving app or the printer may read a file well after the call has returned. */
+const SHARED_LIFE_MS = 60 * 60_000;
+
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+
+/** Removes the copies of exports that are over an hour old, so that none outlives its plan for long. */
+export async function clearOldExports(): Promise<void> {
+  const folder = sharedFolder();
+  for (const file of folder.exists ? folder.list() : []) {
+    if (file instanceof File && Date.now() - (file.lastModified ?? 0) > SHARED_LIFE_MS) file.delete();
+  }
+}
+
 async function cachedUri({ title, extension, bytes }: OutgoingFile): Promise<string> {
-  const file = new File(Paths.cache, 'shared', safeFileName(title, extension));
+  const file = new File(sharedFolder(), safeFileName(title, extension));
   await writeWhole(file, bytes);
   return file.uri;
 }

@@ -11,6 +11,9 @@ let printFrame: HTMLIFrameElement | null = null;
 const urlOf = ({ bytes, mimeType }: OutgoingFile): string =>
   URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeType }));
 
+/** A browser keeps no copies. */
+export async function clearOldExports(): Promise<void> {}
+
 export async function shareFile(file: OutgoingFile): Promise<void> {
   const link = document.createElement('a');
   link.href = urlOf(file);
