@@ -15,6 +15,8 @@ export default defineConfig({
   use: {
     baseURL: process.env.APP_URL,
     hasTouch: true,
+    // Each test would fill a cache of its own. offline.spec.ts allows the worker.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: launchOptions(),

@@ -25,6 +25,7 @@ export function PlansScreen(): ReactElement {
   // The list stays mounted behind the Editor, where it must not redraw with every save.
   const records = useAppSelector(selectPlanRecords, (a, b) => !isFocused || a === b);
   const isIndexed = useAppSelector((state) => state.saving.isIndexed);
+  const hasLostPlans = useAppSelector((state) => state.plans.lostNames.length > 0);
   const { actions, busyId } = usePlanActions();
   const navigation = useNavigation();
   const importing = useImport(async (picture) => {
@@ -60,7 +61,7 @@ export function PlansScreen(): ReactElement {
       {isEmpty && isIndexed && (
         <EmptyState
           icon="map-outline"
-          title="No plans yet"
+          title={hasLostPlans ? 'No plans are left here' : 'No plans yet'}
           message="Draw your first room, or import a PDF or photo to trace."
         >
           {buttons}

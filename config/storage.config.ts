@@ -17,6 +17,8 @@ export const FILE_LIMITS = {
 
 export const SAVE_DELAY_MS = 300;
 export const SAVE_RETRY_MS = 2000;
+/** A save that has not ended by then is reported like one that failed. */
+export const SAVE_PATIENCE_MS = 4000;
 /** How long the app waits for one stored item before it carries on without it. */
 export const READ_PATIENCE_MS = 3000;
 /** How long the rasteriser keeps a PDF open, and a device its web view, after the last job. */

@@ -1,17 +1,16 @@
 /** Serves dist/ on this machine. */
 const http = require('node:http');
 const path = require('node:path');
-const handler = require('serve-handler');
+const sirv = require('sirv');
 
 const { ROOT } = require('./run');
 
 const DEFAULT_PORT = 8081;
 
 /** Port 0 takes any free one. Resolves to `{ url, close }`. */
-function serveDist(port = 0, host = '127.0.0.1') {
-  const server = http.createServer((request, response) =>
-    handler(request, response, { public: path.join(ROOT, 'dist') }),
-  );
+function serveDist({ port = 0, host = '127.0.0.1', folder = path.join(ROOT, 'dist') } = {}) {
+  // `dev` reads the folder on each request, so a new build is served at once.
+  const server = http.createServer(sirv(folder, { dev: true, etag: true, brotli: true, gzip: true }));
   const close = () => void server.close().closeAllConnections();
   return new Promise((resolve, reject) => {
     server.once('error', reject);
@@ -21,7 +20,7 @@ function serveDist(port = 0, host = '127.0.0.1') {
 
 if (require.main === module) {
   const port = Number(process.env.PORT ?? DEFAULT_PORT);
-  serveDist(port, process.env.HOST).then(
+  serveDist({ port, host: process.env.HOST }).then(
     ({ url }) => console.log(`\nThe app is at ${url}`),
     (error) => {
       console.error(error.code === 'EADDRINUSE' ? `Port ${port} is taken. Set PORT to another.` : error.message);

@@ -1,24 +1,25 @@
 /** Saves every change to the open plan, and holds on to a plan until it is safely stored. */
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { SAVE_DELAY_MS, SAVE_RETRY_MS } from '@/config/storage.config';
+import { SAVE_DELAY_MS, SAVE_PATIENCE_MS, SAVE_RETRY_MS } from '@/config/storage.config';
 import type { PlanBundle } from '@/core/formats/planFile';
 import { newId } from '@/core/plan/ids';
 import * as storage from '@/services/storage/PlanStorageService';
-import { isOnlyTab } from '@/services/storage/TabService';
+import { askToKeepStorage, isOnlyTab } from '@/services/storage/TabService';
 import type { Plan } from '@/types/plan';
 
 import { editorActions } from './editorSlice';
+import { amendmentsIn } from './otherTabChanges';
 import { plansActions, recordOf } from './plansSlice';
 import { savingActions } from './savingSlice';
 
-const ignore = (): void => undefined;
+const ignore = (): undefined => undefined;
 
 export class PlanSaver {
   /** By id, the latest version of each plan that storage doesn't have yet. */
   private readonly unsaved = new Map<string, Plan>();
-  /** By id, the revision that this tab's edits build on. */
-  private readonly bases = new Map<string, number>();
+  /** By id, the stored version that this tab's edits build on. Null while none does. */
+  private readonly bases = new Map<string, Plan | null>();
   /** The revision of each plan value that was read from storage or written to it. */
   private readonly revisions = new WeakMap<Plan, number>();
   private readonly queues = new Map<string, Promise<unknown>>();
@@ -42,14 +43,13 @@ export class PlanSaver {
     if (plan === left) return;
     this.open = plan;
     if (plan) this.track(plan);
-    if (left && left.id !== plan?.id) void this.save(left.id).then(() => this.tidy(left));
+    if (left && left.id !== plan?.id) void this.putAway(left);
   }
 
   /** A plan that came from `read` unchanged becomes the base for later changes; any other will be saved. */
   track(plan: Plan): void {
-    const revision = this.revisions.get(plan);
-    if (revision !== undefined) {
-      this.bases.set(plan.id, revision);
+    if (this.revisions.has(plan)) {
+      this.bases.set(plan.id, plan);
       return;
     }
     this.unsaved.set(plan.id, plan);
@@ -77,7 +77,7 @@ export class PlanSaver {
   /** Stores a new plan, whole or not at all: the drawing, which makes it a plan, is written last. */
   add(bundle: PlanBundle): Promise<void> {
     const { plan } = bundle;
-    this.bases.set(plan.id, 0);
+    this.bases.set(plan.id, null);
     return this.inTurn(plan.id, async () => {
       try {
         await storage.writeImages(bundle);
@@ -108,6 +108,13 @@ export class PlanSaver {
     }).catch(ignore);
   }
 
+  private async putAway(plan: Plan): Promise<void> {
+    await this.save(plan.id);
+    // Otherwise every plan that was ever opened would stay in memory.
+    if (this.open?.id !== plan.id && !this.unsaved.has(plan.id)) this.bases.set(plan.id, null);
+    await this.tidy(plan);
+  }
+
   /** One plan's writes run one after another; a slow plan holds up no other. */
   private inTurn(id: string, work: () => Promise<void>): Promise<void> {
     const result = (this.queues.get(id) ?? Promise.resolve()).then(work);
@@ -121,27 +128,45 @@ export class PlanSaver {
   }
 
   private save(id: string): Promise<void> {
+    const stalled = setTimeout(() => this.unsaved.has(id) && this.dispatch(savingActions.failed(id)), SAVE_PATIENCE_MS);
     return this.inTurn(id, async () => {
       const plan = this.unsaved.get(id);
       if (!plan) return;
-      const base = this.bases.get(id) ?? 0;
       try {
-        if (await storage.writeRevision(plan, base)) this.saved(plan, base + 1);
-        else await this.fork(plan);
+        await this.write(plan);
       } catch {
         this.dispatch(plansActions.recorded({ [id]: recordOf(plan, 0) }));
         this.dispatch(savingActions.failed(id));
         this.saveIn(SAVE_RETRY_MS);
       }
-    });
+    }).finally(() => clearTimeout(stalled));
+  }
+
+  private async write(plan: Plan): Promise<void> {
+    const { id } = plan;
+    const base = this.bases.get(id);
+    const revision = (base && this.revisions.get(base)) ?? 0;
+    if (await storage.writeRevision(plan, revision)) return this.saved(plan, revision + 1);
+
+    if ((await storage.listRevisions(id)).length === 0) return this.fork(plan, 'deleted');
+    const theirs = await storage.readStoredPlan(id).catch(ignore);
+    const ours = this.unsaved.get(id) ?? plan;
+    const amendments = theirs && base && amendmentsIn(theirs.plan, base, ours);
+    if (!amendments) return this.fork(plan, 'changed');
+    this.revisions.set(theirs.plan, theirs.revision);
+    this.bases.set(id, theirs.plan);
+    this.unsaved.set(id, { ...ours, ...amendments });
+    if (this.open?.id === id) this.dispatch(editorActions.planAmended(amendments));
+    await this.write(this.unsaved.get(id) ?? ours);
   }
 
   private saved(plan: Plan, revision: number): void {
-    this.bases.set(plan.id, revision);
+    this.bases.set(plan.id, plan);
     this.revisions.set(plan, revision);
     if (this.unsaved.get(plan.id) === plan) this.unsaved.delete(plan.id);
     this.dispatch(plansActions.recorded({ [plan.id]: recordOf(plan, revision) }));
     this.dispatch(savingActions.settled(plan.id));
+    askToKeepStorage();
   }
 
   private release(id: string): void {
@@ -149,20 +174,22 @@ export class PlanSaver {
     this.dispatch(savingActions.settled(id));
   }
 
-  /** Another tab changed or deleted the plan. Both are kept: this tab's version goes on as a plan of its own. */
-  private async fork(plan: Plan): Promise<void> {
+  /** Another tab changed the drawing or deleted the plan. This tab's version goes on as a plan of its own. */
+  private async fork(plan: Plan, cause: 'changed' | 'deleted'): Promise<void> {
     const id = newId();
-    this.bases.set(id, 0);
+    this.bases.set(id, null);
     const { images } = await storage.bundleOf(plan);
     await storage.writeImages({ plan: { ...plan, id }, images });
 
     const latest = this.unsaved.get(plan.id) ?? plan;
-    const floors = latest.floors.map((floor) => ({ ...floor, planId: id }));
-    const copy = { ...latest, id, name: `${latest.name} copy`, floors };
+    const { floors: kept } = storage.withoutLostImages(latest, images);
+    const floors = kept.map((floor) => ({ ...floor, planId: id }));
+    const copy = { ...latest, id, name: cause === 'changed' ? `${latest.name} copy` : latest.name, floors };
     this.release(plan.id);
+    if (cause === 'deleted') this.dispatch(plansActions.recorded({ [plan.id]: null }));
     this.track(copy);
     if (this.open?.id === plan.id) this.dispatch(editorActions.planOpened(copy));
-    this.dispatch(savingActions.forked(copy.name));
+    this.dispatch(savingActions.forked({ name: copy.name, cause }));
     await this.save(id);
   }
 }

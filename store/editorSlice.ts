@@ -52,6 +52,8 @@ const CLOSED: EditorState = {
   focus: { field: null, count: 0 },
 };
 
+export type PlanAmendment = Partial<Pick<Plan, 'name' | 'locked' | 'headline'>> & Pick<Plan, 'modifiedAt'>;
+
 interface FloorsEdit extends Omit<HistoryStep, 'otherFloorId'> {
   at: string;
   mergeKey?: string;
@@ -100,7 +102,7 @@ export const editorSlice = createSlice({
     /** Changes that Undo leaves alone. */
     planAmended(
       { plan },
-      { payload }: PayloadAction<Partial<Pick<Plan, 'name' | 'locked' | 'headline'>> & Pick<Plan, 'modifiedAt'>>,
+      { payload }: PayloadAction<PlanAmendment>,
     ) {
       if (plan) Object.assign(plan, payload);
     },

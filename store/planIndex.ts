@@ -40,11 +40,10 @@ export const indexPlans = (): AppThunk<Promise<void>> => async (dispatch, getSta
 
   const newest = await listPlans().catch(() => null);
   if (newest) {
-    apply(
-      Object.keys(before)
-        .filter((id) => !newest.get(id) && !saver.isInUse(id))
-        .map((id) => [id, null]),
-    );
+    const gone = Object.values(before).filter(({ id }) => !newest.get(id) && !saver.isInUse(id));
+    const lost = gone.filter((record) => record.revision > 0 && getState().plans.records[record.id] === record);
+    if (lost.length > 0) dispatch(plansActions.lost(lost.map(({ name }) => name)));
+    apply(gone.map(({ id }) => [id, null]));
     const stale = [...newest]
       .filter(([id, revision]) => revision > 0 && before[id]?.revision !== revision)
       .map(([id]) => id);

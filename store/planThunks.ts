@@ -8,6 +8,7 @@ import type { Plan } from '@/types/plan';
 
 import { editorActions } from './editorSlice';
 import type { AppThunk } from './index';
+import { patiently } from './planIndex';
 import { plansActions, recordOf } from './plansSlice';
 
 const THUMBNAIL_PX = 480;
@@ -56,9 +57,11 @@ export const rescuePlan =
   (id: string): AppThunk<Promise<{ plan: Plan; bytes: Uint8Array; isWhole: boolean }>> =>
   async (dispatch, _getState, saver) => {
     const plan = await saver.read(id);
-    const whole = await dispatch(packPlan(plan)).catch(() => null);
+    const whole = await patiently(bundleOf(plan))
+      .then((bundle) => bundle && writePlanFile(bundle))
+      .catch(() => undefined);
     const bare = { ...plan, floors: plan.floors.map((floor) => ({ ...floor, underlay: null })) };
-    return { plan, bytes: whole ?? (await dispatch(packPlan(bare))), isWhole: whole !== null };
+    return { plan, bytes: whole ?? (await dispatch(packPlan(bare))), isWhole: whole !== undefined };
   };
 
 export const renamePlan =

@@ -1,5 +1,5 @@
 /** The Plan List's records. They are an index: the plans' own files are the truth. */
-import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { planFields } from '@/core/formats/planJson';
 import type { Plan } from '@/types/plan';
@@ -7,22 +7,29 @@ import type { PlanRecord } from '@/types/storage';
 
 interface PlansState {
   records: Record<string, PlanRecord>;
+  /** Plans that were saved, and whose files something outside the app has removed since. */
+  lostNames: string[];
 }
 
-const EMPTY: PlansState = { records: {} };
+const EMPTY: PlansState = { records: {}, lostNames: [] };
 
 export const plansSlice = createSlice({
   name: 'plans',
   initialState: EMPTY,
   reducers: {
     /** By id; null removes a record. */
-    recorded(plans, { payload: changes }: PayloadAction<Record<string, PlanRecord | null>>): PlansState {
-      const records = { ...original(plans)?.records };
+    recorded(plans, { payload: changes }: PayloadAction<Record<string, PlanRecord | null>>) {
+      const { records } = plans;
       for (const [id, record] of Object.entries(changes)) {
         if (record) records[id] = record;
         else delete records[id];
       }
-      return { records };
+    },
+    lost({ lostNames }, { payload: names }: PayloadAction<string[]>) {
+      lostNames.push(...names);
+    },
+    lossSeen(plans) {
+      plans.lostNames = [];
     },
   },
 });

@@ -7,15 +7,17 @@ export type StoreTrouble = 'unread' | 'unwritten' | 'restored' | 'reset';
 interface SavingState {
   /** The records have been checked against the plans' files. */
   isIndexed: boolean;
-  /** Plans whose last save failed. */
+  /** Plans whose last save failed, or has stalled. */
   failedIds: string[];
-  /** The name under which this tab's work went on, after another tab changed the same plan. */
-  forkName: string | null;
+  /** The name under which this tab's work went on, and what another tab had done to the same plan. */
+  fork: { name: string; cause: 'changed' | 'deleted' } | null;
+  /** A new version of the web app has been fetched. */
+  isUpdateReady: boolean;
   /** By slice name. */
   troubles: Record<string, StoreTrouble>;
 }
 
-const ALL_WELL: SavingState = { isIndexed: false, failedIds: [], forkName: null, troubles: {} };
+const ALL_WELL: SavingState = { isIndexed: false, failedIds: [], fork: null, isUpdateReady: false, troubles: {} };
 
 export const savingSlice = createSlice({
   name: 'saving',
@@ -30,8 +32,11 @@ export const savingSlice = createSlice({
     settled(saving, { payload: id }: PayloadAction<string>) {
       if (saving.failedIds.includes(id)) saving.failedIds = saving.failedIds.filter((other) => other !== id);
     },
-    forked(saving, { payload: name }: PayloadAction<string | null>) {
-      saving.forkName = name;
+    forked(saving, { payload: fork }: PayloadAction<SavingState['fork']>) {
+      saving.fork = fork;
+    },
+    updateFetched(saving) {
+      saving.isUpdateReady = true;
     },
     troubled(saving, { payload: { slice, trouble } }: PayloadAction<{ slice: string; trouble: StoreTrouble | null }>) {
       if (trouble) saving.troubles[slice] = trouble;

@@ -1,10 +1,12 @@
 /** Connects a store to storage: reads what is there, then saves what changes. */
 import { persistStore } from 'redux-persist';
 
+import { keepAppOffline } from '@/services/device/UpdateService';
 import { askBeforeClosing } from '@/services/storage/TabService';
 
 import type { AppStore } from './index';
 import { indexPlans, patiently } from './planIndex';
+import { savingActions } from './savingSlice';
 
 const started = new WeakMap<AppStore, Promise<void>>();
 
@@ -19,6 +21,7 @@ async function start(store: AppStore): Promise<void> {
   const loading = new Promise<boolean>((resolve) => persistStore(store, null, () => resolve(true)));
   const isLoaded = await patiently(loading);
   void store.dispatch(indexPlans());
+  keepAppOffline(() => store.dispatch(savingActions.updateFetched()));
   // Records that arrive late replace the rebuilt ones, and may be older.
   if (!isLoaded) void loading.then(() => store.dispatch(indexPlans()));
 }

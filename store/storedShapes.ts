@@ -21,6 +21,7 @@ export const PLANS_SHAPE = z
       text,
       z.object({ id: text, name: text, modifiedAt: date, floorIds: z.array(text), thumbnail: text.nullable() }),
     ),
+    lostNames: z.array(text),
   })
   .partial();
 

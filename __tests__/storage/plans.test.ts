@@ -18,7 +18,7 @@ import { DamagedPlanError, readUnderlay, writeUnderlay } from '@/services/storag
 import { stepHistory } from '@/store/editThunks';
 import * as plans from '@/store/planThunks';
 
-import { disk } from '../support/fileSystem';
+import { disk, File } from '../support/fileSystem';
 import { drawingOf, fixture } from '../support/plans';
 
 const SAMPLE = fixture('version-1.floorplan');
@@ -153,6 +153,24 @@ describe('full storage', () => {
     expect(notesOf(await reopened(restarted, other))).toEqual(['other']);
   });
 
+  test('a save that stalls is flagged, can be exported, and clears when it ends', async () => {
+    const { store, id } = await withSample();
+    const { move } = File.prototype;
+    const wait = () => new Promise<void>((resolve) => setTimeout(resolve, 60_000));
+    disk.beforeRead = wait;
+    jest.spyOn(File.prototype, 'move').mockImplementationOnce(function (...given) {
+      return wait().then(() => move.apply(this, given));
+    });
+    addNote(store, 'slow');
+    await pass(5000);
+    expect(store.getState().saving.failedIds).toEqual([id]);
+    const rescuing = store.dispatch(plans.rescuePlan(id));
+    await pass(5000);
+    expect(notesOf((await readPlanFile((await rescuing).bytes)).plan)).toContain('slow');
+    await pass(60_000);
+    expect(store.getState().saving.failedIds).toEqual([]);
+  });
+
   test('the drawing can be exported even when its images cannot be read', async () => {
     const { store, id } = await withSample();
     disk.beforeStep = disk.beforeRead = failWith('I/O error');
@@ -225,12 +243,42 @@ describe('two tabs', () => {
     addNote(two, 'two');
     await pass(1000);
     const copy = openedPlan(two);
-    expect(two.getState().saving.forkName).toBe('Küche & Co copy');
+    expect(two.getState().saving.fork).toEqual({ name: 'Küche & Co copy', cause: 'changed' });
     expect(await readUnderlay(copy.id, copy.floors[1].underlay.filePath)).not.toBeNull();
 
     const store = await restartApp();
     expect(notesOf(await reopened(store, id)).slice(2)).toEqual(Array(saves).fill('one'));
     expect(notesOf(await reopened(store, copy.id)).slice(2)).toEqual(['two']);
+  });
+
+  test('after a rename in another tab, work goes on in the one plan, with its Undo history', async () => {
+    const { store: one, id } = await withSample();
+    addNote(one, 'before');
+    await pass(1000);
+    const two = await startApp();
+    await two.dispatch(plans.renamePlan(id, 'Renamed'));
+    addNote(one, 'after');
+    await pass(1000);
+    expect(one.getState()).toMatchObject({ saving: { fork: null }, editor: { plan: { id, name: 'Renamed' } } });
+    expect(one.getState().editor.past).toHaveLength(2);
+
+    const store = await restartApp();
+    expect(recordsOf(store)).toMatchObject([{ name: 'Renamed' }]);
+    expect(notesOf(await reopened(store, id)).slice(2)).toEqual(['before', 'after']);
+  });
+
+  test('work on a plan that another tab deleted is saved again under its name, and is told as that', async () => {
+    const { store: one, id } = await withSample();
+    await (await startApp()).dispatch(plans.deletePlan(id));
+    addNote(one, 'after');
+    await pass(1000);
+    expect(one.getState().saving.fork).toEqual({ name: 'Küche & Co', cause: 'deleted' });
+
+    const store = await restartApp();
+    expect(store.getState().plans.lostNames).toEqual([]);
+    expect(recordsOf(store)).toMatchObject([{ name: 'Küche & Co' }]);
+    const plan = await reopened(store, recordsOf(store)[0].id);
+    expect([notesOf(plan).at(-1), plan.floors[1].underlay]).toEqual(['after', null]);
   });
 
   test('a rename in a tab that is behind keeps what the other tab drew', async () => {

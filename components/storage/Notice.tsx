@@ -11,18 +11,20 @@ import { usePalette } from '@/components/ui/usePalette';
 interface NoticeProps {
   title: string;
   message: string;
+  /** Nothing is wrong. */
+  isNews?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ title, message, action }: NoticeProps): ReactElement {
+export function Notice({ title, message, isNews, action }: NoticeProps): ReactElement {
   const palette = usePalette();
   return (
     <View
-      role="alert"
-      testID="save-banner"
-      style={[styles.notice, { backgroundColor: palette.card, borderColor: palette.warning }]}
+      role={isNews ? 'status' : 'alert'}
+      testID={isNews ? undefined : 'save-banner'}
+      style={[styles.notice, { backgroundColor: palette.card, borderColor: isNews ? palette.accent : palette.warning }]}
     >
-      <Icon name="warning-outline" color={palette.warningText} />
+      <Icon name={isNews ? 'arrow-up-circle-outline' : 'warning-outline'} color={isNews ? palette.accent : palette.warningText} />
       <View style={styles.words}>
         <Text variant="label" numberOfLines={2}>
           {title}

@@ -28,7 +28,7 @@ function UnsavedNotice({ planId }: { planId: string }): ReactElement {
   return (
     <Notice
       title={`${name ? `“${name}”` : 'A plan'} is not saved`}
-      message="Storage may be full. Keep the app open and free some space: saving resumes by itself."
+      message="Storage is full or not answering. Keep the app open and free some space: saving resumes by itself."
       action={{ label: 'Export', onPress: () => void handleExport() }}
     />
   );
@@ -37,16 +37,20 @@ function UnsavedNotice({ planId }: { planId: string }): ReactElement {
 export function SaveBanner(): ReactElement {
   const dispatch = useAppDispatch();
   const failedIds = useAppSelector((state) => state.saving.failedIds);
-  const forkName = useAppSelector((state) => state.saving.forkName);
+  const fork = useAppSelector((state) => state.saving.fork);
   return (
     <>
       {failedIds.map((id) => (
         <UnsavedNotice key={id} planId={id} />
       ))}
-      {forkName !== null && (
+      {fork && (
         <Notice
-          title="This plan was changed in another tab"
-          message={`Both versions are kept. This tab's is now called “${forkName}”.`}
+          title={`This plan was ${fork.cause} in another tab`}
+          message={
+            fork.cause === 'changed'
+              ? `Both versions are kept. This tab's is now called “${fork.name}”.`
+              : `You changed it here since, so its drawing is saved again as “${fork.name}”. Any underlay is gone.`
+          }
           action={{ label: 'OK', onPress: () => dispatch(savingActions.forked(null)) }}
         />
       )}

@@ -1,11 +1,13 @@
-/** Says so when settings or other small stored data could not be read or written. */
+/** The Plan List's notices: stored data that could not be read or written, lost plans, the backup and updates. */
 import type { ReactElement } from 'react';
 
 import { BackupNotice } from '@/components/backup/BackupNotice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { savingActions, type StoreTrouble } from '@/store/savingSlice';
 
+import { LostPlansNotice } from './LostPlansNotice';
 import { Notice } from './Notice';
+import { UpdateNotice } from './UpdateNotice';
 
 const SLICE_NAMES: Record<string, string> = {
   settings: 'Settings',
@@ -49,8 +51,10 @@ export function StoreNotices(): ReactElement {
     ));
   return (
     <>
+      <LostPlansNotice />
       {notices}
       <BackupNotice />
+      <UpdateNotice />
     </>
   );
 }

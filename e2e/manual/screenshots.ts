@@ -38,7 +38,7 @@ const PICTURES = [
 ] as const;
 
 async function main() {
-  const server = await serveDist(0);
+  const server = await serveDist();
   const browser = await chromium.launch(launchOptions());
   for (const [name, viewport, pose] of PICTURES) {
     const page = await browser.newPage({ viewport, hasTouch: true, baseURL: server.url });

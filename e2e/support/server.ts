@@ -2,7 +2,7 @@
 import { serveDist } from '../../scripts/serve';
 
 export default async function startServer() {
-  const { url, close } = await serveDist(Number(process.env.PORT ?? 0));
+  const { url, close } = await serveDist({ port: Number(process.env.PORT ?? 0) });
   process.env.APP_URL = url;
   return close;
 }

@@ -111,6 +111,13 @@ export async function copyUnderlay(planId: string, filePath: string): Promise<st
 export const underlayUri = (planId: string, filePath: string): Promise<string | null> =>
   fileUri(pathIn(planId, filePath));
 
+export function withoutLostImages(plan: Plan, images: PlanBundle['images']): Plan {
+  const floors = plan.floors.map((floor) =>
+    !floor.underlay || images.has(floor.underlay.filePath) ? floor : { ...floor, underlay: null },
+  );
+  return { ...plan, floors };
+}
+
 /** An underlay whose image is gone is left out, so that the drawing can still be copied and exported. */
 export async function bundleOf(plan: Plan): Promise<PlanBundle> {
   const images = new Map<string, Uint8Array>();
@@ -118,10 +125,7 @@ export async function bundleOf(plan: Plan): Promise<PlanBundle> {
     const bytes = await readUnderlay(plan.id, filePath);
     if (bytes) images.set(filePath, bytes);
   }
-  const floors = plan.floors.map((floor) =>
-    !floor.underlay || images.has(floor.underlay.filePath) ? floor : { ...floor, underlay: null },
-  );
-  return { plan: { ...plan, floors }, images };
+  return { plan: withoutLostImages(plan, images), images };
 }
 
 export async function writeImages({ plan, images }: PlanBundle): Promise<void> {

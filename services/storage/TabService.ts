@@ -7,3 +7,5 @@ export async function isOnlyTab(): Promise<boolean> {
 export function watchOtherTabs(_key: string, _onWritten: (text: string) => void): void {}
 
 export function askBeforeClosing(_hasUnsavedWork: () => boolean): void {}
+
+export function askToKeepStorage(): void {}

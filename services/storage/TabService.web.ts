@@ -30,3 +30,11 @@ export function askBeforeClosing(hasUnsavedWork: () => boolean): void {
     if (hasUnsavedWork()) event.preventDefault();
   });
 }
+
+let hasAskedToKeep = false;
+
+/** Asks the browser not to clear the site's data when space is short. Firefox puts the question to the user. */
+export function askToKeepStorage(): void {
+  if (!hasAskedToKeep) void navigator.storage?.persist();
+  hasAskedToKeep = true;
+}

@@ -1,0 +1,5 @@
+/** A bundled web font. */
+declare module '*.woff2' {
+  const asset: number;
+  export default asset;
+}
