@@ -6,7 +6,8 @@ const LINGER_MS = 150;
 export interface ActiveField {
   /** The Screen or Sheet that holds the field. */
   dock: string | null;
-  kind: 'length' | 'number';
+  /** A `size` is a length that also takes a piece's other sizes after it. */
+  kind: 'length' | 'size' | 'number';
   press: (key: string) => void;
   /** Takes a laser meter's reading. */
   fill: (mm: number) => void;
@@ -14,6 +15,12 @@ export interface ActiveField {
   settle: () => void;
   /** Commits what was typed, and blurs. */
   leave: () => void;
+}
+
+/** A field's question or refusal that nobody has answered. */
+interface OpenObjection {
+  dock: string | null;
+  show: () => void;
 }
 
 interface KeypadPlace {
@@ -36,6 +43,7 @@ export class FieldTracker {
   private view: KeypadView | null = null;
   private linger: ReturnType<typeof setTimeout> | undefined;
   private isTouchClaimed = false;
+  private readonly objections = new Set<OpenObjection>();
   private readonly listeners = new Set<() => void>();
 
   /** Without a touch screen, a keypad's place shows no keys. */
@@ -70,11 +78,20 @@ export class FieldTracker {
     };
   }
 
+  /** Returns the way to say that it has been answered. */
+  holdOpen(objection: OpenObjection): () => void {
+    this.objections.add(objection);
+    return () => void this.objections.delete(objection);
+  }
+
+  openObjectionIn = (dock: string | null): OpenObjection | undefined =>
+    [...this.objections].find((objection) => objection.dock === dock);
+
   press = (key: string): void => this.field?.press(key);
 
   /** Gives a reading to the focused length field. False when there is none. */
   fillActiveField = (mm: number): boolean => {
-    if (this.field?.kind !== 'length') return false;
+    if (!this.field || this.field.kind === 'number') return false;
     this.field.fill(mm);
     return true;
   };

@@ -44,7 +44,7 @@ const CLOSED: EditorState = {
     arc: false,
     selectMany: false,
     opening: { kind: 'door', leaf: 'single' },
-    keepProportions: false,
+    proportionedIds: [],
   },
   selection: null,
   draft: null,

@@ -26,7 +26,8 @@ export interface ToolOptions {
   /** Taps add to the selection, and a drag over empty space selects by box. */
   selectMany: boolean;
   opening: Pick<Opening, 'kind' | 'leaf'>;
-  keepProportions: boolean;
+  /** The pieces that have Keep proportions on. */
+  proportionedIds: string[];
 }
 
 /** 1 where the inside lies to the right of travel. */

@@ -123,6 +123,7 @@ export function CatalogPanel(): ReactElement {
           <FieldRow>
             <LengthField
               rough
+              measures="piece"
               focusKey
               label="Max width"
               placeholder="Any"
@@ -133,6 +134,7 @@ export function CatalogPanel(): ReactElement {
             />
             <LengthField
               rough
+              measures="piece"
               label="Max depth"
               placeholder="Any"
               valueMm={filter.mostDepth}

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '@/components/furniture/FieldRow';
 import { PiecePicture } from '@/components/furniture/PiecePicture';
-import { FootprintFields, PartFields, SizeField, type Reshape } from '@/components/furniture/ShapeFields';
+import { PartFields, SizeFields, type Reshape } from '@/components/furniture/ShapeFields';
+import { SubmitButton } from '@/components/length/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import { Segmented } from '@/components/ui/Segmented';
@@ -74,7 +75,7 @@ export function SavedPieceSheet({ piece, onClose }: SavedPieceSheetProps): React
   const footer = (
     <FieldRow>
       {piece && <Button tone="outlined" label="Remove" onPress={handleRemove} />}
-      <Button label="Save" onPress={handleSave} />
+      <SubmitButton label="Save" onPress={handleSave} />
     </FieldRow>
   );
 
@@ -98,8 +99,7 @@ export function SavedPieceSheet({ piece, onClose }: SavedPieceSheetProps): React
       <View style={styles.picture}>
         <PiecePicture shape={shape} width={240} height={88} />
       </View>
-      <FootprintFields {...fields} />
-      <SizeField {...fields} dimension="height" label="Height" />
+      <SizeFields {...fields} />
       <PartFields {...fields} />
     </Sheet>
   );

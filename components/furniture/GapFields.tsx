@@ -26,7 +26,7 @@ function GapField({ side, mm, onChange }: GapFieldProps): ReactElement {
   const focusKey = useFocusKey(`gap-${side}`);
   return (
     <LengthField
-      rough
+      measures="gap"
       label={`Gap ${SIDE_WORDS[side]}`}
       testID={`field-gap-${side}`}
       valueMm={mm}

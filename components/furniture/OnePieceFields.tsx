@@ -21,11 +21,10 @@ import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
-import { FieldRow } from './FieldRow';
 import { FitSummary } from './FitSummary';
 import { GapFields } from './GapFields';
 import { PieceActions } from './PieceActions';
-import { FootprintFields, PartFields, SizeField, type Reshape } from './ShapeFields';
+import { PartFields, SizeFields, type Reshape } from './ShapeFields';
 
 /** More standard sizes than this scroll sideways. */
 const MOST_WRAPPED = 6;
@@ -38,7 +37,8 @@ interface OnePieceFieldsProps {
 
 export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps): ReactElement {
   const dispatch = useAppDispatch();
-  const keepProportions = useAppSelector(({ editor }) => editor.options.keepProportions);
+  const proportioned = useAppSelector(({ editor }) => editor.options.proportionedIds);
+  const keepProportions = proportioned.includes(piece.id);
   const isWide = useWideLayout();
   const angleFocusKey = useFocusKey('angle');
   const entry = entryOf(piece.catalogKey);
@@ -57,11 +57,15 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
     onChange((pieces, now) => turnedInPlace(now, pieces, degrees - pieces[0].rotation), { quiet: true });
   const handleLabel = (label: string): void =>
     void onChange(([current]) => ({ ...current, label }), { mergeKey: `label-${piece.id}` });
+  const handleProportions = (isKept: boolean): void => {
+    const others = proportioned.filter((id) => id !== piece.id);
+    dispatch(editorActions.optionsChanged({ proportionedIds: isKept ? [...others, piece.id] : others }));
+  };
   const fields = { shape: piece, onReshape: handleReshape, keepProportions, rough: entry?.category === 'plain' };
 
   return (
     <>
-      <FootprintFields {...fields} />
+      <SizeFields {...fields} />
       {!isMark(piece) && <FitSummary floor={floor} pieces={[piece]} />}
       {!!entry?.presets.length && (
         <ChipRow wrap={isWide && entry.presets.length <= MOST_WRAPPED}>
@@ -77,25 +81,16 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
       )}
       <PieceActions pieces={[piece]} onChange={onChange} />
       <GapFields floor={floor} piece={piece} onChange={onChange} />
-      <FieldRow>
-        {!isMark(piece) && <SizeField {...fields} dimension="height" label="Height" />}
-        <NumberField
-          label="Angle"
-          testID="field-angle"
-          suffix="°"
-          value={piece.rotation}
-          focusKey={angleFocusKey}
-          onCommit={handleAngle}
-        />
-      </FieldRow>
+      <NumberField
+        label="Angle"
+        testID="field-angle"
+        suffix="°"
+        value={piece.rotation}
+        focusKey={angleFocusKey}
+        onCommit={handleAngle}
+      />
       <PartFields {...fields} />
-      {!entry?.rigid && (
-        <SwitchRow
-          label="Keep proportions"
-          value={keepProportions}
-          onChange={(value) => dispatch(editorActions.optionsChanged({ keepProportions: value }))}
-        />
-      )}
+      {!entry?.rigid && <SwitchRow label="Keep proportions" value={keepProportions} onChange={handleProportions} />}
       {usual && !sameValue(usual, shapeOf(piece)) && (
         <Button small tone="outlined" icon="arrow-undo-outline" label="Reset size" onPress={() => handleShape(usual)} />
       )}

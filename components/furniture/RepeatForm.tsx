@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { LengthField } from '@/components/length/LengthField';
 import { NumberField } from '@/components/length/NumberField';
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/length/SubmitButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { PIECE_SIZE } from '@/config/limits.config';
@@ -43,7 +43,7 @@ export function RepeatForm({ pieces, onClose }: RepeatFormProps): ReactElement {
   };
 
   return (
-    <Sheet title="Repeat" onClose={onClose} footer={<Button label="Add copies" onPress={handleRepeat} />}>
+    <Sheet title="Repeat" onClose={onClose} footer={<SubmitButton label="Add copies" onPress={handleRepeat} />}>
       <FieldRow>
         <NumberField
           {...COUNT}
@@ -65,6 +65,7 @@ export function RepeatForm({ pieces, onClose }: RepeatFormProps): ReactElement {
       </FieldRow>
       <FieldRow>
         <LengthField
+          measures="gap"
           range={GAP}
           label="Column gap"
           testID="field-column-gap"
@@ -72,6 +73,7 @@ export function RepeatForm({ pieces, onClose }: RepeatFormProps): ReactElement {
           onCommit={setter('columnGap')}
         />
         <LengthField
+          measures="gap"
           range={GAP}
           label="Row gap"
           testID="field-row-gap"

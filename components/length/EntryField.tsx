@@ -1,5 +1,5 @@
 /** The input that length and number fields share, with its message and one-tap corrections. */
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -17,6 +17,10 @@ export interface FieldLooks {
   testID?: string;
   placeholder?: string;
   hideLabel?: boolean;
+  /** For a field that shares its row with two others. */
+  narrow?: boolean;
+  /** Lets the field before this one pass the focus on. */
+  inputRef?: RefObject<TextInput | null>;
   /** Pass `{ flex: 1 }` to share a row. */
   style?: StyleProp<ViewStyle>;
 }
@@ -32,10 +36,13 @@ const SteadyField = memo(function SteadyField({
   testID,
   placeholder,
   hideLabel,
+  narrow,
+  inputRef,
   style,
   ...rules
 }: EntryFieldProps): ReactElement {
-  const input = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const input = inputRef ?? ownRef;
   const tracker = useActiveField();
   const entry = useFieldEntry(rules, input);
   const { objection, isFocused } = entry;
@@ -56,6 +63,7 @@ const SteadyField = memo(function SteadyField({
         ref={input}
         label={rules.label}
         hideLabel={hideLabel}
+        narrow={narrow}
         testID={testID}
         placeholder={placeholder}
         value={entry.text}
@@ -82,13 +90,13 @@ const SteadyField = memo(function SteadyField({
             </Text>
           )}
           <View {...KEEPS_FOCUS} style={styles.offers}>
-            {objection.offers.map(({ label, value }, index) => (
+            {objection.offers.map((offer, index) => (
               <Button
-                key={label}
+                key={offer.label}
                 small
-                label={label}
+                label={offer.label}
                 tone={index === 0 ? 'tinted' : 'outlined'}
-                onPress={() => entry.handleOffer(value)}
+                onPress={() => entry.handleOffer(offer)}
                 style={styles.offer}
               />
             ))}

@@ -21,8 +21,14 @@ const DIGIT_ROWS = [
   ['1', '2', '3'],
   [HIDE, '0', '.'],
 ];
+const UNIT_ROWS = [
+  ['m', "'", 'Backspace'],
+  ['cm', '"', '/'],
+  ['mm', '½', 'Space'],
+];
 const SIDE_ROWS = {
-  length: [['m', "'", 'Backspace'], ['cm', '"', '/'], ['mm', '½', 'Space'], ['Enter']],
+  length: [...UNIT_ROWS, ['Enter']],
+  size: [...UNIT_ROWS, ['×', 'Enter']],
   number: [['Backspace'], ['-'], ['Enter']],
 };
 const ICONS: Partial<Record<string, IconName>> = { Backspace: 'backspace-outline', [HIDE]: 'chevron-down' };
@@ -48,7 +54,7 @@ function Key({ name }: { name: string }): ReactElement {
       aria-label={name}
       tabIndex={-1}
       onPress={handlePress}
-      style={({ pressed }) => [styles.key, { backgroundColor }, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.key, isEnter && styles.enter, { backgroundColor }, pressed && styles.pressed]}
     >
       {icon ? (
         <Icon name={icon} color={palette.accentText} />
@@ -97,7 +103,7 @@ export function Keypad({ isDefault = false, isBeside = false }: KeypadProps): Re
   );
   useEffect(() => tracker.addKeypad({ id, dock, isDefault }), [tracker, id, dock, isDefault]);
   if (!view) return null;
-  const demoButton = view.kind === 'length' ? <DemoReadingButton /> : null;
+  const demoButton = view.kind !== 'number' ? <DemoReadingButton /> : null;
   if (!tracker.hasKeys) return demoButton;
 
   return (
@@ -122,7 +128,7 @@ export function Keypad({ isDefault = false, isBeside = false }: KeypadProps): Re
       </View>
       <View style={styles.keys}>
         <KeyBlock rows={DIGIT_ROWS} flex={3} />
-        <KeyBlock rows={SIDE_ROWS[view.kind]} flex={view.kind === 'length' ? 3 : 1.5} />
+        <KeyBlock rows={SIDE_ROWS[view.kind]} flex={view.kind === 'number' ? 1.5 : 3} />
       </View>
     </View>
   );
@@ -150,5 +156,6 @@ const styles = StyleSheet.create({
   block: { gap: SPACE.xs },
   row: { flex: 1, flexDirection: 'row', gap: SPACE.xs },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.sm },
+  enter: { flex: 2 },
   pressed: { opacity: 0.6, transform: [{ scale: PRESS.scale }] },
 });

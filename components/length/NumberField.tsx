@@ -14,6 +14,7 @@ export function NumberField({ value, suffix = '', min, max, integer, ...field }:
   return (
     <EntryField
       {...field}
+      kind="number"
       shown={value === null ? '' : numberText(value, suffix)}
       judge={(text) => judgeNumber(text, { min, max, integer, suffix })}
       describe={(typed) => (typed ? typed.replace(suffix, '') + suffix : 'type a number')}

@@ -4,9 +4,9 @@ import type { TextInput } from 'react-native';
 
 import type { ActiveField } from '@/contexts/activeField';
 import { DockContext, useActiveField } from '@/contexts/ActiveFieldContext';
-import { refused, textAfterKey, type Objection, type Verdict } from '@/core/units/entry';
-import { MAX_LENGTH_TEXT } from '@/core/units/parse';
-import { selectText, takeFocus } from '@/services/device/FocusService';
+import { refused, textAfterKey, type Objection, type Reading, type Verdict } from '@/core/units/entry';
+import { MAX_SIZE_TEXT } from '@/core/units/sizeText';
+import { selectText, takeFocus, watchRetyping } from '@/services/device/FocusService';
 import { haptics } from '@/services/device/HapticsService';
 
 export type EntrySource = 'manual' | 'meter';
@@ -14,7 +14,7 @@ export type EntrySource = 'manual' | 'meter';
 export interface FieldBasics {
   label: string;
   /** A returned string refuses the value: it is shown beside the field, and the old value stays. */
-  onCommit: (value: number, source: EntrySource) => string | null | void;
+  onCommit: (value: number, source: EntrySource, reading: Reading) => string | null | void;
   /** After a successful Enter, also on an untouched field. */
   onDone?: () => void;
   /** Whenever this changes to something truthy, the field takes the focus with its text selected. */
@@ -24,8 +24,10 @@ export interface FieldBasics {
 export interface FieldRules extends FieldBasics {
   /** The stored value as text. */
   shown: string;
+  /** Which keys the keypad shows. */
+  kind: ActiveField['kind'];
   judge: (text: string) => Verdict;
-  /** Only a length field has this. */
+  /** A field that takes the meter's readings has this. */
   judgeReading?: (mm: number) => Verdict;
   describe: (typed: string | null) => string;
 }
@@ -38,12 +40,12 @@ interface FieldEntry {
   handleBlur: () => void;
   handleType: (text: string) => void;
   handleEnter: () => void;
-  handleOffer: (value: number) => void;
+  handleOffer: (offer: Reading) => void;
   handleEscape: () => void;
 }
 
 export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | null>): FieldEntry {
-  const { label, shown, focusKey, judge, judgeReading, describe, onCommit, onDone } = rules;
+  const { label, kind, shown, focusKey, judge, judgeReading, describe, onCommit, onDone } = rules;
   const tracker = useActiveField();
   const dock = useContext(DockContext);
   const [isFocused, setFocused] = useState(false);
@@ -72,7 +74,7 @@ export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | nu
 
   const apply = (verdict: Verdict, source: EntrySource): boolean => {
     handleType(null);
-    const refusal = verdict.kind === 'accepted' ? onCommit(verdict.value, source) : null;
+    const refusal = verdict.kind === 'accepted' ? onCommit(verdict.value, source, verdict) : null;
     const obstacle = verdict.kind === 'accepted' ? refusal && refused(refusal) : verdict;
     if (!obstacle) return true;
     setObjection(obstacle);
@@ -90,18 +92,19 @@ export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | nu
   };
 
   const handleEnter = (): void => {
-    // A second Enter must not pass over an open question as if the typed number had been taken.
-    if (objection?.kind !== 'question' && settle()) finish();
+    // A second Enter must not pass over an open question or a refusal as if the typed number had been taken.
+    if (!objection && settle()) finish();
   };
 
   const actions: Omit<ActiveField, 'dock' | 'kind'> = {
     settle,
     press: (key) => {
       if (key === 'Enter') handleEnter();
-      else handleType(textAfterKey(pending.current ?? '', key).slice(0, MAX_LENGTH_TEXT));
+      else handleType(textAfterKey(pending.current ?? '', key).slice(0, MAX_SIZE_TEXT));
     },
     fill: (mm) => judgeReading && apply(judgeReading(mm), 'meter'),
     leave: () => {
+      if (objection?.kind === 'refused') setObjection(null);
       settle();
       setFocused(false);
       input.current?.blur();
@@ -111,7 +114,7 @@ export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | nu
   // Registered afresh on every render, so the keypad always calls this render's props.
   useLayoutEffect(() => {
     if (!isFocused) return undefined;
-    const field: ActiveField = { ...actions, dock, kind: judgeReading ? 'length' : 'number' };
+    const field: ActiveField = { ...actions, dock, kind };
     tracker.activate(field, `${label}: ${describe(draft)}`);
     return () => tracker.deactivate(field);
   });
@@ -125,6 +128,16 @@ export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | nu
     if (focusKey && input.current) takeFocus(input.current);
   }, [input, focusKey]);
 
+  useEffect(() => {
+    if (!isFocused || !isUntouched || !input.current) return undefined;
+    return watchRetyping(input.current, shown, () => handleType(shown));
+  });
+
+  useLayoutEffect(() => {
+    if (!objection) return undefined;
+    return tracker.holdOpen({ dock, show: () => input.current && takeFocus(input.current) });
+  }, [tracker, dock, input, objection]);
+
   return {
     text: draft ?? shown,
     isFocused,
@@ -136,8 +149,8 @@ export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | nu
       settle();
       setFocused(false);
     },
-    handleOffer: (value) => {
-      if (apply({ kind: 'accepted', value }, 'manual')) finish();
+    handleOffer: (offer) => {
+      if (apply({ ...offer, kind: 'accepted' }, 'manual')) finish();
     },
     handleEscape: () => {
       handleType(null);

@@ -14,13 +14,25 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
   /** The caption and the accessible name. */
   label: string;
   hideLabel?: boolean;
+  /** Less padding and smaller figures, for three in a row. */
+  narrow?: boolean;
   icon?: IconName;
   error?: string | null;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
 
-export function Input({ label, hideLabel, icon, error, style, onFocus, onBlur, ...rest }: InputProps): ReactElement {
+export function Input({
+  label,
+  hideLabel,
+  narrow,
+  icon,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputProps): ReactElement {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const frame = useKeptInView(isFocused);
@@ -52,7 +64,7 @@ export function Input({ label, hideLabel, icon, error, style, onFocus, onBlur, .
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, ink(palette.strong)]}
+          style={[styles.input, narrow && styles.narrow, ink(palette.strong)]}
         />
       </View>
       {!!error && (
@@ -68,12 +80,14 @@ const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.md, borderWidth: 1.5 },
   icon: { paddingLeft: SPACE.md, marginRight: -SPACE.xs },
+  narrow: { paddingLeft: SPACE.sm, paddingRight: 2, fontSize: 15 },
   input: {
     flex: 1,
     width: '100%',
     minWidth: 0,
     minHeight: TOUCH,
-    paddingHorizontal: SPACE.md,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.md,
     paddingVertical: SPACE.sm,
     fontFamily: FONT.medium,
     fontSize: 16,

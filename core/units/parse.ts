@@ -14,7 +14,7 @@ interface Term {
 
 type Refusal = Extract<ParsedLength, { ok: false }>;
 
-export const MAX_LENGTH_TEXT = 40;
+const MAX_LENGTH_TEXT = 40;
 
 const UNIT_WORDS: [LengthUnit, RegExp][] = [
   ['mm', /^(mm|millimet(er|re)s?)$/],
@@ -52,13 +52,16 @@ export function plainText(text: string): string {
     .trim();
 }
 
+export const unitNamed = (word: string): LengthUnit | undefined =>
+  UNIT_WORDS.find(([, spelling]) => spelling.test(word))?.[0];
+
 function splitTerms(text: string): Term[] | null {
   const terms: Term[] = [];
   for (let rest = text; rest;) {
     const match = TERM.exec(rest);
     if (!match) return null;
     const word = match[2] ?? match[3];
-    const unit = word ? UNIT_WORDS.find(([, spelling]) => spelling.test(word))?.[0] : undefined;
+    const unit = word ? unitNamed(word) : undefined;
     if (word && !unit) return null;
     terms.push({ digits: match[1], unit });
     rest = rest.slice(match[0].length);

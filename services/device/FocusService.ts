@@ -12,3 +12,9 @@ export const SELECTS_ON_FOCUS: TextInputProps = { selectTextOnFocus: true };
 export const selectText = (input: TextInput, length: number): void => input.setSelection(0, length);
 
 export const takeFocus = (input: TextInput): void => input.focus();
+
+/** A device reports every edit as a change, also one that leaves the text as it was. */
+export const watchRetyping =
+  (_input: TextInput, _text: string, _onRetyped: () => void): (() => void) =>
+  () =>
+    undefined;

@@ -29,3 +29,13 @@ export function takeFocus(input: TextInput): void {
   document.addEventListener('pointerdown', stopGuarding, { capture: true, once: true });
   setTimeout(stopGuarding, TAP_ECHO_MS);
 }
+
+/** React reports no change when a key or a paste replaces the text with the same text. Returns the way to stop. */
+export function watchRetyping(input: TextInput, text: string, onRetyped: () => void): () => void {
+  const element = input as unknown as HTMLInputElement;
+  const handleInput = (): void => {
+    if (element.value === text) onRetyped();
+  };
+  element.addEventListener('input', handleInput);
+  return () => element.removeEventListener('input', handleInput);
+}

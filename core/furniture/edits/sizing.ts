@@ -16,6 +16,7 @@ import { symbolOf } from '@/core/furniture/symbols';
 import { movedTo, runBetween } from '@/core/furniture/travel';
 import { advance, clamp } from '@/core/geometry/vector';
 import { refuse, type Refusal } from '@/core/plan/refusal';
+import type { WholeSize } from '@/core/units/entry';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
@@ -44,6 +45,14 @@ export function withSize(
   next[dimension] = mm;
   if (isRound(shape) && dimension !== 'height') next.width = next.depth = mm;
   return next;
+}
+
+/** Sizes given together are all meant, so only a piece that must keep its outline lets one of them follow another. */
+export function withWholeSize(shape: PieceShape, size: WholeSize): PieceShape {
+  return (['height', 'depth', 'width'] as const).reduce((next, dimension) => {
+    const mm = size[dimension];
+    return mm === undefined ? next : withSize(next, dimension, mm, false);
+  }, shape);
 }
 
 export function withLeg(shape: PieceShape, leg: 'back' | 'side', mm: number): PieceShape | Refusal {

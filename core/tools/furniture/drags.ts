@@ -114,7 +114,12 @@ export function sizeDrag(piece: FurnitureItem, side: PieceSide, from: Point, con
   return (to) => {
     const free = piece[dimension] + dot(sub(to, from), outwardOf(piece, side));
     const fills = Math.abs(free - filling) <= pullOf(context) * 0.75;
-    const shape = withSize(piece, dimension, fills ? filling : steppedSize(free, context), options.keepProportions);
+    const shape = withSize(
+      piece,
+      dimension,
+      fills ? filling : steppedSize(free, context),
+      options.proportionedIds.includes(piece.id),
+    );
     const sized = reshaped(floor, piece, shape, side);
     const marks = [liveTag(sized, footprintLabel(sized, settings.units))];
     return {
