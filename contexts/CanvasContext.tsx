@@ -21,6 +21,8 @@ export interface CanvasHandle {
   /** Shows `factor` times as much, with `about` staying where it is on the screen. */
   zoomOut(about: Point, factor: number): void;
   carry(drag: Drag): Carry;
+  /** Drops the drag under way. False if there is none. */
+  cancelDrag(): boolean;
   /** Shows marks for a few seconds. */
   flash(marks: Mark[]): void;
 }

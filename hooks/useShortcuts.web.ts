@@ -1,4 +1,5 @@
 /** The Editor's hardware keys: undo, redo, delete, escape and arrow nudging. */
+import { useCanvas } from '@/contexts/CanvasContext';
 import { scale } from '@/core/geometry/vector';
 import type { Point } from '@/types/geometry';
 
@@ -29,7 +30,10 @@ function commandFor(
 
 export function useShortcuts(): void {
   const commands = useEditorCommands();
+  const canvas = useCanvas();
   useKeyDown((event) => {
+    // A field may have the focus during a drag, and must not take this Escape for its own.
+    if (event.key === 'Escape' && canvas.cancelDrag()) return event.stopPropagation();
     const command = commandFor(event, commands);
     if (!command) return;
     event.preventDefault();

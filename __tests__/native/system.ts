@@ -17,7 +17,7 @@ Object.assign(View.prototype, {
     this.props.onLayout?.({ nativeEvent: { layout: VIEW }, persist() {} });
   },
   measureLayout: (_parent, found) => found(0, 0, VIEW.width, VIEW.height),
-  measureInWindow: (found) => found(0, 0, VIEW.width, VIEW.height),
+  getBoundingClientRect: () => VIEW,
 });
 
 let focused = null;

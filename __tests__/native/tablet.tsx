@@ -80,7 +80,7 @@ export async function touch(type: keyof typeof TOUCH, [x, y]: number[], id = 0) 
   const canvas = screen.getByTestId('plan-canvas');
   const { handlerTag } = ancestry(canvas).find(({ props }) => props.gesture).props.gesture;
   if (type === 'down') touchStarts(canvas);
-  const event = { handlerTag, eventType: TOUCH[type], changedTouches: [{ id, x, y }] };
+  const event = { handlerTag, eventType: TOUCH[type], changedTouches: [{ id, x, y, absoluteX: x, absoluteY: y }] };
   await emit('onGestureHandlerEvent', event);
   await pass(1);
 }

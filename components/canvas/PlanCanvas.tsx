@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { REPEATS } from '@/components/interactive/touchGuard';
 import { UnderlayFlag } from '@/components/underlay/UnderlayFlag';
 import { UnderlayLayer } from '@/components/underlay/UnderlayLayer';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFloor } from '@/store/editorSelectors';
 
-import { attachBrowserInput, OWN_LAYER } from './browserInput';
+import { attachBrowserInput, OWN_LAYER, tipOf } from './browserInput';
 import type { CanvasController } from './canvasController';
 import { CanvasLayers } from './CanvasLayers';
 import { WORLD_MM_PER_PX } from './DrawingSurface';
@@ -40,7 +41,7 @@ export function PlanCanvas({ controller, children }: PlanCanvasProps): ReactElem
   useEffect(() => {
     const view = canvas.current;
     if (!view) return undefined;
-    controller.mount((found) => view.measureInWindow((x, y) => found({ x, y })));
+    controller.mount(view);
     return attachBrowserInput(view, viewport);
   }, [controller, viewport]);
 
@@ -51,7 +52,7 @@ export function PlanCanvas({ controller, children }: PlanCanvasProps): ReactElem
         .minDistance(0)
         .shouldCancelWhenOutside(false)
         .runOnJS(true)
-        .onTouchesDown(({ changedTouches }) => fingers.press(changedTouches))
+        .onTouchesDown(({ changedTouches, pointerType }) => fingers.press(changedTouches, tipOf(pointerType)))
         .onTouchesMove(({ changedTouches }) => fingers.move(changedTouches))
         .onTouchesUp(({ changedTouches }) => fingers.lift(changedTouches))
         .onTouchesCancelled(() => fingers.cancel()),
@@ -62,6 +63,7 @@ export function PlanCanvas({ controller, children }: PlanCanvasProps): ReactElem
     <View style={styles.frame}>
       <GestureDetector gesture={gesture}>
         <View
+          {...REPEATS}
           ref={canvas}
           collapsable={false}
           testID="plan-canvas"

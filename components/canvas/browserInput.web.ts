@@ -1,4 +1,5 @@
-/** What only a browser needs of the canvas: the wheel, and layers that move without being repainted. */
+/** What only a browser needs of the canvas: the wheel, a contact's size, and layers that move without being repainted. */
+import type { Tip } from './contacts';
 import type { Viewport } from './viewport';
 
 const SETTLE_MS = 120;
@@ -7,6 +8,15 @@ const LINE_PX = 32;
 const ZOOM_RATE = { wheel: 0.0015, pinch: 0.01 };
 
 export const OWN_LAYER = { willChange: 'transform' };
+
+let lastTip: Tip = { isPen: false, breadth: 0 };
+
+const noteTip = ({ pointerType, width, height }: PointerEvent): void => {
+  lastTip = { isPen: pointerType === 'pen', breadth: Math.max(width, height) };
+};
+
+/** What has just come down. The gesture handler tells only the kind of a gesture's first contact, and no size. */
+export const tipOf = (): Tip => lastTip;
 
 export function attachBrowserInput(canvas: HTMLElement, viewport: Viewport): () => void {
   let settling: ReturnType<typeof setTimeout> | undefined;
@@ -28,5 +38,6 @@ export function attachBrowserInput(canvas: HTMLElement, viewport: Viewport): () 
   const options = { passive: false, signal: listening.signal };
   canvas.addEventListener('wheel', handleWheel, options);
   canvas.addEventListener('touchstart', claimTouch, options);
+  canvas.addEventListener('pointerdown', noteTip, { ...options, capture: true });
   return () => listening.abort();
 }

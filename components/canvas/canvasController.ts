@@ -1,4 +1,5 @@
 /** Joins the viewport, the fingers and the tools to the store, and keeps what is being worked on in sight. */
+import type { Repeater } from '@/components/interactive/touchGuard';
 import type { CanvasHandle, Carry } from '@/contexts/CanvasContext';
 import { floorBounds } from '@/core/drawing/drawFloor';
 import { boxHasPoint, boxHolds, boxOf, EMPTY_BOX, growBox, joinAll, overlapOf } from '@/core/geometry/box';
@@ -26,9 +27,6 @@ const CHAIN_END_PX = 24;
 /** A phone's keyboard leaves less than this for a while, and fitting the plan to that would make it a speck. */
 const SLIVER_PX = 120;
 
-/** Finds the canvas's top left in the window. */
-type Locator = (found: (origin: Point) => void) => void;
-
 export class CanvasController implements CanvasHandle {
   readonly viewport = new Viewport();
   readonly session: ToolSession;
@@ -45,7 +43,6 @@ export class CanvasController implements CanvasHandle {
   /** The canvas's height with no sheet under it. */
   private fullHeight = 0;
   private isApplying = false;
-  private locate: Locator = () => undefined;
 
   constructor(
     private readonly store: AppStore,
@@ -79,8 +76,15 @@ export class CanvasController implements CanvasHandle {
     };
   };
 
-  mount(locate: Locator): void {
-    this.locate = locate;
+  mount(view: Repeater): void {
+    this.fingers.view = view;
+  }
+
+  cancelDrag(): boolean {
+    const wasDragging = this.session.isRunning;
+    if (wasDragging) this.fingers.abandon();
+    this.session.cancel();
+    return wasDragging;
   }
 
   fit = (): void => {
@@ -133,9 +137,8 @@ export class CanvasController implements CanvasHandle {
   }
 
   carry(drag: Drag): Carry {
-    let origin: Point | null = null;
+    const origin = this.fingers.view?.getBoundingClientRect();
     let isOver = false;
-    this.locate((found) => (origin = found));
     const onCanvas = (at: Point): Point | null => {
       const point = origin && this.viewport.toPlan(sub(at, origin));
       const inside = point && boxHasPoint(this.visibleBox(), point) ? point : null;

@@ -47,6 +47,10 @@ export class ToolSession {
 
   constructor(private readonly host: Host) {}
 
+  get isRunning(): boolean {
+    return this.running !== null;
+  }
+
   tap(at: Point): void {
     this.host.apply(tapWith(this.host.tool(), at, this.host.context()));
   }

@@ -49,8 +49,8 @@ export function EditorHeader(): ReactElement {
         </Text>
         <Headline />
       </View>
-      <IconButton {...shared} label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={undo} />
-      <IconButton {...shared} label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={redo} />
+      <IconButton {...shared} repeats label="Undo" icon="arrow-undo-outline" disabled={!canUndo} onPress={undo} />
+      <IconButton {...shared} repeats label="Redo" icon="arrow-redo-outline" disabled={!canRedo} onPress={redo} />
       <IconButton
         {...shared}
         label="Lock"

@@ -1,20 +1,22 @@
 /** The side panel of a tablet and the bottom sheet of a phone. It takes its room from the canvas, and never covers it. */
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { touchGuard } from '@/components/interactive/touchGuard';
 import { FieldScroll } from '@/components/length/FieldScroll';
 import { Keypad } from '@/components/length/Keypad';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
+import { useActiveField, useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { pieceName } from '@/core/furniture/catalog/inventory';
 import { pickById } from '@/core/plan/changes';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
 import { useFloor } from '@/hooks/useFloor';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
+import { KEEPS_FOCUS } from '@/services/device/FocusService';
 import { selectSelection } from '@/store/editorSelectors';
 import { editorActions } from '@/store/editorSlice';
 
@@ -41,6 +43,7 @@ function PanelFrame({ title, actions, isList = false, children }: FrameProps): R
   const hasHead = (isWide || !!actions) && !isCramped;
   const limit = height * SHEET_HEIGHT[isTyping ? 'typing' : isList ? 'list' : 'form'];
   const size = isWide ? styles.fill : isList ? { height: limit } : { maxHeight: limit };
+  useLayoutEffect(() => touchGuard.layoutChanged());
   return (
     <View
       testID="editor-panel"
@@ -71,6 +74,7 @@ function PanelFrame({ title, actions, isList = false, children }: FrameProps): R
 export function EditorPanel(): ReactElement | null {
   const floor = useFloor();
   const dispatch = useAppDispatch();
+  const { claimTouch } = useActiveField();
   const { removeSelection } = useEditorCommands();
   const panel = useAppSelector(({ editor }) => editor.panel && PANELS[editor.panel]);
   const tool = useAppSelector(({ editor }) => editor.tool);
@@ -92,7 +96,10 @@ export function EditorPanel(): ReactElement | null {
     const name = piece ? pieceName(piece) : inspector.title;
     const actions = (
       <>
-        <IconButton label="Delete" icon="trash-outline" danger onPress={removeSelection} />
+        {/* A touch elsewhere would commit half-typed text first, and leave that as a step for Undo to return to. */}
+        <View {...KEEPS_FOCUS} onTouchStart={claimTouch}>
+          <IconButton label="Delete" icon="trash-outline" danger onPress={removeSelection} />
+        </View>
         <IconButton label="Close" icon="close" onPress={() => dispatch(editorActions.selected(null))} />
       </>
     );

@@ -59,7 +59,7 @@ export function PieceActions({ pieces, onChange }: PieceActionsProps): ReactElem
 
   return (
     <View style={[styles.row, { backgroundColor: palette.inset }]}>
-      <IconButton caption label="Turn 90°" icon="refresh-outline" onPress={handleTurn} style={styles.action} />
+      <IconButton caption repeats label="Turn 90°" icon="refresh-outline" onPress={handleTurn} style={styles.action} />
       <IconButton caption label="Mirror" icon="swap-horizontal-outline" onPress={handleMirror} style={styles.action} />
       <IconButton caption label="Duplicate" icon="copy-outline" onPress={handleDuplicate} style={styles.action} />
       <IconButton caption label="Repeat" icon="grid-outline" onPress={() => setRepeating(true)} style={styles.action} />

@@ -6,8 +6,14 @@ import { haptics } from '@/services/device/HapticsService';
 
 import type { PressProps } from './press';
 import { SpringPressable } from './SpringPressable';
+import { REPEATS } from './touchGuard';
 
-export function Tappable({ style, onPress, disabled, ...rest }: PressProps): ReactElement {
+interface TappableProps extends PressProps {
+  /** Each of several quick taps counts, as on Undo. Otherwise a double tap is one press. */
+  repeats?: boolean;
+}
+
+export function Tappable({ style, onPress, disabled, repeats, ...rest }: TappableProps): ReactElement {
   const handlePress = (event: GestureResponderEvent): void => {
     haptics.tick();
     onPress?.(event);
@@ -16,6 +22,7 @@ export function Tappable({ style, onPress, disabled, ...rest }: PressProps): Rea
   return (
     <SpringPressable
       role="button"
+      {...(repeats && REPEATS)}
       {...rest}
       disabled={disabled}
       onPress={handlePress}

@@ -1,8 +1,17 @@
 /** The on-screen keys for the active numeric field. */
-import { useContext, useEffect, useId, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { PRESS } from '@/components/interactive/press';
+import { REPEATS, touchGuard } from '@/components/interactive/touchGuard';
 import { DemoReadingButton } from '@/components/meter/DemoReadingButton';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -102,6 +111,8 @@ export function Keypad({ isDefault = false, isBeside = false }: KeypadProps): Re
     tracker.keypadView()?.id === id ? tracker.keypadView() : null,
   );
   useEffect(() => tracker.addKeypad({ id, dock, isDefault }), [tracker, id, dock, isDefault]);
+  const isOpen = view !== null;
+  useLayoutEffect(() => touchGuard.layoutChanged(), [isOpen]);
   if (!view) return null;
   const demoButton = view.kind !== 'number' ? <DemoReadingButton /> : null;
   if (!tracker.hasKeys) return demoButton;
@@ -126,7 +137,7 @@ export function Keypad({ isDefault = false, isBeside = false }: KeypadProps): Re
         </Text>
         {demoButton}
       </View>
-      <View style={styles.keys}>
+      <View {...REPEATS} style={styles.keys}>
         <KeyBlock rows={DIGIT_ROWS} flex={3} />
         <KeyBlock rows={SIDE_ROWS[view.kind]} flex={view.kind === 'number' ? 1.5 : 3} />
       </View>

@@ -1,5 +1,5 @@
 /** Draws the question that useDialogs is waiting on. */
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/interactive/Tappable';
@@ -8,6 +8,7 @@ import { useLayer, useTopLayers } from '@/contexts/LayerContext';
 
 import { Button } from './Button';
 import { Chip, ChipRow } from './Chip';
+import { DialogWindow } from './DialogWindow';
 import { IconTile } from './IconTile';
 import { Input } from './Input';
 import { ModalFrame } from './ModalFrame';
@@ -92,24 +93,46 @@ function Choices({ options, answer }: Extract<DialogRequest, { kind: 'choose' }>
 function Dialog({ request }: { request: DialogRequest }): ReactElement {
   const layer = useLayer(true);
   const { answer } = request;
+  const handleClose = (): void => answer(null);
   return (
-    <ModalFrame layer={layer} title={request.title} width={440} onClose={() => answer(null)}>
-      {!!request.message && <Text tone="normal">{request.message}</Text>}
-      {request.kind === 'confirm' && (
-        <Actions label={request.confirmLabel} danger={request.danger} onConfirm={() => answer(true)} answer={answer} />
-      )}
-      {request.kind === 'prompt' && <Prompt key={request.id} {...request} />}
-      {request.kind === 'choose' && <Choices {...request} />}
-    </ModalFrame>
+    <DialogWindow title={request.title} layer={layer} onBack={handleClose}>
+      <ModalFrame title={request.title} width={440} onClose={handleClose}>
+        {!!request.message && <Text tone="normal">{request.message}</Text>}
+        {request.kind === 'confirm' && (
+          <Actions
+            label={request.confirmLabel}
+            danger={request.danger}
+            onConfirm={() => answer(true)}
+            answer={answer}
+          />
+        )}
+        {request.kind === 'prompt' && <Prompt key={request.id} {...request} />}
+        {request.kind === 'choose' && <Choices {...request} />}
+      </ModalFrame>
+    </DialogWindow>
   );
 }
 
-export function DialogHost({ layer }: { layer?: string }): ReactElement | null {
+/** Draws a question over its children, if they are the top sheet or, with no sheet open, the app. */
+export function DialogHost({ layer, children }: { layer?: string; children: ReactNode }): ReactElement {
   const request = useDialogRequest();
-  return useTopLayers().topSheet === layer && request ? <Dialog request={request} /> : null;
+  const isAsking = useTopLayers().topSheet === layer && !!request;
+  return (
+    <>
+      <View
+        collapsable={false}
+        importantForAccessibility={isAsking ? 'no-hide-descendants' : 'auto'}
+        style={styles.fill}
+      >
+        {children}
+      </View>
+      {isAsking && <Dialog request={request} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   action: { flexGrow: 1, minWidth: 130 },
   choice: { minHeight: TOUCH + SPACE.md, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },

@@ -22,6 +22,8 @@ interface IconButtonProps {
   active?: boolean;
   danger?: boolean;
   disabled?: boolean;
+  /** Each of several quick taps counts. */
+  repeats?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }

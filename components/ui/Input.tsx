@@ -2,6 +2,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { REPEATS } from '@/components/interactive/touchGuard';
 import { useKeptInView } from '@/components/length/FieldScroll';
 
 import { Icon, type IconName } from './Icon';
@@ -45,7 +46,10 @@ export function Input({
           {label}
         </Text>
       )}
-      <View style={[styles.box, { backgroundColor: palette.card, borderColor: error ? palette.danger : calmBorder }]}>
+      <View
+        {...(isFocused && REPEATS)}
+        style={[styles.box, { backgroundColor: palette.card, borderColor: error ? palette.danger : calmBorder }]}
+      >
         {icon && (
           <View style={styles.icon}>
             <Icon name={icon} color={palette.muted} size={18} />
@@ -55,6 +59,8 @@ export function Input({
           aria-label={label}
           placeholderTextColor={palette.muted}
           maxFontSizeMultiplier={1.4}
+          // An iPad shows its shortcut bar even without the keyboard, where it would cover the keypad.
+          disableKeyboardShortcuts={rest.inputMode === 'none'}
           {...rest}
           onFocus={(event) => {
             setFocused(true);

@@ -1,10 +1,10 @@
 /** What sheets and dialogs share: a bottom sheet on a phone, a centred card on a tablet. */
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Appear } from '@/components/interactive/Appear';
+import { touchGuard } from '@/components/interactive/touchGuard';
 import { FieldScroll } from '@/components/length/FieldScroll';
 import { KEYPAD_BESIDE_WIDTH, KeypadDock } from '@/components/length/Keypad';
 import { useActiveField, useKeypadOpen } from '@/contexts/ActiveFieldContext';
@@ -13,7 +13,6 @@ import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { RADIUS, SPACE } from './theme';
-import { ToastHost } from './ToastHost';
 import { usePalette } from './usePalette';
 
 export interface FrameContent {
@@ -28,14 +27,8 @@ export interface FrameContent {
   width?: number;
 }
 
-interface ModalFrameProps extends FrameContent {
-  layer: string;
-  /** A modal that opens over this one. */
-  above?: ReactNode;
-}
-
-export function ModalFrame(props: ModalFrameProps): ReactElement {
-  const { title, onClose, children, footer, scroll = true, width = 480, layer, above } = props;
+export function ModalFrame(props: FrameContent): ReactElement {
+  const { title, onClose, children, footer, scroll = true, width = 480 } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useWideLayout();
@@ -51,56 +44,46 @@ export function ModalFrame(props: ModalFrameProps): ReactElement {
   // On Android a field keeps its focus behind a modal, where a meter's reading would change it unseen.
   const { leaveActiveField } = useActiveField();
   useLayoutEffect(() => leaveActiveField(), [leaveActiveField]);
+  useLayoutEffect(() => touchGuard.covered(), []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <Appear style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}>
-          <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={onClose} />
-        </Appear>
-        <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+    <>
+      <Appear style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}>
+        <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={onClose} />
+      </Appear>
+      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <View
+          style={[styles.stage, isWide && [styles.centred, { paddingBottom: insets.bottom + margin }], clearOfNotch]}
+        >
           <View
-            style={[styles.stage, isWide && [styles.centred, { paddingBottom: insets.bottom + margin }], clearOfNotch]}
+            style={[
+              styles.panel,
+              shape,
+              isSplit && styles.split,
+              !scroll && styles.fill,
+              { backgroundColor: palette.card },
+            ]}
           >
-            <View
-              style={[
-                styles.panel,
-                shape,
-                isSplit && styles.split,
-                !scroll && styles.fill,
-                { backgroundColor: palette.card },
-              ]}
-            >
-              <KeypadDock isBeside={isSplit}>
-                <View style={isSplit || !scroll ? styles.fill : styles.panel}>
-                  <View style={[styles.header, isShort && styles.lowHeader]}>
-                    <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
-                      {title}
-                    </Text>
-                    <IconButton label="Close" icon="close" onPress={onClose} />
-                  </View>
-                  {scroll ? (
-                    <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
-                  ) : (
-                    <View style={styles.fill}>{children}</View>
-                  )}
-                  {!!footer && <View style={[styles.content, isShort && styles.lowFooter]}>{footer}</View>}
+            <KeypadDock isBeside={isSplit}>
+              <View style={isSplit || !scroll ? styles.fill : styles.panel}>
+                <View style={[styles.header, isShort && styles.lowHeader]}>
+                  <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
+                    {title}
+                  </Text>
+                  <IconButton label="Close" icon="close" onPress={onClose} />
                 </View>
-              </KeypadDock>
-            </View>
+                {scroll ? (
+                  <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
+                ) : (
+                  <View style={styles.fill}>{children}</View>
+                )}
+                {!!footer && <View style={[styles.content, isShort && styles.lowFooter]}>{footer}</View>}
+              </View>
+            </KeypadDock>
           </View>
-        </KeyboardAvoidingView>
-        <ToastHost layer={layer} />
-        {above}
-      </GestureHandlerRootView>
-    </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </>
   );
 }
 

@@ -1,10 +1,12 @@
 /** A modal with a title. Its content is mounted only while it is visible. */
 import type { ReactElement } from 'react';
 
+import { useDialogRequest } from '@/contexts/DialogContext';
 import { useLayer } from '@/contexts/LayerContext';
 
 import { DialogHost } from './DialogHost';
 import { ModalFrame, type FrameContent } from './ModalFrame';
+import { ModalWindow } from './ModalWindow';
 
 interface SheetProps extends FrameContent {
   visible?: boolean;
@@ -12,7 +14,14 @@ interface SheetProps extends FrameContent {
 
 function OpenSheet(content: FrameContent): ReactElement {
   const layer = useLayer(false);
-  return <ModalFrame {...content} layer={layer} above={<DialogHost layer={layer} />} />;
+  const question = useDialogRequest();
+  return (
+    <ModalWindow title={content.title} layer={layer} onBack={question ? () => question.answer(null) : content.onClose}>
+      <DialogHost layer={layer}>
+        <ModalFrame {...content} />
+      </DialogHost>
+    </ModalWindow>
+  );
 }
 
 export function Sheet({ visible = true, ...content }: SheetProps): ReactElement | null {

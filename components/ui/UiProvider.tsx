@@ -1,6 +1,9 @@
 /** Everything that the base components need above them. */
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { TouchShield } from '@/components/interactive/TouchShield';
+import { useGuardedTouches } from '@/components/interactive/useGuardedTouches';
 import { PairingSheet } from '@/components/meter/PairingSheet';
 import { ActiveFieldProvider } from '@/contexts/ActiveFieldContext';
 import { DialogProvider } from '@/contexts/DialogContext';
@@ -12,16 +15,19 @@ import { DialogHost } from './DialogHost';
 import { ToastHost } from './ToastHost';
 
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
+  const guardedTouches = useGuardedTouches();
   return (
     <LayerProvider>
       <ToastProvider>
         <DialogProvider>
           <ActiveFieldProvider>
             <MeterProvider>
-              {children}
-              <PairingSheet />
-              <DialogHost />
-              <ToastHost />
+              <View {...guardedTouches} style={styles.fill}>
+                <DialogHost>{children}</DialogHost>
+                <PairingSheet />
+                <ToastHost />
+                <TouchShield />
+              </View>
             </MeterProvider>
           </ActiveFieldProvider>
         </DialogProvider>
@@ -29,3 +35,5 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
     </LayerProvider>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
