@@ -1,16 +1,18 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFName, PDFString } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 
 import { drawingOf, unzip } from '../__tests__/support/plans';
 import { hasShared, sharedPath } from '../__tests__/support/shared';
 import { expectAreas, onScreen } from './support/canvas';
-import { share } from './support/exports';
+import { readJpg, share } from './support/exports';
 import { field, LOUNGE, middleOf, typeInto } from './support/furniture';
 import { calibrate, chooseImport, pictureAfter, pixelOnScreen, sample, underlayImage } from './support/importing';
 import { chooseNativeFile, openFloor } from './support/plans';
 import { button, drag, goToTab, tap, tapButton } from './support/touch';
+
+const NEWER_TYPES = ['clear.webp', 'sideways.avif', 'clear.gif', 'plain.bmp', 'sideways.tiff', 'fax.tiff', 'plain.svg'];
 
 const written = (page, text) => page.getByTestId('plan-picture').getByText(text, { exact: true });
 const imported = (page, name, content?, cells?) => pictureAfter(page, () => chooseImport(page, name, content), cells);
@@ -86,6 +88,7 @@ test('every kind of file comes in upright and on white, whatever it is named', a
     ['photo.heic'],
     ['ccitt.pdf', 'scan'],
     ['jpeg2000.pdf'],
+    ...NEWER_TYPES.map((name) => [name, name.toUpperCase()]),
   ]) {
     const { width, height, tones } = await imported(page, name, sample(source));
     expect(width / height, source).toBeCloseTo(1.5, 2);
@@ -95,7 +98,7 @@ test('every kind of file comes in upright and on white, whatever it is named', a
 });
 
 test('a bad file is refused with its cause, and changes nothing', async ({ page }, testInfo) => {
-  const cutShort = (name) => sample(name).subarray(0, sample(name).length * 0.7);
+  const cutShort = (name) => sample(name).subarray(0, sample(name).length * (name.endsWith('svg') ? 0.97 : 0.7));
   const heavy = testInfo.outputPath('heavy.jpg');
   writeFileSync(heavy, sample('plain.jpg'));
   truncateSync(heavy, 50 * 2 ** 20 + 1);
@@ -104,8 +107,12 @@ test('a bad file is refused with its cause, and changes nothing', async ({ page 
 
   await openFloor(page, { name: 'Flat', walls: LOUNGE });
   for (const [content, cause] of [
-    ...['plain.jpg', 'transparent.png', 'photo.heic', 'ccitt.pdf'].map((name) => [cutShort(name), 'damaged']),
-    [Buffer.from('Kitchen 4 x 3'), 'not a PDF, JPG, PNG or HEIC'],
+    ...['plain.jpg', 'transparent.png', 'photo.heic', 'ccitt.pdf', ...NEWER_TYPES].map((name) => [
+      cutShort(name),
+      'damaged',
+    ]),
+    [sample('photo.heic').subarray(0, -12), 'damaged'],
+    [Buffer.from('Kitchen 4 x 3'), 'not a PDF, JPG, PNG, HEIC'],
     [heavy, 'over 50 MB'],
     [vast, 'over 100 megapixels'],
     [await pdfOf(201), 'over 200 pages'],
@@ -116,6 +123,51 @@ test('a bad file is refused with its cause, and changes nothing', async ({ page 
   }
   await expect(button(page, 'Undo')).toBeDisabled();
   await expect(underlayImage(page)).toBeHidden();
+});
+
+test('an SVG is only a picture: it runs nothing and loads nothing', async ({ page, baseURL }) => {
+  const probe = `${baseURL}/probe`;
+  const requests = [];
+  page.on('request', (request) => request.url().startsWith(probe) && requests.push(request.url()));
+  const svg = `<?xml version="1.0" encoding="ISO-8859-1"?><svg xmlns="http://www.w3.org/2000/svg" width="24cm" height="160mm" onload="top.ran = true">
+    <title>Küche</title><script>top.ran = true</script><style>@import url(${probe}.css);</style><image href="${probe}.png" width="1" height="1"/>
+    <foreignObject width="1" height="1"><img xmlns="http://www.w3.org/1999/xhtml" src="${probe}.gif"/></foreignObject>
+    <rect width="50%" height="50%"/></svg>`;
+  const picture = await imported(page, 'plan.svg', Buffer.from(svg, 'latin1'));
+  expect(sizeOf(picture)).toBe('4096 × 2731');
+  expect(largestGap(picture.tones, [0, 255, 255, 255])).toBeLessThan(1);
+  expect([requests, await page.evaluate(() => window.ran)]).toEqual([[], undefined]);
+});
+
+test('without the built-ins that iOS 16.4 lacks, a PDF keeps its text, Japanese included, and a JPG is made', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    delete Promise.withResolvers;
+    delete ArrayBuffer.prototype.transferToFixedLength;
+    delete ArrayBuffer.prototype.transfer;
+  });
+  await page.reload();
+  const pdf = await PDFDocument.create();
+  const sheet = pdf.addPage([400, 200]);
+  sheet.drawText('Hall 12', { x: 10, y: 130, size: 50 });
+  const named = { Type: 'Font', BaseFont: 'MS-Gothic' };
+  const glyphs = {
+    ...named,
+    Subtype: 'CIDFontType2',
+    CIDSystemInfo: { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('Japan1'), Supplement: 2 },
+    FontDescriptor: { Type: 'FontDescriptor', FontName: 'MS-Gothic', Flags: 4 },
+  };
+  const font = pdf.context.obj({ ...named, Subtype: 'Type0', Encoding: '90ms-RKSJ-H', DescendantFonts: [glyphs] });
+  sheet.node.setFontDictionary(PDFName.of('Gothic'), pdf.context.register(font));
+  // "365" at the bottom left, then 洋室, in Shift JIS.
+  sheet.node.addContentStream(
+    pdf.context.register(pdf.context.stream('BT /Gothic 60 Tf 10 30 Td <333635976d8eba> Tj ET')),
+  );
+
+  const { tones } = await imported(page, 'plan.pdf', Buffer.from(await pdf.save()));
+  expect(tones.slice(0, 3).map((tone) => tone < 250)).toEqual([true, false, true]);
+  expect((await readJpg(page, await share(page, 'Export', 'JPG'))).longSide).toBe(3600);
 });
 
 test('an import shows its progress and can be cancelled, and any of 200 pages can be chosen', async ({ page }) => {

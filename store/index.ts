@@ -4,6 +4,7 @@ import { combineReducers, configureStore, type ThunkAction, type UnknownAction }
 import { BACKUP_SHAPE, backupSlice } from './backupSlice';
 import { editorSlice } from './editorSlice';
 import { librarySlice } from './librarySlice';
+import { PAPER_SHAPE, paperSlice } from './paperSlice';
 import { persistence } from './persistence';
 import { PlanSaver } from './PlanSaver';
 import { plansSlice } from './plansSlice';
@@ -19,6 +20,7 @@ function rootReducer(persisted: ReturnType<typeof persistence>) {
     settings: persisted(settingsSlice, SETTINGS_SHAPE),
     plans: persisted(plansSlice, PLANS_SHAPE),
     library: persisted(librarySlice, LIBRARY_SHAPE),
+    paper: persisted(paperSlice, PAPER_SHAPE),
     purchases: persisted(purchasesSlice, PURCHASES_SHAPE),
     backup: persisted(backupSlice, BACKUP_SHAPE),
   });

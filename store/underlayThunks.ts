@@ -16,18 +16,18 @@ import type { AppThunk } from './index';
 
 const MOST_NAME_CHARACTERS = 60;
 
-const asStored = ({ bytes, width, height, sourceType, pageIndex }: ImportedPicture): StoredPicture => ({
+const asStored = ({ bytes, width, height, sourceType, pageIndex, page }: ImportedPicture): StoredPicture => ({
   filePath: newUnderlayPath(bytes),
   sourceType,
   pageIndex,
-  paperMm: null,
-  documentKey: null,
+  paperMm: page?.paperMm ?? null,
+  documentKey: page?.documentKey ?? null,
   widthPx: width,
   heightPx: height,
 });
 
 function planNameFor(fileName: string): string {
-  const stem = fileName.replace(/\.(pdf|png|jpe?g|hei[cf])$/i, '');
+  const stem = fileName.replace(/\.(pdf|png|jpe?g|hei[cf]|webp|avif|gif|bmp|tiff?|svg)$/i, '');
   return Array.from(stem).slice(0, MOST_NAME_CHARACTERS).join('').trim() || 'Imported plan';
 }
 

@@ -13,6 +13,15 @@ export interface PageSetup {
   isTiled: boolean;
 }
 
+/** Export's switches, which are remembered. */
+export interface PageContents {
+  dimensions: boolean;
+  furniture: boolean;
+  notes: boolean;
+  colour: boolean;
+  areaTable: boolean;
+}
+
 export interface ExportChoices extends PageSetup {
   format: 'pdf' | 'jpg' | 'native';
   /** Null for a custom size. */

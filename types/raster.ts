@@ -8,6 +8,8 @@ export interface Raster {
   bytes: Uint8Array;
   width: number;
   height: number;
+  /** For a PDF page: its long side on paper, and what tells its document from others. */
+  page?: { paperMm: number; documentKey: string };
 }
 
 export interface LineStyle {
@@ -26,12 +28,14 @@ export interface ImageJob {
   /** A smaller image keeps its size. */
   maxSidePx: number;
   format: RasterFormat;
+  /** For the types that a browser's own decoders don't take. */
+  decoder?: 'svg' | 'tiff';
 }
 
 export type RasterJob = PdfJob | ImageJob | { kind: 'text'; text: string; style: LineStyle };
 
 /** The message of an error that the rasteriser throws, where it knows the cause. */
-export type RasterFault = 'password' | 'blank' | 'stopped' | 'unloaded' | 'cancelled';
+export type RasterFault = 'password' | 'blank' | 'variant' | 'sizeless' | 'stopped' | 'unloaded' | 'cancelled';
 
 /** How a running job reads its input and the files bundled with the app. */
 export interface RasterInputs {

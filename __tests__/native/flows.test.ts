@@ -11,7 +11,7 @@ import { blePlx, plugIntoBlePlx } from '../support/blePlx';
 import { disk } from '../support/fileSystem';
 import { minimalDocument, roomWalls } from '../support/planDocuments';
 import { fixture, zipOf } from '../support/plans';
-import { heicDecoder, printDialog, setAppState, setOnline, shareSheet, willPick } from './system';
+import { heicDecoder, printDialog, setAppState, setOnline, shareSheet, willPick, willPickPhoto } from './system';
 import { PICTURES, rasteriser, WebView } from './webView';
 
 async function drawRoom() {
@@ -120,10 +120,11 @@ test('a plan with every kind of object is drawn, shared in each format, and prin
 });
 
 test('a HEIC photo is converted, calibrated and kept, and leaves no copies behind', async () => {
-  const picked = willPick('IMG_0001.HEIC', fixture('imports/photo.heic'));
+  const picked = willPickPhoto('IMG_0001.HEIC', fixture('imports/photo.heic'));
   const converted = fixture('imports/progressive.jpg');
   heicDecoder.mockReturnValue(converted);
   await tap('Import');
+  await tap('Photos');
   await screen.findByTestId('underlay');
   expect(heicDecoder.mock.calls).toEqual([[picked]]);
   expect(rasteriser.mock.calls).toMatchObject([[{ kind: 'image' }, converted]]);
@@ -146,11 +147,13 @@ test('a large PDF crosses whole to the web view, also after one that ran out of 
     throw new Error();
   });
   await tap('Import');
+  await tap('Files');
   await screen.findByText(/needs more memory/);
   await tap('OK');
 
   willPick('Scan.pdf', pdf);
   await tap('Import');
+  await tap('Files');
   await screen.findByTestId('underlay');
   const [job, source] = rasteriser.mock.lastCall;
   expect([job.kind, source.equals(pdf)]).toEqual(['page', true]);

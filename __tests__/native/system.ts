@@ -70,12 +70,20 @@ export const shareSheet = jest.fn(async (_uri: string, _options: object) => {});
 export const printDialog = jest.fn(async (_options: { uri: string }) => {});
 export const heicDecoder = jest.fn<Uint8Array, [string]>();
 const filePicker = jest.fn();
+const photoPicker = jest.fn();
 
 /** What the user will choose in the picker. Returns the address of the picker's copy. */
 export function willPick(name: string, bytes: Uint8Array) {
   const uri = `cache/DocumentPicker/${name}`;
   disk.files.set(uri, Uint8Array.from(bytes));
   filePicker.mockResolvedValueOnce({ canceled: false, assets: [{ name, uri }] });
+  return uri;
+}
+
+export function willPickPhoto(fileName: string, bytes: Uint8Array) {
+  const uri = `cache/ImagePicker/${fileName}`;
+  disk.files.set(uri, Uint8Array.from(bytes));
+  photoPicker.mockResolvedValueOnce({ canceled: false, assets: [{ fileName, uri }] });
   return uri;
 }
 
@@ -95,6 +103,7 @@ Object.assign(globalThis.expo.modules, {
     Orientation: { portrait: 'portrait', landscape: 'landscape' },
   },
   ExpoImageManipulator: { manipulate },
+  ExponentImagePicker: { launchImageLibraryAsync: (options) => photoPicker(options) },
   ExpoDocumentPicker: { getDocumentAsync: (options) => filePicker(options) },
 });
 

@@ -20,12 +20,14 @@ export async function unzip(bytes: Uint8Array): Promise<Record<string, Uint8Arra
 }
 
 const IDENTITY = new Set(['id', 'planId', 'floorId', 'wallId', 'filePath']);
+const ID_LISTS = new Set(['drawnBefore', 'ids']);
 
 /** A plan's floors with each id replaced by the order in which it first appears, so that copies compare equal. */
 export function drawingOf(plan) {
   const numbers = new Map();
   const sorted = (value) => Object.fromEntries(Object.entries(value).sort(([a], [b]) => a.localeCompare(b)));
   const json = JSON.stringify(plan.floors, (key, value) => {
+    if (ID_LISTS.has(key)) return value.map((id) => ({ id }));
     if (!IDENTITY.has(key)) return value?.constructor?.name === 'Object' ? sorted(value) : value;
     if (!numbers.has(value)) numbers.set(value, numbers.size);
     return numbers.get(value);

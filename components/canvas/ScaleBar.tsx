@@ -6,16 +6,24 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { ROUND_STEPS } from '@/core/drawing/drawGrid';
 import type { PlanPalette } from '@/core/drawing/palette';
+import { isToScale } from '@/core/plan/tracing';
 import { lengthLabel } from '@/core/units/format';
 import { useSettings } from '@/hooks/useSettings';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectFloor } from '@/store/editorSelectors';
 
 import type { Viewport } from './viewport';
 
 const LONGEST_PX = 130;
 
-export function ScaleBar({ viewport, palette }: { viewport: Viewport; palette: PlanPalette }): ReactElement {
+export function ScaleBar({ viewport, palette }: { viewport: Viewport; palette: PlanPalette }): ReactElement | null {
+  const isKnown = useAppSelector((state) => {
+    const floor = selectFloor(state);
+    return !floor || isToScale(floor);
+  });
   const { units } = useSettings();
   const mmPerPx = useSyncExternalStore(viewport.picture.subscribe, () => viewport.picture.get()?.seen.mmPerPx ?? 1);
+  if (!isKnown) return null;
   const length = Math.max(
     ...ROUND_STEPS[units].flatMap((step) => [step, 2 * step]).filter((step) => step <= LONGEST_PX * mmPerPx),
   );

@@ -13,6 +13,7 @@ import { WALL_LENGTH } from '@/config/limits.config';
 import { pickById, restack, updateById } from '@/core/plan/changes';
 import { roomArea } from '@/core/plan/rooms/areas';
 import { isPresent, perimeterOf, rectangleSides } from '@/core/plan/rooms/shape';
+import { isTraced, NOT_TO_SCALE } from '@/core/plan/tracing';
 import { faceLength } from '@/core/plan/walls/faces';
 import { typedRoomSize } from '@/core/tools/walls/selection';
 import { areaLabel, lengthLabel } from '@/core/units/format';
@@ -71,7 +72,9 @@ function Figures({ floor, room }: RoomPartProps): ReactElement {
       </Text>
     );
   }
-  const figures = { Area: areaLabel(area, units), Perimeter: lengthLabel(perimeterOf(room), units) };
+  const figures = isTraced(floor, room.id)
+    ? { Area: NOT_TO_SCALE }
+    : { Area: areaLabel(area, units), Perimeter: lengthLabel(perimeterOf(room), units) };
   return (
     <FieldRow>
       {Object.entries(figures).map(([label, figure]) => (

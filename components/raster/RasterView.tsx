@@ -6,6 +6,7 @@ import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent } from 'react';
 
 import { drawPdf } from '@/services/raster/drawPdf';
+import { openTiff } from '@/services/raster/drawTiff';
 import { performJob } from '@/services/raster/performJob';
 import type { ViewAnswer, ViewOrder } from '@/services/raster/viewLink';
 import type { RasterInputs } from '@/types/raster';
@@ -33,9 +34,10 @@ async function answerTo({ order, readSource, readResource }: RasterViewProps): P
     resource: async (name) => fromBase64(await readResource(name)),
   };
   try {
-    const result = await performJob(order.job, inputs, drawPdf);
+    const result = await performJob(order.job, inputs, { drawPdf, openTiff });
     if (typeof result === 'number') return { count: result };
-    return { base64: toBase64(result.bytes), width: result.width, height: result.height };
+    const { bytes, ...facts } = result;
+    return { ...facts, base64: toBase64(bytes) };
   } catch (error) {
     return { error: (error as Error).message ?? '' };
   }

@@ -1,4 +1,4 @@
-/** Shows an import's progress, asks for the page, or says why it failed. */
+/** Asks where the file is, shows the import's progress, asks for the page, or says why it failed. */
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -27,6 +27,16 @@ export function ImportSheet({ importing: { step, cancel } }: { importing: Import
     );
   }
   const footer = <Button label="Cancel" tone="outlined" disabled={step.kind === 'saving'} onPress={cancel} />;
+  if (step.kind === 'asking') {
+    return (
+      <Sheet title="Import from" onClose={cancel} footer={footer}>
+        <View style={styles.row}>
+          <Button label="Files" icon="folder-outline" tone="tinted" onPress={step.onFiles} style={styles.grow} />
+          <Button label="Photos" icon="images-outline" tone="tinted" onPress={step.onPhotos} style={styles.grow} />
+        </View>
+      </Sheet>
+    );
+  }
   if (step.kind === 'choosing') {
     return (
       <Sheet title="Choose a page" onClose={cancel} footer={footer} scroll={false} width={CHOOSER_WIDTH}>
@@ -39,7 +49,7 @@ export function ImportSheet({ importing: { step, cancel } }: { importing: Import
     <Sheet title="Importing" onClose={cancel} footer={footer}>
       <View style={styles.row}>
         <ActivityIndicator aria-label={doing} size="large" color={accent} />
-        <View style={styles.words}>
+        <View style={styles.grow}>
           <Text variant="subtitle" numberOfLines={2}>
             {step.fileName}
           </Text>
@@ -52,5 +62,5 @@ export function ImportSheet({ importing: { step, cancel } }: { importing: Import
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  words: { flex: 1 },
+  grow: { flex: 1 },
 });

@@ -1,25 +1,43 @@
 /** Calibrates and adjusts the floor's underlay. */
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
-import { underlayMmPerPx } from '@/core/plan/underlayShape';
+import { IMPORT_TYPES } from '@/core/formats/importType';
+import { boxOf, boxWidth } from '@/core/geometry/box';
+import { keepTracing } from '@/core/plan/edits/scaleTracing';
+import { withUnderlay } from '@/core/plan/edits/underlay';
+import { tracedIds } from '@/core/plan/tracing';
+import { underlayCorners, underlaySpanMm } from '@/core/plan/underlayShape';
 import { calibrationPoints } from '@/core/tools/underlay/underlayTool';
 import { lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { paperActions } from '@/store/paperSlice';
 import type { Floor, Underlay } from '@/types/plan';
 
 import { CalibrationForm } from './CalibrationForm';
 import { ImportSheet } from './ImportSheet';
+import { PrintedScale } from './PrintedScale';
 import { UnderlayFields } from './UnderlayFields';
 import { useFloorImport } from './useFloorImport';
 import { useSteadyPicture } from './useSteadyPicture';
 
-function Scale({ underlay }: { underlay: Underlay }): ReactElement {
+/** A PDF's scale is kept, to be offered for its other pages. */
+function useRememberedScale(underlay: Underlay): void {
+  const dispatch = useAppDispatch();
+  const { documentKey, paperMm, pxPerMm } = underlay;
+  const ratio = paperMm && pxPerMm && underlaySpanMm(underlay) / paperMm;
+  useEffect(() => {
+    if (documentKey && ratio) dispatch(paperActions.scaleFound({ documentKey, ratio }));
+  }, [dispatch, documentKey, ratio]);
+}
+
+function Scale({ floor, underlay }: { floor: Floor; underlay: Underlay }): ReactElement {
+  useRememberedScale(underlay);
   const { apply } = useEdit();
   const { units } = useSettings();
   const draft = useAppSelector(({ editor }) => editor.draft);
@@ -40,10 +58,24 @@ function Scale({ underlay }: { underlay: Underlay }): ReactElement {
           />
         </View>
         <CalibrationForm points={points} />
+        {!!underlay.paperMm && !points.length && <PrintedScale underlay={underlay} paperMm={underlay.paperMm} />}
+        {isFirst && !points.length && tracedIds(floor).size > 0 && (
+          <View style={styles.row}>
+            <Text variant="caption" tone="normal" style={styles.grow}>
+              Or, if you have typed the real sizes of all that you traced:
+            </Text>
+            <Button
+              small
+              tone="outlined"
+              label="Keep sizes"
+              onPress={() => apply({ floor: keepTracing(floor), tool: 'select' })}
+            />
+          </View>
+        )}
       </>
     );
   }
-  const width = lengthLabel(underlay.widthPx * underlayMmPerPx(underlay), units);
+  const width = lengthLabel(boxWidth(boxOf(underlayCorners(underlay))), units);
   return (
     <>
       <View style={styles.row}>
@@ -68,12 +100,12 @@ export function UnderlayPanel({ floor }: { floor: Floor }): ReactElement {
   const importing = useFloorImport();
   useSteadyPicture(floor);
   const { underlay } = floor;
-  const handleRemove = (): void => void apply({ floor: { ...floor, underlay: null }, tool: 'select' });
+  const handleRemove = (): void => void apply({ floor: withUnderlay(floor, null), tool: 'select' });
   return (
     <View style={styles.stack}>
       {underlay ? (
         <>
-          <Scale underlay={underlay} />
+          <Scale floor={floor} underlay={underlay} />
           <UnderlayFields underlay={underlay} />
           <View style={styles.row}>
             <Button
@@ -97,7 +129,7 @@ export function UnderlayPanel({ floor }: { floor: Floor }): ReactElement {
       ) : (
         <>
           <Text variant="caption" tone="muted">
-            This floor has no underlay. Choose a PDF, JPG, PNG or HEIC to trace.
+            This floor has no underlay. Choose a {IMPORT_TYPES} to trace.
           </Text>
           <Button small tone="tinted" label="Choose a file" onPress={importing.start} />
         </>

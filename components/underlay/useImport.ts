@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { failureWording } from '@/components/plan-list/failureWording';
 import { haptics } from '@/services/device/HapticsService';
 import { pictureFrom } from '@/services/files/ImportService';
+import { pickPhoto } from '@/services/files/PhotoService';
 import { pickFile, type PickedFile } from '@/services/files/PickerService';
 import type { PdfPages } from '@/services/raster/RasterService';
 import type { ImportedPicture } from '@/types/raster';
@@ -15,6 +16,7 @@ export interface PageChoice {
 }
 
 type ImportStep =
+  | { kind: 'asking'; onFiles: () => void; onPhotos: () => void }
   | { kind: 'reading' | 'saving'; fileName: string }
   | { kind: 'choosing'; choice: PageChoice }
   | { kind: 'failed'; title: string; message: string };
@@ -33,12 +35,12 @@ export function useImport(keep: (picture: ImportedPicture) => Promise<void>): Im
   const running = useRef<AbortController | null>(null);
   useEffect(() => () => running.current?.abort(), []);
 
-  async function start(given?: PickedFile): Promise<void> {
+  async function run(pick: () => Promise<PickedFile | null>): Promise<void> {
     const controller = new AbortController();
     const { signal } = controller;
     try {
       // Any file may be picked, since its content decides what it is.
-      const file = given ?? (await pickFile());
+      const file = await pick();
       if (!file) return;
       running.current?.abort();
       running.current = controller;
@@ -68,5 +70,11 @@ export function useImport(keep: (picture: ImportedPicture) => Promise<void>): Im
     setStep(null);
   };
 
-  return { step, start: () => void start(), startWith: (file) => void start(file), cancel };
+  const start = (): void => {
+    const [photos, onFiles] = [pickPhoto, (): void => void run(pickFile)];
+    if (photos) setStep({ kind: 'asking', onFiles, onPhotos: () => void run(photos) });
+    else onFiles();
+  };
+
+  return { step, start, startWith: (file) => void run(async () => file), cancel };
 }

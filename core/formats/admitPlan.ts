@@ -19,7 +19,7 @@ const isInRange = (length: number): boolean => Math.abs(length) <= MAX_COORDINAT
 const isNear = ({ x, y }: Point): boolean => isInRange(x) && isInRange(y);
 
 /** Includes numbers that the gate doesn't look at, because no tool can push them out of range. */
-function hasSaneNumbers({ walls, rooms, openings, furniture, measurements, notes, underlay }: Floor): boolean {
+function hasSaneNumbers({ walls, rooms, openings, furniture, measurements, notes, underlay, tracing }: Floor): boolean {
   const pxPerMm = underlay?.pxPerMm ?? 1;
   return (
     walls.every(({ start, end }) => isNear(start) && isNear(end)) &&
@@ -32,6 +32,7 @@ function hasSaneNumbers({ walls, rooms, openings, furniture, measurements, notes
     ) &&
     measurements.every(({ a, b }) => isNear(a) && isNear(b)) &&
     notes.every(({ points }) => points.every(isNear)) &&
+    (!tracing || (isNear(tracing.middle) && tracing.spanMm >= PX_PER_MM.min)) &&
     (!underlay || (isNear(underlay.offset) && pxPerMm >= PX_PER_MM.min && pxPerMm <= PX_PER_MM.max))
   );
 }
@@ -49,16 +50,30 @@ function checkTexts({ name, floors }: Plan): void {
 
 const blankOf = ({ planId, name, order }: Floor): Floor => blankFloor(planId, name, order);
 
+/** Names the first wall or piece that breaks a limit, so that whoever made the file can find it. */
+function culpritOn(floor: Floor): string {
+  const blank = blankOf(floor);
+  const breaks = (part: Partial<Floor>): boolean => !!limitRefusal(blank, { ...blank, ...part }, 'metric');
+  const place = ({ x, y }: Point): string => `(${x}, ${y})`;
+  const wall = floor.walls.find((each) => breaks({ walls: [each] }));
+  if (wall) {
+    const number = floor.walls.indexOf(wall) + 1;
+    return `On the floor “${floor.name}”, wall ${number} runs from ${place(wall.start)} to ${place(wall.end)} mm and is ${wall.thickness} mm thick.`;
+  }
+  const piece = floor.furniture.find((each) => breaks({ furniture: [each] }));
+  return `See ${piece ? `“${piece.label || piece.catalogKey}” at ${place(piece)} mm on ` : ''}the floor “${floor.name}”.`;
+}
+
 function withinLimits(floor: Floor): Floor {
   if (!hasSaneNumbers(floor))
-    throw new PlanFileError(`Something in it reaches further than ${MAX_COORDINATE / 1e6} km.`);
+    throw new PlanFileError(`Something on the floor “${floor.name}” reaches further than ${MAX_COORDINATE / 1e6} km.`);
   if (floor.furniture.some(({ seats }) => (seats ?? 0) > FILE_LIMITS.seats)) {
     throw new PlanFileError(`A piece of furniture has more than ${FILE_LIMITS.seats} seats.`);
   }
   // Openings go round the gate: one that doesn't fit its wall is no reason to refuse a whole plan.
   const rounded = wholeMillimetres(blankOf(floor), { ...floor, openings: [] });
   const refused = limitRefusal(blankOf(floor), rounded, 'metric');
-  if (refused) throw new PlanFileError(`${refused.refusal}.`);
+  if (refused) throw new PlanFileError(`${refused.refusal}. ${culpritOn(rounded)}`);
   const openings = floor.openings.map((opening) => ({
     ...opening,
     offsetAlongWall: roundMm(opening.offsetAlongWall),

@@ -1,13 +1,13 @@
 /** What an export will hold, worked out before any file is made so that it can be shown first. */
 import { JPG_LONG_SIDE_PX } from '@/config/export.config';
 import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
+import { scaleName } from '@/core/units/printedScale';
 import type { ExportChoices } from '@/types/export';
 import type { Plan } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import { hasScale, hasUncalibratedUnderlay, isBlank, pageCount, type FloorLayout } from './pdf/floorLayout';
 import { layOutDocument, layOutPictures } from './pdf/planLayout';
-import { scaleName } from './pdf/titleBlock';
 
 export interface ExportDraft {
   format: ExportChoices['format'];

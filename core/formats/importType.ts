@@ -1,55 +1,69 @@
 /** Tells what a file to import is from its content, and holds it to the limits before anything is decoded. */
 import { FILE_LIMITS, IMPORT_LIMITS, MEGABYTE } from '@/config/storage.config';
 
-import { imageSize } from './imageSize';
+import { asLatin1, pixelsInWholeFile, type PixelType } from './pictureHeaders';
 import { PlanFileError } from './PlanFileError';
 
-type ImportType = 'pdf' | 'png' | 'jpg' | 'heic';
+type ImportType = PixelType | 'pdf' | 'svg';
 
-/** A PDF's signature may stand anywhere this far in. */
-export const SIGNATURE_BYTES = 1024;
+/** A PDF's signature stands in its first kilobyte, but an SVG's may follow a long preamble. */
+export const SIGNATURE_BYTES = 16_384;
 export const DAMAGED = 'It is damaged or incomplete.';
+export const IMPORT_TYPES = 'PDF, JPG, PNG, HEIC, WebP, AVIF, GIF, BMP, TIFF or SVG';
 
 const SIGNATURES: [ImportType, RegExp][] = [
   ['png', /^\x89PNG/],
   ['jpg', /^\xff\xd8\xff/],
+  ['avif', /^[^]{4}ftyp(avi[fs]|m[is]f1([^]{4}){1,5}avif)/],
   ['heic', /^[^]{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/],
-  ['pdf', /%PDF-/],
+  ['webp', /^RIFF[^]{4}WEBP/],
+  ['gif', /^GIF8[79]a/],
+  ['bmp', /^BM[^]{13}\0\0\0/],
+  ['tiff', /^(II\*\0|MM\0\*)/],
+  ['pdf', /^[^]{0,1024}%PDF-/],
 ];
-const META_BOX = 0x6d657461;
-const HEIC_HEADER_BYTES = 65_536;
 
-const asLatin1 = (bytes: Uint8Array): string => Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+/** What people have in place of a picture. Each completes "It is …". */
+const OTHER_TYPES: [string, RegExp][] = [
+  ['an AutoCAD drawing (DWG)', /^AC10\d\d/],
+  ['a CAD drawing (DXF)', /^AutoCAD Binary DXF|^\s*(999\s[^\n]*\n[^\n]*\n\s*)?0\s+SECTION/],
+  ['a Photoshop file', /^8BPS/],
+  ['a PostScript file', /^(%!PS|\xc5\xd0\xd3\xc6)/],
+  ['a JPEG XL picture', /^(\xff\x0a|[^]{4}JXL )/],
+  ['a JPEG 2000 picture', /^(\xff\x4f\xff\x51|[^]{4}jP {2})/],
+  ['a BigTIFF picture', /^(II\+\0|MM\0\+)/],
+  ['a video or a raw photo', /^[^]{4}ftyp/],
+  ['a web page', /<!doctype html|<html/i],
+  ['an Office document', /^\xd0\xcf\x11\xe0|^PK[^]*\[Content_Types\]/],
+  ['a compressed file', /^\x1f\x8b/],
+];
+
+/** Whether the first element is `svg`. Dropping zeros reads UTF-16 well enough for that. */
+const isSvg = (text: string): boolean =>
+  /^[\xbb-\xff]{0,3}\s*</.test(text) &&
+  /^<(\w+:)?svg$/.test(/<[a-z][\w:]*/i.exec(text.replace(/<!--[^]*?-->/g, ''))?.[0] ?? '');
+
+function whyNotImported(text: string): string {
+  if (!text) return 'It is empty.';
+  const other = OTHER_TYPES.find(([, signature]) => signature.test(text))?.[0];
+  if (other) return `It is ${other}, which the app can't import. Save the plan as a PDF or JPG, and import that.`;
+  if (text.startsWith('PK')) return 'It is a zip file. For a plan made with this app, use Open native file.';
+  return `It is not a ${IMPORT_TYPES}.`;
+}
 
 /** Throws a PlanFileError for any other content, and for a file that is too large. */
 export function importTypeOf(head: Uint8Array, fileBytes: number): ImportType {
   const text = asLatin1(head);
-  const type = SIGNATURES.find(([, signature]) => signature.test(text))?.[0];
+  const type = SIGNATURES.find(([, mark]) => mark.test(text))?.[0] ?? (isSvg(text.replace(/\0/g, '')) ? 'svg' : null);
+  if (!type) throw new PlanFileError(whyNotImported(text));
   const limit = type === 'pdf' ? IMPORT_LIMITS.pdfBytes : FILE_LIMITS.imageBytes;
   if (fileBytes > limit) throw new PlanFileError(`It is over ${limit / MEGABYTE} MB.`);
-  if (type) return type;
-  if (!fileBytes) throw new PlanFileError('It is empty.');
-  const advice = text.startsWith('PK') ? ' For a plan made with this app, use Open native file.' : '';
-  throw new PlanFileError(`It is damaged, or not a PDF, JPG, PNG or HEIC.${advice}`);
-}
-
-/** Each image in a HEIC, tile or whole, states its size in an `ispe` box of 20 bytes. */
-function heicPixels(bytes: Uint8Array): number {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  let meta = 0;
-  // Some cameras put the `meta` box, which holds them, after the pixels.
-  while (meta + 16 <= bytes.length && view.getUint32(meta + 4) !== META_BOX) {
-    const isLong = view.getUint32(meta) === 1;
-    meta += Math.max(8, view.getUint32(isLong ? meta + 12 : meta) || bytes.length);
-  }
-  const boxes = asLatin1(bytes.subarray(meta, meta + HEIC_HEADER_BYTES)).matchAll(/\0\0\0\x14ispe[^]{12}/g);
-  const sides = Array.from(boxes, ({ index }) => meta + index + 12);
-  return Math.max(0, ...sides.map((at) => view.getUint32(at) * view.getUint32(at + 4)));
+  return type;
 }
 
 export function checkImagePixels(bytes: Uint8Array, type: ImportType): void {
-  const size = imageSize(bytes);
-  const pixels = type === 'heic' ? heicPixels(bytes) : size && size.width * size.height;
+  if (type === 'pdf' || type === 'svg') return;
+  const pixels = pixelsInWholeFile(bytes, type);
   if (!pixels) throw new PlanFileError(DAMAGED);
   if (pixels > FILE_LIMITS.imagePixels)
     throw new PlanFileError(`It is over ${FILE_LIMITS.imagePixels / 1e6} megapixels.`);

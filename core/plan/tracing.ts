@@ -1,26 +1,42 @@
 /** What was traced over a picture of unknown scale. Its sizes are not facts, so nothing states them. */
+import { growBox } from '@/core/geometry/box';
 import { memoByIdentity } from '@/core/geometry/memo';
-import type { Floor } from '@/types/plan';
+import type { Box } from '@/types/geometry';
+import type { Floor, Wall } from '@/types/plan';
+
+import { roomBox } from './rooms/shape';
+import { wallBox, wallsNear } from './walls/bodies';
 
 export const NOT_TO_SCALE = 'Not to scale';
 
 const NOTHING: ReadonlySet<string> = new Set();
+const TOUCH_MM = 2;
 
 /** All that lies on the floor by its own coordinates. Openings go with their walls. */
 export const drawnIds = ({ walls, rooms, furniture, measurements, notes }: Floor): string[] =>
   [walls, rooms, furniture, measurements, notes].flatMap((list) => list.map(({ id }) => id));
 
-/** What has been drawn since the picture was laid, and whatever still waits from an earlier one. */
+/** What has been drawn since the picture was laid. */
 export function idsOverPicture(floor: Floor): string[] {
-  const [before, waiting] = [new Set(floor.underlay?.drawnBefore), new Set(floor.tracing?.ids)];
-  return drawnIds(floor).filter((id) => waiting.has(id) || !before.has(id));
+  const before = new Set(floor.underlay?.drawnBefore);
+  return drawnIds(floor).filter((id) => !before.has(id));
+}
+
+/** A waiting tracing, with the walls and rooms that have since been split from it or built onto it. */
+function grownTracing(floor: Floor, ids: string[]): Set<string> {
+  const [waiting, before] = [new Set(ids), new Set(floor.underlay?.drawnBefore)];
+  const wallsAt = (box: Box): Wall[] => wallsNear(floor.walls, growBox(box, TOUCH_MM));
+  const walls = new Set(floor.walls.filter(({ id }) => waiting.has(id)));
+  for (const wall of walls) wallsAt(wallBox(wall)).forEach((other) => before.has(other.id) || walls.add(other));
+  const rooms = floor.rooms.filter(
+    (room) => room.kind === 'enclosed' && !before.has(room.id) && wallsAt(roomBox(room)).some((at) => walls.has(at)),
+  );
+  return new Set([...drawnIds(floor).filter((id) => waiting.has(id)), ...[...walls, ...rooms].map(({ id }) => id)]);
 }
 
 export const tracedIds = memoByIdentity((floor: Floor): ReadonlySet<string> => {
   if (floor.underlay?.pxPerMm === null) return new Set(idsOverPicture(floor));
-  if (!floor.tracing) return NOTHING;
-  const waiting = new Set(floor.tracing.ids);
-  return new Set(drawnIds(floor).filter((id) => waiting.has(id)));
+  return floor.tracing ? grownTracing(floor, floor.tracing.ids) : NOTHING;
 });
 
 export const isTraced = (floor: Floor, id: string): boolean => tracedIds(floor).has(id);

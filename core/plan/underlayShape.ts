@@ -17,6 +17,13 @@ export const pixelOnPlan = (underlay: Underlay, pixel: Point): Point =>
 export const pixelUnder = (underlay: Underlay, point: Point): Point =>
   scale(rotate(sub(point, underlay.offset), -underlay.rotation), 1 / underlayMmPerPx(underlay));
 
+export const underlayMiddle = (underlay: Underlay): Point =>
+  pixelOnPlan(underlay, { x: underlay.widthPx / 2, y: underlay.heightPx / 2 });
+
+/** Its long side on the plan. */
+export const underlaySpanMm = (underlay: Underlay): number =>
+  Math.max(underlay.widthPx, underlay.heightPx) * underlayMmPerPx(underlay);
+
 /** Clockwise from the image's top left. */
 export const underlayCorners = (underlay: Underlay): Point[] =>
   boxCorners({ minX: 0, minY: 0, maxX: underlay.widthPx, maxY: underlay.heightPx }).map((pixel) =>

@@ -14,6 +14,8 @@ type PageQuestion = (pages: PdfPages, count: number) => Promise<number>;
 const CAUSES: Partial<Record<RasterFault, string>> = {
   password: 'It is password-protected. Save a copy without the password, and import that.',
   blank: `The page is blank, or its scan is damaged or over ${FILE_LIMITS.imagePixels / 1e6} megapixels.`,
+  variant: "It is a kind of TIFF that the app can't read. Save it as a PNG or JPG, and import that.",
+  sizeless: 'It is an SVG that states neither its size nor a view box. Save it as a PDF or PNG, and import that.',
   stopped: 'It needs more memory or time than this device has. Try a smaller copy.',
   unloaded: 'The reader for this kind of file could not be loaded. Check the connection, and reload the app.',
 };
@@ -32,7 +34,9 @@ async function convert(file: PickedFile, askPage: PageQuestion, signal: AbortSig
   }
   checkImagePixels(bytes, type);
   const source = type === 'heic' ? await heicToJpeg(file) : bytes;
-  const image = await flattenImage(source, { maxSidePx: storedSidePx, format: type === 'png' ? 'png' : 'jpg' }, signal);
+  const format = ['jpg', 'heic'].includes(type) ? 'jpg' : 'png';
+  const decoder = type === 'svg' || type === 'tiff' ? type : undefined;
+  const image = await flattenImage(source, { maxSidePx: storedSidePx, format, decoder }, signal);
   return { ...image, fileName: file.name, sourceType: 'image', pageIndex: 0 };
 }
 

@@ -51,7 +51,7 @@ export const pdfToJpeg = async (pdf: Uint8Array, longSidePx: number): Promise<Ui
 export const textToPng = (text: string, style: LineStyle): Promise<Raster> =>
   inTurn({ kind: 'text', text, style }, new Uint8Array());
 
-/** A PNG or JPEG, upright and on white, without its metadata. */
+/** A picture, upright and on white, without its metadata. */
 export const flattenImage = (
   image: Uint8Array,
   request: Omit<ImageJob, 'kind'>,

@@ -1,13 +1,19 @@
 /** Reads PDFs with pdf.js. Its worker is imported as a module, so it runs in this thread and nothing is fetched. */
+// iOS before 17.4 and older Android web views lack both. Without the second, a page is drawn without its text.
+import 'core-js/actual/promise/with-resolvers';
+import 'core-js/actual/array-buffer/transfer-to-fixed-length';
+
 import { getDocument, VerbosityLevel, type PDFDocumentLoadingTask } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 import { FILE_LIMITS, RASTER_IDLE_MS } from '@/config/storage.config';
+import { MM_PER } from '@/core/units/scale';
 import type { PdfJob, Raster, RasterInputs } from '@/types/raster';
 
 import { RasterError } from './RasterError';
 import { drawSheet } from './sheet';
 
+const POINTS_PER_INCH = 72;
 const WHITE = 0xffffffff;
 
 /** The last document stays open for a while, so that its pages cost one parse. */
@@ -27,6 +33,7 @@ async function open(pdfId: string, inputs: RasterInputs): Promise<PDFDocumentLoa
     verbosity: VerbosityLevel.ERRORS,
     maxImageSize: FILE_LIMITS.imagePixels,
     useWorkerFetch: false,
+    cMapPacked: true,
     BinaryDataFactory: class {
       fetch = ({ filename }: { filename: string }): Promise<Uint8Array> => inputs.resource(filename);
     },
@@ -52,7 +59,7 @@ export async function drawPdf(job: PdfJob, inputs: RasterInputs): Promise<Raster
     const page = await pdf.getPage(job.pageIndex + 1);
     const { width, height } = page.getViewport({ scale: 1 });
     const viewport = page.getViewport({ scale: job.longSidePx / Math.max(width, height) });
-    return await drawSheet(viewport, job.format, async (pen) => {
+    const sheet = await drawSheet(viewport, job.format, async (pen) => {
       // The display intent waits for animation frames, which a hidden view is not given.
       const rendering = page.render({ canvas: pen.canvas, viewport, intent: 'print' });
       rendering.onContinue = (carryOn: () => void) => setTimeout(carryOn);
@@ -61,6 +68,10 @@ export async function drawPdf(job: PdfJob, inputs: RasterInputs): Promise<Raster
       // pdf.js leaves out an image that is broken or too large, and reports nothing.
       if (job.needsInk && !hasInk(pen)) throw new RasterError('blank');
     });
+    const paperMm = (Math.max(width, height) * MM_PER.in) / POINTS_PER_INCH;
+    // Without an id of its own, a PDF's fingerprint covers only its first kilobyte.
+    const documentKey = `${pdf.fingerprints[0]}-${(await pdf.getDownloadInfo()).length}`;
+    return { ...sheet, page: { paperMm, documentKey } };
   } catch (error) {
     throw (error as Error).name === 'PasswordException' ? new RasterError('password') : error;
   } finally {

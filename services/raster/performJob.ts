@@ -1,12 +1,21 @@
 /** Runs a job where there is a DOM: in the browser, or in a device's web view. */
 import type { Raster, RasterInputs, RasterJob } from '@/types/raster';
 
-import { drawImage } from './drawImage';
+import { drawImage, openBitmap } from './drawImage';
 import type { drawPdf } from './drawPdf';
+import { openSvg } from './drawSvg';
 import { drawText } from './drawText';
+import type { openTiff } from './drawTiff';
 
-/** The caller supplies the PDF reader: a browser loads it on demand, which a web view's bundle can't. */
-export function performJob(job: RasterJob, inputs: RasterInputs, readPdf: typeof drawPdf): Promise<Raster | number> {
+/** The caller supplies the large readers: a browser loads them on demand, which a web view's bundle can't. */
+interface Readers {
+  drawPdf: typeof drawPdf;
+  openTiff: typeof openTiff;
+}
+
+export async function performJob(job: RasterJob, inputs: RasterInputs, readers: Readers): Promise<Raster | number> {
   if (job.kind === 'text') return drawText(job.text, job.style);
-  return job.kind === 'image' ? drawImage(job, inputs) : readPdf(job, inputs);
+  if (job.kind !== 'image') return readers.drawPdf(job, inputs);
+  const open = job.decoder ? { svg: openSvg, tiff: readers.openTiff }[job.decoder] : openBitmap;
+  return drawImage(await open(await inputs.source(), job.maxSidePx), job);
 }

@@ -12,8 +12,8 @@ export function runJob(job: RasterJob, source: Uint8Array, signal?: AbortSignal)
     resource: async (name) => new Uint8Array(await (await fetch(bundledResource(name).uri)).arrayBuffer()),
     signal,
   };
-  return performJob(job, inputs, async (pdfJob) => {
-    const { drawPdf } = await import('./drawPdf').catch(notLoaded);
-    return drawPdf(pdfJob, inputs);
+  return performJob(job, inputs, {
+    drawPdf: async (pdfJob) => (await import('./drawPdf').catch(notLoaded)).drawPdf(pdfJob, inputs),
+    openTiff: async (bytes) => (await import('./drawTiff').catch(notLoaded)).openTiff(bytes),
   });
 }

@@ -18,7 +18,7 @@ export interface ViewOrder {
   sourceBytes: number;
 }
 
-export type ViewAnswer = { count: number } | { base64: string; width: number; height: number } | { error: string };
+export type ViewAnswer = { count: number } | ({ base64: string } & Omit<Raster, 'bytes'>) | { error: string };
 
 /** A new `viewId` asks for a fresh web view. */
 interface ViewState {
@@ -51,7 +51,8 @@ class ViewLink {
     });
     if ('error' in answer) throw new Error(answer.error);
     if ('count' in answer) return answer.count;
-    return { bytes: fromBase64(answer.base64), width: answer.width, height: answer.height };
+    const { base64, ...facts } = answer;
+    return { ...facts, bytes: fromBase64(base64) };
   }
 
   readSource = async (from: number): Promise<string> => {

@@ -1,5 +1,5 @@
 /** The strip under the plan: names and area on the left, scale and check ruler on the right. */
-import { PAPER_MM_PER_PX, PRINT_SCALES } from '@/config/export.config';
+import { PAPER_MM_PER_PX } from '@/config/export.config';
 import { polyline, type Shape } from '@/core/drawing/displayList';
 import { PAPER } from '@/core/drawing/palette';
 import { shortened } from '@/core/drawing/text';
@@ -7,6 +7,7 @@ import { boxWidth } from '@/core/geometry/box';
 import { netArea } from '@/core/plan/rooms/areas';
 import { isPresent } from '@/core/plan/rooms/shape';
 import { areaLabel, roundLengthLabel } from '@/core/units/format';
+import { paperLength, scaleName } from '@/core/units/printedScale';
 import { MM_PER } from '@/core/units/scale';
 import type { Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
@@ -31,12 +32,6 @@ export interface Caption {
   /** Which page this is. A picture has none, and no size on paper, so it shows the ruler without a ratio. */
   place: string | null;
 }
-
-export const scaleName = (ratio: number): string =>
-  PRINT_SCALES.find((scale) => scale.ratio === ratio)?.label ?? `1:${ratio}`;
-
-const paperLength = (mm: number, units: Units): string =>
-  units === 'metric' ? `${Number(mm.toFixed(1))} mm` : `${Number((mm / MM_PER.in).toFixed(2))} in`;
 
 /** The longest 1, 2 or 5 times a power of ten, in metres or feet, and the round parts that it divides into. */
 function rulerWithin(mostMm: number, units: Units): { real: number; parts: number } {

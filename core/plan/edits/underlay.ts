@@ -2,13 +2,15 @@
 import { MAX_COORDINATE } from '@/config/limits.config';
 import { add, distance, ORIGIN, roundPoint, sub, wrapDegrees } from '@/core/geometry/vector';
 import { newId } from '@/core/plan/ids';
-import { refuse, type Refusal } from '@/core/plan/refusal';
-import { drawnIds, isTraced } from '@/core/plan/tracing';
-import { pixelOnPlan, underlayCorners } from '@/core/plan/underlayShape';
+import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
+import { drawnIds, idsOverPicture, isTraced, tracedIds } from '@/core/plan/tracing';
+import { pixelOnPlan, underlayCorners, underlayMiddle, underlaySpanMm } from '@/core/plan/underlayShape';
 import type { Point } from '@/types/geometry';
-import type { Floor, Underlay } from '@/types/plan';
+import type { Floor, Tracing, Underlay } from '@/types/plan';
 
 const DEFAULT_OPACITY = 0.6;
+/** Half a millimetre in five metres. */
+const SAME_SCALE_WITHIN = 1e-4;
 
 export type StoredPicture = Pick<
   Underlay,
@@ -40,7 +42,7 @@ export function newUnderlay(floor: Floor, picture: StoredPicture, centre: Point)
     rotation: 0,
     drawnBefore,
   };
-  return pinned(underlay, middleOf(underlay), old ? pixelOnPlan(old, middleOf(old)) : centre);
+  return pinned(underlay, middleOf(underlay), old ? underlayMiddle(old) : (floor.tracing?.middle ?? centre));
 }
 
 /** `from` and `to` are pixels of the stored image. `from` stays where it is on the plan. */
@@ -53,7 +55,33 @@ export function turnedUnderlay(underlay: Underlay, degrees: number): Underlay {
   return pinned({ ...underlay, rotation: wrapDegrees(degrees) }, middle, pixelOnPlan(underlay, middle));
 }
 
-export function withUnderlay(floor: Floor, underlay: Underlay): Floor | Refusal {
-  const fits = underlayCorners(underlay).every(({ x, y }) => Math.max(Math.abs(x), Math.abs(y)) <= MAX_COORDINATE);
-  return fits ? { ...floor, underlay } : refuse(`The underlay would reach further than ${MAX_COORDINATE / 1e6} km`);
+/** A PDF page at a printed scale, such as 100 for 1:100. Its middle stays where it is. */
+export function underlayAtScale(underlay: Underlay, paperMm: number, ratio: number): Underlay {
+  const pxPerMm = Math.max(underlay.widthPx, underlay.heightPx) / (paperMm * ratio);
+  return pinned({ ...underlay, pxPerMm }, middleOf(underlay), underlayMiddle(underlay));
+}
+
+/** What is left without a scale when the floor's picture becomes `next`. */
+function tracingLeft(floor: Floor, next: Underlay | null): Tracing | null | Refusal {
+  const { underlay: old, tracing } = floor;
+  if (!old) return tracing;
+  const isSame = next?.id === old.id;
+  const spanMm = underlaySpanMm(old);
+  const isRescaled = isSame && Math.abs(underlaySpanMm(next) / spanMm - 1) > SAME_SCALE_WITHIN;
+  const isLost = !next && !old.pxPerMm;
+  if (!isRescaled && !isLost) return tracing;
+  const ids = idsOverPicture(floor);
+  if (!tracing || !tracedIds(floor).size) return ids.length ? { ids, middle: underlayMiddle(old), spanMm } : null;
+  const isOneTracing = ids.every((id) => isTraced(floor, id));
+  return isOneTracing ? { ...tracing, ids } : refuse('First scale your earlier tracing to match, or keep its sizes');
+}
+
+/** Null removes it. What was traced from it is flagged if its scale changes, or if it goes without ever having one. */
+export function withUnderlay(floor: Floor, underlay: Underlay | null): Floor | Refusal {
+  const corners = underlay ? underlayCorners(underlay) : [];
+  if (!corners.every(({ x, y }) => Math.max(Math.abs(x), Math.abs(y)) <= MAX_COORDINATE)) {
+    return refuse(`The underlay would reach further than ${MAX_COORDINATE / 1e6} km`);
+  }
+  const tracing = tracingLeft(floor, underlay);
+  return tracing && isRefusal(tracing) ? tracing : { ...floor, underlay, tracing };
 }

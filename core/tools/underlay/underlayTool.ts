@@ -1,6 +1,6 @@
 /** Calibrates and moves the underlay. The draft's points are pixels of the image, so they turn with it. */
 import { add, distance, rotate, sub } from '@/core/geometry/vector';
-import { calibratedUnderlay, movedUnderlay, withUnderlay } from '@/core/plan/edits/underlay';
+import { calibratedUnderlay, movedUnderlay, underlayAtScale, withUnderlay } from '@/core/plan/edits/underlay';
 import { refuse } from '@/core/plan/refusal';
 import { pixelOnPlan, pixelUnder, underlayCorners, underlayMmPerPx } from '@/core/plan/underlayShape';
 import type { Mark, Outcome, Tool, ToolContext } from '@/core/tools/types';
@@ -38,6 +38,13 @@ export function typeDistance(realMm: number, { floor, draft }: ToolContext): Out
   }
   const [from, to] = draft.points;
   return { floor: withUnderlay(floor, calibratedUnderlay(floor.underlay, from, to, realMm)), tool: 'underlay' };
+}
+
+/** Gives a PDF page the scale that is printed on it: 100 for 1:100. */
+export function typePrintedScale(ratio: number, { floor }: ToolContext): Outcome {
+  const { underlay } = floor;
+  if (!underlay?.paperMm) return { floor: refuse('Only a PDF page has a size on paper.') };
+  return { floor: withUnderlay(floor, underlayAtScale(underlay, underlay.paperMm, ratio)), tool: 'underlay' };
 }
 
 function sight(at: Point, mmPerPx: number): Mark[] {

@@ -1,0 +1,2 @@
+/** A browser's own file picker offers the photos. */
+export const pickPhoto = null;
