@@ -14,8 +14,8 @@ const FLAT = { name: 'Flat', walls: roomWalls(4000, 3000) };
 
 const test = base.extend<{ site: { url: string; close: () => void; folder: string } }>({
   serviceWorkers: 'allow',
-  site: async ({}, provide, testInfo) => {
-    const folder = testInfo.outputPath('dist');
+  site: async ({ browserName }, provide, testInfo) => {
+    const folder = testInfo.outputPath(browserName, 'dist');
     cpSync('dist', folder, { recursive: true, filter: (file) => !/sw\.js\.|\.gz$/.test(file) });
     const server = await serveDist({ folder });
     await provide({ ...server, folder });
@@ -23,7 +23,6 @@ const test = base.extend<{ site: { url: string; close: () => void; folder: strin
     rmSync(folder, { recursive: true });
   },
 });
-
 
 async function visit(page: Page, url: string) {
   await page.goto(url);
@@ -75,7 +74,9 @@ test('an update waits behind the Editor and other tabs, until it is asked for', 
 
   await other.close();
   await expect(async () => {
-    await button(page, 'Update').tap({ timeout: 500 }).catch(() => undefined);
+    await button(page, 'Update')
+      .tap({ timeout: 500 })
+      .catch(() => undefined);
     await expect(page.locator('[name=next-version]')).toHaveCount(1, { timeout: 2000 });
   }).toPass();
   await expect(page.getByText('1 floor')).toBeVisible();

@@ -100,10 +100,7 @@ export const editorSlice = createSlice({
     },
     planClosed: () => CLOSED,
     /** Changes that Undo leaves alone. */
-    planAmended(
-      { plan },
-      { payload }: PayloadAction<PlanAmendment>,
-    ) {
+    planAmended({ plan }, { payload }: PayloadAction<PlanAmendment>) {
       if (plan) Object.assign(plan, payload);
     },
     /** Dispatched only by the edit thunks, which pass the change through the gate first. */

@@ -24,7 +24,10 @@ export function Notice({ title, message, isNews, action }: NoticeProps): ReactEl
       testID={isNews ? undefined : 'save-banner'}
       style={[styles.notice, { backgroundColor: palette.card, borderColor: isNews ? palette.accent : palette.warning }]}
     >
-      <Icon name={isNews ? 'arrow-up-circle-outline' : 'warning-outline'} color={isNews ? palette.accent : palette.warningText} />
+      <Icon
+        name={isNews ? 'arrow-up-circle-outline' : 'warning-outline'}
+        color={isNews ? palette.accent : palette.warningText}
+      />
       <View style={styles.words}>
         <Text variant="label" numberOfLines={2}>
           {title}

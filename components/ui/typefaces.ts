@@ -14,4 +14,3 @@ export const TYPEFACES = {
   [FONT.bold]: Inter_700Bold,
   [FONT.heavy]: Inter_800ExtraBold,
 };
-

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { newId } from '@/core/plan/ids';
 
-import { readInChunks } from './readInChunks';
+import { readInChunks, readTextInChunks } from './readInChunks';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
 
@@ -38,7 +38,7 @@ export async function writeFile(path: string, content: string | Uint8Array): Pro
 
 export async function readText(path: string): Promise<string | null> {
   const file = fileAt(path);
-  return file.exists ? file.text() : null;
+  return file.exists ? readTextInChunks(file) : null;
 }
 
 export async function readBytes(path: string): Promise<Uint8Array | null> {

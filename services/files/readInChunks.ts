@@ -19,3 +19,8 @@ export async function readInChunks(file: File, count = Infinity): Promise<Uint8A
     handle.close();
   }
 }
+
+/** The system decodes text much faster than JavaScript does, so only a large file is read in chunks. */
+export async function readTextInChunks(file: File): Promise<string> {
+  return file.size <= CHUNK_BYTES ? file.text() : new TextDecoder().decode(await readInChunks(file));
+}
