@@ -2,6 +2,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { UNDO_STEPS } from '@/config/limits.config';
+import { lastWidthsIn } from '@/core/plan/edits/openings/placeOpening';
 import type { Draft, PanelName, Selection, ToolName, ToolOptions } from '@/types/editor';
 import type { Floor, Plan } from '@/types/plan';
 
@@ -45,6 +46,7 @@ const CLOSED: EditorState = {
     selectMany: false,
     opening: { kind: 'door', leaf: 'single' },
     proportionedIds: [],
+    openingWidths: {},
   },
   selection: null,
   draft: null,
@@ -95,6 +97,7 @@ export const editorSlice = createSlice({
         plan,
         timesOpened: timesOpened + 1,
         floorId: plan.floors[0].id,
+        options: { ...CLOSED.options, openingWidths: lastWidthsIn(plan) },
         tool: isEmpty && !plan.locked ? 'room' : 'select',
       };
     },

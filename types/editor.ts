@@ -17,7 +17,12 @@ export interface Selection {
   wholeSide?: boolean;
   /** A typed length moves the other end than it would by default. */
   flipped?: boolean;
+  /** A new room's corners, in the order in which they were drawn. */
+  drawn?: Point[];
 }
+
+/** By kind of opening, and for doors by their leaves. */
+export type OpeningWidths = Partial<Record<Exclude<Opening['kind'], 'door'> | Opening['leaf'], number>>;
 
 export interface ToolOptions {
   /** The Room tool builds walls; off, it draws a zone. */
@@ -28,6 +33,8 @@ export interface ToolOptions {
   opening: Pick<Opening, 'kind' | 'leaf'>;
   /** The pieces that have Keep proportions on. */
   proportionedIds: string[];
+  /** What was last typed, which the next opening of that type takes. */
+  openingWidths: OpeningWidths;
 }
 
 /** 1 where the inside lies to the right of travel. */

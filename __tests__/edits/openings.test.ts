@@ -1,28 +1,30 @@
 import { pointAlong } from '@/core/geometry/curve';
+import { presentDistanceOf } from '@/core/plan/edits/openings/measuredPlace';
+import { clearancesOf, newOpening, typedClearance, typedWidth } from '@/core/plan/edits/openings/placeOpening';
+import { withOpening } from '@/core/plan/edits/openings/wallRun';
 import { moveWalls } from '@/core/plan/edits/walls/moveWalls';
-import { atClearance, atWidth, clearancesOf, newOpening, withOpening } from '@/core/plan/edits/openings/placeOpening';
 import { joinWalls, splitWall } from '@/core/plan/edits/walls/splitJoin';
 import { swingsOf } from '@/core/plan/walls/openingShape';
 
 import { door, twoRooms } from './floors';
-import { segment, roomWalls } from '../support/planDocuments';
 import { floorWithWalls, gated, tryGate } from '../support/drawn';
+import { roomWalls, segment } from '../support/planDocuments';
 
 const DOOR = { kind: 'door', leaf: 'single' };
 const clear = (floor, opening) => clearancesOf(floor, floor.walls[0], opening).map(({ length }) => length);
 
 test('a door opens into the room, or to the tapped side between two', () => {
   const floor = floorWithWalls(twoRooms());
-  const tip = (host, at) => swingsOf(host, newOpening(floor, host, at, DOOR, 'metric'))[0][1];
+  const tip = (host, at) => swingsOf(host, newOpening(floor, host, at, DOOR, 900))[0][1];
   expect(tip(floor.walls[0], { x: 1000, y: -120 }).y).toBe(900);
   expect([4030, 4070].map((x) => tip(floor.walls[4], { x, y: 1500 }).x)).toEqual([3100, 5000]);
 });
 
-test('a tap near a corner places it as near as it fits, and a short wall refuses it', () => {
+test('a tap near a corner places it as near as it fits, and a stub refuses it', () => {
   const floor = floorWithWalls(twoRooms());
-  expect(clear(floor, newOpening(floor, floor.walls[0], { x: 3900, y: 0 }, DOOR, 'metric'))).toEqual([3100, 0]);
-  const short = floorWithWalls([segment(0, 0, 990, 0)]);
-  expect(newOpening(short, short.walls[0], { x: 500, y: 0 }, DOOR, 'metric').refusal).toMatch(/doesn’t fit/);
+  expect(clear(floor, newOpening(floor, floor.walls[0], { x: 3900, y: 0 }, DOOR, 900))).toEqual([3100, 0]);
+  const short = floorWithWalls([segment(0, 0, 290, 0)]);
+  expect(newOpening(short, short.walls[0], { x: 150, y: 0 }, DOOR, 900).refusal).toMatch(/doesn’t fit/);
 });
 
 test.each([0, 700])('typed distances and widths read back, on a wall with a rise of %i', (bulge) => {
@@ -33,9 +35,11 @@ test.each([0, 700])('typed distances and widths read back, on a wall with a rise
     );
     const [[top], [opening]] = [floor.walls, floor.openings];
     for (const corner of [0, 1]) {
-      const moved = atClearance(floor, top, opening, corner, 333);
-      expect(clear(floor, moved)[corner]).toBe(333);
-      expect(clear(floor, atWidth(floor, top, moved, 1001))[corner]).toBe(333);
+      const moved = gated(floor, typedClearance(floor, top, opening, corner, 333, 'metric'));
+      const widened = gated(moved, typedWidth(moved, top, moved.openings[0], 1001));
+      for (const each of [moved, widened]) {
+        expect([clear(each, each.openings[0])[corner], presentDistanceOf(each, each.openings[0])]).toEqual([333, 333]);
+      }
     }
   }
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LengthField } from '@/components/length/LengthField';
 import { HEIGHT_RANGE } from '@/config/limits.config';
-import { withOpening } from '@/core/plan/edits/openings/placeOpening';
+import { withOpening } from '@/core/plan/edits/openings/wallRun';
 import { ceilingOf, heightsOf } from '@/core/plan/heights';
 import { useEdit } from '@/hooks/useEdit';
 import type { Floor, Opening } from '@/types/plan';

@@ -1,16 +1,21 @@
-/** The Opening tool's chooser: what the next tap on a wall places. */
+/** The Opening tool's panel: what the next tap on a wall places, and how wide. */
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { LengthField } from '@/components/length/LengthField';
 import { Text } from '@/components/ui/Text';
-import type { OpeningType } from '@/core/plan/edits/openings/placeOpening';
+import { SPACE } from '@/components/ui/theme';
+import { WALL_LENGTH } from '@/config/limits.config';
+import { OPENING_NAMES } from '@/core/plan/edits/openings/fitOpenings';
+import { widthFor, withWidth, type OpeningType } from '@/core/plan/edits/openings/placeOpening';
+import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { editorActions } from '@/store/editorSlice';
 
 import { inspectorStyles } from './inspectorParts';
 import { OpeningTypeChooser } from './OpeningTypeChooser';
 
-export function OpeningPanel(): ReactElement {
+export function NextOpeningChooser(): ReactElement {
   const dispatch = useAppDispatch();
   const type = useAppSelector(({ editor }) => editor.options.opening);
 
@@ -21,7 +26,7 @@ export function OpeningPanel(): ReactElement {
   };
 
   return (
-    <View style={inspectorStyles.fields}>
+    <View style={styles.chooser}>
       <Text variant="caption" tone="muted">
         The next tap on a wall places:
       </Text>
@@ -29,3 +34,24 @@ export function OpeningPanel(): ReactElement {
     </View>
   );
 }
+
+export function OpeningPanel(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { units } = useSettings();
+  const type = useAppSelector(({ editor }) => editor.options.opening);
+  const widths = useAppSelector(({ editor }) => editor.options.openingWidths);
+  return (
+    <View style={inspectorStyles.fields}>
+      <NextOpeningChooser />
+      <LengthField
+        label={`Width of the next ${OPENING_NAMES[type.kind]}`}
+        testID="field-next-width"
+        valueMm={widthFor(widths, type, units)}
+        range={WALL_LENGTH}
+        onCommit={(mm) => void dispatch(editorActions.optionsChanged({ openingWidths: withWidth(widths, type, mm) }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chooser: { gap: SPACE.xs } });

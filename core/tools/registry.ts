@@ -26,7 +26,7 @@ const TOOLS: Record<ToolName, ToolEntry> = {
   select: { tool: selectTool, buildsLayout: false, hasGrips: true },
   wall: { tool: wallTool, buildsLayout: true, hasGrips: false },
   room: { tool: roomTool, buildsLayout: true, hasGrips: false },
-  opening: { tool: openingTool, buildsLayout: true, hasGrips: true },
+  opening: { tool: openingTool, buildsLayout: true, hasGrips: false },
   furniture: { tool: furnitureTool, buildsLayout: true, hasGrips: true },
   measure: { tool: measureTool, buildsLayout: false, hasGrips: false },
   note: { tool: noteTool, buildsLayout: false, hasGrips: false },

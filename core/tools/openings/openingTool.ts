@@ -1,39 +1,64 @@
 /** The Opening tool: a tap on a wall places the chosen kind, and an opening that is there can be dragged along. */
-import { newOpening } from '@/core/plan/edits/openings/placeOpening';
+import { OPENING_NAMES } from '@/core/plan/edits/openings/fitOpenings';
+import { newOpening, widthFor } from '@/core/plan/edits/openings/placeOpening';
+import { hungOn, runThrough } from '@/core/plan/edits/openings/wallRun';
 import { isRefusal, refuse } from '@/core/plan/refusal';
+import { gripAt, gripsOf } from '@/core/tools/select/selectTool';
 import { TOUCH_PX } from '@/core/tools/snap';
-import type { Hit, Tool, ToolContext } from '@/core/tools/types';
+import type { Outcome, Tool, ToolContext } from '@/core/tools/types';
 import { wallUnder } from '@/core/tools/walls/selection';
+import { lengthLabel } from '@/core/units/format';
+import type { Selection } from '@/types/editor';
 import type { Point } from '@/types/geometry';
+import type { Wall } from '@/types/plan';
 
-import { openingSelectable, placedNear } from './selectable';
+import { openingIn, openingSelectable, placedNear } from './selectable';
 
-/** A door's swing must not hide the wall beside it. */
-function openingUnder(at: Point, context: ToolContext): Hit | null {
+/** An opening, unless the finger is nearer to another wall, or on a wall that only its swing covers. */
+function openingUnder(at: Point, context: ToolContext): Selection | null {
   const reach = TOUCH_PX * context.mmPerPx;
   const hit = openingSelectable.hit(at, context);
-  return hit && (hit.distance < reach || !wallUnder(context.floor, at, reach)) ? hit : null;
+  if (!hit) return null;
+  const wall = wallUnder(context.floor, at, reach);
+  const isMeant = !wall || (hit.distance < reach && wall === openingIn(context.floor, hit.selection)?.wall);
+  return isMeant ? hit.selection : null;
+}
+
+function placeOn(tapped: Wall, at: Point, context: ToolContext): Outcome {
+  const { options, settings } = context;
+  const run = runThrough(context.floor, tapped);
+  const width = widthFor(options.openingWidths, options.opening, settings.units);
+  const fresh = newOpening(run.floor, run.wall, at, options.opening, width);
+  if (isRefusal(fresh)) return { floor: fresh };
+  const opening = placedNear(run, fresh, context, 0) ?? fresh;
+  const [wanted, fitting] = [width, opening.width].map((mm) => lengthLabel(mm, settings.units));
+  return {
+    floor: hungOn(run, opening),
+    selection: { kind: 'opening', ids: [opening.id] },
+    notice:
+      opening.width < width
+        ? `${wanted} doesn’t fit there, so the ${OPENING_NAMES[opening.kind]} is ${fitting} wide`
+        : undefined,
+  };
 }
 
 export const openingTool: Tool = {
   tap(at, context) {
-    const { floor, options, settings, mmPerPx } = context;
-    const existing = openingUnder(at, context);
-    if (existing) return { selection: existing.selection };
-    const wall = wallUnder(floor, at, TOUCH_PX * mmPerPx);
-    if (!wall) return context.selection ? { selection: null } : { floor: refuse('Tap a wall to place it') };
-    const fresh = newOpening(floor, wall, at, options.opening, settings.units);
-    if (isRefusal(fresh)) return { floor: fresh };
-    const opening = placedNear(floor, { wall, opening: fresh }, context, 0) ?? fresh;
-    return {
-      floor: { ...floor, openings: [...floor.openings, opening] },
-      selection: { kind: 'opening', ids: [opening.id] },
-    };
+    const wall = wallUnder(context.floor, at, TOUCH_PX * context.mmPerPx);
+    // The last opening's tags may lie over the next wall, so they take a tap only away from walls.
+    const tag = wall ? null : gripAt(at, 'tap', context);
+    if (tag?.tap) return tag.tap();
+    const selection = openingUnder(at, context);
+    if (selection) return { selection };
+    if (wall) return placeOn(wall, at, context);
+    return context.selection ? { selection: null } : { floor: refuse('Tap a wall to place it') };
   },
 
   drag(from, context) {
-    const selection = openingUnder(from, context)?.selection;
+    const selection = openingUnder(from, context);
     const drag = selection && openingSelectable.drag(selection, from, context);
     return drag ? (to, trail) => ({ ...drag(to, trail), selection }) : null;
   },
+
+  marks: (context) => gripsOf(context).map(({ mark }) => mark),
 };

@@ -1,14 +1,16 @@
 /** How doors, windows, plain openings and stairs answer to selecting. */
 import { openingOutline } from '@/core/drawing/drawWalls';
 import { boxAround, boxOf, EMPTY_BOX } from '@/core/geometry/box';
-import { band, curveLength, distanceTo, flatten, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { curveLength, distanceTo, flatten, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { encloses } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
-import { advance, dot, scale, sub } from '@/core/geometry/vector';
+import { advance, dot, roundMm, scale, sub } from '@/core/geometry/vector';
 import { pickById, removeById } from '@/core/plan/changes';
 import { rehang } from '@/core/plan/edits/carry';
-import { clearancesOf, settled, withOpening } from '@/core/plan/edits/openings/placeOpening';
-import { wallsById, wallsNear } from '@/core/plan/walls/bodies';
+import { released } from '@/core/plan/edits/openings/measuredPlace';
+import { clearancesOf, settled } from '@/core/plan/edits/openings/placeOpening';
+import { hungOn, runThrough, type WallRun } from '@/core/plan/edits/openings/wallRun';
+import { halfAt, wallBand, wallsById, wallsNear } from '@/core/plan/walls/bodies';
 import { jambsOf, openingsByWall } from '@/core/plan/walls/openingShape';
 import { markFrame, tagReach } from '@/core/tools/marks';
 import { gridStep, roundToStep, TOUCH_PX } from '@/core/tools/snap';
@@ -23,7 +25,7 @@ export const CLEARANCE_FIELDS = ['from-start', 'from-end'] as const;
 
 const SYMBOL_REACH_MM = 2000;
 const CENTRE_SNAP_PX = 8;
-/** Far enough off the wall that a tap on the wall still places the next opening. */
+/** Beyond a finger's reach of the wall, where a tap places the next opening. */
 const TAG_OFFSET_PX = 16;
 
 interface Hung {
@@ -37,18 +39,18 @@ export function openingIn(floor: Floor, { ids }: Selection): Hung | null {
   return wall ? { wall, opening } : null;
 }
 
-const gapOutline = ({ wall, opening }: Hung): Point[] => band(wall, ...jambsOf(opening), wall.thickness / 2);
+const gapOutline = ({ wall, opening }: Hung): Point[] => wallBand(wall, ...jambsOf(opening));
 
 /** From a finger to the gap in the wall. Beyond a jamb, the finger means the wall. */
 function gapDistance({ wall, opening }: Hung, at: Point): number {
   const { along, left } = locate(wall, at);
   return Math.abs(along - opening.offsetAlongWall) > opening.width / 2
     ? Infinity
-    : Math.max(0, Math.abs(left) - wall.thickness / 2);
+    : Math.max(0, Math.abs(left) - halfAt(wall, along));
 }
 
 /** Centres the opening if it nearly is, and otherwise rounds its distance from the nearer corner. */
-function snapped(floor: Floor, { wall, opening }: Hung, context: ToolContext): Opening {
+function snapped({ floor, wall }: WallRun, opening: Opening, context: ToolContext): Opening {
   const [before, after] = clearancesOf(floor, wall, opening).map(({ length }) => length);
   const step = gridStep(context) / 2;
   const toGrid = before < after ? roundToStep(before, step) - before : after - roundToStep(after, step);
@@ -57,9 +59,15 @@ function snapped(floor: Floor, { wall, opening }: Hung, context: ToolContext): O
 }
 
 /** The opening at the nearest round and free place. */
-export function placedNear(floor: Floor, { wall, opening }: Hung, context: ToolContext, reach: number): Opening | null {
-  const free = settled(floor, wall, opening, reach);
-  return free && settled(floor, wall, snapped(floor, { wall, opening: free }, context), reach);
+export function placedNear(run: WallRun, opening: Opening, context: ToolContext, reach: number): Opening | null {
+  const free = settled(run.floor, run.wall, opening, reach);
+  return free && settled(run.floor, run.wall, snapped(run, free, context), reach);
+}
+
+/** An opening as it lies on its whole run, released from its measured distance to be moved by hand. */
+function loosened(floor: Floor, { wall, opening }: Hung): { run: WallRun; opening: Opening } {
+  const run = runThrough(floor, wall);
+  return { run, opening: released(rehang(opening, wall, run.wall)) };
 }
 
 export const openingSelectable: Selectable = {
@@ -112,32 +120,30 @@ export const openingSelectable: Selectable = {
     const { floor, mmPerPx } = context;
     const hung = openingIn(floor, selection);
     if (!hung) return null;
-    const { wall: home, opening } = hung;
+    const { run: home, opening } = loosened(floor, hung);
     const reach = TOUCH_PX * mmPerPx;
-    const held = locate(home, from).along - opening.offsetAlongWall;
-    const leeway = Math.max(reach, distanceTo(home, from)) + home.thickness;
+    const held = locate(home.wall, from).along - opening.offsetAlongWall;
+    const slack = Math.max(reach, distanceTo(home.wall, from)) + home.wall.thickness;
     return (to) => {
-      const wall = (distanceTo(home, to) > leeway && wallUnder(floor, to, reach)) || home;
-      const wanted =
-        wall === home
-          ? { ...opening, offsetAlongWall: locate(home, to).along - held }
-          : rehang(opening, home, wall, to);
-      const placed = placedNear(floor, { wall, opening: wanted }, context, curveLength(wall));
-      const isBack = placed?.wallId === home.id && placed.offsetAlongWall === opening.offsetAlongWall;
-      return {
-        floor: withOpening(floor, (isBack ? settled(floor, wall, wanted, curveLength(wall)) : placed) ?? opening),
-      };
+      const other = distanceTo(home.wall, to) > slack && wallUnder(floor, to, reach);
+      const run = other ? runThrough(floor, other) : home;
+      const wanted = other
+        ? rehang(opening, home.wall, run.wall, to)
+        : { ...opening, offsetAlongWall: locate(home.wall, to).along - held };
+      const length = curveLength(run.wall);
+      const round = placedNear(run, wanted, context, length);
+      const isBack = !other && round?.offsetAlongWall === opening.offsetAlongWall;
+      const placed = isBack ? settled(run.floor, run.wall, wanted, length) : round;
+      return { floor: placed ? hungOn(run, placed) : floor };
     };
   },
 
   nudge(selection, by, floor) {
     const hung = openingIn(floor, selection);
     if (!hung) return floor;
-    const { offsetAlongWall } = hung.opening;
-    return withOpening(floor, {
-      ...hung.opening,
-      offsetAlongWall: offsetAlongWall + dot(by, tangentAlong(hung.wall, offsetAlongWall)),
-    });
+    const { run, opening } = loosened(floor, hung);
+    const step = roundMm(dot(by, tangentAlong(run.wall, opening.offsetAlongWall)));
+    return step ? hungOn(run, { ...opening, offsetAlongWall: opening.offsetAlongWall + step }) : floor;
   },
 
   remove: ({ ids }, floor) => ({ ...floor, openings: removeById(floor.openings, ids) }),

@@ -1,16 +1,20 @@
 /** Where openings may lie on a wall, and how they slide when the wall or its neighbours change. */
 import { OPENING_END_MARGIN } from '@/config/limits.config';
+import { boxAround } from '@/core/geometry/box';
 import { intersect } from '@/core/geometry/clip';
-import { band, curveLength, locate } from '@/core/geometry/curve';
+import { curveLength, locate, pointAlong } from '@/core/geometry/curve';
 import { memoByPair } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
-import { clamp } from '@/core/geometry/vector';
-import { changesBetween } from '@/core/plan/changes';
-import { refuse, type Refusal } from '@/core/plan/refusal';
-import { wallBody, wallsById } from '@/core/plan/walls/bodies';
-import { TOUCH_MM, wallsAround } from '@/core/plan/walls/junctions';
+import { clamp, roundMm } from '@/core/geometry/vector';
+import { changesBetween, updateById } from '@/core/plan/changes';
+import { rehang } from '@/core/plan/edits/carry';
+import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
+import { wallBand, wallBody, wallsById, wallsNear } from '@/core/plan/walls/bodies';
+import { inLineAt, isWithin, TOUCH_MM, wallsAround } from '@/core/plan/walls/junctions';
 import { jambsOf, openingsByWall } from '@/core/plan/walls/openingShape';
 import type { Floor, Opening, Wall } from '@/types/plan';
+
+import { centreAt, measuringTape } from './measuredPlace';
 
 /** Two distances along a wall. */
 export type Gap = [number, number];
@@ -40,7 +44,7 @@ export const gapsLess = (gaps: Gap[], taken: Gap[]): Gap[] =>
 /** The stretches of a wall that are clear of its ends and of every adjoining wall's body. */
 const clearGaps = memoByPair((walls: readonly Wall[], wall: Wall): Gap[] => {
   const length = curveLength(wall);
-  const own = [band(wall, 0, length, wall.thickness / 2 + TOUCH_MM)];
+  const own = [wallBand(wall, 0, length, TOUCH_MM)];
   const taken = wallsAround(walls, wall)
     .flatMap((other) => intersect(own, [wallBody(other)]))
     .map((ring): Gap => {
@@ -116,9 +120,51 @@ function slide(gaps: Gap[], openings: Opening[]): Map<Opening, number> | Opening
 const noPlaceFor = ({ kind }: Opening): Refusal =>
   refuse(`That leaves no room for the ${OPENING_NAMES[kind]}. Move it or make it narrower first`);
 
-/** Refuses an opening that was put where it doesn't fit, and slides those that a change of walls has crowded. */
-export function fitOpenings(before: Floor, after: Floor): Floor | Refusal {
-  if (!after.openings.length || (before.walls === after.walls && before.openings === after.openings)) return after;
+/** A measured opening at its measured place, on whichever wall in line holds it. Null where it is there, or can't be. */
+function returned(floor: Floor, wall: Wall, opening: Opening): Opening | null {
+  if (!opening.measured) return null;
+  const { from, mm } = opening.measured;
+  const offsetAlongWall = centreAt(measuringTape(floor.walls, wall, opening, from), opening.width, mm);
+  if (offsetAlongWall === opening.offsetAlongWall) return null;
+  const centre = pointAlong(wall, offsetAlongWall);
+  for (const host of wallsNear(floor.walls, boxAround(centre, 0))) {
+    if (host !== wall && !(isWithin(host, centre) && inLineAt(host, wall, centre))) continue;
+    const moved = rehang({ ...opening, offsetAlongWall }, wall, host);
+    const placed = { ...moved, offsetAlongWall: roundMm(moved.offsetAlongWall) };
+    if (!misfitOf(floor, host, placed)) return placed;
+  }
+  return null;
+}
+
+/** Puts the measured openings near a change at their measured places, where those are free. */
+function atMeasuredPlaces(before: Floor, after: Floor): Floor {
+  if (!after.openings.some(({ measured }) => measured)) return after;
+  const walls = changesBetween(before.walls, after.walls);
+  const openings = changesBetween(before.openings, after.openings);
+  const touched = new Set([
+    ...[...walls.added, ...walls.removed]
+      .flatMap((wall) => [wall, ...wallsAround(after.walls, wall)])
+      .map(({ id }) => id),
+    ...[...openings.added, ...openings.removed].map(({ wallId }) => wallId),
+  ]);
+  let floor = after;
+  // One may stand in another's place, so those that stay are tried again for as long as any moves.
+  for (
+    let waiting = after.openings.filter(({ wallId }) => touched.has(wallId)), count = Infinity;
+    waiting.length < count;
+  ) {
+    count = waiting.length;
+    waiting = waiting.filter((opening) => {
+      const wall = wallsById(floor.walls).get(opening.wallId);
+      const placed = wall && returned(floor, wall, opening);
+      if (placed) floor = { ...floor, openings: updateById(floor.openings, [opening.id], () => placed) };
+      return !placed;
+    });
+  }
+  return floor;
+}
+
+function withoutMisfits(before: Floor, after: Floor): Floor | Refusal {
   const walls = changesBetween(before.walls, after.walls);
   const openings = changesBetween(before.openings, after.openings);
   const byWall = openingsByWall(after.openings);
@@ -165,4 +211,14 @@ export function fitOpenings(before: Floor, after: Floor): Floor | Refusal {
     offsetAlongWall: centres.get(opening) ?? opening.offsetAlongWall,
   });
   return { ...after, openings: after.openings.map((opening) => (centres.has(opening) ? moved(opening) : opening)) };
+}
+
+/**
+ * Refuses an opening that was put where it doesn't fit, and slides those that a change of walls has crowded.
+ * A measured opening goes to its measured place whenever that is free.
+ */
+export function fitOpenings(before: Floor, after: Floor): Floor | Refusal {
+  if (!after.openings.length || (before.walls === after.walls && before.openings === after.openings)) return after;
+  const fitted = withoutMisfits(before, atMeasuredPlaces(before, after));
+  return isRefusal(fitted) || fitted === after ? fitted : atMeasuredPlaces(before, fitted);
 }

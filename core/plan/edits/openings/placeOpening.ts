@@ -1,30 +1,48 @@
 /** Places and sizes doors, windows, plain openings and stairs. */
 import { curveLength, distanceTo, locate, partOf, pointAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { clamp, roundMm } from '@/core/geometry/vector';
-import { updateById } from '@/core/plan/changes';
+import { clamp, distance, roundMm, roundPoint } from '@/core/geometry/vector';
+import { rehang } from '@/core/plan/edits/carry';
 import { newId } from '@/core/plan/ids';
 import { refuse, type Refusal } from '@/core/plan/refusal';
+import { faceOf, pointOnFace, SIDES } from '@/core/plan/walls/bodies';
 import { facesOf, sideNear } from '@/core/plan/walls/faces';
 import { roomBeside, TOUCH_MM } from '@/core/plan/walls/junctions';
 import { jambsOf, sideSign } from '@/core/plan/walls/openingShape';
+import { lengthLabel } from '@/core/units/format';
+import type { OpeningWidths } from '@/types/editor';
 import type { Curve, Point } from '@/types/geometry';
-import type { Floor, Opening, Wall } from '@/types/plan';
+import type { Floor, Opening, Plan, Wall } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { apart, centreIn, gapsFor, misfitOf, OPENING_NAMES } from './fitOpenings';
+import { apart, centreIn, gapsFor, OPENING_NAMES } from './fitOpenings';
+import { centreAt, measuringTape, readingAt, tapeFrom } from './measuredPlace';
+import { hungOn, runThrough } from './wallRun';
 
 export type OpeningType = Pick<Opening, 'kind' | 'leaf'>;
 
-const USUAL_WIDTHS = {
+const USUAL_WIDTHS: Record<Units, Required<OpeningWidths>> = {
   metric: { single: 900, double: 1500, sliding: 1600, window: 1200, stairs: 900, other: 900 },
   imperial: { single: 914, double: 1524, sliding: 1829, window: 1219, stairs: 914, other: 914 },
-} as const;
+};
 
-export const withOpening = (floor: Floor, opening: Opening): Floor => ({
-  ...floor,
-  openings: updateById(floor.openings, [opening.id], () => opening),
+/** A shorter stretch is a pier or a corner, and a tap doesn't mean it. */
+const NARROWEST_STRETCH_MM = 250;
+
+const widthKey = ({ kind, leaf }: OpeningType): keyof OpeningWidths => (kind === 'door' ? leaf : kind);
+
+/** The width that the next opening of a type gets. */
+export const widthFor = (widths: OpeningWidths, type: OpeningType, units: Units): number =>
+  widths[widthKey(type)] ?? USUAL_WIDTHS[units][widthKey(type)];
+
+export const withWidth = (widths: OpeningWidths, type: OpeningType, width: number): OpeningWidths => ({
+  ...widths,
+  [widthKey(type)]: width,
 });
+
+/** The width of the newest opening of each type in a plan. */
+export const lastWidthsIn = ({ floors }: Plan): OpeningWidths =>
+  Object.fromEntries(floors.flatMap(({ openings }) => openings.map((opening) => [widthKey(opening), opening.width])));
 
 /** The opening at the nearest place where it fits, at most `reach` from where it is; null if there is none. */
 export function settled(floor: Floor, wall: Wall, opening: Opening, reach: number): Opening | null {
@@ -37,21 +55,35 @@ export function settled(floor: Floor, wall: Wall, opening: Opening, reach: numbe
   return centre === null ? null : { ...opening, offsetAlongWall: centre };
 }
 
-/** A new opening at a tap. It opens to the tapped side, or into the room where only one side has a room. */
-export function newOpening(floor: Floor, wall: Wall, at: Point, type: OpeningType, units: Units): Opening | Refusal {
+/**
+ * A new opening in the tapped stretch of a wall, narrowed where it is too wide for that.
+ * It opens to the tapped side, or into the room where only one side has a room.
+ */
+export function newOpening(floor: Floor, wall: Wall, at: Point, type: OpeningType, width: number): Opening | Refusal {
   const { along, left } = locate(wall, at);
-  const [hasLeft, hasRight] = [1, -1].map((side) => roomBeside(floor, wall, along, side) !== null);
+  const wanted = clamp(along, 0, curveLength(wall));
   const opening: Opening = {
     ...type,
     id: newId(),
     wallId: wall.id,
-    offsetAlongWall: clamp(along, 0, curveLength(wall)),
-    width: USUAL_WIDTHS[units][type.kind === 'door' ? type.leaf : type.kind],
+    offsetAlongWall: wanted,
+    width,
     swing: 'none',
-    side: (hasLeft === hasRight ? left > 0 : hasLeft) ? 'left' : 'right',
+    side: 'left',
   };
-  const placed = settled(floor, wall, opening, 2 * wall.thickness);
-  if (!placed) return refuse(`The ${OPENING_NAMES[type.kind]} doesn’t fit there. Choose a longer stretch of wall`);
+  const stretch = lowest(
+    gapsFor(floor, wall, opening).filter(([from, to]) => to - from >= Math.min(width, NARROWEST_STRETCH_MM)),
+    (gap) => apart(gap, [wanted, wanted]),
+    2 * wall.thickness,
+  );
+  const fitting = stretch ? Math.min(width, Math.floor(stretch[1] - stretch[0] + 0.01)) : width;
+  const centre = stretch && centreIn(stretch, fitting, wanted);
+  if (centre === null)
+    return refuse(`The ${OPENING_NAMES[type.kind]} doesn’t fit there. Choose a longer stretch of wall`);
+
+  const [hasLeft, hasRight] = SIDES.map((side) => roomBeside(floor, wall, centre, side) !== null);
+  const side = (hasLeft === hasRight ? left > 0 : hasLeft) ? 'left' : 'right';
+  const placed: Opening = { ...opening, offsetAlongWall: centre, width: fitting, side };
   if (type.kind !== 'door') return placed;
   // A door hinged by the nearer corner opens against the wall.
   const [before, after] = clearancesOf(floor, wall, placed);
@@ -59,69 +91,90 @@ export function newOpening(floor: Floor, wall: Wall, at: Point, type: OpeningTyp
 }
 
 interface Clearance {
-  /** Along the face, between a jamb and the corner beyond it. */
+  corner: Point;
+  /** Along the face, between a jamb and that corner. */
   stretch: Curve;
   length: number;
+  /** The opening's measured distance was taken from that corner. */
+  isMeasured: boolean;
 }
 
-/** The clear distances from the jambs to the corners, towards the wall's start and its end, on the room's side. */
-export function clearancesOf(floor: Floor, wall: Wall, opening: Opening): [Clearance, Clearance] {
+/** From corner `0` a tape runs towards the wall's end, and from corner `1` towards its start. */
+const wayFrom = (corner: number): number => (corner ? -1 : 1);
+
+/** The face, from corner to corner, that an opening's distances are taken on: the side that has a room, or that it opens to. */
+function faceAround(floor: Floor, wall: Wall, opening: Opening): Curve {
   const centre = opening.offsetAlongWall;
   const facing = sideSign(opening);
   const side = !roomBeside(floor, wall, centre, facing) && roomBeside(floor, wall, centre, -facing) ? -facing : facing;
-  const left = (side * wall.thickness) / 2;
-  const middle = pointAlong(wall, centre, left);
-  const face =
-    sideNear(floor, middle, TOUCH_MM) ??
-    lowest(facesOf(floor, wall), (candidate) => distanceTo(candidate, middle), TOUCH_MM) ??
-    partOf(wall, 0, curveLength(wall), left);
-  const [first, second] = jambsOf(opening).map((along) => locate(face, pointAlong(wall, along, left)).along);
-  const stretches: [number, number][] =
-    first < second
-      ? [
-          [0, first],
-          [second, curveLength(face)],
-        ]
-      : [
-          [first, curveLength(face)],
-          [0, second],
-        ];
-  // Each place is rounded, so that the two distances and an odd width add up to the face.
-  const [before, after] = stretches.map(([from, to]) => ({
-    stretch: partOf(face, from, to),
-    length: roundMm(to) - roundMm(from),
-  }));
+  const middle = pointOnFace(wall, centre, side);
+  const roomSide = sideNear(floor, middle, TOUCH_MM);
+  if (roomSide) return roomSide;
+  const run = runThrough(floor, wall);
+  return lowest(facesOf(run.floor, run.wall), (face) => distanceTo(face, middle), TOUCH_MM) ?? faceOf(run.wall, side);
+}
+
+/** The clear distances from the jambs to the corners, towards the wall's start and its end. */
+export function clearancesOf(floor: Floor, wall: Wall, opening: Opening): [Clearance, Clearance] {
+  const face = faceAround(floor, wall, opening);
+  const jambs = jambsOf(opening).map((along) => locate(face, pointAlong(wall, along)).along);
+  const [before, after] = jambs.map((jamb, i): Clearance => {
+    const isFromStart = jamb < jambs[1 - i];
+    const corner = isFromStart ? face.start : face.end;
+    return {
+      corner,
+      stretch: isFromStart ? partOf(face, 0, jamb) : partOf(face, jamb, curveLength(face)),
+      length: readingAt(tapeFrom(wall, corner, wayFrom(i)), opening),
+      isMeasured: !!opening.measured && distance(opening.measured.from, corner) <= TOUCH_MM,
+    };
+  });
   return [before, after];
 }
 
-/** Slides an opening to a clear distance from one corner: 0 is towards the wall's start, 1 towards its end. */
-export function atClearance(floor: Floor, wall: Wall, opening: Opening, corner: number, length: number): Opening {
-  let moved = opening;
-  // On an arc the face and the centre line differ in length, so one step is not quite enough.
-  for (let step = 0; step < 6; step++) {
-    const miss = roundMm(length) - clearancesOf(floor, wall, moved)[corner].length;
-    const offsetAlongWall = moved.offsetAlongWall + (corner ? -miss : miss);
-    if (!miss) break;
-    moved = { ...moved, offsetAlongWall };
-    if (!wall.bulge || misfitOf(floor, wall, moved)) break;
+/**
+ * Puts an opening at a typed distance from one corner, and keeps that as measured. `corner` is 0 towards the wall's
+ * start and 1 towards its end. It stays on the face that it is on, or is refused.
+ */
+export function typedClearance(
+  floor: Floor,
+  wall: Wall,
+  opening: Opening,
+  corner: number,
+  mm: number,
+  units: Units,
+): Floor | Refusal {
+  const clearances = clearancesOf(floor, wall, opening);
+  const most = clearances[0].length + clearances[1].length;
+  if (mm > most) {
+    return refuse(
+      `The ${OPENING_NAMES[opening.kind]} doesn’t fit: it can be at most ${lengthLabel(Math.max(0, most), units)} from that corner`,
+    );
   }
-  return moved;
+  const run = runThrough(floor, wall);
+  const measured = { from: roundPoint(clearances[corner].corner), mm: roundMm(mm) };
+  const offsetAlongWall = centreAt(tapeFrom(run.wall, measured.from, wayFrom(corner)), opening.width, measured.mm);
+  return hungOn(run, { ...opening, offsetAlongWall, measured });
 }
 
-/** The jamb nearer a corner stays, since that is the distance that people measure. A centred opening stays centred. */
-export function atWidth(floor: Floor, wall: Wall, opening: Opening, width: number): Opening {
+/** The centre that keeps the measured distance, or else the one from the nearer corner. A centred opening stays centred. */
+function centreAtWidth(floor: Floor, wall: Wall, opening: Opening, width: number): number {
   const [before, after] = clearancesOf(floor, wall, opening);
-  const lean = Math.abs(before.length - after.length) <= 1 ? 0 : Math.sign(after.length - before.length);
-  const widened = {
-    ...opening,
-    width,
-    offsetAlongWall: roundMm(opening.offsetAlongWall + (lean * (width - opening.width)) / 2),
-  };
-  const held = lean
-    ? atClearance(floor, wall, widened, lean > 0 ? 0 : 1, Math.min(before.length, after.length))
-    : widened;
-  const own = gapsFor(floor, wall, opening).find((gap) => apart(gap, jambsOf(opening)) < 0);
-  return { ...held, offsetAlongWall: (own && centreIn(own, width, held.offsetAlongWall)) ?? held.offsetAlongWall };
+  if (!opening.measured && Math.abs(before.length - after.length) <= 1) return opening.offsetAlongWall;
+  const tape = opening.measured
+    ? measuringTape(floor.walls, wall, opening, opening.measured.from)
+    : before.length < after.length
+      ? tapeFrom(wall, before.corner, wayFrom(0))
+      : tapeFrom(wall, after.corner, wayFrom(1));
+  return centreAt(tape, width, readingAt(tape, opening));
+}
+
+/** Gives an opening a typed width. It slides only where it would not fit otherwise. */
+export function typedWidth(floor: Floor, wall: Wall, stored: Opening, mm: number): Floor | Refusal {
+  const run = runThrough(floor, wall);
+  const [opening, width] = [rehang(stored, wall, run.wall), roundMm(mm)];
+  const wanted = centreAtWidth(run.floor, run.wall, opening, width);
+  const own = gapsFor(run.floor, run.wall, opening).find((gap) => apart(gap, jambsOf(opening)) < 0);
+  return hungOn(run, { ...opening, width, offsetAlongWall: (own && centreIn(own, width, wanted)) ?? wanted });
 }
 
 export const asType = (opening: Opening, type: OpeningType): Opening => ({
