@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { shoelace } from '@/core/geometry/polygon';
 import { distance, ORIGIN } from '@/core/geometry/vector';
 import { newUnderlay } from '@/core/plan/edits/underlay';
-import { squaredOutline } from '@/core/tools/rooms/roomSnap';
+import { snappedTaps } from '@/core/tools/rooms/snapOutline';
 import { TOUCH_PX } from '@/core/tools/snap';
 
 import { areasOf, floorWithWalls, hands } from '../support/drawn';
@@ -61,12 +61,12 @@ test('two traced rooms share a slanted wall', () => {
   expect(areasOf(context.floor)).toEqual([expect.closeTo(13.5, 1), expect.closeTo(10.2, 1)]);
 });
 
-test('squaring moves no corner further than a finger can miss', () => {
+test('squaring moves no corner further than a finger can miss two walls', () => {
   const corner = fc.tuple(fc.nat(60), fc.nat(40)).map(([x, y]) => ({ x: x * 100, y: y * 100 }));
   const { context, trace } = tracing();
   trace([0, 0], [4000, 0], [5000, 3000], [0, 3000]);
   const property = fc.property(fc.uniqueArray(corner, { minLength: 3, selector: JSON.stringify }), (corners) =>
-    squaredOutline(corners, context).every((moved, i) => distance(moved, corners[i]) <= TOUCH_PX * MM_PER_PX),
+    snappedTaps(corners, context).every((moved, i) => distance(moved, corners[i]) <= Math.SQRT2 * (TOUCH_PX * MM_PER_PX + 100)),
   );
   fc.assert(property, { seed: 5, numRuns: 1000 });
 });

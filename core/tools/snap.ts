@@ -1,7 +1,6 @@
-/** Snapping, strongest first: an end point, a wall or alignment guide, 45°, the grid. */
-
+/** Snapping, strongest first: an end point, a wall, the floor below, an alignment guide, 45°, the grid. */
 import { boxAround } from '@/core/geometry/box';
-import { curveLength, distanceTo, locate, meetLine, nearestOn, partOf } from '@/core/geometry/curve';
+import { curveLength, distanceTo, locate, meetLine, nearestOn } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import {
   advance,
@@ -13,8 +12,8 @@ import {
   intersectLines,
   sub,
 } from '@/core/geometry/vector';
-import { roomsNear, isPresent, sidesOf } from '@/core/plan/rooms/shape';
-import { wallsNear } from '@/core/plan/walls/bodies';
+import { isPresent, roomsNear, sidesOf } from '@/core/plan/rooms/shape';
+import { faceOf, SIDES, wallsNear } from '@/core/plan/walls/bodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
@@ -39,13 +38,19 @@ export interface SnapTargets {
   corners(near: Point, reach: number): Point[];
   /** Lines and arcs, each with how far to either side of it counts as on it. */
   edges(near: Point, reach: number): Pick<Wall, 'start' | 'end' | 'bulge' | 'thickness'>[];
+  /** The same kind of targets on the floor below. They only guide: nothing joins them, and a typed length overrules them. */
+  on?(below: Floor): SnapTargets;
 }
 
 /** Wall ends and centre lines, for drawing and moving walls. */
 export function centreLineTargets(floor: Floor, isIgnored: (wall: Wall) => boolean = () => false): SnapTargets {
   const edges = (near: Point, reach: number): Wall[] =>
     wallsNear(floor.walls, boxAround(near, reach)).filter((wall) => !isIgnored(wall));
-  return { edges, corners: (near, reach) => edges(near, reach).flatMap(({ start, end }) => [start, end]) };
+  return {
+    edges,
+    corners: (near, reach) => edges(near, reach).flatMap(({ start, end }) => [start, end]),
+    on: centreLineTargets,
+  };
 }
 
 /** The corners and sides of rooms, and the faces of walls that enclose nothing, for drawing clear floor. */
@@ -53,9 +58,7 @@ export function faceTargets(floor: Floor, ignoredRoomId?: string): SnapTargets {
   const edges: SnapTargets['edges'] = (near, reach) => {
     const box = boxAround(near, reach);
     const rooms = roomsNear(floor.rooms, box).filter((room) => isPresent(room) && room.id !== ignoredRoomId);
-    const faces = wallsNear(floor.walls, box).flatMap((wall) =>
-      [-1, 1].map((side) => partOf(wall, 0, curveLength(wall), (side * wall.thickness) / 2)),
-    );
+    const faces = wallsNear(floor.walls, box).flatMap((wall) => SIDES.map((side) => faceOf(wall, side)));
     return [...rooms.flatMap((room) => sidesOf(room)), ...faces].map((edge) => ({ ...edge, thickness: 0 }));
   };
   const corners: SnapTargets['corners'] = (near, reach) => {
@@ -105,8 +108,19 @@ function guidesAt(at: Point, corners: Point[], mmPerPx: number): Record<'x' | 'y
   return { x: guide('x'), y: guide('y') };
 }
 
-/** Snaps a point that stands alone, such as the start of a wall. */
-export function snapPoint(at: Point, targets: SnapTargets, context: ToolContext, step = gridStep(context)): Snap {
+/** A snap to the floor's own corners and walls, else one to those below, else the floor's own guides. */
+function orBelow<Found extends Snap>(
+  snap: (targets: SnapTargets) => Found,
+  targets: SnapTargets,
+  { below }: ToolContext,
+): Found {
+  const isHeld = ({ hold }: Snap): boolean => hold === 'corner' || hold === 'wall';
+  const own = snap(targets);
+  const under = below && targets.on && !isHeld(own) ? snap(targets.on(below)) : null;
+  return under && isHeld(under) ? { ...under, hold: 'guide' } : own;
+}
+
+function pointOnTargets(at: Point, targets: SnapTargets, context: ToolContext, step: number): Snap {
   const reach = SNAP_PX * context.mmPerPx;
   const corner = cornerAt(at, targets, reach);
   if (corner) return held(corner, 'corner');
@@ -118,6 +132,10 @@ export function snapPoint(at: Point, targets: SnapTargets, context: ToolContext,
   const lined = [guides.x, guides.y].filter((guide) => guide !== null);
   return lined.length ? held(point, 'guide', lined) : { point, hold: 'nothing', marks: [] };
 }
+
+/** Snaps a point that stands alone, such as the start of a wall. */
+export const snapPoint = (at: Point, targets: SnapTargets, context: ToolContext, step = gridStep(context)): Snap =>
+  orBelow((each) => pointOnTargets(at, each, context, step), targets, context);
 
 /** The direction from one point to another, rounded to 45° within 5°. `square` adds the right angles of a slanted wall. */
 export function snapDirection(from: Point, to: Point, { settings }: ToolContext, square?: Point): Point {
@@ -134,8 +152,7 @@ interface RaySnap extends Snap {
   direction: Point;
 }
 
-/** Snaps the far end of a line. Where nothing holds it, the caller rounds its clear length to the grid. */
-export function snapRay(from: Point, to: Point, targets: SnapTargets, context: ToolContext, square?: Point): RaySnap {
+function rayOnTargets(from: Point, to: Point, targets: SnapTargets, context: ToolContext, square?: Point): RaySnap {
   const reach = SNAP_PX * context.mmPerPx;
   const isAhead = (point: Point): boolean => distance(point, from) > Math.min(reach, distance(from, to) / 2);
   const corner = cornerAt(to, targets, reach, isAhead);
@@ -160,3 +177,7 @@ export function snapRay(from: Point, to: Point, targets: SnapTargets, context: T
   if (guide && lined && isAhead(lined)) return { ...held(lined, 'guide', [guide]), direction };
   return { point, hold: 'nothing', marks: [], direction };
 }
+
+/** Snaps the far end of a line. Where nothing holds it, the caller rounds its clear length to the grid. */
+export const snapRay = (from: Point, to: Point, targets: SnapTargets, context: ToolContext, square?: Point): RaySnap =>
+  orBelow((each) => rayOnTargets(from, to, each, context, square), targets, context);

@@ -1,111 +1,153 @@
-/** Lays the sides of a new room on the wall faces that they were drawn near. */
+/** Finds the wall face that one side of a new room was drawn on, or lines up with. */
 import { boxOf, growBox } from '@/core/geometry/box';
-import { curveBox, curveLength, line, locate, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
-import { crossesItself, dropStraightCorners, edgesOf, shoelace, toVertices } from '@/core/geometry/polygon';
+import { locate } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { clamp, distance, intersectLines, midpoint, sub, toRadians } from '@/core/geometry/vector';
+import { clamp, leftOf, sub } from '@/core/geometry/vector';
 import { roomsNear } from '@/core/plan/rooms/shape';
-import { wallsNear } from '@/core/plan/walls/bodies';
-import { SNAP_DEGREES, SNAP_PX, TOUCH_PX } from '@/core/tools/snap';
+import { pointOnFace, wallsNear } from '@/core/plan/walls/bodies';
+import { enclosedRoomAt, roomBeside } from '@/core/plan/walls/junctions';
+import { SNAP_PX, TOUCH_PX } from '@/core/tools/snap';
 import type { ToolContext } from '@/core/tools/types';
-import type { Curve, Point } from '@/types/geometry';
+import type { Point } from '@/types/geometry';
+import type { Floor, Room, Wall } from '@/types/plan';
 
 export type Axis = 'x' | 'y';
 
 /** A wall lines a new room up with itself from this far along. */
 const GUIDE_RANGE_PX = 300;
 /** Over an underlay the picture decides, so a wall that is not shared pulls less. */
-const TRACING_GUIDE_PX = 5;
-/** A side that leans more than this, as rise over run, is meant to. */
-const MOST_LEAN = 0.6;
-
-const AXES = ['x', 'y'] as const;
+const TRACING_GUIDE_PX = 3;
+/** Faces that stand no further out of line than tape error puts them are one side. */
+export const IN_LINE_MM = 50;
+/** Traced rooms that are no further apart have one wall between them. */
+export const THICKEST_TRACED_MM = 600;
+const THINNEST_TRACED_MM = 50;
+/** A wall that leans more, as rise over run, is slanted rather than out of square. */
+const OUT_OF_SQUARE = 0.125;
 
 export const otherAxis = (axis: Axis): Axis => (axis === 'x' ? 'y' : 'x');
 
-/** The wall face or zone edge that one edge of a dragged rectangle lies on or lines up with. `inward` points into the room. */
-export function faceAt(
-  axis: Axis,
-  value: number,
-  inward: number,
-  span: [number, number],
-  { floor, mmPerPx, settings }: ToolContext,
-): number | null {
+/** An upright or level side of a new room, as it was drawn. */
+export interface LevelSide {
+  /** The coordinate that it keeps, and its value. */
+  axis: Axis;
+  value: number;
+  /** From where to where it runs in the other coordinate. */
+  span: [number, number];
+  /** 1 where the room lies towards greater values, and otherwise -1. */
+  inward: number;
+  /** From here to the room's far side. */
+  depth: number;
+}
+
+/** A wall as seen from a side. */
+interface Facing {
+  wall: Wall;
+  /** The value of the face that would look into the new room, where it reaches furthest in, and how far it leans. */
+  at: number;
+  lean: number;
+  /** How far the side lies beyond that face, or from the wall's body either way. */
+  gap: number;
+  miss: number;
+  /** The length of the side that the wall runs beside; negative where it stops short. */
+  shared: number;
+  /** The room that this face bounds today, and the one behind the wall. */
+  rooms(): (Room | null)[];
+}
+
+const pointOn = ({ axis, value }: LevelSide, along: number, off = 0): Point =>
+  axis === 'x' ? { x: value + off, y: along } : { x: along, y: value + off };
+
+function facing(floor: Floor, wall: Wall, side: LevelSide): Facing | null {
+  const { axis, value, span, inward } = side;
   const across = otherAxis(axis);
-  const [low, high] = [Math.min(...span), Math.max(...span)];
-  const around = growBox(
-    boxOf(span.map((along) => (axis === 'x' ? { x: value, y: along } : { x: along, y: value }))),
-    GUIDE_RANGE_PX * mmPerPx,
+  const travel = sub(wall.end, wall.start);
+  if (wall.bulge || Math.abs(travel[axis]) > OUT_OF_SQUARE * Math.abs(travel[across])) return null;
+  const [first, last] = [wall.start[across], wall.end[across]].sort((a, b) => a - b);
+  const shared = Math.min(last, Math.max(...span)) - Math.max(first, Math.min(...span));
+  const hand = Math.sign(leftOf(travel)[axis]) * inward;
+  const alongs = span.map((end) => locate(wall, pointOn(side, clamp(end, first, last))).along);
+  const beyond = (face: number): number[] =>
+    alongs.map((along) => (pointOnFace(wall, along, face)[axis] - value) * inward);
+  const [near, far] = [beyond(hand), beyond(-hand)];
+  const gap = -Math.max(...near);
+  if (gap < -side.depth / 2 - wall.thickness || -gap > side.depth - IN_LINE_MM) return null;
+  return {
+    wall,
+    at: value - inward * gap,
+    lean: Math.abs(near[0] - near[1]),
+    gap,
+    miss: Math.max(gap, Math.min(...far)),
+    shared,
+    rooms: () => [hand, -hand].map((face) => roomBeside(floor, wall, (alongs[0] + alongs[1]) / 2, face)),
+  };
+}
+
+function facingsNear(floor: Floor, side: LevelSide, reach: number): Facing[] {
+  const around = growBox(boxOf(side.span.map((along) => pointOn(side, along))), reach);
+  return wallsNear(floor.walls, around).flatMap((wall) => facing(floor, wall, side) ?? []);
+}
+
+/** Whether a side traced here has only the printed wall between it and the room behind. */
+function isAcrossPrintedWall({ wall, gap, rooms }: Facing): boolean {
+  if (wall.isMeasured || !(wall.thickness + gap >= THINNEST_TRACED_MM && wall.thickness + gap <= THICKEST_TRACED_MM))
+    return false;
+  const [before, behind] = rooms();
+  return !before && !!behind;
+}
+
+/** The value at which a side shares a wall that runs beside it. */
+function sharedAt(
+  side: LevelSide,
+  facings: Facing[],
+  { floor, mmPerPx, settings, options }: ToolContext,
+): number | null {
+  const length = Math.abs(side.span[1] - side.span[0]);
+  // A side that is begun a little way into a neighbour overlaps its other walls by as much.
+  const isBeside = ({ shared, wall }: Facing): boolean =>
+    shared > Math.min(TOUCH_PX * mmPerPx + wall.thickness, length / 2);
+  // A closet is not stretched to the far wall, but nearer than a wall's thickness a new wall would stand in the old one.
+  const reach = Math.max(clamp(0.75 * side.depth, SNAP_PX * mmPerPx, TOUCH_PX * mmPerPx), settings.defaultWallMm);
+  const beside = facings.filter(isBeside);
+  const isTraced = (each: Facing): boolean => !!floor.underlay && isAcrossPrintedWall(each);
+  const home = enclosedRoomAt(floor, pointOn(side, (side.span[0] + side.span[1]) / 2, (side.inward * side.depth) / 2));
+  // Between the two walls of a narrow hall, the one is meant that leaves the hall whole.
+  const cutsNeighbour = ({ rooms }: Facing): boolean => ![null, home].includes(rooms()[0]);
+  const wall = lowest(
+    beside.filter((each) => each.miss <= reach || isTraced(each)),
+    (each) => each.miss + (cutsNeighbour(each) ? reach : 0),
   );
-  const guideReach = (floor.underlay ? TRACING_GUIDE_PX : SNAP_PX) * mmPerPx;
-  const faces = wallsNear(floor.walls, around)
-    .filter(({ start, end, bulge }) => !bulge && start[axis] === end[axis])
-    .flatMap(({ start, end, thickness }) => {
-      const shared =
-        Math.min(high, Math.max(start[across], end[across])) - Math.max(low, Math.min(start[across], end[across]));
-      const isBeside = shared > SNAP_PX * mmPerPx + thickness;
-      // Closer than a wall's thickness, a new wall would stand in the old one.
-      const reach = isBeside ? Math.max(SNAP_PX * mmPerPx, settings.defaultWallMm) : guideReach;
-      const miss = Math.abs(start[axis] - value) - thickness / 2;
-      return miss > reach
-        ? []
-        : [{ at: start[axis] + (inward * thickness) / 2, rank: isBeside ? miss - 1e6 : miss - shared / 100 }];
-    });
+  if (!wall) return null;
+  if (isTraced(wall) && (options.roomWalls || wall.gap > 0)) return side.value;
+  const inLine = facings.filter(
+    ({ shared, wall: { thickness }, at, lean }) => shared > thickness && Math.abs(at - wall.at) <= IN_LINE_MM + lean,
+  );
+  return lowest([wall, ...inLine], ({ at }) => -at * side.inward)?.at ?? null;
+}
+
+/** The value at which a side lines up with a wall further along, a wall of the floor below, or a zone. */
+function linedUpAt(side: LevelSide, facings: Facing[], context: ToolContext, most: number): number | null {
+  const { floor, below, mmPerPx } = context;
+  const reach = SNAP_PX * mmPerPx;
+  const isNear = ({ gap, miss }: Facing): boolean =>
+    floor.underlay ? Math.abs(gap) <= TRACING_GUIDE_PX * mmPerPx : miss <= reach && Math.abs(gap) <= most;
+  const under = below ? facingsNear(below, side, reach).filter(({ shared }) => shared >= 0) : [];
+  const faces = [...facings, ...under]
+    .filter(isNear)
+    .map(({ at, miss, shared }) => ({ at, rank: miss - shared / 100 }));
+  const around = growBox(boxOf(side.span.map((along) => pointOn(side, along))), GUIDE_RANGE_PX * mmPerPx);
   const zoneEdges = roomsNear(floor.rooms, around)
     .flatMap(({ kind, polygon }) => (kind === 'zone' ? polygon : []))
-    .map((corner) => ({ at: corner[axis], rank: Math.abs(corner[axis] - value) }))
-    .filter(({ rank }) => rank <= SNAP_PX * mmPerPx);
+    .map((corner) => ({ at: corner[side.axis], rank: Math.abs(corner[side.axis] - side.value) }))
+    .filter(({ rank }) => rank <= (floor.underlay ? TRACING_GUIDE_PX * mmPerPx : Math.min(reach, most)));
   return lowest([...faces, ...zoneEdges], ({ rank }) => rank)?.at ?? null;
 }
 
-/** In these two, `turn` is 1 where the room's outline runs clockwise and -1 otherwise. */
-function slantedFaceAlong(side: Curve, turn: number, { floor, mmPerPx }: ToolContext): Curve | null {
-  const reach = SNAP_PX * mmPerPx;
-  const faces = wallsNear(floor.walls, growBox(curveBox(side), reach))
-    .filter(({ start, end, bulge }) => !bulge && AXES.every((axis) => start[axis] !== end[axis]))
-    .flatMap((wall) => {
-      const [from, to] = [locate(wall, side.start), locate(wall, side.end)];
-      if (Math.abs(to.left - from.left) > MOST_LEAN * Math.abs(to.along - from.along)) return [];
-      const inward = turn * Math.sign(from.along - to.along);
-      const miss = Math.max(Math.abs(from.left), Math.abs(to.left)) - wall.thickness / 2;
-      return [{ face: partOf(wall, 0, curveLength(wall), (inward * wall.thickness) / 2), miss }];
-    });
-  return lowest(faces, ({ miss }) => miss, reach)?.face ?? null;
-}
-
-/** The coordinate that a side keeps, give or take 5° or, on a short side, a finger's slip. */
-export function levelAxis({ start, end }: Curve, mmPerPx: number): Axis | null {
-  const travel = sub(end, start);
-  const axis = Math.abs(travel.x) < Math.abs(travel.y) ? 'x' : 'y';
-  const run = Math.abs(travel[otherAxis(axis)]);
-  const slip = clamp(SNAP_PX * mmPerPx, Math.tan(toRadians(SNAP_DEGREES)) * run, MOST_LEAN * run);
-  return Math.abs(travel[axis]) <= slip ? axis : null;
-}
-
-function levelled(side: Curve, turn: number, context: ToolContext): Curve | null {
-  const axis = levelAxis(side, context.mmPerPx);
-  if (!axis) return null;
-  const { start, end } = side;
-  const along = otherAxis(axis);
-  const inward = turn * Math.sign(axis === 'y' ? end.x - start.x : start.y - end.y);
-  const face = faceAt(axis, midpoint(start, end)[axis], inward, [start[along], end[along]], context);
-  const at = face ?? (context.settings.snap45 ? end[axis] : null);
-  return at === null ? null : line({ ...start, [axis]: at }, { ...end, [axis]: at });
-}
-
-/** Snaps a closed outline side by side, since one tap can't tell which face of a wall is meant. */
-export function squaredOutline(corners: Point[], context: ToolContext): Point[] {
-  const turn = Math.sign(shoelace(corners));
-  const sides = edgesOf(toVertices(corners)).map(
-    (side) => slantedFaceAlong(side, turn, context) ?? levelled(side, turn, context) ?? side,
-  );
-  const squared = sides.map((side, i) => {
-    const before = sides[(i + sides.length - 1) % sides.length];
-    const met = intersectLines(before.start, tangentAlong(before, 0), side.start, tangentAlong(side, 0));
-    // Two sides that are nearly in line meet far away.
-    const squareShift = Math.hypot(...[before, side].map((each) => locate(each, corners[i]).left));
-    const isNear = met && distance(met, corners[i]) <= Math.max(TOUCH_PX * context.mmPerPx, squareShift + 1);
-    return isNear ? met : pointAlong(side, locate(side, corners[i]).along);
-  });
-  return crossesItself(dropStraightCorners(squared, 1)) ? corners : squared;
+/**
+ * Where a level side comes to lie, or null where nothing holds it. It shares a wall that it was drawn within a finger's
+ * reach of, on the face that reaches furthest into the room. Otherwise it lines up with one, by at most `mostLineUp`.
+ */
+export function faceAt(side: LevelSide, context: ToolContext, mostLineUp = Infinity): number | null {
+  const facings = facingsNear(context.floor, side, Math.max(GUIDE_RANGE_PX * context.mmPerPx, THICKEST_TRACED_MM));
+  return sharedAt(side, facings, context) ?? linedUpAt(side, facings, context, mostLineUp);
 }

@@ -1,13 +1,11 @@
-/** The Room tool: drag a rectangle, or tap corners. What is drawn is the clear floor. */
-
-import { boxCorners, boxOf } from '@/core/geometry/box';
-import { line } from '@/core/geometry/curve';
-import { shoelace, crossesItself } from '@/core/geometry/polygon';
+/** The Room tool: drag a rectangle, draw round the room, or tap its corners. What is drawn is the clear floor. */
+import { boxCorners, boxHeight, boxOf, boxWidth } from '@/core/geometry/box';
+import { distanceTo, line } from '@/core/geometry/curve';
+import { crossesItself, dropStraightCorners, shoelace } from '@/core/geometry/polygon';
 import { advance, directionOf, distance, leftOf, midpoint, roundMm, roundPoint, scale } from '@/core/geometry/vector';
 import { addRoom } from '@/core/plan/edits/rooms/addRoom';
 import { newId } from '@/core/plan/ids';
 import { refuse } from '@/core/plan/refusal';
-import { rectangleSides } from '@/core/plan/rooms/shape';
 import {
   faceTargets,
   gridStep,
@@ -20,22 +18,45 @@ import {
   withCorners,
   type SnapTargets,
 } from '@/core/tools/snap';
-import type { Mark, Outcome, Tool, ToolContext } from '@/core/tools/types';
+import type { Mark, MarkTone, Outcome, Tool, ToolContext } from '@/core/tools/types';
 import { lengthLabel } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
 
-import { faceAt, levelAxis, otherAxis, squaredOutline, type Axis } from './roomSnap';
+import { faceAt, otherAxis, type Axis } from './roomSnap';
+import { levelAxis, snappedStroke, snappedTaps } from './snapOutline';
+import { strokeOutline } from './strokeOutline';
 
 const SMALLEST_ROOM_MM = 50;
 
 const cornersOf = ({ draft }: ToolContext): Point[] => (draft?.kind === 'polygon' ? draft.corners : []);
 
-function finish(corners: Point[], id: string, { floor, options, settings }: ToolContext): Outcome {
-  if (Math.abs(shoelace(corners)) < SMALLEST_ROOM_MM ** 2 && !crossesItself(corners))
+function finish(
+  outline: Point[],
+  id: string,
+  focus: 'width' | 'sides',
+  { floor, options, settings }: ToolContext,
+): Outcome {
+  const drawn = dropStraightCorners(outline, 1);
+  const isTangled = crossesItself(drawn);
+  if (Math.abs(shoelace(drawn)) < SMALLEST_ROOM_MM ** 2 && !isTangled)
     return { floor: refuse('A room needs a width and a depth') };
-  const added = addRoom(floor, corners, options.roomWalls ? settings.defaultWallMm : null, id);
-  const focus = rectangleSides(added.room) ? 'width' : undefined;
-  return { floor: added.floor, draft: null, selection: { kind: 'room', ids: [added.room.id] }, focus };
+  const added = addRoom(floor, drawn, options.roomWalls ? settings.defaultWallMm : null, id);
+  return {
+    floor: added.floor,
+    draft: null,
+    selection: { kind: 'room', ids: [added.room.id], drawn: drawn.map(roundPoint) },
+    focus: isTangled ? undefined : focus,
+  };
+}
+
+/** The length of each stretch of a path, outside it. */
+function lengthTags(path: Point[], tone: MarkTone, { settings }: ToolContext): Mark[] {
+  const outward = shoelace(path) < 0 ? -1 : 1;
+  return path.slice(1).map((corner, i): Mark => {
+    const away = scale(leftOf(directionOf(path[i], corner)), outward);
+    const text = lengthLabel(roundMm(distance(roundPoint(path[i]), roundPoint(corner))), settings.units);
+    return { kind: 'tag', at: advance(midpoint(path[i], corner), away, settings.defaultWallMm), away, text, tone };
+  });
 }
 
 function snapSpan(
@@ -47,8 +68,10 @@ function snapSpan(
   const across = otherAxis(axis);
   const way = Math.sign(to[axis] - from[axis]) || 1;
   const step = gridStep(context);
-  const near = faceAt(axis, from[axis], way, [from[across], to[across]], context);
-  const found = faceAt(axis, to[axis], -way, [from[across], to[across]], context);
+  const depth = Math.abs(to[axis] - from[axis]);
+  const span: [number, number] = [from[across], to[across]];
+  const near = faceAt({ axis, value: from[axis], span, inward: way, depth }, context);
+  const found = faceAt({ axis, value: to[axis], span, inward: -way, depth }, context);
   const size = roundMm(roundLength(Math.abs(to[axis] - (near ?? from[axis])), step));
   const far = found !== null && (found - (near ?? from[axis])) * way >= SMALLEST_ROOM_MM ? found : null;
   const first =
@@ -103,10 +126,41 @@ function dragRectangle(from: Point, to: Point, id: string, context: ToolContext)
   if (x.isHeld[0] || y.isHeld[0]) marks.push({ kind: 'snap', at: start });
   if (x.isHeld[1]) marks.push({ kind: 'snap', at: { x: end.x, y: start.y } });
   if (y.isHeld[1]) marks.push({ kind: 'snap', at: { x: start.x, y: end.y } });
-  return { ...finish(boxCorners(boxOf([start, end])), id, context), marks };
+  const corners = [start, { x: end.x, y: start.y }, end, { x: start.x, y: end.y }];
+  return { ...finish(corners, id, 'width', context), marks };
 }
 
-/** A single tap snaps only to curved faces. Straight ones take whole sides, once the outline is closed. */
+/** Whether a stroke has turned back round some floor, so that it is no rectangle's diagonal, however curved or corrected. */
+function isGoingRound(trail: readonly Point[]): boolean {
+  const [first, last] = [trail[0], trail[trail.length - 1]];
+  const [all, dragged] = [trail, [first, last]].map(boxOf).map((box) => boxWidth(box) * boxHeight(box));
+  const length = trail.reduce((sum, point, i) => sum + distance(point, trail[i - 1] ?? point), 0);
+  return distance(first, last) < 0.6 * length && dragged < all / 2 && Math.abs(shoelace(trail)) > 0.3 * all;
+}
+
+/** A drag is a rectangle's diagonal until it turns back, and an outline once it nears its start. */
+function dragRoom(from: Point, to: Point, trail: readonly Point[], id: string, context: ToolContext): Outcome {
+  const stroke = strokeOutline(trail, context.mmPerPx);
+  if (stroke) {
+    const corners = dropStraightCorners(snappedStroke(stroke, context), 1);
+    const tags = lengthTags([...corners, corners[0]], 'accent', context);
+    return { ...finish(corners, id, 'sides', context), marks: tags };
+  }
+  const ink: Mark = { kind: 'line', points: [...trail], tone: 'accent', bold: true };
+  if (isGoingRound(trail)) {
+    return {
+      marks: [ink, { kind: 'handle', at: from, shape: 'corner' }],
+      notice: 'Go all the way round, back to where you began',
+    };
+  }
+  const rectangle = dragRectangle(from, to, id, context);
+  // The start of a stroke round the room can't be told from a diagonal yet, so its ink shows too.
+  const strays = trail.some((point) => distanceTo(line(from, to), point) > 2 * TOUCH_PX * context.mmPerPx);
+  const isStroke = strays || !rectangle.floor;
+  return isStroke ? { ...rectangle, marks: [{ ...ink, bold: false }, ...(rectangle.marks ?? [])] } : rectangle;
+}
+
+/** A single tap snaps only to curved faces. Straight ones take whole sides. */
 function tapTargets({ floor }: ToolContext): SnapTargets {
   const { edges } = faceTargets(floor);
   const arcs: SnapTargets['edges'] = (near, reach) => edges(near, reach).filter(({ bulge }) => bulge);
@@ -125,13 +179,13 @@ function addCorner(at: Point, context: ToolContext): Outcome {
 
   const reach = TOUCH_PX * context.mmPerPx;
   const [level, closingLevel] = [at, corners[0]].map((to) => levelAxis(line(last, to), context.mmPerPx));
+  const shown = snappedTaps(corners, context);
+  const missOf = (i: number): number => Math.min(distance(at, corners[i]), distance(at, shown[i]));
   // The last corner of a short side lies near the first, and must not be taken for it.
-  if (corners.length > 2 && distance(at, corners[0]) <= (level && !closingLevel ? reach / 2 : reach)) {
-    const outline = squaredOutline(corners, context);
-    return { ...finish(outline, newId(), context), marks: [{ kind: 'snap', at: outline[0] }] };
-  }
+  if (corners.length > 2 && missOf(0) <= (level && !closingLevel ? reach / 2 : reach))
+    return { ...finish(shown, newId(), 'sides', context), marks: [{ kind: 'snap', at: shown[0] }] };
   // Tapping the last corner again takes it back.
-  if (distance(at, last) <= reach / 2)
+  if (missOf(corners.length - 1) <= reach / 2)
     return { draft: corners.length > 1 ? { kind: 'polygon', corners: corners.slice(0, -1) } : null };
 
   const square = corners.length > 1 ? directionOf(corners[corners.length - 2], last) : undefined;
@@ -157,22 +211,15 @@ export const roomTool: Tool = {
     const id = newId();
     // One stray tap must not turn the next drag into a polygon's side.
     const isPolygon = corners.length > 1;
-    return (to) => (isPolygon ? addCorner(to, context) : dragRectangle(from, to, id, context));
+    return (to, trail) => (isPolygon ? addCorner(to, context) : dragRoom(from, to, trail, id, context));
   },
 
   marks(context): Mark[] {
-    const corners = cornersOf(context);
+    const corners = snappedTaps(cornersOf(context), context);
     if (!corners.length) return [];
-    const lengths = corners.slice(1).map((corner, i): Mark => ({
-      kind: 'tag',
-      at: midpoint(corners[i], corner),
-      away: scale(leftOf(directionOf(corners[i], corner)), shoelace(corners) < 0 ? -1 : 1),
-      text: lengthLabel(roundMm(distance(corners[i], corner)), context.settings.units),
-      tone: 'muted',
-    }));
     return [
       { kind: 'line', points: corners, tone: 'accent', bold: true },
-      ...lengths,
+      ...lengthTags(corners, 'muted', context),
       ...corners.map((at): Mark => ({ kind: 'handle', at, shape: 'corner' })),
     ];
   },
