@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { BackupSettings } from '@/components/backup/BackupSettings';
+import { LicenceSettings } from '@/components/licences/LicenceSettings';
 import { MeterSettings } from '@/components/meter/MeterSettings';
 import { DrawingSettings } from '@/components/settings/DrawingSettings';
 import { Screen } from '@/components/ui/Screen';
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
       <DrawingSettings />
       <MeterSettings />
       <BackupSettings />
+      <LicenceSettings />
     </Screen>
   );
 }
