@@ -21,6 +21,7 @@ import { isAlongside } from '@/core/plan/walls/junctions';
 import { gridStep, roundToStep, SNAP_DEGREES, SNAP_PX, TOUCH_PX } from '@/core/tools/snap';
 import type { ToolContext } from '@/core/tools/types';
 import type { Curve, Point } from '@/types/geometry';
+import type { Floor } from '@/types/plan';
 
 import { faceAt, IN_LINE_MM, otherAxis, type Axis, type LevelSide } from './roomSnap';
 
@@ -51,7 +52,11 @@ const outlineOf = (corners: Point[]): Outline => ({
 
 const inwardOf = (side: Curve, { turn }: Outline): Point => scale(leftOf(tangentAlong(side, 0)), -turn);
 
-function slantedFaceAlong(side: Curve, outline: Outline, { floor, below, mmPerPx }: ToolContext): Curve | null {
+function slantedFaceAlong(
+  side: Curve,
+  outline: Outline,
+  { floor, below, mmPerPx }: ToolContext & { below?: Floor },
+): Curve | null {
   const reach = SNAP_PX * mmPerPx;
   const faces = [floor, below ?? []]
     .flat()
