@@ -4,14 +4,15 @@ import type { ReactElement } from 'react';
 import { Segmented } from '@/components/ui/Segmented';
 import { SwitchRow } from '@/components/ui/SettingRow';
 import { PAPERS, PRINT_SCALES } from '@/config/export.config';
-import { turned } from '@/core/formats/exportDraft';
+import type { PaperSize } from '@/types/export';
 
 import { ChoiceGroup } from './ChoiceGroup';
-import type { ChoiceProps } from './choiceProps';
+import { turned, type ChoiceProps } from './choices';
 import { CustomPaperFields } from './CustomPaperFields';
 
+const SIZES: Record<string, PaperSize> = PAPERS;
 const SIZE_OPTIONS = [
-  ...(Object.keys(PAPERS) as (keyof typeof PAPERS)[]).map((name) => ({ value: name, label: name })),
+  ...Object.keys(SIZES).map((name) => ({ value: name, label: name })),
   { value: null, label: 'Custom' },
 ];
 const ORIENTATIONS = [
@@ -32,7 +33,7 @@ export function PageChoices({ choices, onChange }: ChoiceProps): ReactElement {
         <Segmented
           options={SIZE_OPTIONS}
           value={paperName}
-          onChange={(name) => onChange({ paperName: name, paper })}
+          onChange={(name) => onChange({ paperName: name, paper: name ? turned(SIZES[name], isLandscape) : paper })}
         />
         {paperName === null && <CustomPaperFields choices={choices} onChange={onChange} />}
       </ChoiceGroup>
@@ -40,7 +41,7 @@ export function PageChoices({ choices, onChange }: ChoiceProps): ReactElement {
         <Segmented
           options={ORIENTATIONS}
           value={isLandscape}
-          onChange={(value) => onChange({ isLandscape: value, paper: turned(paper, value) })}
+          onChange={(value) => onChange({ paperName, paper: turned(paper, value) })}
         />
       </ChoiceGroup>
       <ChoiceGroup label="Scale">
