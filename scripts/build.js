@@ -19,7 +19,7 @@ async function writeServiceWorker() {
     globPatterns: ['**/*'],
     // The default would leave out the fonts and decoders, which are under assets/node_modules.
     globIgnores: ['metadata.json'],
-    maximumFileSizeToCacheInBytes: Infinity,
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     // These have their content's hash in their names, so the first visit's downloads are used again.
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     ignoreURLParametersMatching: [/./],

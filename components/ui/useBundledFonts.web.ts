@@ -11,7 +11,7 @@ import { useEffect, useState } from 'react';
 import { FONT } from './theme';
 import { TYPEFACES } from './typefaces';
 
-const FIRST_FACES: Record<string, number> = {
+const FIRST_FACES: Record<string, number | string> = {
   [FONT.regular]: latin400,
   [FONT.medium]: latin500,
   [FONT.semibold]: latin600,
@@ -20,7 +20,7 @@ const FIRST_FACES: Record<string, number> = {
   ...Ionicons.font,
 };
 
-function addFace([family, file]: [string, number]): FontFace {
+function addFace([family, file]: [string, number | string]): FontFace {
   const face = new FontFace(family, `url("${Asset.fromModule(file).uri}")`, { display: 'swap' });
   document.fonts.add(face);
   return face;
