@@ -21,3 +21,9 @@ export const selectSelection = createSelector(
   (floor, selection) => floor && selection && liveSelection(floor, selection),
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
+
+/** The floor before the one that is showing. The first has none. */
+export function selectFloorBelow({ editor }: RootState): Floor | undefined {
+  const floors = editor.plan?.floors ?? [];
+  return floors[floors.findIndex(({ id }) => id === editor.floorId) - 1];
+}

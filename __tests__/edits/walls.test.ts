@@ -1,6 +1,6 @@
 import { curveLength, distanceTo, pointAlong } from '@/core/geometry/curve';
 import { toVertices } from '@/core/geometry/polygon';
-import { grossAreas } from '@/core/plan/rooms/areas';
+import { grossAreas } from '@/core/plan/rooms/grossAreas';
 import { angleOf, bendWall, radiusOf, riseOf, setAngle, setRadius, setRise } from '@/core/plan/edits/walls/bendWall';
 import { moveCorner, moveWalls } from '@/core/plan/edits/walls/moveWalls';
 import { resizeRoom } from '@/core/plan/edits/walls/resizeFace';

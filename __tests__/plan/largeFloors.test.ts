@@ -1,7 +1,8 @@
 import { mitresInView } from '@/core/drawing/mitresInView';
 import { boxAround, growBox } from '@/core/geometry/box';
 import { ORIGIN, rotate, roundPoint } from '@/core/geometry/vector';
-import { grossAreas, netArea } from '@/core/plan/rooms/areas';
+import { netArea } from '@/core/plan/rooms/areas';
+import { grossAreas } from '@/core/plan/rooms/grossAreas';
 import { refreshRooms } from '@/core/plan/rooms/findRooms';
 import { outlineArea, roomBox } from '@/core/plan/rooms/shape';
 import { cornerKey, mitresNear } from '@/core/plan/walls/bodies';

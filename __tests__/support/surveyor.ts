@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { annotateLooseWall } from '@/core/drawing/looseWallLabels';
+import { annotateLooseWall } from '@/core/drawing/labels/wallLabels';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, distance, fromHeading } from '@/core/geometry/vector';
 import { faceLength } from '@/core/plan/walls/faces';

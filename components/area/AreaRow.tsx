@@ -11,6 +11,8 @@ import { PAPER } from '@/core/drawing/palette';
 import { flattenRing } from '@/core/geometry/polygon';
 import { LOCKED } from '@/core/plan/gate';
 import { perimeterOf, regionOf, roomBox } from '@/core/plan/rooms/shape';
+import { USE_NAMES } from '@/core/plan/rooms/uses';
+import { NOT_TO_SCALE } from '@/core/plan/tracing';
 import { areaLabel, lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
@@ -21,15 +23,21 @@ import type { Room } from '@/types/plan';
 interface AreaRowProps {
   room: Room;
   area: number | null;
+  /** It was traced over a picture of unknown scale, so its figures are not stated. */
+  isTraced: boolean;
 }
 
-export const AreaRow = memo(function AreaRow({ room, area }: AreaRowProps): ReactElement {
+export const AreaRow = memo(function AreaRow({ room, area, isTraced }: AreaRowProps): ReactElement {
   const { units } = useSettings();
   const dispatch = useAppDispatch();
   const canvas = useCanvas();
   const { apply } = useEdit();
   const fault = room.kind === 'open' ? 'Not closed' : 'Invalid shape';
   const isCounted = area !== null && !room.excluded;
+  const facts = [
+    ...(room.use === 'living' ? [] : [USE_NAMES[room.use]]),
+    ...(isTraced ? [] : [`Perimeter ${lengthLabel(perimeterOf(room), units)}`]),
+  ];
 
   const showFloor = (): void => void dispatch(editorActions.floorShown(room.floorId));
   const handleShow = (): void => {
@@ -62,11 +70,14 @@ export const AreaRow = memo(function AreaRow({ room, area }: AreaRowProps): Reac
             {room.name}
           </Text>
           <Text variant="caption" tone="muted">
-            {isCounted ? `Perimeter ${lengthLabel(perimeterOf(room), units)}` : 'Left out of the totals'}
+            {isCounted ? facts.join(' · ') : 'Left out of the totals'}
           </Text>
         </View>
-        <Text variant="label" tone={area === null ? 'warning' : isCounted ? 'strong' : 'muted'}>
-          {area === null ? fault : areaLabel(area, units)}
+        <Text
+          variant="label"
+          tone={area === null ? 'warning' : isCounted && room.use === 'living' ? 'strong' : 'muted'}
+        >
+          {area === null ? fault : isTraced ? NOT_TO_SCALE : areaLabel(area, units)}
         </Text>
       </Tappable>
       <IconButton label={`Edit ${room.name}`} icon="create-outline" onPress={handleEdit} style={styles.edit} />

@@ -7,17 +7,19 @@ import type { PlanPalette } from '@/core/drawing/palette';
 import type { PlanView } from '@/core/drawing/view';
 import { boxHolds } from '@/core/geometry/box';
 import { viewedBox } from '@/core/geometry/camera';
-import { drawMarks } from '@/core/tools/marks';
+import { drawMarks, markBoxes } from '@/core/tools/marks';
 import { marksWith } from '@/core/tools/registry';
 import { useFloor } from '@/hooks/useFloor';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectFloorBelow } from '@/store/editorSelectors';
 import type { Floor } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import type { CanvasController } from './canvasController';
 import { croppedSurface } from './croppedSurface';
 import { DrawingSurface } from './DrawingSurface';
+import { useMarksOverWords } from './useMarksOverWords';
 import type { Surface } from './viewport';
 
 interface LayerProps {
@@ -41,9 +43,14 @@ function StillLayer({ controller, floor, surface, palette }: LayerProps): ReactE
   const view = useMemo(() => viewOf(surface, palette, units), [palette, surface, units]);
   const step = floor.underlay ? 0 : gridMm;
   const grid = useMemo(() => (step ? drawGrid(view, step) : { shapes: [], labels: [] }), [step, view]);
+  const below = useAppSelector(selectFloorBelow);
+  const marks = useMarksOverWords(controller, surface.mmPerPx);
   const lists = useMemo(
-    () => [grid, drawFloor(floor, { ...view, includes: lifted.size ? (id) => !lifted.has(id) : undefined })],
-    [floor, grid, lifted, view],
+    () => [
+      grid,
+      drawFloor(floor, { ...view, below, marks, includes: lifted.size ? (id) => !lifted.has(id) : undefined }),
+    ],
+    [below, floor, grid, lifted, marks, view],
   );
   return <DrawingSurface surface={surface} lists={lists} isStill testID="plan-picture" />;
 }
@@ -70,6 +77,7 @@ function LiveLayer({ controller, floor, surface, palette }: LayerProps): ReactEl
         window: boxHolds(view.window, preview.reach) ? preview.reach : view.window,
         includes: (id) => preview.ids.has(id),
         isOverlay: true,
+        marks: markBoxes(marks, mmPerPx),
       }),
     );
   }

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StartFromBelow } from '@/components/area/StartFromBelow';
 import { LengthField } from '@/components/length/LengthField';
 import { NumberField } from '@/components/length/NumberField';
 import { Button } from '@/components/ui/Button';
@@ -34,6 +35,7 @@ export function RoomToolPanel(): ReactElement {
   const isTapping = useAppSelector(({ editor }) => editor.draft !== null);
   return (
     <View style={styles.stack}>
+      {!isTapping && <StartFromBelow />}
       <Hint>
         {isTapping
           ? 'Tap each corner, then the first one again to close the room. Tap the last corner to take it back.'

@@ -1,7 +1,7 @@
 /** Turns a floor into a display list. */
 
 import { pieceBox } from '@/core/furniture/footprint';
-import { boxOf, joinAll } from '@/core/geometry/box';
+import { boxesTouch, boxOf, joinAll } from '@/core/geometry/box';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { isPresent, roomBox } from '@/core/plan/rooms/shape';
 import { wallBox, wallsById } from '@/core/plan/walls/bodies';
@@ -9,22 +9,43 @@ import type { Box } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
 import { Painter, type DisplayList } from './displayList';
+import { drawAnnotations } from './drawLabels';
 import { drawMarkup } from './drawMarkup';
 import { drawPieces } from './drawPieces';
-import { annotationsIn, drawAnnotations, drawRooms } from './drawRooms';
-import { drawWalls, openingOutline } from './drawWalls';
+import { drawRooms } from './drawRooms';
+import { drawWalls, drawWallsBelow, openingOutline } from './drawWalls';
+import { layOutLabels } from './labels/layout';
 import { measurementBox, noteBox } from './markupLayout';
-import type { PlanView } from './view';
+import { GREYS } from './palette';
+import type { PlanView, Shown } from './view';
 
-export function drawFloor(floor: Floor, view: PlanView): DisplayList {
+const NOTHING: never[] = [];
+
+/** The floor without what is switched off. */
+export function shownFloor(floor: Floor, { dimensions = true, furniture = true, notes = true }: Shown = {}): Floor {
+  if (dimensions && furniture && notes) return floor;
+  return {
+    ...floor,
+    furniture: furniture ? floor.furniture : NOTHING,
+    notes: notes ? floor.notes : NOTHING,
+    measurements: dimensions ? floor.measurements : NOTHING,
+  };
+}
+
+export function drawFloor(whole: Floor, asked: PlanView): DisplayList {
+  const floor = shownFloor(whole, asked.shows);
+  const view = asked.shows?.colour === false ? { ...asked, palette: GREYS } : asked;
   const painter = new Painter();
-  const annotations = annotationsIn(floor, view);
+  const { annotations, markup } = layOutLabels(floor, view);
+  if (view.below && !view.isOverlay) drawWallsBelow(painter, view.below, view);
   drawRooms(painter, floor, view);
-  const pieceLabels = drawPieces(painter, floor, view, annotations);
+  const taken = [...[...markup.values()].map(({ box }) => box), ...(view.marks ?? [])];
+  const pieceLabels = drawPieces(painter, floor, view, annotations).filter(
+    ({ box }) => !taken.some((other) => boxesTouch(box, other)),
+  );
   drawWalls(painter, floor, view);
-  const written = annotations.concat(pieceLabels);
-  drawAnnotations(painter, written, view);
-  drawMarkup(painter, floor, view, written);
+  drawAnnotations(painter, annotations.concat(pieceLabels), view);
+  drawMarkup(painter, floor, view, markup);
   return painter.finish();
 }
 

@@ -1,14 +1,16 @@
 /** Notes and measurements, over the rest of the plan. */
-import { growBox } from '@/core/geometry/box';
-import { advance, directionOf, leftOf } from '@/core/geometry/vector';
+import { boxAround, boxCorners, boxHasPoint, growBox } from '@/core/geometry/box';
+import { advance, clamp, directionOf, leftOf } from '@/core/geometry/vector';
 import type { Floor, Measurement } from '@/types/plan';
 
 import { polygon, polyline, type Painter } from './displayList';
-import { measurementLettering, measurementsNear, NOTE_WIDTH_PX, noteLettering, notesNear } from './markupLayout';
+import { markupReach, type MarkupLabels } from './labels/markupLabels';
+import { measurementsNear, notesNear } from './markupLayout';
 import type { Lettering } from './text';
 import { included, LAYER, type PlanView } from './view';
 
 const END_BAR_PX = 5;
+const DOT_PX = 2.5;
 
 function measurementPath({ a, b }: Measurement, mmPerPx: number): string {
   const across = leftOf(directionOf(a, b));
@@ -16,29 +18,34 @@ function measurementPath({ a, b }: Measurement, mmPerPx: number): string {
   return polyline([a, b]) + bars.join('');
 }
 
-/** A measurement's length keeps clear of `written`. */
-export function drawMarkup(painter: Painter, floor: Floor, view: PlanView, written: readonly Lettering[]): void {
+/** A note whose card had to leave its point has a dot there, and a leader to it. With no room at all it is only the dot. */
+export function drawMarkup(painter: Painter, floor: Floor, view: PlanView, words: MarkupLabels): void {
   const { palette, mmPerPx } = view;
-  const window = growBox(view.window, NOTE_WIDTH_PX * mmPerPx);
-  const taken = written.map(({ box }) => box);
-  const write = ({ labels, box }: Lettering, color: string): void => {
+  const window = growBox(view.window, markupReach(view));
+  const write = ({ labels }: Lettering, color: string): void =>
     painter.write(...labels.map((label) => ({ ...label, color })));
-    taken.push(box);
-  };
 
   for (const note of included(notesNear(floor.notes, window), view)) {
-    const { pen, card } = palette.noteInks(note.hue);
+    const { pen, card, leader } = palette.noteInks(note.hue);
     if (note.kind === 'freehand') {
       painter.paint(LAYER.markup, pen, polyline(note.points));
       continue;
     }
-    const lettering = noteLettering(note, mmPerPx);
+    const [at] = note.points;
+    const lettering = words.get(note);
+    if (!lettering || !boxHasPoint(lettering.box, at)) {
+      painter.paint(LAYER.markup, leader, polygon(boxCorners(boxAround(at, DOT_PX * mmPerPx))));
+    }
+    if (!lettering) continue;
+    const { minX, minY, maxX, maxY } = lettering.box;
+    painter.paint(LAYER.markup, leader, polyline([at, { x: clamp(at.x, minX, maxX), y: clamp(at.y, minY, maxY) }]));
     painter.paint(LAYER.plates + 1, card, polygon(lettering.frame));
     write(lettering, pen.stroke);
   }
   for (const measurement of included(measurementsNear(floor.measurements, window), view)) {
-    const lettering = measurementLettering(measurement, taken, view);
     painter.paint(LAYER.markup, palette.measureInk, measurementPath(measurement, mmPerPx));
+    const lettering = words.get(measurement);
+    if (!lettering) continue;
     painter.paint(LAYER.plates, palette.plateInk, polygon(lettering.frame));
     write(lettering, palette.measureInk.stroke);
   }

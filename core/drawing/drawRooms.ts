@@ -1,73 +1,72 @@
-/** Room fills, names, areas and dimension lines. */
-import RBush from 'rbush';
-
-import { curveLength, flatten, pointAlong } from '@/core/geometry/curve';
+/** The floor: of rooms, through their doorways, and where there is none. */
+import { boxAround } from '@/core/geometry/box';
+import { subtract } from '@/core/geometry/clip';
+import { flatten } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
-import { gapsLess } from '@/core/plan/edits/openings/fitOpenings';
-import { isInvalid, isPresent, regionOf, roomsNear } from '@/core/plan/rooms/shape';
-import { wallsNear } from '@/core/plan/walls/bodies';
-import type { Box } from '@/types/geometry';
-import type { Floor, Room } from '@/types/plan';
+import { zonesOver } from '@/core/plan/rooms/areas';
+import { isDoorway, stepsOff } from '@/core/plan/rooms/doorways';
+import { voidsOf } from '@/core/plan/rooms/perimeter';
+import { isInvalid, isPresent, regionOf, roomHolds, roomsNear, type Outlined } from '@/core/plan/rooms/shape';
+import { halfAt, wallsNear } from '@/core/plan/walls/bodies';
+import { jambsOf, openingsByWall } from '@/core/plan/walls/openingShape';
+import type { Floor, Opening, Room, Wall } from '@/types/plan';
 
-import { annotateRoom, DIMENSION_INSET_PX, type Annotation } from './annotations';
 import { polygon, polyline, type Painter } from './displayList';
-import { annotateLooseWall } from './looseWallLabels';
 import { included, LAYER, type PlanView } from './view';
 
-const TICK_PX = 3;
+/** From further off, a threshold or a void is a speck. */
+const DETAIL_UNTIL_MM_PER_PX = 60;
 
-const roomPath = memoByIdentity((room: Room): string => regionOf(room).map(polygon).join(''));
+const outlinePath = memoByIdentity((space: Outlined): string => regionOf(space).map(polygon).join(''));
 
-const dimensionPath = memoByIdentity(({ side, gaps, mmPerPx }: NonNullable<Annotation['dimension']>): string => {
-  const [length, left, tick] = [curveLength(side), -DIMENSION_INSET_PX * mmPerPx, TICK_PX * mmPerPx];
-  const arrow = (tip: number, back: number): string =>
-    polyline([
-      pointAlong(side, back, left + tick * 0.7),
-      pointAlong(side, tip, left),
-      pointAlong(side, back, left - tick * 0.7),
-    ]);
-  if (gaps[0][0] < 3 * tick || length - gaps[0][1] < 3 * tick) return '';
-  const stretches = gapsLess([[0, length]], gaps).map(([from, to]) => polyline(flatten(side, from, to, left)));
-  return stretches.join('') + arrow(0, 2 * tick) + arrow(length, length - 2 * tick);
-});
+/** The draughtsman's sign for "no floor here". Only a space of four corners is sure to hold it. */
+const crossPath = ({ polygon: [a, b, c, d, more] }: Outlined): string =>
+  d && !more ? polyline([a, c]) + polyline([b, d]) : '';
 
-/** Every name and length in view that collides with none before it. Names go first. */
-export function annotationsIn(
-  floor: Floor,
-  view: Pick<PlanView, 'units' | 'mmPerPx' | 'window' | 'includes'>,
-): Annotation[] {
-  const all = [
-    ...included(roomsNear(floor.rooms, view.window).filter(isPresent), view).flatMap((room) =>
-      annotateRoom(floor, room, view),
-    ),
-    ...included(wallsNear(floor.walls, view.window), view).flatMap((wall) => annotateLooseWall(floor, wall, view)),
-  ];
-  const placed = new RBush<Box>();
-  return [...all.filter(({ dimension }) => !dimension), ...all.filter(({ dimension }) => dimension)].filter(
-    ({ box }) => {
-      if (placed.collides(box)) return false;
-      placed.insert(box);
-      return true;
-    },
+const isOpen = ({ use }: Room): boolean => use === 'openToBelow';
+const isFloored = (room: Room): boolean => !room.excluded && !isOpen(room);
+
+function floorPath(floor: Floor, room: Room): string {
+  const covering = zonesOver(floor, room);
+  return covering.length
+    ? subtract(regionOf(room), covering.flatMap(regionOf)).map(polygon).join('')
+    : outlinePath(room);
+}
+
+/** Each half of a threshold takes the floor of the room on its side, or else of the other. */
+function drawThreshold(painter: Painter, floor: Floor, wall: Wall, opening: Opening, { palette }: PlanView): void {
+  const [from, to] = jambsOf(opening);
+  const rooms = stepsOff(wall, opening.offsetAlongWall).map((at) =>
+    roomsNear(floor.rooms, boxAround(at, 0)).find((room) => isPresent(room) && isFloored(room) && roomHolds(room, at)),
   );
+  const half = halfAt(wall, opening.offsetAlongWall);
+  [half, 0].forEach((left, i) => {
+    const room = rooms[i] ?? rooms[1 - i];
+    const strip = [...flatten(wall, from, to, left), ...flatten(wall, to, from, left - half)];
+    if (room) painter.paint(LAYER.rooms, palette.roomInk(room.hue), polygon(strip));
+  });
 }
 
 export function drawRooms(painter: Painter, floor: Floor, view: PlanView): void {
   const { palette } = view;
   for (const room of included(roomsNear(floor.rooms, view.window).filter(isPresent), view)) {
     if (isInvalid(room)) {
-      painter.paint(LAYER.zoneEdges, palette.invalidInk, roomPath(room));
+      painter.paint(LAYER.zoneEdges, palette.invalidInk, outlinePath(room));
       continue;
     }
-    if (!room.excluded) painter.paint(LAYER.rooms, palette.roomInk(room.hue), roomPath(room));
-    if (room.kind === 'zone') painter.paint(LAYER.zoneEdges, palette.zoneEdgeInk(room.hue), roomPath(room));
+    if (isFloored(room)) painter.paint(LAYER.rooms, palette.roomInk(room.hue), floorPath(floor, room));
+    if (isOpen(room)) painter.paint(LAYER.zoneEdges, palette.noFloorInk, crossPath(room));
+    if (room.kind === 'zone') painter.paint(LAYER.zoneEdges, palette.zoneEdgeInk(room.hue), outlinePath(room));
   }
-}
+  if (view.mmPerPx > DETAIL_UNTIL_MM_PER_PX) return;
 
-export function drawAnnotations(painter: Painter, annotations: Annotation[], { palette }: PlanView): void {
-  for (const { labels, frame, isCrowded, dimension } of annotations) {
-    painter.write(...labels.map((label) => ({ ...label, color: dimension ? palette.faintText : palette.text })));
-    if (isCrowded) painter.paint(LAYER.plates, palette.plateInk, polygon(frame));
-    if (dimension) painter.paint(LAYER.dimensions, palette.dimensionInk, dimensionPath(dimension));
+  const byWall = openingsByWall(floor.openings);
+  for (const wall of byWall.size ? included(wallsNear(floor.walls, view.window), view) : []) {
+    for (const opening of byWall.get(wall.id) ?? [])
+      if (isDoorway(opening)) drawThreshold(painter, floor, wall, opening, view);
+  }
+  for (const space of view.isOverlay ? [] : voidsOf(floor)) {
+    painter.paint(LAYER.rooms, palette.voidInk, outlinePath(space));
+    painter.paint(LAYER.zoneEdges, palette.dimensionInk, crossPath(space));
   }
 }

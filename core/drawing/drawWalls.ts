@@ -4,7 +4,7 @@ import { growBox } from '@/core/geometry/box';
 import { band, flatten, pointAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { advance, directionOf, midpoint } from '@/core/geometry/vector';
-import { wallBody, wallsNear } from '@/core/plan/walls/bodies';
+import { halfAt, mitresNear, wallBand, wallBody, wallsNear } from '@/core/plan/walls/bodies';
 import { jambsOf, openingsByWall, sideSign, swingsOf, threshold } from '@/core/plan/walls/openingShape';
 import { wallPieces } from '@/core/plan/walls/solidStretches';
 import type { Point } from '@/types/geometry';
@@ -66,12 +66,14 @@ function stairsSymbol(wall: Wall, opening: Opening): Strokes {
 function openingSymbol(wall: Wall, opening: Opening): Strokes {
   const [from, to] = jambsOf(opening);
   const rails = (share: number): string =>
-    [-share, share].map((side) => polyline(flatten(wall, from, to, side * wall.thickness))).join('');
+    [-share, share]
+      .map((side) => polyline(flatten(wall, from, to, 2 * side * halfAt(wall, opening.offsetAlongWall))))
+      .join('');
   switch (opening.kind) {
     case 'door':
       return doorSymbol(wall, opening);
     case 'window':
-      return { filled: polygon(band(wall, from, to, wall.thickness / 2)), lines: rails(0.12) };
+      return { filled: polygon(wallBand(wall, from, to)), lines: rails(0.12) };
     case 'stairs':
       return stairsSymbol(wall, opening);
     case 'other':
@@ -104,4 +106,10 @@ export function drawWalls(painter: Painter, floor: Floor, view: PlanView): void 
       painter.paint(LAYER.walls, palette.wallInk(walls[0].hue), polygon(points));
     }
   }
+}
+
+/** Another floor's walls, whole and faint. */
+export function drawWallsBelow(painter: Painter, { walls }: Floor, { palette, window }: PlanView): void {
+  const mitres = mitresNear(walls, window).map(({ points }) => polygon(points));
+  painter.paint(LAYER.below, palette.belowInk, [...wallsNear(walls, window).map(wholeWallPath), ...mitres].join(''));
 }

@@ -6,7 +6,7 @@ import type { Paint } from './displayList';
 /** Saturation and lightness, 0 to 1. */
 type Tone = readonly [number, number];
 
-function hsl(hue: number, [saturation, lightness]: Tone): string {
+function coloured(hue: number, [saturation, lightness]: Tone): string {
   const spread = saturation * Math.min(lightness, 1 - lightness);
   const channel = (phase: number): string => {
     const sector = (phase + hue / 30) % 12;
@@ -49,7 +49,7 @@ interface Colours {
   roomOpacity: number;
 }
 
-function makePalette(colours: Colours) {
+function makePalette(colours: Colours, hsl = coloured) {
   const { paper, text, faintText, danger } = colours;
   const pick = (hue: number, [neutral, hued]: readonly [Tone, Tone]): string =>
     hsl(hue, hue === DEFAULT_HUE ? neutral : hued);
@@ -70,13 +70,17 @@ function makePalette(colours: Colours) {
     invalidInk: { stroke: danger, widthPx: 1.5, dashPx: [6, 4] } satisfies Paint,
     openingInks: pieceInks(text, paper),
     dimensionInk: { stroke: faintText, widthPx: 0.6 } satisfies Paint,
+    noFloorInk: { stroke: faintText, widthPx: 0.5, dashPx: [5, 4] } satisfies Paint,
+    voidInk: { fill: faintText, fillOpacity: 0.3 } satisfies Paint,
+    belowInk: { fill: faintText, fillOpacity: 0.2 } satisfies Paint,
     measureInk: { stroke: colours.accent, widthPx: 1.1 } satisfies Paint,
     noteInks: byHue((hue) => {
       const stroke = hsl(hue, colours.note);
-      return { pen: { stroke, widthPx: 2 }, card: { fill: paper, stroke, widthPx: 0.75 } } satisfies Record<
-        string,
-        Paint
-      >;
+      return {
+        pen: { stroke, widthPx: 2 },
+        card: { fill: paper, stroke, widthPx: 0.75 },
+        leader: { fill: stroke, stroke, widthPx: 0.75 },
+      } satisfies Record<string, Paint>;
     }),
     plateInk: { fill: paper, fillOpacity: 0.88 } satisfies Paint,
     gridInks: colours.grid.map((stroke): Paint => ({ stroke, widthPx: 1 })),
@@ -85,7 +89,7 @@ function makePalette(colours: Colours) {
 
 export type PlanPalette = ReturnType<typeof makePalette>;
 
-export const PAPER = makePalette({
+const ON_PAPER: Colours = {
   paper: '#ffffff',
   text: '#0f172a',
   faintText: '#52617a',
@@ -108,7 +112,23 @@ export const PAPER = makePalette({
   ],
   note: [0.75, 0.27],
   roomOpacity: 0.1,
-});
+};
+
+export const PAPER = makePalette(ON_PAPER);
+
+/** For a page without colour. Floors are left white, which spares the toner. */
+export const GREYS = makePalette(
+  {
+    ...ON_PAPER,
+    text: '#111111',
+    faintText: '#555555',
+    accent: '#333333',
+    danger: '#111111',
+    warning: '#111111',
+    roomOpacity: 0,
+  },
+  (hue, [, lightness]) => coloured(hue, [0, lightness]),
+);
 
 export const NIGHT = makePalette({
   paper: '#141417',

@@ -1,5 +1,6 @@
 /** The room that text takes, estimated without a font so that every reader lays it out alike. */
-import { add, headingOf, rotate } from '@/core/geometry/vector';
+import { boxOf } from '@/core/geometry/box';
+import { advance, fromHeading, leftOf, headingOf } from '@/core/geometry/vector';
 import type { Box, Point } from '@/types/geometry';
 
 import type { Label } from './displayList';
@@ -8,20 +9,19 @@ export const LINE_HEIGHT_EM = 1.3;
 
 /** Lines of text, and the ground that they cover. */
 export interface Lettering {
-  labels: Omit<Label, 'color'>[];
+  /** With no `tone`, a line is in the plain ink. */
+  labels: (Omit<Label, 'color'> & { tone?: 'faint' | 'warning' })[];
   frame: Point[];
   box: Box;
 }
 
-const NARROW = /[ .,:;'"!|ijlt1/²]/;
-const WIDE = /[mwMW]/;
-const FIRST_FULL_WIDTH_CODE = 0x2e80;
+const OWN_EMS = new Map([
+  ...[...` .,:;'"!|ijlt1/²`].map((character) => [character, 0.35] as const),
+  ...[...'mwMW'].map((character) => [character, 0.92] as const),
+]);
+const FIRST_FULL_WIDTH = '\u2e80';
 
-function emsOf(character: string): number {
-  if ((character.codePointAt(0) ?? 0) >= FIRST_FULL_WIDTH_CODE) return 1.1;
-  if (NARROW.test(character)) return 0.35;
-  return WIDE.test(character) ? 0.92 : 0.63;
-}
+const emsOf = (character: string): number => OWN_EMS.get(character) ?? (character >= FIRST_FULL_WIDTH ? 1.1 : 0.63);
 
 export function textWidthPx(text: string, sizePx: number): number {
   let ems = 0;
@@ -61,10 +61,43 @@ export function wrapped(text: string, sizePx: number, widthPx: number): string[]
 export const readableAngle = (direction: Point): number => ((headingOf(direction) + 90.5) % 180) - 90.5;
 
 /** A turned rectangle, clockwise. */
-export const frameAround = (centre: Point, width: number, height: number, angle: number): Point[] =>
-  [
-    [-1, -1],
-    [1, -1],
-    [1, 1],
-    [-1, 1],
-  ].map(([x, y]) => add(centre, rotate({ x: (x * width) / 2, y: (y * height) / 2 }, angle)));
+export function frameAround({ x, y }: Point, width: number, height: number, angle: number): Point[] {
+  const along = fromHeading(angle);
+  const [ax, ay, bx, by] = [
+    (along.x * width) / 2,
+    (along.y * width) / 2,
+    (-along.y * height) / 2,
+    (along.x * height) / 2,
+  ];
+  return [
+    { x: x - ax - bx, y: y - ay - by },
+    { x: x + ax - bx, y: y + ay - by },
+    { x: x + ax + bx, y: y + ay + by },
+    { x: x - ax + bx, y: y - ay + by },
+  ];
+}
+
+/** Lines of one size, one under the other. Without `heightPx` it is just as high as they are. */
+export interface TextBlock {
+  lines: Pick<Lettering['labels'][number], 'text' | 'bold' | 'tone'>[];
+  sizePx: number;
+  widthPx: number;
+  heightPx?: number;
+}
+
+/** A block of text centred on a point. */
+export function stacked(
+  { lines, sizePx, widthPx, heightPx }: TextBlock,
+  at: Point,
+  angle: number,
+  mmPerPx: number,
+): Lettering {
+  const linePx = sizePx * LINE_HEIGHT_EM;
+  const up = leftOf(fromHeading(angle));
+  const frame = frameAround(at, widthPx * mmPerPx, (heightPx ?? lines.length * linePx) * mmPerPx, angle);
+  const labels = lines.map(({ text, bold, tone }, i) => {
+    const rise = ((lines.length - 1) / 2 - i) * linePx * mmPerPx;
+    return { text, bold, tone, at: advance(at, up, rise), angle, sizePx };
+  });
+  return { labels: labels.filter(({ text }) => text), frame, box: boxOf(frame) };
+}

@@ -67,3 +67,17 @@ export const overlapOf = (a: Box, b: Box): Box =>
         maxY: Math.min(a.maxY, b.maxY),
       }
     : EMPTY_BOX;
+
+/** Whether any stretch of an open path lies in a box. */
+export function pathTouchesBox(path: readonly Point[], { minX, minY, maxX, maxY }: Box): boolean {
+  for (let i = 1; i < path.length; i++) {
+    const [a, b] = [path[i - 1], path[i]];
+    if (Math.max(a.x, b.x) < minX || Math.min(a.x, b.x) > maxX) continue;
+    if (Math.max(a.y, b.y) < minY || Math.min(a.y, b.y) > maxY) continue;
+    // The box's middle stands no further from the line than its corners reach across it.
+    const [dx, dy] = [b.x - a.x, b.y - a.y];
+    const off = dx * (minY + maxY - 2 * a.y) - dy * (minX + maxX - 2 * a.x);
+    if (Math.abs(off) <= Math.abs(dx) * (maxY - minY) + Math.abs(dy) * (maxX - minX)) return true;
+  }
+  return false;
+}

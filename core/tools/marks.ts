@@ -35,6 +35,10 @@ export function markBox(mark: Placed, mmPerPx: number): Box {
   return growBox(boxOf([sub(centre, half), add(centre, half)]), mark.kind === 'tag' ? 0 : HANDLE_PX * mmPerPx);
 }
 
+/** The ground that the tags and handles among these marks take. */
+export const markBoxes = (marks: readonly Mark[], mmPerPx: number): Box[] =>
+  marks.flatMap((mark) => (mark.kind === 'tag' || mark.kind === 'handle' ? markBox(mark, mmPerPx) : []));
+
 /** A passing tag, such as a room's new size, comes last and takes the place of any that it would print over. */
 function coveredTags(marks: readonly Mark[], mmPerPx: number): Set<Mark> {
   const tags = marks.filter((mark) => mark.kind === 'tag');

@@ -14,6 +14,8 @@ export interface Sight {
 
 export interface ToolContext {
   floor: Floor;
+  /** The floor under this one, whose walls show faintly. */
+  below?: Floor;
   settings: Settings;
   options: ToolOptions;
   selection: Selection | null;

@@ -37,6 +37,10 @@ export function lengthLabel(mm: number, units: Units): string {
   return signed(mm, Math.abs(Math.round(mm)) < MM_PER.m ? centimetres : metres);
 }
 
+/** A length written on the plan or in a tag over it, where all are in one unit: "0.91 m" beside "3.46 m". */
+export const planLength = (mm: number, units: Units): string =>
+  units === 'metric' ? signed(mm, metres) : lengthLabel(mm, units);
+
 /** A round length, as on a scale bar: "2 m" or 10'. */
 export const roundLengthLabel = (mm: number, units: Units): string =>
   lengthLabel(mm, units).replace(/\.0+ /, ' ').replace(/ 0"$/, '');

@@ -1,8 +1,7 @@
 /** The openings that one walks through, and the floor on either side of them. */
 import { boxOf, growBox } from '@/core/geometry/box';
-import { pointAlong } from '@/core/geometry/curve';
 import { changesBetween } from '@/core/plan/changes';
-import { wallsById, wallsNear } from '@/core/plan/walls/bodies';
+import { pointOnFace, SIDES, wallsById, wallsNear } from '@/core/plan/walls/bodies';
 import { openingsByWall } from '@/core/plan/walls/openingShape';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
@@ -15,7 +14,7 @@ export const isDoorway = ({ kind }: Opening): boolean => kind !== 'window';
 
 /** A point just off each face of a wall, the left one first. */
 export const stepsOff = (wall: Wall, along: number): Point[] =>
-  [1, -1].map((side) => pointAlong(wall, along, side * (wall.thickness / 2 + STEP_MM)));
+  SIDES.map((side) => pointOnFace(wall, along, side, STEP_MM));
 
 export const hasDoorway = ({ walls, openings }: Floor, space: Outlined): boolean =>
   wallsNear(walls, growBox(roomBox(space), STEP_MM)).some((wall) =>

@@ -123,8 +123,8 @@ const outlinesNear = spatialSearch(({ box }: Outline) => box);
 
 const byTopLeft = ([a]: Vertex[], [b]: Vertex[]): number => a.y - b.y || a.x - b.x;
 
-/** Every connected piece of free floor within a window, in reading order. */
-export function traceSpaces(walls: readonly Wall[], window: Box): Space[] {
+/** Every connected piece of free floor within a window, in reading order. Any over `largest` mm² is left out. */
+export function traceSpaces(walls: readonly Wall[], window: Box, largest = Infinity): Space[] {
   const rings = uncovered(window, solidNear(walls, window, WELD_MM)).map((points): Outline => ({
     points,
     box: boxOf(points),
@@ -143,6 +143,7 @@ export function traceSpaces(walls: readonly Wall[], window: Box): Space[] {
     .flatMap((wall) => [-1, 1].map((side) => ({ wall, left: (side * wall.thickness) / 2, box: wallBox(wall) })));
   const inner = growBox(window, -0.5);
   return outlines
+    .filter(({ area, islands }) => islands.reduce((left, island) => left + shoelace(island), area) <= largest)
     .map(({ points, box, islands }) => ({
       polygon: exactRing(points, curved),
       holes: islands

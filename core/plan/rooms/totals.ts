@@ -1,7 +1,8 @@
 /** A plan's totals: living area by each of three measures, and a subtotal for every other kind of area. In mm². */
 import type { AreaBasis, Floor, RoomUse } from '@/types/plan';
 
-import { grossAreas, netArea } from './areas';
+import { netArea } from './areas';
+import { grossAreas } from './grossAreas';
 import { ROOM_USES } from './uses';
 
 export const AREA_BASES = ['net', 'inside', 'outside'] as const satisfies AreaBasis[];

@@ -1,11 +1,13 @@
 /** How notes answer to selecting. */
-import { NOTE_WIDTH_PX, noteBox, noteLettering, notesNear } from '@/core/drawing/markupLayout';
+import { layOutLabels } from '@/core/drawing/labels/layout';
+import { markupReach } from '@/core/drawing/labels/markupLabels';
+import { noteBox, notesNear } from '@/core/drawing/markupLayout';
 import { boxAround, boxCorners, boxHasPoint, growBox, joinAll } from '@/core/geometry/box';
 import { distanceTo, line } from '@/core/geometry/curve';
 import { add, sub } from '@/core/geometry/vector';
 import { pickById, removeById } from '@/core/plan/changes';
 import { changeNotes } from '@/core/plan/edits/markup';
-import type { Selectable } from '@/core/tools/types';
+import type { Selectable, ToolContext } from '@/core/tools/types';
 import type { Box, Point } from '@/types/geometry';
 import type { Note } from '@/types/plan';
 
@@ -13,12 +15,15 @@ import { hitOnInk } from './ink';
 
 const OUTLINE_GAP_PX = 4;
 
-const drawnBox = (note: Note, mmPerPx: number): Box =>
-  note.kind === 'text' ? noteLettering(note, mmPerPx).box : noteBox(note);
+/** The box that each note near a place is drawn in: a card may have moved off its point, or be only a dot. */
+function drawnBoxes({ floor, settings, mmPerPx }: ToolContext, window: Box): (note: Note) => Box {
+  const { markup } = layOutLabels(floor, { units: settings.units, mmPerPx, window });
+  return (note) => markup.get(note)?.box ?? noteBox(note);
+}
 
-function distanceFrom(note: Note, at: Point, mmPerPx: number): number {
-  if (note.kind === 'text' && boxHasPoint(drawnBox(note, mmPerPx), at)) return 0;
-  const corners = boxCorners(drawnBox(note, mmPerPx));
+function distanceFrom(note: Note, at: Point, box: Box): number {
+  if (note.kind === 'text' && boxHasPoint(box, at)) return 0;
+  const corners = boxCorners(box);
   const path = note.kind === 'text' ? [...corners, corners[0]] : note.points;
   return path.reduce((least, point, i) => Math.min(least, distanceTo(line(path[i - 1] ?? point, point), at)), Infinity);
 }
@@ -27,14 +32,16 @@ const nudge: Selectable['nudge'] = ({ ids }, by, floor) =>
   changeNotes(floor, ids, ({ points }) => ({ points: points.map((point) => add(point, by)) }));
 
 export const noteSelectable: Selectable = {
-  hit(at, { floor, mmPerPx }) {
-    const near = notesNear(floor.notes, boxAround(at, 2 * NOTE_WIDTH_PX * mmPerPx));
-    return hitOnInk('note', near, (note) => distanceFrom(note, at, mmPerPx), mmPerPx);
+  hit(at, context) {
+    const { floor, mmPerPx } = context;
+    const near = notesNear(floor.notes, boxAround(at, markupReach(context)));
+    const boxOfNote = near.length ? drawnBoxes(context, boxAround(at, 0)) : noteBox;
+    return hitOnInk('note', near, (note) => distanceFrom(note, at, boxOfNote(note)), mmPerPx);
   },
-  marks: ({ ids }, { floor, mmPerPx }) =>
-    pickById(floor.notes, ids).map((note) => ({
+  marks: ({ ids }, context) =>
+    pickById(context.floor.notes, ids).map((note) => ({
       kind: 'line',
-      points: boxCorners(growBox(drawnBox(note, mmPerPx), OUTLINE_GAP_PX * mmPerPx)),
+      points: boxCorners(growBox(drawnBoxes(context, noteBox(note))(note), OUTLINE_GAP_PX * context.mmPerPx)),
       tone: 'accent',
       closed: true,
       dashed: true,

@@ -1,7 +1,10 @@
-/** Keeps a selection's tags, and the handles that float beside it, on the canvas and clear of its buttons and each other. */
-import { boxesTouch, boxHolds, growBox } from '@/core/geometry/box';
+/** Keeps a selection's tags, and the handles that float beside it, on the canvas and clear of its buttons, each other and their own piece. */
+import { pieceSolids } from '@/core/furniture/footprint';
+import { boxCorners, boxesTouch, boxHolds, growBox } from '@/core/geometry/box';
+import { anyOverlap, convexBox, type Convex } from '@/core/geometry/convex';
 import { lowest } from '@/core/geometry/spatial';
-import { add } from '@/core/geometry/vector';
+import { add, ORIGIN } from '@/core/geometry/vector';
+import { pickById } from '@/core/plan/changes';
 import { markBox } from '@/core/tools/marks';
 import type { Grip, ToolContext } from '@/core/tools/types';
 import type { Box, Point } from '@/types/geometry';
@@ -16,29 +19,37 @@ type Placed = Grip['mark'];
 const isPinned = (mark: Placed): boolean => mark.kind === 'handle' && mark.shape !== 'turn' && mark.shape !== 'arrow';
 
 /** The shortest move into a free place: along each axis it stays, or stops beside an edge of the view or of a taken box. */
-function wayOut(box: Box, view: Box, taken: readonly Box[], mmPerPx: number): Point | null {
+function wayOut(box: Box, view: Box, taken: readonly Box[], own: readonly Convex[], mmPerPx: number): Point | null {
   const isFree = ({ x, y }: Point): boolean => {
     const moved = { minX: box.minX + x, minY: box.minY + y, maxX: box.maxX + x, maxY: box.maxY + y };
-    return boxHolds(view, moved) && !taken.some((other) => boxesTouch(moved, other));
+    return (
+      boxHolds(view, moved) && !taken.some((other) => boxesTouch(moved, other)) && !anyOverlap([boxCorners(moved)], own)
+    );
   };
-  if (isFree({ x: 0, y: 0 })) return null;
+  if (isFree(ORIGIN)) return ORIGIN;
   const spaced = growBox(box, SPACE_PX * mmPerPx);
   const stops = (min: keyof Box, max: keyof Box): number[] => [
     0,
     view[min] - spaced[min],
     view[max] - spaced[max],
-    ...taken.flatMap((other) => [other[min] - spaced[max], other[max] - spaced[min]]),
+    ...[...taken, ...own.map(convexBox)].flatMap((other) => [other[min] - spaced[max], other[max] - spaced[min]]),
   ];
   const moves = stops('minX', 'maxX').flatMap((x) => stops('minY', 'maxY').map((y) => ({ x, y })));
   return lowest(moves.filter(isFree), ({ x, y }) => Math.hypot(x, y), FURTHEST_PX * mmPerPx);
 }
 
-export function keptInSight(grips: Grip[], { sight, mmPerPx }: ToolContext): Grip[] {
+export function keptInSight(grips: Grip[], { sight, mmPerPx, floor, selection }: ToolContext): Grip[] {
   if (!sight) return grips;
   const taken = [sight.covered, ...grips.flatMap(({ mark }) => (isPinned(mark) ? markBox(mark, mmPerPx) : []))];
+  // A group has no tags, and its pieces would only slow the search.
+  const own =
+    selection?.kind === 'furniture' && selection.ids.length === 1
+      ? pickById(floor.furniture, selection.ids).flatMap(pieceSolids)
+      : [];
   return grips.map((grip) => {
     if (isPinned(grip.mark)) return grip;
-    const by = wayOut(markBox(grip.mark, mmPerPx), sight.view, taken, mmPerPx);
+    const box = markBox(grip.mark, mmPerPx);
+    const by = wayOut(box, sight.view, taken, own, mmPerPx) ?? wayOut(box, sight.view, taken, [], mmPerPx);
     const mark = by ? { ...grip.mark, at: add(grip.mark.at, by) } : grip.mark;
     taken.push(markBox(mark, mmPerPx));
     return { ...grip, mark };

@@ -1,13 +1,10 @@
 /** The Select tool: finds what a finger means, and hands the gesture to that kind of object. */
 
-import { annotationsIn } from '@/core/drawing/drawRooms';
-import { boxAround, boxCorners, boxHasPoint, boxOf, growBox } from '@/core/geometry/box';
-import { distanceTo, nearestOn } from '@/core/geometry/curve';
+import { boxCorners, boxOf } from '@/core/geometry/box';
 import { lowest } from '@/core/geometry/spatial';
 import { LOCKED } from '@/core/plan/gate';
 import { claimSpace } from '@/core/plan/rooms/findRooms';
 import { outlineArea } from '@/core/plan/rooms/shape';
-import { wallsBehind } from '@/core/plan/walls/faces';
 import { markFrame } from '@/core/tools/marks';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Drag, Grip, Hit, Outcome, Tool, ToolContext } from '@/core/tools/types';
@@ -17,10 +14,10 @@ import type { Point } from '@/types/geometry';
 
 import { keptInSight } from './inSight';
 import { LAYOUT_KINDS, SELECTABLES } from './kinds';
+import { writtenAt } from './written';
 
 /** A drag takes an object that is not selected only from this near; further off it pans. */
 const GRAB_PX = 10;
-const LABEL_SLACK_PX = 5;
 
 const isFrozen = ({ kind }: Selection, { locked }: ToolContext): boolean => locked && LAYOUT_KINDS.includes(kind);
 
@@ -57,22 +54,6 @@ function hitAt(at: Point, context: ToolContext): Hit | null {
     hits,
     ({ selection, distance }) => distance + (selection.kind === 'room' ? GRAB_PX * 1.5 * context.mmPerPx : 0),
   );
-}
-
-/** A length written on the plan selects its face, ready for typing. */
-function lengthAt(at: Point, { floor, settings, mmPerPx }: ToolContext): Selection | null {
-  const annotations = annotationsIn(floor, {
-    units: settings.units,
-    mmPerPx,
-    window: boxAround(at, 2 * TOUCH_PX * mmPerPx),
-  });
-  const side = annotations.find(
-    ({ box, dimension }) => dimension && boxHasPoint(growBox(box, LABEL_SLACK_PX * mmPerPx), at),
-  )?.dimension?.side;
-  if (!side) return null;
-  const wall = lowest(wallsBehind(floor.walls, side), (behind) => distanceTo(behind, at));
-  const isRoomSide = !('room' in side);
-  return wall && { kind: 'wall', ids: [wall.id], near: isRoomSide ? nearestOn(side, at) : at, wholeSide: isRoomSide };
 }
 
 function offerVoid(at: Point, { floor, settings, locked }: ToolContext): Outcome | null {
@@ -120,11 +101,12 @@ export const selectTool: Tool = {
     const { selectMany } = context.options;
     const hit = hitAt(at, context);
     const isOnObject = hit?.distance === 0 && hit.selection.kind !== 'room';
-    const length = isOnObject || selectMany ? null : lengthAt(at, context);
-    const selection = length ?? hit?.selection;
+    const written = selectMany ? null : writtenAt(at, context, gripsOf(context));
+    const length = isOnObject ? null : written?.length;
+    const selection = written?.title ?? length ?? hit?.selection;
     if (selection && isFrozen(selection, context)) return { floor: LOCKED };
     if (length) return { selection: length, focus: 'length' };
-    const offer = hit?.distance === 0 ? null : offerVoid(at, context);
+    const offer = written?.title || hit?.distance === 0 ? null : offerVoid(at, context);
     if (offer || !selection) return offer ?? { selection: null };
     return { selection: selectMany ? toggled(context.selection, selection) : selection };
   },

@@ -1,0 +1,47 @@
+/** What a tap on the plan's words means. */
+import { layOutLabels } from '@/core/drawing/labels/layout';
+import { boxAround, boxHasPoint, growBox } from '@/core/geometry/box';
+import { distanceTo, nearestOn } from '@/core/geometry/curve';
+import { encloses } from '@/core/geometry/polygon';
+import { lowest } from '@/core/geometry/spatial';
+import { wallsBehind } from '@/core/plan/walls/faces';
+import { markBoxes } from '@/core/tools/marks';
+import { TOUCH_PX } from '@/core/tools/snap';
+import type { Grip, ToolContext } from '@/core/tools/types';
+import type { Selection } from '@/types/editor';
+import type { Curve, Point } from '@/types/geometry';
+import type { Floor } from '@/types/plan';
+
+const LENGTH_SLACK_PX = 5;
+
+/** The wall behind a side, selected so that a typed length is that side's. Null for a zone's side that has none. */
+export function sideSelection({ walls }: Floor, side: Curve, at: Point): Selection | null {
+  const wall = lowest(wallsBehind(walls, side), (behind) => distanceTo(behind, at));
+  const isRoomSide = !('room' in side);
+  return wall && { kind: 'wall', ids: [wall.id], near: isRoomSide ? nearestOn(side, at) : at, wholeSide: isRoomSide };
+}
+
+/** The room whose title is at a point, and the face whose length is. `grips` are those that the words gave way to. */
+export function writtenAt(
+  at: Point,
+  { floor, settings, mmPerPx }: ToolContext,
+  grips: readonly Grip[],
+): Record<'title' | 'length', Selection | null> {
+  const { annotations } = layOutLabels(floor, {
+    units: settings.units,
+    mmPerPx,
+    window: boxAround(at, 2 * TOUCH_PX * mmPerPx),
+    marks: markBoxes(
+      grips.map(({ mark }) => mark),
+      mmPerPx,
+    ),
+  });
+  const roomId = annotations.find((each) => each.roomId && encloses(each.frame, at))?.roomId;
+  const side = annotations.find(
+    ({ box, dimension }) => dimension && boxHasPoint(growBox(box, LENGTH_SLACK_PX * mmPerPx), at),
+  )?.dimension?.side;
+  return {
+    title: roomId ? { kind: 'room', ids: [roomId], near: at } : null,
+    length: side && !roomId ? sideSelection(floor, side, at) : null,
+  };
+}
