@@ -1,10 +1,11 @@
 /** Notes and measurements, over the rest of the plan. */
 import { boxAround, boxCorners, boxHasPoint, growBox } from '@/core/geometry/box';
-import { advance, clamp, directionOf, leftOf } from '@/core/geometry/vector';
+import { advance, directionOf, leftOf } from '@/core/geometry/vector';
 import type { Floor, Measurement } from '@/types/plan';
 
 import { polygon, polyline, type Painter } from './displayList';
 import { markupReach, type MarkupLabels } from './labels/markupLabels';
+import { leaderTo } from './labels/noteCard';
 import { measurementsNear, notesNear } from './markupLayout';
 import type { Lettering } from './text';
 import { included, LAYER, type PlanView } from './view';
@@ -37,8 +38,7 @@ export function drawMarkup(painter: Painter, floor: Floor, view: PlanView, words
       painter.paint(LAYER.markup, leader, polygon(boxCorners(boxAround(at, DOT_PX * mmPerPx))));
     }
     if (!lettering) continue;
-    const { minX, minY, maxX, maxY } = lettering.box;
-    painter.paint(LAYER.markup, leader, polyline([at, { x: clamp(at.x, minX, maxX), y: clamp(at.y, minY, maxY) }]));
+    painter.paint(LAYER.markup, leader, polyline(leaderTo(note, lettering.box)));
     painter.paint(LAYER.plates + 1, card, polygon(lettering.frame));
     write(lettering, pen.stroke);
   }

@@ -2,7 +2,7 @@
 import { DIMENSION_INSET_PX, type Annotation } from '@/core/drawing/annotations';
 import { LINE_HEIGHT_EM, readableAngle, stacked, textWidthPx } from '@/core/drawing/text';
 import { pieceSolids } from '@/core/furniture/footprint';
-import { boxCorners } from '@/core/geometry/box';
+import { boxCorners, boxesTouch } from '@/core/geometry/box';
 import { anyOverlap } from '@/core/geometry/convex';
 import { curveLength, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
@@ -93,7 +93,7 @@ export function lengthOf(
         if (!isAllowed(lettering.frame) || (side.bulge && anyOverlap([lettering.frame], solid))) continue;
         return {
           ...lettering,
-          isCrowded: isCrowded || around.backdrops.length > 0,
+          isCrowded: isCrowded || around.backdrops.some((box) => boxesTouch(box, lettering.box)),
           dimension: { side, inset, gaps: [[along - width / 2, along + width / 2], ...breaks], mmPerPx },
           cost: 1 - totalOf(shown) / length + +isCrowded + (inset > nearest ? 0.05 + (0.05 * inset) / deepest : 0),
         };

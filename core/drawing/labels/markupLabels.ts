@@ -4,7 +4,7 @@ import RBush from 'rbush';
 import { measuredLength, measurementsNear, notesNear } from '@/core/drawing/markupLayout';
 import { readableAngle, stacked, textWidthPx, type Lettering } from '@/core/drawing/text';
 import type { LabelStyle } from '@/core/drawing/view';
-import { boxesTouch, growBox, pathTouchesBox } from '@/core/geometry/box';
+import { boxesTouch, boxHasPoint, boxOf, growBox, pathTouchesBox } from '@/core/geometry/box';
 import { line, pointAlong } from '@/core/geometry/curve';
 import { sub } from '@/core/geometry/vector';
 import { isTraced, NOT_TO_SCALE } from '@/core/plan/tracing';
@@ -13,7 +13,7 @@ import { planLength } from '@/core/units/format';
 import type { Box } from '@/types/geometry';
 import type { Floor, Measurement, Note } from '@/types/plan';
 
-import { freeCard, NOTE_REACH_PX, NOTE_WIDTH_PX, ownCard } from './noteCard';
+import { freeCard, leaderTo, NOTE_REACH_PX, NOTE_WIDTH_PX, ownCard } from './noteCard';
 
 const TYPE_PX = 12;
 /** Where a length is tried along its line, and beside it in heights of its text. */
@@ -88,7 +88,17 @@ export function markupLabels(
   const notes = notesNear(floor.notes, near).filter(({ kind }) => kind === 'text');
   const reachPx = isPrint ? NOTE_REACH_PX.print : notes.length > MOST_MOVED_NOTES ? 0 : NOTE_REACH_PX.screen;
   for (const note of notes) {
-    place(note, freeCard(note, mmPerPx, reachPx, isClear) ?? (isPrint ? ownCard(note, mmPerPx) : null));
+    const isLedTo = (box: Box): boolean => {
+      const leader = leaderTo(note, box);
+      return !written(boxOf(leader)).some(
+        (other) => !boxHasPoint(other.box, leader[0]) && pathTouchesBox(leader, other.box),
+      );
+    };
+    place(
+      note,
+      freeCard(note, mmPerPx, reachPx, (box) => isClear(box) && isLedTo(box)) ??
+        (isPrint ? ownCard(note, mmPerPx) : null),
+    );
   }
   return labels;
 }

@@ -1,8 +1,8 @@
 /** The card of a text note: its shapes, and the nearest free place for one. */
 import { stacked, textWidthPx, wrapped, LINE_HEIGHT_EM, type Lettering, type TextBlock } from '@/core/drawing/text';
 import { memoByIdentity } from '@/core/geometry/memo';
-import { advance, fromHeading } from '@/core/geometry/vector';
-import type { Box } from '@/types/geometry';
+import { advance, clamp, fromHeading } from '@/core/geometry/vector';
+import type { Box, Point } from '@/types/geometry';
 import type { Note } from '@/types/plan';
 
 export const NOTE_WIDTH_PX = 180;
@@ -40,6 +40,12 @@ const blocksOf = memoByIdentity(({ text }: Note) => {
 /** The card at full size, centred on the note's point. */
 export const ownCard = (note: Note, mmPerPx: number): Lettering =>
   stacked(blocksOf(note)(0), note.points[0], 0, mmPerPx);
+
+/** From the note's point to the nearest point of its card. */
+export const leaderTo = ({ points: [at] }: Note, { minX, minY, maxX, maxY }: Box): Point[] => [
+  at,
+  { x: clamp(at.x, minX, maxX), y: clamp(at.y, minY, maxY) },
+];
 
 /** The card, narrowed, shrunk or moved by no more than it takes to be free. Null where it is nowhere within reach. */
 export function freeCard(

@@ -19,7 +19,7 @@ import type { TitleLine } from './titleForms';
 
 const SMALLEST_NAMED_PX = 20;
 /** A smaller rectangle carries its size under its name, and any other shape has no lengths. */
-const LINES_FROM_PX = { rectangle: { short: 84, long: 130 }, other: { short: 32, long: 96 } } as const;
+const LINES_FROM_PX = { rectangle: { short: 84, long: 130 }, other: { short: 32, long: 120 } } as const;
 /** A rectangle's line stays this near its wall, as a share of the way across. */
 const DEEPEST_LINE = 0.4;
 /** A rectangle's line that costs more is mostly hidden, and the size is better written under the name. */

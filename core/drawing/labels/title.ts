@@ -9,6 +9,7 @@ import {
   boxHolds,
   boxOf,
   boxWidth,
+  growBox,
   isEmptyBox,
   overlapOf,
   pathTouchesBox,
@@ -27,7 +28,10 @@ import type { Surroundings } from './surroundings';
 import { titleForms, type TitleForm, type TitleLine } from './titleForms';
 
 /** In hidden pieces. A piece counts by the share of it, so a corner of a bed is less than a bedside table. */
-const COST = { markup: 6, swing: 0.03, backdrop: 0.002, turned: 0.12, offCentre: 0.02 } as const;
+const COST = { markup: 6, swing: 0.03, backdrop: 0.025, turned: 0.7, turnedAlong: 0.12, offCentre: 0.02 } as const;
+/** Text reads well along a room that is this much longer than it is wide. */
+const CORRIDOR_SHAPE = 2.2;
+const WALL_GAP_PX = 1.5;
 const STEPS = [0.5, 0.375, 0.625, 0.25, 0.75, 0.125, 0.875, 0.02, 0.98];
 const OUTLINE_WITHIN_MM = 15;
 /** A room that leans by less takes level text. */
@@ -38,6 +42,7 @@ interface TurnedRoom {
   angle: number;
   box: Box;
   centre: Point;
+  cost: number;
   /** Closed paths, the outline first. None for a room that fills its box. */
   rings: Point[][];
 }
@@ -52,6 +57,7 @@ function turnedRoom(room: Room, angle: number): TurnedRoom {
     angle,
     box,
     centre: rotate(roomCentre(room), -angle),
+    cost: !angle ? 0 : boxWidth(box) > CORRIDOR_SHAPE * boxHeight(box) ? COST.turnedAlong : COST.turned,
     rings: fillsBox ? [] : rings.map((ring) => (ring.length > 20 ? simplified(ring, OUTLINE_WITHIN_MM) : ring)),
   };
 }
@@ -106,14 +112,15 @@ interface Place {
 
 /** Finds a form's best place in a turned room, if it costs less than `most`. */
 function placer(room: TurnedRoom, around: Surroundings): (form: TitleForm, most: number) => Place | null {
-  const { angle, box, centre } = room;
+  const { angle, centre } = room;
+  const box = growBox(room.box, -WALL_GAP_PX * around.mmPerPx);
   const hiddenBy = hidingIn(room, around);
   const reach = Math.hypot(boxWidth(box), boxHeight(box)) / 2;
   return (form, most) => {
     const [width, height] = [form.widthPx * around.mmPerPx, form.heightPx * around.mmPerPx];
     const [spareX, spareY] = [boxWidth(box) - width, boxHeight(box) - height];
     if (spareX < 0 || spareY < 0) return null;
-    const own = form.cost + (angle ? COST.turned : 0);
+    const own = form.cost + room.cost;
     let best: Place | null = null;
     const consider = (at: Point): number => {
       const [limit, least] = [best?.cost ?? most, own + (COST.offCentre * distance(at, centre)) / reach];
@@ -147,7 +154,7 @@ export function titleOf(room: Room, size: TitleLine[], around: Surroundings): An
     let best = null as Place | null;
     for (const form of forms) {
       best = level(form, best?.cost ?? Infinity) ?? best;
-      if (best && best.cost <= form.cost + COST.turned) continue;
+      if (best && best.cost <= form.cost + COST.turnedAlong) continue;
       lengthwise ??= placer(lengthwiseRoom(room), around);
       best = lengthwise(form, best?.cost ?? Infinity) ?? best;
     }

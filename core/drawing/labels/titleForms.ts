@@ -8,12 +8,12 @@ export interface TitleForm extends Required<TextBlock> {
   cost: number;
 }
 
-/** Type sizes, and what each costs. The two smallest are for a room that can hold no other. */
+/** Type sizes, and what each costs. */
 const SIZES = [
   [13, 0],
   [11, 0.05],
-  [9.5, 1.5],
-  [8, 4],
+  [9.5, 0.25],
+  [8, 1.5],
 ] as const;
 const LARGE_TYPE_FROM_PX = 100;
 /** On a screen, a room's size is left out sooner than set smaller. */

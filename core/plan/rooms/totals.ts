@@ -10,7 +10,7 @@ export const AREA_BASES = ['net', 'inside', 'outside'] as const satisfies AreaBa
 /** `short` follows a figure, as in "68.04 m² net". */
 export const BASIS_WORDS: Record<AreaBasis, { name: string; short: string; meaning: string }> = {
   net: { name: 'Net total', short: 'net', meaning: 'The clear floor of the rooms' },
-  inside: { name: 'Inside the outer walls', short: 'inside', meaning: 'Rooms and the partitions between them' },
+  inside: { name: 'Inside the outer walls', short: 'inside', meaning: 'Rooms and their partitions' },
   outside: { name: 'To the outside faces', short: 'outside', meaning: 'Rooms, partitions and the outer walls' },
 };
 
