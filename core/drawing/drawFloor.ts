@@ -37,7 +37,7 @@ export function drawFloor(whole: Floor, asked: PlanView): DisplayList {
   const view = asked.shows?.colour === false ? { ...asked, palette: GREYS } : asked;
   const painter = new Painter();
   const { annotations, markup } = layOutLabels(floor, view);
-  if (view.below && !view.isOverlay) drawWallsBelow(painter, view.below, view);
+  drawWallsBelow(painter, floor, view);
   drawRooms(painter, floor, view);
   const taken = [...[...markup.values()].map(({ box }) => box), ...(view.marks ?? [])];
   const pieceLabels = drawPieces(painter, floor, view, annotations).filter(

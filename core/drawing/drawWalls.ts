@@ -2,9 +2,9 @@
 
 import { growBox } from '@/core/geometry/box';
 import { band, flatten, pointAlong } from '@/core/geometry/curve';
-import { memoByIdentity } from '@/core/geometry/memo';
+import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
 import { advance, directionOf, midpoint } from '@/core/geometry/vector';
-import { halfAt, mitresNear, wallBand, wallBody, wallsNear } from '@/core/plan/walls/bodies';
+import { cornerKey, halfAt, mitresNear, wallBand, wallBody, wallsNear } from '@/core/plan/walls/bodies';
 import { jambsOf, openingsByWall, sideSign, swingsOf, threshold } from '@/core/plan/walls/openingShape';
 import { wallPieces } from '@/core/plan/walls/solidStretches';
 import type { Point } from '@/types/geometry';
@@ -108,8 +108,18 @@ export function drawWalls(painter: Painter, floor: Floor, view: PlanView): void 
   }
 }
 
-/** Another floor's walls, whole and faint. */
-export function drawWallsBelow(painter: Painter, { walls }: Floor, { palette, window }: PlanView): void {
+const placeOf = ({ start, end, bulge, thickness }: Wall): string =>
+  `${cornerKey(start)} ${cornerKey(end)} ${bulge} ${thickness}`;
+
+const wallsUncovered = memoByPair((below: Wall[], walls: Wall[]): Wall[] => {
+  const covered = new Set(walls.map(placeOf));
+  return below.filter((wall) => !covered.has(placeOf(wall)));
+});
+
+/** The walls of the floor below, whole and faint. One that this floor repeats is left out: it would show in the doorways. */
+export function drawWallsBelow(painter: Painter, floor: Floor, { below, palette, window }: PlanView): void {
+  if (!below) return;
+  const walls = wallsUncovered(below.walls, floor.walls);
   const mitres = mitresNear(walls, window).map(({ points }) => polygon(points));
   painter.paint(LAYER.below, palette.belowInk, [...wallsNear(walls, window).map(wholeWallPath), ...mitres].join(''));
 }
