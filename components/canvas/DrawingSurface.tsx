@@ -15,7 +15,7 @@ import type { Surface } from './viewport';
 /** Surfaces are laid out in a world of this fixed zoom, which the camera then moves as a whole. */
 export const WORLD_MM_PER_PX = 10;
 
-const ShapePath = memo(
+export const ShapePath = memo(
   function ShapePath({ shape: { d, paint }, mmPerPx }: { shape: Shape; mmPerPx: number }): ReactElement {
     return (
       <Path
@@ -32,7 +32,9 @@ const ShapePath = memo(
   (a, b) => a.mmPerPx === b.mmPerPx && a.shape.d === b.shape.d && sameValue(a.shape.paint, b.shape.paint),
 );
 
-const LabelText = memo(function LabelText({
+const ANCHORS = { left: 'start', right: 'end' } as const;
+
+export const LabelText = memo(function LabelText({
   text,
   x,
   y,
@@ -40,7 +42,8 @@ const LabelText = memo(function LabelText({
   sizePx,
   bold,
   color,
-}: Omit<Label, 'at'> & { x: number; y: number }): ReactElement {
+  align,
+}: Omit<Label, 'at'> & { x: number; y: number; align?: keyof typeof ANCHORS }): ReactElement {
   const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)];
   return (
     <Text
@@ -49,7 +52,7 @@ const LabelText = memo(function LabelText({
       fontSize={sizePx}
       fontFamily={bold ? FONT.semibold : FONT.regular}
       fill={color}
-      textAnchor="middle"
+      textAnchor={align ? ANCHORS[align] : 'middle'}
     >
       {text}
     </Text>

@@ -11,7 +11,7 @@ import { isTraced } from '@/core/plan/tracing';
 import type { Box, Curve, Point } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 
-import { figureOf, sizeLines } from './figures';
+import { figureOf, roomSizeText, sizeLines } from './figures';
 import { cheapest, lengthOf } from './lengths';
 import { bareRoom, surroundingsOf, type Surroundings } from './surroundings';
 import { titleOf } from './title';
@@ -87,7 +87,9 @@ function layOut(room: Room, brief: Brief): Annotation[] {
   const { around, figures, sizesUnderNames } = brief;
   const rectangle = figures.length > 0 && rectangleSides(room);
   if (rectangle) return rectangleLabels(room, rectangle.width, brief);
-  const placed = titled(room, [], around);
+  const size: TitleLine[] =
+    sizesUnderNames && figures.length ? [{ text: roomSizeText(room, around.units), bold: false, tone: 'faint' }] : [];
+  const placed = titled(room, size, around);
   const { short, long } = extentsPx(room, around.mmPerPx);
   if (sizesUnderNames || short < LINES_FROM_PX.other.short || long < LINES_FROM_PX.other.long) return placed;
   const sides = figures.map((figure, i) => ({ figure, side: sidesOf(room)[i] }));
