@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { evenlySpaced } from '@/core/geometry/stroke';
-import { add, distance, rotate, roundPoint } from '@/core/geometry/vector';
+import { add, advance, distance, fromHeading, rotate, roundPoint } from '@/core/geometry/vector';
 import { roomBox } from '@/core/plan/rooms/shape';
 import { marksWith } from '@/core/tools/registry';
 import { lengthLabel } from '@/core/units/format';
@@ -67,6 +67,18 @@ describe('tapped corners', () => {
     );
     fc.assert(property, { seed: 3, numRuns: 120 });
   });
+});
+
+test.each([15, 25, 35])('an L tapped up to 10 px off is square, at %i mm a pixel', (mmPerPx) => {
+  const property = fc.property(slips(6, 180), (angles) => {
+    const { context, tap } = hands('room', { mmPerPx });
+    const taps = L_BELOW.map(([x, y], i) => advance({ x, y: 1.3 * y }, fromHeading(angles[i]), 10 * mmPerPx));
+    [...taps, taps[0]].forEach(({ x, y }) => tap(x, y));
+    expect(context.floor.walls.map(({ start, end }) => start.x === end.x || start.y === end.y)).toEqual(
+      Array(6).fill(true),
+    );
+  });
+  fc.assert(property, { seed: 8, numRuns: 100 });
 });
 
 describe('a dragged rectangle', () => {

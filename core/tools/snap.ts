@@ -112,7 +112,7 @@ function guidesAt(at: Point, corners: Point[], mmPerPx: number): Record<'x' | 'y
 function orBelow<Found extends Snap>(
   snap: (targets: SnapTargets) => Found,
   targets: SnapTargets,
-  { below }: ToolContext & { below?: Floor },
+  { below }: ToolContext,
 ): Found {
   const isHeld = ({ hold }: Snap): boolean => hold === 'corner' || hold === 'wall';
   const own = snap(targets);

@@ -126,12 +126,7 @@ function sharedAt(
 }
 
 /** The value at which a side lines up with a wall further along, a wall of the floor below, or a zone. */
-function linedUpAt(
-  side: LevelSide,
-  facings: Facing[],
-  context: ToolContext & { below?: Floor },
-  most: number,
-): number | null {
+function linedUpAt(side: LevelSide, facings: Facing[], context: ToolContext, most: number): number | null {
   const { floor, below, mmPerPx } = context;
   const reach = SNAP_PX * mmPerPx;
   const isNear = ({ gap, miss }: Facing): boolean =>

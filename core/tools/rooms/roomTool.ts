@@ -1,8 +1,19 @@
 /** The Room tool: drag a rectangle, draw round the room, or tap its corners. What is drawn is the clear floor. */
 import { boxCorners, boxHeight, boxOf, boxWidth } from '@/core/geometry/box';
-import { distanceTo, line } from '@/core/geometry/curve';
-import { crossesItself, dropStraightCorners, shoelace } from '@/core/geometry/polygon';
-import { advance, directionOf, distance, leftOf, midpoint, roundMm, roundPoint, scale } from '@/core/geometry/vector';
+import { curveLength, distanceTo, line, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { crossesItself, dropStraightCorners, edgesOf, shoelace, toVertices } from '@/core/geometry/polygon';
+import {
+  advance,
+  clamp,
+  cross,
+  directionOf,
+  distance,
+  leftOf,
+  midpoint,
+  roundMm,
+  roundPoint,
+  scale,
+} from '@/core/geometry/vector';
 import { addRoom } from '@/core/plan/edits/rooms/addRoom';
 import { newId } from '@/core/plan/ids';
 import { refuse } from '@/core/plan/refusal';
@@ -27,6 +38,7 @@ import { levelAxis, snappedStroke, snappedTaps } from './snapOutline';
 import { strokeOutline } from './strokeOutline';
 
 const SMALLEST_ROOM_MM = 50;
+const CROOK_PX = 50;
 
 const cornersOf = ({ draft }: ToolContext): Point[] => (draft?.kind === 'polygon' ? draft.corners : []);
 
@@ -49,13 +61,26 @@ function finish(
   };
 }
 
-/** The length of each stretch of a path, outside it. */
-function lengthTags(path: Point[], tone: MarkTone, { settings }: ToolContext): Mark[] {
-  const outward = shoelace(path) < 0 ? -1 : 1;
-  return path.slice(1).map((corner, i): Mark => {
-    const away = scale(leftOf(directionOf(path[i], corner)), outward);
-    const text = lengthLabel(roundMm(distance(roundPoint(path[i]), roundPoint(corner))), settings.units);
-    return { kind: 'tag', at: advance(midpoint(path[i], corner), away, settings.defaultWallMm), away, text, tone };
+/** The length of each side of an outline, outside it. The last is the side that closes it. */
+function lengthTags(corners: Point[], tone: MarkTone, { settings, mmPerPx }: ToolContext): Mark[] {
+  const turn = shoelace(corners) < 0 ? -1 : 1;
+  const sides = edgesOf(toVertices(corners.map(roundPoint)));
+  const ways = sides.map((side) => tangentAlong(side, 0));
+  const isCrook = (i: number): boolean =>
+    turn * cross(ways[(i + ways.length - 1) % ways.length], ways[i % ways.length]) < -0.5;
+  return sides.map((side, i): Mark => {
+    const length = curveLength(side);
+    // In the crook of an L, each tag draws back from the corner, so that neither covers the other.
+    const shift =
+      (clamp(CROOK_PX * mmPerPx, length / 2, length) - length / 2) * (Number(isCrook(i)) - Number(isCrook(i + 1)));
+    const at = pointAlong(side, length / 2 + shift, turn * settings.defaultWallMm);
+    return {
+      kind: 'tag',
+      at,
+      away: scale(leftOf(ways[i]), turn),
+      text: lengthLabel(roundMm(length), settings.units),
+      tone,
+    };
   });
 }
 
@@ -143,7 +168,7 @@ function dragRoom(from: Point, to: Point, trail: readonly Point[], id: string, c
   const stroke = strokeOutline(trail, context.mmPerPx);
   if (stroke) {
     const corners = dropStraightCorners(snappedStroke(stroke, context), 1);
-    const tags = lengthTags([...corners, corners[0]], 'accent', context);
+    const tags = lengthTags(corners, 'accent', context);
     return { ...finish(corners, id, 'sides', context), marks: tags };
   }
   const ink: Mark = { kind: 'line', points: [...trail], tone: 'accent', bold: true };
@@ -178,7 +203,7 @@ function addCorner(at: Point, context: ToolContext): Outcome {
     };
 
   const reach = TOUCH_PX * context.mmPerPx;
-  const [level, closingLevel] = [at, corners[0]].map((to) => levelAxis(line(last, to), context.mmPerPx));
+  const [level, closingLevel] = [at, corners[0]].map((to) => levelAxis(line(last, to), context));
   const shown = snappedTaps(corners, context);
   const missOf = (i: number): number => Math.min(distance(at, corners[i]), distance(at, shown[i]));
   // The last corner of a short side lies near the first, and must not be taken for it.
@@ -219,7 +244,7 @@ export const roomTool: Tool = {
     if (!corners.length) return [];
     return [
       { kind: 'line', points: corners, tone: 'accent', bold: true },
-      ...lengthTags(corners, 'muted', context),
+      ...lengthTags(corners, 'muted', context).slice(0, -1),
       ...corners.map((at): Mark => ({ kind: 'handle', at, shape: 'corner' })),
     ];
   },

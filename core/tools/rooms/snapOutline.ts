@@ -21,22 +21,24 @@ import { isAlongside } from '@/core/plan/walls/junctions';
 import { gridStep, roundToStep, SNAP_DEGREES, SNAP_PX, TOUCH_PX } from '@/core/tools/snap';
 import type { ToolContext } from '@/core/tools/types';
 import type { Curve, Point } from '@/types/geometry';
-import type { Floor } from '@/types/plan';
 
 import { faceAt, IN_LINE_MM, otherAxis, type Axis, type LevelSide } from './roomSnap';
 
 /** A side that leans more than this, as rise over run, is meant to. */
 const MOST_LEAN = 0.6;
+const MOST_MISSED_LEAN = 0.4;
 /** A tap has no preview under the finger, so a wall that it doesn't share moves it no further than this. */
 const TAPPED_LINE_UP_MM = 300;
 
-/** The coordinate that a side keeps, give or take 5° or, on a short side, a finger's slip. */
-export function levelAxis({ start, end }: Curve, mmPerPx: number): Axis | null {
+/** The coordinate that a side keeps, give or take 5° or, on a short side, what two taps can miss by. */
+export function levelAxis({ start, end }: Curve, { mmPerPx, floor }: ToolContext): Axis | null {
   const travel = sub(end, start);
   const axis = Math.abs(travel.x) < Math.abs(travel.y) ? 'x' : 'y';
   const run = Math.abs(travel[otherAxis(axis)]);
   const slip = clamp(SNAP_PX * mmPerPx, Math.tan(toRadians(SNAP_DEGREES)) * run, MOST_LEAN * run);
-  return Math.abs(travel[axis]) <= slip ? axis : null;
+  // Over an underlay there is a corner to aim at.
+  const misses = floor.underlay ? 0 : Math.min(TOUCH_PX * mmPerPx, MOST_MISSED_LEAN * run);
+  return Math.abs(travel[axis]) <= Math.max(slip, misses) ? axis : null;
 }
 
 /** `turn` is 1 where the outline runs clockwise, -1 where anticlockwise, and 0 while it has no inside yet. */
@@ -52,11 +54,7 @@ const outlineOf = (corners: Point[]): Outline => ({
 
 const inwardOf = (side: Curve, { turn }: Outline): Point => scale(leftOf(tangentAlong(side, 0)), -turn);
 
-function slantedFaceAlong(
-  side: Curve,
-  outline: Outline,
-  { floor, below, mmPerPx }: ToolContext & { below?: Floor },
-): Curve | null {
+function slantedFaceAlong(side: Curve, outline: Outline, { floor, below, mmPerPx }: ToolContext): Curve | null {
   const reach = SNAP_PX * mmPerPx;
   const faces = [floor, below ?? []]
     .flat()
@@ -100,7 +98,7 @@ const movedTo = ({ start, end }: Curve, axis: Axis, at: number): Curve =>
 
 /** Where the snapped sides meet. Side `i` leads from corner `i`. */
 function cornersWhere(sides: Curve[], drawn: Point[], mmPerPx: number): Point[] {
-  const corners = sides.map((side, i) => {
+  return sides.map((side, i) => {
     const before = sides[(i + sides.length - 1) % sides.length];
     const met = intersectLines(before.start, tangentAlong(before, 0), side.start, tangentAlong(side, 0));
     // Two sides that are nearly in line meet far away.
@@ -108,7 +106,6 @@ function cornersWhere(sides: Curve[], drawn: Point[], mmPerPx: number): Point[] 
     const isNear = met && distance(met, drawn[i]) <= Math.max(TOUCH_PX * mmPerPx, squareShift + 1);
     return isNear ? met : pointAlong(side, locate(side, drawn[i]).along);
   });
-  return corners;
 }
 
 const unlessTangled = (snapped: Point[], drawn: Point[]): Point[] =>
@@ -129,7 +126,7 @@ export function snappedStroke(corners: Point[], context: ToolContext): Point[] {
 
 /** A loose end of the taps so far, moved along its side as the level side that is still to come would move it. */
 function looseEnd(end: Point, neighbour: Point, context: ToolContext): Point {
-  const level = levelAxis(line(end, neighbour), context.mmPerPx);
+  const level = levelAxis(line(end, neighbour), context);
   if (!level) return end;
   const axis = otherAxis(level);
   const reach = neighbour[axis] - end[axis];
@@ -151,7 +148,7 @@ export function snappedTaps(corners: Point[], context: ToolContext): Point[] {
   const held = outline.sides.map((side) => {
     if (!outline.turn) return null;
     const slanted = slantedFaceAlong(side, outline, context);
-    const axis = levelAxis(side, context.mmPerPx);
+    const axis = levelAxis(side, context);
     if (slanted || !axis) return slanted;
     const at =
       faceAt(asLevel(side, axis, outline), context, TAPPED_LINE_UP_MM) ??
