@@ -39,7 +39,7 @@ export function RoomToolPanel(): ReactElement {
       <Hint>
         {isTapping
           ? 'Tap each corner, then the first one again to close the room. Tap the last corner to take it back.'
-          : 'Drag from corner to corner, then type what the tape said. For any other shape, tap its corners.'}
+          : 'Drag from corner to corner, then type what the tape said. For any other shape, draw round it or tap its corners.'}
       </Hint>
       {isTapping ? (
         <Button small tone="outlined" label="Start again" onPress={() => dispatch(editorActions.draftChanged(null))} />

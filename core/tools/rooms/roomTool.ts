@@ -34,7 +34,7 @@ import { lengthLabel } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
 
 import { faceAt, otherAxis, type Axis } from './roomSnap';
-import { levelAxis, snappedStroke, snappedTaps } from './snapOutline';
+import { closingAxis, levelAxis, snappedStroke, snappedTaps } from './snapOutline';
 import { strokeOutline } from './strokeOutline';
 
 const SMALLEST_ROOM_MM = 50;
@@ -203,7 +203,7 @@ function addCorner(at: Point, context: ToolContext): Outcome {
     };
 
   const reach = TOUCH_PX * context.mmPerPx;
-  const [level, closingLevel] = [at, corners[0]].map((to) => levelAxis(line(last, to), context));
+  const [level, closingLevel] = [levelAxis(line(last, at), context), closingAxis(corners, context)];
   const shown = snappedTaps(corners, context);
   const missOf = (i: number): number => Math.min(distance(at, corners[i]), distance(at, shown[i]));
   // The last corner of a short side lies near the first, and must not be taken for it.

@@ -37,8 +37,16 @@ export function levelAxis({ start, end }: Curve, { mmPerPx, floor }: ToolContext
   const run = Math.abs(travel[otherAxis(axis)]);
   const slip = clamp(SNAP_PX * mmPerPx, Math.tan(toRadians(SNAP_DEGREES)) * run, MOST_LEAN * run);
   // Over an underlay there is a corner to aim at.
-  const misses = floor.underlay ? 0 : Math.min(TOUCH_PX * mmPerPx, MOST_MISSED_LEAN * run);
+  const misses = floor.underlay ? 0 : Math.min(2 * SNAP_PX * mmPerPx, MOST_MISSED_LEAN * run);
   return Math.abs(travel[axis]) <= Math.max(slip, misses) ? axis : null;
+}
+
+/** The same for the side that would close the taps. One that only carries on from the last side must be well in line. */
+export function closingAxis(corners: Point[], context: ToolContext): Axis | null {
+  const last = corners[corners.length - 1];
+  const axis = levelAxis(line(last, corners[0]), context);
+  const carriesOn = axis && axis === levelAxis(line(corners.at(-2) ?? last, last), context);
+  return carriesOn && Math.abs(last[axis] - corners[0][axis]) > SNAP_PX * context.mmPerPx ? null : axis;
 }
 
 /** `turn` is 1 where the outline runs clockwise, -1 where anticlockwise, and 0 while it has no inside yet. */
@@ -145,17 +153,17 @@ function looseEnd(end: Point, neighbour: Point, context: ToolContext): Point {
 export function snappedTaps(corners: Point[], context: ToolContext): Point[] {
   if (corners.length < 2) return corners;
   const outline = outlineOf(corners);
-  const held = outline.sides.map((side) => {
+  const last = corners.length - 1;
+  const held = outline.sides.map((side, i) => {
     if (!outline.turn) return null;
     const slanted = slantedFaceAlong(side, outline, context);
-    const axis = levelAxis(side, context);
+    const axis = i === last ? closingAxis(corners, context) : levelAxis(side, context);
     if (slanted || !axis) return slanted;
     const at =
       faceAt(asLevel(side, axis, outline), context, TAPPED_LINE_UP_MM) ??
       (context.settings.snap45 ? side.end[axis] : null);
     return at === null ? null : movedTo(side, axis, at);
   });
-  const last = corners.length - 1;
   const loose = [...corners];
   if (!held[last]) {
     loose[0] = looseEnd(corners[0], corners[1], context);
