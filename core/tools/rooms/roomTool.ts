@@ -30,7 +30,7 @@ import {
   type SnapTargets,
 } from '@/core/tools/snap';
 import type { Mark, MarkTone, Outcome, Tool, ToolContext } from '@/core/tools/types';
-import { lengthLabel } from '@/core/units/format';
+import { planLength } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
 
 import { faceAt, otherAxis, type Axis } from './roomSnap';
@@ -78,7 +78,7 @@ function lengthTags(corners: Point[], tone: MarkTone, { settings, mmPerPx }: Too
       kind: 'tag',
       at,
       away: scale(leftOf(ways[i]), turn),
-      text: lengthLabel(roundMm(length), settings.units),
+      text: planLength(roundMm(length), settings.units),
       tone,
     };
   });
@@ -125,7 +125,7 @@ function dragRectangle(from: Point, to: Point, id: string, context: ToolContext)
     { x: x.last, y: y.last },
   ];
   const [width, depth] = [Math.abs(end.x - start.x), Math.abs(end.y - start.y)].map((mm) =>
-    lengthLabel(roundMm(mm), settings.units),
+    planLength(roundMm(mm), settings.units),
   );
   // The figures stand outside the two sides that are furthest from the finger.
   const [sideways, upways] = [
