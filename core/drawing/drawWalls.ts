@@ -21,6 +21,9 @@ const TREADS = 4;
 /** A door can swing into view from a wall this far outside it. */
 const SWING_REACH_MM = 2000;
 
+/** Among so many walls from so far off, a mitre is a pixel or two, and not worth finding. */
+const CROWD = { walls: 400, mmPerPx: 25 } as const;
+
 type Strokes = Partial<Record<keyof PieceInks, string>>;
 
 function doorSymbol(wall: Wall, opening: Opening): Strokes {
@@ -87,7 +90,8 @@ const wholeWallPath = memoByIdentity((wall: Wall): string => polygon(wallBody(wa
 export function drawWalls(painter: Painter, floor: Floor, view: PlanView): void {
   const { palette, includes = () => true } = view;
   const byWall = openingsByWall(floor.openings);
-  for (const wall of included(wallsNear(floor.walls, growBox(view.window, SWING_REACH_MM)), view)) {
+  const near = wallsNear(floor.walls, growBox(view.window, SWING_REACH_MM));
+  for (const wall of included(near, view)) {
     const openings = byWall.get(wall.id);
     painter.paint(
       LAYER.walls,
@@ -101,6 +105,7 @@ export function drawWalls(painter: Painter, floor: Floor, view: PlanView): void 
       painter.paint(LAYER.openings + 1, palette.openingInks.dashed, dashed);
     }
   }
+  if (near.length > CROWD.walls && view.mmPerPx > CROWD.mmPerPx && !view.isPrint) return;
   for (const { walls, points } of mitresInView(floor.walls, view.window)) {
     if (view.isOverlay ? walls.some(({ id }) => includes(id)) : walls.every(({ id }) => includes(id))) {
       painter.paint(LAYER.walls, palette.wallInk(walls[0].hue), polygon(points));

@@ -40,14 +40,17 @@ export function footprintOf(floor: Shell, uses: readonly RoomUse[]): Record<keyo
     (room) => room.kind === 'enclosed' && !isOwn(room),
   );
 
-  const whole = inflate(withoutHoles(unite(solidNear(walls, joinAll(walls.map(wallBox)), WELD_MM))), -WELD_MM);
-  const built = others.length ? subtract(whole, others.flatMap(regionOf)) : whole;
-  // Shrinking and regrowing removes garden walls and overshoots; growing and reshrinking fills the partitions.
-  const stub = thickest / 2 + 2;
+  // It stands `WELD_MM` proud, so that hairline gaps are closed.
+  const whole = withoutHoles(unite(solidNear(walls, joinAll(walls.map(wallBox)), WELD_MM)));
+  const built = others.length ? subtract(whole, others.flatMap((room) => inflate(regionOf(room), -WELD_MM))) : whole;
+  // Growing and reshrinking fills the partitions; shrinking and regrowing removes garden walls and overshoots.
   const grown = withoutHoles(unite(rim.flatMap((region) => inflate(region, thickest))));
   const inside = intersect(inflate(grown, -thickest), built);
-  const walled = intersect(inflate(inflate(built, -stub), stub), built);
-  return { inside, outside: unite([...intersect(walled, inflate(grown, thickest)), ...inside]) };
+  const stub = thickest / 2 + 2;
+  const cores = inflate(built, -stub - WELD_MM);
+  // Beside other rooms, a void or a pillar among their walls can have a core of its own.
+  const ownCores = others.length ? intersect(cores, grown) : cores;
+  return { inside, outside: unite([...intersect(inflate(ownCores, stub), built), ...inside]) };
 }
 
 /** What zones and stairwells add to a kind's walled area, or take from it. A living zone counts only within walls. */
