@@ -1,6 +1,8 @@
 /** What the user sets once for all plans. */
 
-export type Units = 'metric' | 'imperial';
+export type UnitSystem = 'metric' | 'imperial';
+
+export type Units = UnitSystem;
 
 export interface Settings {
   units: Units;

@@ -8,6 +8,7 @@ import { ROUND_STEPS } from '@/core/drawing/drawGrid';
 import type { PlanPalette } from '@/core/drawing/palette';
 import { isToScale } from '@/core/plan/tracing';
 import { lengthLabel } from '@/core/units/format';
+import { systemOf } from '@/core/units/scale';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFloor } from '@/store/editorSelectors';
@@ -25,7 +26,7 @@ export function ScaleBar({ viewport, palette }: { viewport: Viewport; palette: P
   const mmPerPx = useSyncExternalStore(viewport.picture.subscribe, () => viewport.picture.get()?.seen.mmPerPx ?? 1);
   if (!isKnown) return null;
   const length = Math.max(
-    ...ROUND_STEPS[units].flatMap((step) => [step, 2 * step]).filter((step) => step <= LONGEST_PX * mmPerPx),
+    ...ROUND_STEPS[systemOf(units)].flatMap((step) => [step, 2 * step]).filter((step) => step <= LONGEST_PX * mmPerPx),
   );
   return (
     <View style={styles.bar} testID="scale-bar">

@@ -7,11 +7,11 @@ import { Segmented } from '@/components/ui/Segmented';
 import { SettingRow, SwitchRow } from '@/components/ui/SettingRow';
 import { usePalette } from '@/components/ui/usePalette';
 import { DEFAULT_GRID_MM } from '@/config/plan.config';
-import { MM_PER } from '@/core/units/scale';
+import { systemOf, MM_PER } from '@/core/units/scale';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
 import { settingsActions } from '@/store/settingsSlice';
-import type { Settings, Units } from '@/types/settings';
+import type { Settings, UnitSystem } from '@/types/settings';
 
 import { SettingsGroup } from './SettingsGroup';
 
@@ -20,10 +20,10 @@ const UNIT_OPTIONS = [
   { value: 'imperial', label: 'Imperial' },
 ] as const;
 
-const UNIT_DETAILS: Record<Units, string> = { metric: 'Metres and m²', imperial: 'Feet, inches and ft²' };
+const UNIT_DETAILS: Record<UnitSystem, string> = { metric: 'Metres and m²', imperial: 'Feet, inches and ft²' };
 
 const OFF = { value: 0, label: 'Off' };
-const GRID_OPTIONS: Record<Units, { value: number; label: string }[]> = {
+const GRID_OPTIONS: Record<UnitSystem, { value: number; label: string }[]> = {
   metric: [
     OFF,
     { value: 10, label: '1 cm' },
@@ -49,7 +49,7 @@ export function DrawingSettings(): ReactElement {
   return (
     <>
       <SettingsGroup title="Measuring">
-        <SettingRow icon="resize-outline" label="Units" detail={UNIT_DETAILS[units]}>
+        <SettingRow icon="resize-outline" label="Units" detail={UNIT_DETAILS[systemOf(units)]}>
           <Segmented
             label="Units"
             options={UNIT_OPTIONS}
@@ -77,7 +77,7 @@ export function DrawingSettings(): ReactElement {
         >
           <Segmented
             label="Grid"
-            options={GRID_OPTIONS[units]}
+            options={GRID_OPTIONS[systemOf(units)]}
             value={gridMm}
             onChange={(value) => change({ gridMm: value })}
             style={styles.choices}

@@ -9,6 +9,7 @@ import { SPACE } from '@/components/ui/theme';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { typePrintedScale } from '@/core/tools/underlay/underlayTool';
 import { paperLength, parsePrintedScale, scaleName } from '@/core/units/printedScale';
+import { systemOf } from '@/core/units/scale';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';
@@ -41,7 +42,7 @@ export function PrintedScale({ underlay, paperMm }: { underlay: Underlay; paperM
         <Input
           label="Or its printed scale"
           testID="field-scale"
-          placeholder={EXAMPLES[units]}
+          placeholder={EXAMPLES[systemOf(units)]}
           value={text}
           maxLength={40}
           autoCapitalize="none"

@@ -1,5 +1,6 @@
 /** The canvas grid, which coarsens as the view zooms out. */
-import type { Units } from '@/types/settings';
+import { systemOf } from '@/core/units/scale';
+import type { UnitSystem } from '@/types/settings';
 
 import { Painter, polyline, type DisplayList } from './displayList';
 import { LAYER, type PlanView } from './view';
@@ -7,7 +8,7 @@ import { LAYER, type PlanView } from './view';
 const CLOSEST_LINES_PX = 12;
 
 /** Round distances in millimetres, each a whole part of the next but one. */
-export const ROUND_STEPS: Record<Units, readonly number[]> = {
+export const ROUND_STEPS: Record<UnitSystem, readonly number[]> = {
   metric: [1, 5, 10, 50, 100, 500, 1e3, 5e3, 1e4, 5e4, 1e5, 5e5, 1e6, 5e6],
   imperial: [1 / 96, 1 / 48, 1 / 12, 0.5, 1, 5, 10, 50, 100, 500, 1000, 5000, 10_000].map((feet) => feet * 304.8),
 };
@@ -16,7 +17,7 @@ export function drawGrid({ palette, units, mmPerPx, window }: PlanView, gridMm: 
   const painter = new Painter();
   const least = Math.max(gridMm, CLOSEST_LINES_PX * mmPerPx);
   const isMultiple = (step: number, of: number): boolean => Math.abs(step / of - Math.round(step / of)) < 1e-3;
-  const steps = [gridMm, ...ROUND_STEPS[units]];
+  const steps = [gridMm, ...ROUND_STEPS[systemOf(units)]];
   const fine =
     steps.find((step) => step >= least && isMultiple(step, gridMm)) ??
     gridMm * 10 ** Math.ceil(Math.log10(least / gridMm));

@@ -1,10 +1,10 @@
 /** What a numeric field does with typed text: takes it, refuses it, or asks what was meant. */
 import { PIECE_SIZE, WALL_LENGTH, WALL_THICKNESS } from '@/config/limits.config';
-import type { Units } from '@/types/settings';
+import type { Units, UnitSystem } from '@/types/settings';
 
 import { lengthFieldText, lengthLabel } from './format';
 import { parseLength, plainText } from './parse';
-import { MM_PER, type LengthRole, type LengthUnit } from './scale';
+import { systemOf, MM_PER, type LengthRole, type LengthUnit } from './scale';
 
 export type WholeSize = Partial<Record<'width' | 'depth' | 'height', number>>;
 
@@ -66,7 +66,7 @@ const TYPICAL_MM = { length: 2000, thickness: 150 };
 const UNIT_NAMES = { m: 'metres', cm: 'centimetres', mm: 'millimetres', ft: 'feet', in: 'inches' } as const;
 
 /** The unit of a bare number, then the units that someone may have had in mind instead. */
-const FIELD_UNITS: Record<Units, Record<LengthRole, LengthUnit[]>> = {
+const FIELD_UNITS: Record<UnitSystem, Record<LengthRole, LengthUnit[]>> = {
   metric: { length: ['m', 'cm', 'mm'], thickness: ['cm', 'mm', 'm'] },
   imperial: { length: ['ft', 'in', 'mm'], thickness: ['in', 'mm', 'ft'] },
 };
@@ -114,7 +114,7 @@ function onlySense(bare: number, offers: readonly Offer[], rules: LengthRules): 
 
 export function judgeLength(text: string, rules: LengthRules): Verdict {
   const { units, role, measures, following, range = DEFAULT_RANGE[role] } = rules;
-  const [ownUnit, ...otherUnits] = FIELD_UNITS[units][role];
+  const [ownUnit, ...otherUnits] = FIELD_UNITS[systemOf(units)][role];
   const fits = (offer: Offer): boolean => judgeMillimetres(offer.value, rules).kind === 'accepted';
 
   const parsed = parseLength(text, ownUnit);
@@ -155,7 +155,7 @@ export function judgeLength(text: string, rules: LengthRules): Verdict {
 /** How the text is being read, for the line above the keypad. */
 export function describeLength(text: string | null, rules: LengthRules): string {
   const { units, role, measures } = rules;
-  const [ownUnit, smallUnit] = FIELD_UNITS[units][role];
+  const [ownUnit, smallUnit] = FIELD_UNITS[systemOf(units)][role];
   if (!text) return `type in ${UNIT_NAMES[ownUnit]}${measures ? ` or ${UNIT_NAMES[smallUnit]}` : ''}`;
   const parsed = parseLength(text, ownUnit);
   if (!parsed.ok) return `${text.trim()} …`;

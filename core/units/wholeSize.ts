@@ -1,11 +1,11 @@
 /** Reads a piece's width, depth and height from one line of text. */
 import { PIECE_SIZE } from '@/config/limits.config';
-import type { Units } from '@/types/settings';
+import type { Units, UnitSystem } from '@/types/settings';
 
 import { couldReplace, judgeMillimetres, refused, type Offer, type Verdict, type WholeSize } from './entry';
 import { sizeLabel } from './format';
 import { parseLength } from './parse';
-import type { LengthUnit } from './scale';
+import { systemOf, type LengthUnit } from './scale';
 import { figureMm, findSize, type Figure } from './sizeText';
 
 type Dimension = keyof WholeSize;
@@ -16,9 +16,9 @@ export interface SizeToReplace extends Required<WholeSize> {
 }
 
 const DIMENSIONS: readonly Dimension[] = ['width', 'depth', 'height'];
-const EXAMPLES: Record<Units, string> = { metric: '235 x 98 x 83 cm', imperial: '84 x 36 x 34 in' };
+const EXAMPLES: Record<UnitSystem, string> = { metric: '235 x 98 x 83 cm', imperial: '84 x 36 x 34 in' };
 /** The units that a size without any is taken in, then those that are only offered. */
-const BARE_UNITS: Record<Units, [LengthUnit[], LengthUnit[]]> = {
+const BARE_UNITS: Record<UnitSystem, [LengthUnit[], LengthUnit[]]> = {
   metric: [['cm', 'mm', 'm'], []],
   imperial: [
     ['in', 'ft'],
@@ -86,13 +86,13 @@ export function judgeWholeSize(text: string, old: SizeToReplace, units: Units): 
     Object.values(size)
       .map((mm) =>
         Number.isNaN(mm)
-          ? refused(`That is not a size. Write it like ${EXAMPLES[units]}.`)
+          ? refused(`That is not a size. Write it like ${EXAMPLES[systemOf(units)]}.`)
           : judgeMillimetres(mm, { units, role: 'length', range: PIECE_SIZE, oldMm: null }),
       )
       .find(({ kind }) => kind !== 'accepted');
   const accepted = ({ value, size }: Offer): Verdict => ({ kind: 'accepted', value, size });
 
-  const [taken, others] = BARE_UNITS[units];
+  const [taken, others] = BARE_UNITS[systemOf(units)];
   const first = offerIn(taken[0]);
   if (figures[0].unit) return faultOf(first) ?? accepted(first);
 
