@@ -12,3 +12,6 @@ export const OPENING_END_MARGIN = 50;
 export const MAX_COORDINATE = 2_000_000;
 export const MAX_OBJECTS = 100_000;
 export const UNDO_STEPS = 200;
+
+/** How much ordinary tape error a partition may take up. */
+export const TAPE_ERROR_MM = 50;

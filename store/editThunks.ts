@@ -1,13 +1,14 @@
 /** Applies edits to the open plan. Each returns the message of its refusal, or null. */
 import { now } from '@/core/plan/blank';
-import { countRefusal, layoutDiffers, LOCKED, passGate } from '@/core/plan/gate';
+import { countRefusal, layoutDiffers, LOCKED } from '@/core/plan/gate';
 import { isRefusal } from '@/core/plan/refusal';
+import { gate } from '@/core/tools/gate';
 import type { Outcome } from '@/core/tools/types';
 import type { Floor } from '@/types/plan';
 
+import type { AppThunk } from './';
 import { selectFloor } from './editorSelectors';
 import { editorActions } from './editorSlice';
-import type { AppThunk } from './index';
 
 /** Makes an undo step of floors whose content has passed the gate. */
 export const commitFloors =
@@ -27,7 +28,7 @@ export const applyOutcome =
     const before = selectFloor(state);
     if (!plan || !before) return null;
     if (outcome.floor) {
-      const after = passGate(before, outcome.floor, { locked: plan.locked, units: state.settings.units });
+      const after = gate(before, outcome.floor, plan.locked, state.settings.units);
       if (isRefusal(after)) return after.refusal;
       const floors = plan.floors.map((floor) => (floor === before ? after : floor));
       const refusal = after !== before && dispatch(commitFloors(floors, after.id, mergeKey));

@@ -13,8 +13,6 @@ export interface Selection {
   ids: string[];
   /** Where the finger was. For a wall it picks the stretch of face whose length is shown. */
   near?: Point;
-  /** A tapped dimension stands for a room's whole side, though several walls may make it up. */
-  wholeSide?: boolean;
   /** A typed length moves the other end than it would by default. */
   flipped?: boolean;
   /** A new room's corners, in the order in which they were drawn. */

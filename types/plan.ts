@@ -11,6 +11,8 @@ export interface Wall extends Curve {
   taper?: number;
   /** Its thickness was typed, so tape error never goes into it. */
   isMeasured?: boolean;
+  /** A chimney breast, pillar or boxed-in corner. It never merges with the walls that it stands against. */
+  isSolid?: boolean;
   hue: number;
 }
 

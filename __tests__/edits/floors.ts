@@ -1,14 +1,15 @@
 /** Floors to edit, and ways to read the result. */
 import { readdirSync } from 'node:fs';
 
-import { roomArea } from '@/core/plan/rooms/areas';
-import { faceNear } from '@/core/plan/walls/faces';
 import { distanceTo } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { enclosedRoomAt, ENDS, hostsOf } from '@/core/plan/walls/junctions';
+import { roomArea } from '@/core/plan/rooms/areas';
+import { enclosedRoomAt } from '@/core/plan/rooms/shape';
+import { faceNear } from '@/core/plan/walls/faces';
+import { ENDS, hostsOf } from '@/core/plan/walls/junctions';
 
 import { floorWithWalls } from '../support/drawn';
-import { segment, roomWalls } from '../support/planDocuments';
+import { roomWalls, segment } from '../support/planDocuments';
 import { hasShared, readSharedJson, sharedPath } from '../support/shared';
 
 /** 4000 × 3000 and 2500 × 3000, side by side. */

@@ -4,8 +4,9 @@ import { DEFAULT_SETTINGS } from '@/config/plan.config';
 import { curveLength, curveMiddle, pointAlong } from '@/core/geometry/curve';
 import { add } from '@/core/geometry/vector';
 import { blankPlan } from '@/core/plan/blank';
-import { bendWall, setAngle } from '@/core/plan/edits/walls/bendWall';
 import { misfitOf } from '@/core/plan/edits/openings/fitOpenings';
+import { bendFace } from '@/core/plan/edits/walls/curving';
+import { setAngle } from '@/core/plan/edits/walls/moveWalls';
 import { deleteRoom, deleteWalls, joinWalls } from '@/core/plan/edits/walls/splitJoin';
 import { setOuterThickness, setThickness } from '@/core/plan/edits/walls/thickness';
 import { findRooms } from '@/core/plan/rooms/findRooms';
@@ -18,8 +19,8 @@ import { editorActions } from '@/store/editorSlice';
 import { applyOutcome, stepHistory } from '@/store/editThunks';
 
 import { twoRooms } from './floors';
-import { roomWalls } from '../support/planDocuments';
 import { floorWithWalls } from '../support/drawn';
+import { roomWalls } from '../support/planDocuments';
 
 function opened(floor, mmPerPx = 10) {
   const store = makeStore();
@@ -60,16 +61,16 @@ function randomOutcome(context, [kind, pick, share, x, y]) {
     () => ({ floor: deleteWalls(floor, [wall.id]) }),
     () => typedLength(floor, selection, curveLength(wall) + x, 'metric'),
     () => typedLength(floor, selection, Math.abs(3 * x), 'metric'),
-    () => sidewaysDrag(selection, near, context)(to, []),
-    () => sidewaysDrag(selection, near, context)(to, []),
-    () => cornerDrag(selection, wall, y > 0 ? 'end' : 'start', near, context)(to, []),
-    () => bendDrag(selection, wall, curveMiddle(wall), context)(add(curveMiddle(wall), { x: x / 2, y: y / 2 }), []),
+    () => sidewaysDrag(selection, near, context)?.(to, []) ?? {},
+    () => sidewaysDrag(selection, near, context)?.(to, []) ?? {},
+    () => cornerDrag(selection, y > 0 ? 'end' : 'start', near, context)(to, []),
+    () => bendDrag(selection, curveMiddle(wall), context)(add(curveMiddle(wall), { x: x / 2, y: y / 2 }), []),
     () => ({ floor: setAngle(floor, wall, 'end', x) }),
     () => splitSelected(floor, wall, near),
     () => ({ floor: joinWalls(floor, wall) }),
     () => ({ floor: pick % 5 ? setThickness(floor, [wall.id], 5 * share) : setOuterThickness(floor, 60 + 3 * share) }),
     () => tapWith('opening', near, { ...context, selection: null }),
-    () => ({ floor: bendWall(floor, floor.walls.find(({ bulge }) => bulge) ?? wall, 0) }),
+    () => ({ floor: bendFace(floor, floor.walls.find(({ bulge }) => bulge) ?? wall, 1, 0) }),
   ][kind]();
 }
 

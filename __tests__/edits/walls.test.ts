@@ -1,20 +1,20 @@
+import { boxAround } from '@/core/geometry/box';
 import { curveLength, distanceTo, pointAlong } from '@/core/geometry/curve';
 import { toVertices } from '@/core/geometry/polygon';
-import { grossAreas } from '@/core/plan/rooms/grossAreas';
-import { angleOf, bendWall, radiusOf, riseOf, setAngle, setRadius, setRise } from '@/core/plan/edits/walls/bendWall';
-import { moveCorner, moveWalls } from '@/core/plan/edits/walls/moveWalls';
-import { resizeRoom } from '@/core/plan/edits/walls/resizeFace';
+import { bendFace, radiusOf, riseOf, setRadius, setRise } from '@/core/plan/edits/walls/curving';
+import { angleOf, moveCorner, moveWalls, setAngle } from '@/core/plan/edits/walls/moveWalls';
 import { deleteRoom, deleteWalls, joinWalls, splitWall } from '@/core/plan/edits/walls/splitJoin';
 import { setOuterThickness, setThickness } from '@/core/plan/edits/walls/thickness';
-import { faceLength } from '@/core/plan/walls/faces';
+import { grossAreas } from '@/core/plan/rooms/grossAreas';
 import { roomMaker } from '@/core/plan/rooms/identity';
 import { mitresNear } from '@/core/plan/walls/bodies';
-import { boxAround } from '@/core/geometry/box';
+import { faceLength } from '@/core/plan/walls/faces';
+import { typedRoomSize } from '@/core/tools/walls/selection';
 
-import { gridFloor, segment, roomWalls } from '../support/planDocuments';
-import { hasShared } from '../support/shared';
 import { areas, door, faceAt, referenceFloors, roomAt, strayEnds, twoRooms, wallAt } from './floors';
 import { floorWithWalls, gated } from '../support/drawn';
+import { gridFloor, roomWalls, segment } from '../support/planDocuments';
+import { hasShared } from '../support/shared';
 
 const dragged = (floor, x, y, by) => gated(floor, moveWalls(floor, [wallAt(floor, x, y)], by));
 const centres = (floor) =>
@@ -75,8 +75,8 @@ describe('dragging', () => {
     const floor = floorWithWalls(twoRooms());
     for (const proposed of [
       moveCorner(floor, floor.walls[0], 'end', { x: 7000, y: -900 }),
-      bendWall(floor, floor.walls[0], 900),
-      bendWall(floor, floor.walls[0], -900),
+      bendFace(floor, floor.walls[0], -1, 900),
+      bendFace(floor, floor.walls[0], -1, -900),
     ]) {
       const after = gated(floor, proposed);
       expect(areas(after)).toHaveLength(2);
@@ -96,22 +96,22 @@ describe('dragging', () => {
     expect(areas(floor)).toEqual([26, 4]);
     const after = dragged(floor, -50, 2500, { x: -500, y: 0 });
     expect([areas(after), centres(after)]).toEqual([[27.5, 5], centres(floor)]);
-    expect(areas(gated(floor, resizeRoom(floor, floor.rooms[1], 'width', 3000)))).toEqual([24, 6]);
+    expect(areas(gated(floor, typedRoomSize(floor, floor.rooms[1], 'width', 3000)))).toEqual([24, 6]);
   });
 });
 
 describe('curves and angles', () => {
   const floor = floorWithWalls(roomWalls(4000, 3000));
-  const [top, face] = [floor.walls[0], faceAt(floor, 2000, 0)];
+  const [top, face] = [floor.walls[0], -1];
 
   test('a typed rise and radius are those of the face', () => {
     const risen = gated(floor, setRise(floor, top, face, 500));
     expect([risen.rooms[0].polygon.find(({ bulge }) => bulge).bulge, riseOf(risen, risen.walls[0], -1)]).toEqual([
       500, 500,
     ]);
-    expect(gated(risen, setRise(risen, risen.walls[0], faceAt(risen, 2000, -450), 0)).walls).toEqual(floor.walls);
+    expect(gated(risen, setRise(risen, risen.walls[0], face, 0)).walls).toEqual(floor.walls);
     const round = gated(floor, setRadius(floor, top, face, 2500));
-    expect(Math.abs(radiusOf(round.walls[0], faceAt(round, 2000, -900)) - 2500)).toBeLessThanOrEqual(1);
+    expect(Math.abs(radiusOf(round.walls[0], face) - 2500)).toBeLessThanOrEqual(1);
     expect(setRadius(floor, top, face, 1500).refusal).toMatch(/too small/);
   });
 
@@ -121,7 +121,7 @@ describe('curves and angles', () => {
   });
 
   test('an arc splits and joins without changing its room or its window', () => {
-    const bay = gated(floor, { ...bendWall(floor, top, 800), openings: [door('wall-0', 3500)] });
+    const bay = gated(floor, { ...bendFace(floor, top, face, 800).floor, openings: [door('wall-0', 3500)] });
     const split = gated(bay, splitWall(bay, bay.walls[0], { x: 1500, y: -700 }));
     const whole = gated(split, joinWalls(split, split.walls[1]));
     expect([split.walls.length, whole.walls.length]).toEqual([5, 4]);
@@ -150,7 +150,7 @@ describe('thickness', () => {
 
   test('a wall that is partly a partition thickens only where it is outer', () => {
     const flat = floorWithWalls(twoRooms());
-    const floor = gated(flat, resizeRoom(flat, flat.rooms[1], 'depth', 4500));
+    const floor = gated(flat, typedRoomSize(flat, flat.rooms[1], 'depth', 4500));
     const after = gated(floor, setOuterThickness(floor, 300));
     expect(after.rooms).toEqual(floor.rooms);
     expect([wallAt(after, 4050, 1500).thickness, wallAt(after, 3950, 4000).thickness]).toEqual([100, 300]);

@@ -1,10 +1,11 @@
 /** Floors made from plain wall data, and a pair of hands that works the tools without a screen. */
 import { DEFAULT_SETTINGS } from '@/config/plan.config';
-import { roomArea } from '@/core/plan/rooms/areas';
 import { blankFloor } from '@/core/plan/blank';
-import { passGate } from '@/core/plan/gate';
+import { roomArea } from '@/core/plan/rooms/areas';
 import { findRooms } from '@/core/plan/rooms/findRooms';
+import { gate } from '@/core/tools/gate';
 import { dragWith, tapWith } from '@/core/tools/registry';
+import { reportOf } from '@/core/tools/report';
 import { editorSlice } from '@/store/editorSlice';
 
 export function floorWithWalls(walls, more = {}) {
@@ -26,7 +27,7 @@ export const areasOf = (floor) =>
 
 /** Takes a floor or a tool's outcome. */
 export const tryGate = (before, proposed) =>
-  passGate(before, proposed.floor ?? proposed, { locked: false, units: 'metric' });
+  gate(before, proposed.motions ? proposed : (proposed.floor ?? proposed), false, 'metric');
 
 export function gated(before, proposed) {
   const after = tryGate(before, proposed);
@@ -63,4 +64,10 @@ export function hands(tool, { floor = floorWithWalls([]), ...more } = {}) {
     tap: (...at) => apply(tapWith(tool, point(at), context)),
     drag: (...path) => apply(dragWith(tool, point(path[0]), context)(point(path.at(-1)), path.map(point))),
   };
+}
+
+/** What the user is told of an edit, besides what was asked. */
+export function toldOf(before, proposed) {
+  const outcome = proposed.motions || !proposed.floor ? { floor: proposed } : proposed;
+  return reportOf(before, outcome, gated(before, proposed), 'metric').sentences.join(' ');
 }

@@ -4,7 +4,7 @@ import { reachesOf, withReach } from '@/core/plan/edits/walls/partitions';
 import { roomBox } from '@/core/plan/rooms/shape';
 import { typedRoomSize } from '@/core/tools/walls/selection';
 
-import { areasOf, floorWithWalls, gated, hands } from '../support/drawn';
+import { areasOf, floorWithWalls, gated, hands, tryGate } from '../support/drawn';
 import { roomWalls, segment } from '../support/planDocuments';
 
 /** A house on a phone's screen. */
@@ -23,7 +23,7 @@ function surveyor(more = {}) {
     rectangle(from, to, width, depth) {
       pen.drag(from, to);
       for (const [dimension, mm] of Object.entries({ width, depth }))
-        pen.apply(typedRoomSize(context.floor, newest(), dimension, mm, 'metric'));
+        pen.apply(typedRoomSize(context.floor, newest(), dimension, mm));
       return roomBox(newest());
     },
     outline(corners, misses, first, isReversed) {
@@ -143,10 +143,10 @@ test.each([100, 115])('a %i mm partition is placed by the space on either side, 
   const floor = floorWithWalls([...roomWalls(6000, 5000), segment(2500, 5050, 2500, -50, thickness)]);
   const near = { x: 2500, y: 1000 };
   const reaches = (of) => reachesOf(of, of.walls[4], near);
-  const typed = (side, mm) => withReach(floor, floor.walls[4], near, reaches(floor)[side], mm);
+  const typed = (side, mm) => withReach(floor, reaches(floor)[side], mm);
   const spaces = (side, mm) => reaches(gated(floor, typed(side, mm))).map((reach) => reach.mm);
   expect(spaces(0, 3000)).toEqual([3000, 3000 - thickness]);
   expect(spaces(1, 1234)).toEqual([4766 - thickness, 1234]);
-  expect(typed(0, 5950).refusal).toBe('That leaves no room on the other side');
-  expect(typed(0, 7000).refusal).toBe('That leaves no room on the other side');
+  expect(tryGate(floor, typed(0, 5950)).refusal).toBe('That leaves no floor in Room 2');
+  expect(tryGate(floor, typed(0, 7000)).refusal).toBe('That leaves no floor in Room 2');
 });

@@ -1,9 +1,9 @@
 /** Runs the active tool for one gesture at a time, and holds its preview, which stays out of the store. */
 import { redrawnBy } from '@/core/drawing/redrawn';
 import { EMPTY_BOX, joinBoxes } from '@/core/geometry/box';
-import { passGate } from '@/core/plan/gate';
 import { isRefusal } from '@/core/plan/refusal';
 import { liveSelection } from '@/core/plan/selection';
+import { gate } from '@/core/tools/gate';
 import { dragWith, marksWith, tapWith } from '@/core/tools/registry';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import { haptics } from '@/services/device/HapticsService';
@@ -93,10 +93,7 @@ export class ToolSession {
     const { drag, context, trail } = running;
     const at = trail[trail.length - 1];
     const outcome = drag(at, trail);
-    const gated = passGate(context.floor, outcome.floor ?? context.floor, {
-      locked: context.locked,
-      units: context.settings.units,
-    });
+    const gated = gate(context.floor, outcome.floor ?? context.floor, context.locked, context.settings.units);
     const floor = isRefusal(gated) ? context.floor : gated;
     const { selection = context.selection, draft = context.draft } = isRefusal(gated) ? context : outcome;
     const marks = [

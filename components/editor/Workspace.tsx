@@ -11,11 +11,11 @@ import { CanvasContext } from '@/contexts/CanvasContext';
 import { useDialogs } from '@/contexts/DialogContext';
 import { useToast } from '@/contexts/ToastContext';
 import type { Outcome } from '@/core/tools/types';
+import { applyAndTell } from '@/hooks/useEdit';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { useAppStore } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { haptics } from '@/services/device/HapticsService';
-import { applyOutcome } from '@/store/editThunks';
 
 import { CanvasButtons } from './CanvasButtons';
 import { EditorHeader } from './EditorHeader';
@@ -30,19 +30,18 @@ function useCanvasController(): CanvasController {
   const { leaveActiveField } = useActiveField();
   const [controller] = useState(() => {
     const apply = (outcome: Outcome): void => {
-      const refusal = store.dispatch(applyOutcome(outcome));
-      const message = refusal ?? outcome.notice;
-      if (message) toast.show(message);
+      const refusal = applyAndTell({ store, toast, flash: (marks) => made.flash(marks) }, outcome);
       if (refusal) haptics.warning();
       else if (outcome.floor && outcome.focus) haptics.success();
     };
-    return new CanvasController(store, (outcome) => {
+    const made: CanvasController = new CanvasController(store, (outcome) => {
       const { focus, question, prompt } = outcome;
       if (!focus) leaveActiveField();
       if (question) void dialogs.confirm(question).then((isYes) => isYes && apply(outcome));
       else apply(outcome);
       if (prompt) void dialogs.prompt(prompt.wording).then((text) => text && apply(prompt.answered(text)));
     });
+    return made;
   });
   useEffect(() => store.subscribe(controller.follow), [controller, store]);
   return controller;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { FieldRow } from '@/components/furniture/FieldRow';
 import { OpeningHeightFields } from '@/components/furniture/OpeningHeightFields';
 import { Button } from '@/components/ui/Button';
-import { otherHinge, otherSide } from '@/core/plan/edits/carry';
+import { otherHinge, otherSide } from '@/core/plan/edits/openings/hanging';
 import { asType } from '@/core/plan/edits/openings/placeOpening';
 import { withOpening } from '@/core/plan/edits/openings/wallRun';
 import { openingIn } from '@/core/tools/openings/selectable';

@@ -6,7 +6,7 @@ import { LengthField } from '@/components/length/LengthField';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { curveMiddle } from '@/core/geometry/curve';
 import { reachesOf, withReach, type Reach } from '@/core/plan/edits/walls/partitions';
-import { isRefusal } from '@/core/plan/refusal';
+import { onSameFace } from '@/core/tools/walls/selection';
 import { useEdit } from '@/hooks/useEdit';
 import type { Wall } from '@/types/plan';
 
@@ -21,11 +21,8 @@ export function PartitionFields({ floor, selection, wall }: InspectorProps & { w
   const reaches = reachesOf(floor, wall, near);
   if (!reaches.length) return null;
 
-  const handleCommit = (reach: Reach, mm: number): string | null => {
-    const moved = withReach(floor, wall, near, reach, mm);
-    if (isRefusal(moved)) return moved.refusal;
-    return apply({ floor: moved.floor, selection: { ...selection, near: moved.near } }, { quiet: true });
-  };
+  const handleCommit = (reach: Reach, mm: number): string | null =>
+    apply({ ...onSameFace(selection, withReach(floor, reach, mm)), own: [reach.room.id] }, { quiet: true });
 
   return (
     <FieldRow>

@@ -11,10 +11,10 @@ import { SwitchRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { pickById, restack, updateById } from '@/core/plan/changes';
+import { lengthOn } from '@/core/plan/measured/figures';
 import { roomArea } from '@/core/plan/rooms/areas';
 import { isPresent, perimeterOf, rectangleSides } from '@/core/plan/rooms/shape';
 import { isTraced, NOT_TO_SCALE } from '@/core/plan/tracing';
-import { faceLength } from '@/core/plan/walls/faces';
 import { typedRoomSize } from '@/core/tools/walls/selection';
 import { areaLabel, lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
@@ -32,7 +32,6 @@ interface RoomPartProps {
 
 function SizeFields({ floor, room }: RoomPartProps): ReactElement | null {
   const { apply } = useEdit();
-  const { units } = useSettings();
   const requestFocus = useRequestFocus();
   const focusKeys = { width: useFocusKey('width'), depth: useFocusKey('depth') };
   // A room that was just sketched has only a guess for its size.
@@ -44,11 +43,11 @@ function SizeFields({ floor, room }: RoomPartProps): ReactElement | null {
     <LengthField
       label={label}
       testID={`field-${dimension}`}
-      valueMm={faceLength(sides[dimension])}
+      valueMm={lengthOn(floor, sides[dimension], room)}
       range={WALL_LENGTH}
       rough={isSketch}
       focusKey={focusKeys[dimension]}
-      onCommit={(mm) => apply(typedRoomSize(floor, room, dimension, mm, units), { quiet: true })}
+      onCommit={(mm) => apply(typedRoomSize(floor, room, dimension, mm), { quiet: true })}
       onDone={onDone}
     />
   );

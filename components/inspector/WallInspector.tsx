@@ -9,11 +9,12 @@ import { HueSlider } from '@/components/ui/HueSlider';
 import { Text } from '@/components/ui/Text';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { curveMiddle } from '@/core/geometry/curve';
-import { updateById } from '@/core/plan/changes';
+import { pickById, updateById } from '@/core/plan/changes';
 import { joinWalls, nextToJoin } from '@/core/plan/edits/walls/splitJoin';
-import { insideOf, setOuterThickness } from '@/core/plan/edits/walls/thickness';
-import { faceLength } from '@/core/plan/walls/faces';
-import { splitSelected, typedLength, typedThickness, wallChoice } from '@/core/tools/walls/selection';
+import { setOuterThickness } from '@/core/plan/edits/walls/thickness';
+import { lengthOn } from '@/core/plan/measured/figures';
+import { insideOf, stretchesAlong } from '@/core/plan/walls/network';
+import { isolated, splitSelected, typedLength, typedThickness, wallChoice } from '@/core/tools/walls/selection';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useSettings } from '@/hooks/useSettings';
@@ -33,10 +34,12 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
   if (!wall) return null;
 
   const { ids } = selection;
+  const { floor: cut } = isolated(floor, selection);
+  const stored = pickById(floor.walls, ids);
   const thickness = walls.every((each) => each.thickness === wall.thickness) ? wall.thickness : null;
-  const isOuter = walls.some((each) => insideOf(floor, each));
+  const isOuter = insideOf(stretchesAlong(cut, wall)) !== null;
   const among = walls.length > 1 ? ids : undefined;
-  const joinable = walls.find((each) => nextToJoin(floor, each, among));
+  const joinable = stored.find((each) => nextToJoin(floor, each, among));
 
   const handleLength = (mm: number): string | null => apply(typedLength(floor, selection, mm, units), { quiet: true });
   const handleHue = (hue: number): void =>
@@ -49,7 +52,7 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           <LengthField
             label="Length"
             testID="field-length"
-            valueMm={faceLength(face)}
+            valueMm={lengthOn(floor, face, face.room)}
             range={WALL_LENGTH}
             focusKey={lengthFocusKey}
             onCommit={handleLength}
@@ -61,7 +64,7 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           role="thickness"
           valueMm={thickness}
           placeholder="Mixed"
-          onCommit={(mm) => apply(typedThickness(floor, ids, mm, units), { quiet: true })}
+          onCommit={(mm) => apply(typedThickness(floor, selection, mm), { quiet: true })}
         />
       </FieldRow>
       {face && (
@@ -69,7 +72,7 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           Length is clear, along the blue face. The arrow shows which end moves; tap it to swap.
         </Text>
       )}
-      {walls.length === 1 && <PartitionFields floor={floor} selection={selection} wall={wall} />}
+      {walls.length === 1 && <PartitionFields floor={floor} selection={selection} wall={stored[0]} />}
       {isOuter && thickness !== null && (
         <Button
           small
@@ -82,7 +85,7 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
         />
       )}
       {face && walls.length === 1 && (
-        <WallShapeFields floor={floor} selection={selection} wall={wall} face={face} movingEnd={movingEnd} />
+        <WallShapeFields floor={floor} selection={selection} face={face} movingEnd={movingEnd} />
       )}
       <FieldRow>
         {walls.length === 1 && (
@@ -91,7 +94,7 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
             tone="outlined"
             label="Split"
             icon="cut-outline"
-            onPress={() => apply(splitSelected(floor, wall, selection.near ?? curveMiddle(wall)))}
+            onPress={() => apply(splitSelected(floor, stored[0], selection.near ?? curveMiddle(wall)))}
           />
         )}
         {joinable && (

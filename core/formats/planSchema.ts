@@ -96,6 +96,7 @@ export const wallSchema = z.object({
   thickness: number,
   taper: number.optional(),
   isMeasured: z.boolean().optional(),
+  isSolid: z.boolean().optional(),
   hue,
 });
 

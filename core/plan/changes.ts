@@ -63,3 +63,9 @@ export function restack<Item extends { id: string }>(items: Item[], ids: readonl
   const at = Math.max(0, layer);
   return [...others.slice(0, at), ...pickById(items, ids), ...others.slice(at)];
 }
+
+/** Like `map`, but the very same list where nothing changed. */
+export function mapSome<Item>(items: Item[], change: (item: Item) => Item): Item[] {
+  const changed = items.map(change);
+  return sameItems(changed, items) ? items : changed;
+}

@@ -6,31 +6,30 @@ import { clockwise } from '@/core/geometry/polygon';
 import { distance, roundMm, roundPoint, wrapDegrees } from '@/core/geometry/vector';
 import { lengthLabel } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
-import type { Floor, FurnitureItem, Measurement, Note, Opening, Room, Wall } from '@/types/plan';
+import type { Floor, FurnitureItem, Measurement, Note, Opening, Room } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import { changesBetween, sameItems, sameValue } from './changes';
+import { carryFurniture, type Footprint } from './edits/carry/furniture';
 import { fitOpenings } from './edits/openings/fitOpenings';
+import { breachOf } from './guard';
+import { keptFigures } from './measured/upkeep';
+import { isWallEdit, type Proposal } from './proposal';
 import { isRefusal, refuse, type Refusal } from './refusal';
 import { reachOfDoorways } from './rooms/doorways';
 import { reachOf, refreshRooms } from './rooms/findRooms';
 import { roomBox } from './rooms/shape';
+import { armAt, roundWall } from './walls/bodies';
+import { ENDS } from './walls/junctions';
 
 interface GateRules {
   locked: boolean;
   /** For the wording of refusals. */
   units: Units;
+  footprint: Footprint;
 }
 
 export const LOCKED = refuse('Layout locked');
-
-const roundWall = (wall: Wall): Wall => ({
-  ...wall,
-  start: roundPoint(wall.start),
-  end: roundPoint(wall.end),
-  bulge: roundMm(wall.bulge),
-  thickness: roundMm(wall.thickness),
-});
 
 const roundRoom = (room: Room): Room => ({
   ...room,
@@ -121,7 +120,7 @@ export function limitRefusal(before: Floor, after: Floor, units: Units): Refusal
     ) ??
     rangeRefusal(
       'Wall thickness',
-      walls.map(({ thickness }) => thickness),
+      walls.flatMap((wall) => (wall.isSolid ? [] : ENDS.map((end) => 2 * armAt(wall, end).half))),
       WALL_THICKNESS,
       units,
     ) ??
@@ -146,6 +145,7 @@ export const layoutDiffers = (a: Floor, b: Floor): boolean =>
   a.rooms !== b.rooms ||
   a.openings !== b.openings ||
   a.furniture !== b.furniture ||
+  a.measured !== b.measured ||
   a.underlay !== b.underlay;
 
 export function withFreshRooms(before: Floor, after: Floor): Floor {
@@ -174,22 +174,20 @@ export function wholeMillimetres(before: Floor, proposed: Floor): Floor {
   };
 }
 
-const settledFloors = new WeakSet<Floor>();
-
-/** Rounds a proposal and finds its rooms ahead of the gate, for an edit that measures its own result. */
-export function settled(before: Floor, proposed: Floor): Floor {
-  const after = withFreshRooms(before, wholeMillimetres(before, proposed));
-  settledFloors.add(after);
-  return after;
-}
+/** A proposal rounded, with its rooms found and its measurements on their corners. For an edit in several stages. */
+export const settled = (before: Floor, proposed: Floor): Floor =>
+  keptFigures(before, withFreshRooms(before, wholeMillimetres(before, proposed)));
 
 /** The floor that a proposed edit leads to. It is `before` itself where the edit changes nothing. */
-export function passGate(before: Floor, proposed: Floor | Refusal, { locked, units }: GateRules): Floor | Refusal {
-  if (isRefusal(proposed)) return locked ? LOCKED : proposed;
-  const isSettled = settledFloors.has(proposed);
-  const after = isSettled ? proposed : wholeMillimetres(before, proposed);
-  if (!layoutDiffers(before, after) && sameValue(before, after)) return before;
-  if (locked && layoutDiffers(before, after)) return LOCKED;
-  const fitted = limitRefusal(before, after, units) ?? fitOpenings(before, after);
-  return isRefusal(fitted) || isSettled ? fitted : withFreshRooms(before, fitted);
+export function passGate(before: Floor, proposal: Proposal, { locked, units, footprint }: GateRules): Floor | Refusal {
+  if (isRefusal(proposal)) return locked ? LOCKED : proposal;
+  const { floor, motions } = isWallEdit(proposal) ? proposal : { floor: proposal, motions: [] };
+  const furniture = motions.reduce((pieces, motion) => carryFurniture(motion, pieces, footprint), floor.furniture);
+  const proposed = wholeMillimetres(before, { ...floor, furniture });
+  if (!layoutDiffers(before, proposed) && sameValue(before, proposed)) return before;
+  if (locked && layoutDiffers(before, proposed)) return LOCKED;
+  const fitted = limitRefusal(before, proposed, units) ?? fitOpenings(before, proposed);
+  if (isRefusal(fitted)) return fitted;
+  const after = keptFigures(before, withFreshRooms(before, fitted));
+  return (isWallEdit(proposal) && breachOf(before, proposal, after)) || after;
 }

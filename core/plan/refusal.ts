@@ -7,3 +7,5 @@ export interface Refusal {
 export const refuse = (refusal: string): Refusal => ({ refusal });
 
 export const isRefusal = (result: object): result is Refusal => 'refusal' in result;
+
+export const WALLS_IN_THE_WAY = refuse('Other walls are in the way');

@@ -7,6 +7,7 @@ import { furnitureTool } from './furniture/furnitureTool';
 import { measureTool } from './markup/measureTool';
 import { noteTool } from './markup/noteTool';
 import { openingTool } from './openings/openingTool';
+import { overruledMarks } from './report';
 import { roomTool } from './rooms/roomTool';
 import { SELECTABLES } from './select/kinds';
 import { gripAt, gripsOf, selectTool } from './select/selectTool';
@@ -51,6 +52,7 @@ export function marksWith(name: ToolName, context: ToolContext): Mark[] {
   const { tool, hasGrips } = TOOLS[name];
   const { selection } = context;
   return [
+    ...overruledMarks(context),
     ...(selection ? SELECTABLES[selection.kind].marks(selection, context) : []),
     ...(hasGrips ? gripsOf(context).map(({ mark }) => mark) : []),
     ...(tool.marks?.(context) ?? []),

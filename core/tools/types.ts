@@ -1,4 +1,5 @@
 /** What a tool is. Tools are pure: they turn gestures, in plan millimetres, into outcomes. */
+import type { Proposal } from '@/core/plan/proposal';
 import type { Refusal } from '@/core/plan/refusal';
 import type { PackId } from '@/types/catalog';
 import type { Draft, Selection, ToolName, ToolOptions } from '@/types/editor';
@@ -43,7 +44,11 @@ export type Mark =
 /** While the finger is down an outcome is the preview, and on release the same outcome is applied. */
 export interface Outcome {
   /** The proposed floor. It passes the gate, which rounds it and refreshes its rooms. */
-  floor?: Floor | Refusal;
+  floor?: Proposal;
+  /** The ids of rooms that the user means to change, whose new size is no news. */
+  own?: string[];
+  /** A further edit that the notice offers. */
+  offer?: { label: string; edit: (floor: Floor) => Proposal };
   selection?: Selection | null;
   draft?: Draft | null;
   tool?: ToolName;
@@ -95,7 +100,9 @@ export interface Selectable {
   grips(selection: Selection, context: ToolContext): Grip[];
   /** Null pans the view instead. */
   drag(selection: Selection, from: Point, context: ToolContext): Drag | null;
-  nudge(selection: Selection, by: Point, floor: Floor): Floor | Refusal;
+  /** It is dragged only once it is selected. Until then one finger pans. */
+  isHeld?(selection: Selection, floor: Floor): boolean;
+  nudge(selection: Selection, by: Point, floor: Floor): Proposal;
   remove(selection: Selection, floor: Floor): Floor | Refusal;
   /** What the view must keep in sight. */
   bounds(selection: Selection, floor: Floor): Box;

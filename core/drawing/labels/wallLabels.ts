@@ -25,8 +25,7 @@ const lengthsOf = (sides: Curve[], style: LabelStyle): Annotation[] =>
 export function annotateLooseWall(floor: Floor, wall: Wall, style: LabelStyle): Annotation[] {
   const length = curveLength(wall);
   if (length < SHORTEST_WALL_PX * style.mmPerPx || isTraced(floor, wall.id)) return [];
-  const bounds = (share: number): boolean =>
-    stepsOff(wall, length * share).some((at) => enclosedRoomAt(floor.rooms, at));
+  const bounds = (share: number): boolean => stepsOff(wall, length * share).some((at) => enclosedRoomAt(floor, at));
   if ([0.5, 0.2, 0.8].some(bounds)) return [];
   const hand = insideHandOf(floor, wall);
   return lengthsOf(

@@ -31,5 +31,5 @@ export function reachOfDoorways(before: Floor, after: Floor): Box {
     const wall = isDoorway(opening) && wallsById(after.walls).get(opening.wallId);
     return wall ? stepsOff(wall, opening.offsetAlongWall) : [];
   });
-  return boxOf(steps.filter((at) => !enclosedRoomAt(after.rooms, at)));
+  return boxOf(steps.filter((at) => !enclosedRoomAt(after, at)));
 }

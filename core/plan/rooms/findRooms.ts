@@ -86,7 +86,7 @@ export const findRooms = (floor: Floor): Floor =>
 /** Makes a room of the enclosed space at a point, however small. Null if it is outdoors, in a wall, or a room already. */
 export function claimSpace(floor: Floor, point: Point): Floor | null {
   const at = boxAround(point, 0);
-  if (enclosedRoomAt(floor.rooms, point)) return null;
+  if (enclosedRoomAt(floor, point)) return null;
   const space = enclosedSpaces(floor.walls, at, boxAround(point, 1000)).find((found) => roomHolds(found, point));
   return space ? { ...floor, rooms: [...floor.rooms, roomMaker(floor.id, floor.rooms)(space, 'enclosed')] } : null;
 }

@@ -30,7 +30,7 @@ export function roomsParted({ walls, rooms }: Shell, wall: Wall): Room[] | null 
   const known = knownSides.get(wall);
   if (known && roomSet(rooms).has(known[0]) && roomSet(rooms).has(known[1])) return known;
   if (!wallsNear(walls, wallBox(wall)).every((other) => sharesEnd(wall, other))) return null;
-  const [left, right] = stepsOff(wall, curveLength(wall) / 2).map((at) => enclosedRoomAt(rooms, at));
+  const [left, right] = stepsOff(wall, curveLength(wall) / 2).map((at) => enclosedRoomAt({ rooms }, at));
   if (!left || !right) return null;
   knownSides.set(wall, [left, right]);
   return [left, right];

@@ -1,5 +1,4 @@
 /** What follows from a room's stored outline alone. */
-
 import { boxAround } from '@/core/geometry/box';
 import type { Region } from '@/core/geometry/clip';
 import { curveLength } from '@/core/geometry/curve';
@@ -8,7 +7,7 @@ import { crossesItself, edgesOf, encloses, flattenRing, ringArea, ringBox } from
 import { spatialSearch } from '@/core/geometry/spatial';
 import { directionOf, distance, dot, sub } from '@/core/geometry/vector';
 import type { Box, Curve, Point } from '@/types/geometry';
-import type { Room } from '@/types/plan';
+import type { Floor, Room } from '@/types/plan';
 
 export type Outlined = Pick<Room, 'polygon' | 'holes'>;
 
@@ -31,8 +30,8 @@ export const perimeterOf = ({ polygon }: Outlined): number =>
 export const roomHolds = ({ polygon, holes }: Outlined, point: Point): boolean =>
   encloses(flattenRing(polygon), point) && !holes.some((hole) => encloses(flattenRing(hole), point));
 
-export const enclosedRoomAt = (rooms: readonly Room[], point: Point): Room | undefined =>
-  roomsNear(rooms, boxAround(point, 0)).find((room) => room.kind === 'enclosed' && roomHolds(room, point));
+export const enclosedRoomAt = ({ rooms }: Pick<Floor, 'rooms'>, point: Point): Room | null =>
+  roomsNear(rooms, boxAround(point, 0)).find((room) => room.kind === 'enclosed' && roomHolds(room, point)) ?? null;
 
 /** Only a zone can cross itself: an enclosed room's outline is traced. */
 export const isInvalid = memoByIdentity(

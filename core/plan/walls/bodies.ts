@@ -1,11 +1,28 @@
 /** The solid that walls take up: a band along each centre line, and a mitre outside each shared corner. */
 import { WALL_THICKNESS } from '@/config/limits.config';
 import { boxAround, boxHasPoint, boxOf, growBox } from '@/core/geometry/box';
-import { band, curveLength, line, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { band, curveLength, curveMiddle, line, locate, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { bulgeThrough } from '@/core/geometry/meet';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { dropStraightCorners, growRing } from '@/core/geometry/polygon';
 import { spatialSearch } from '@/core/geometry/spatial';
-import { advance, cross, distance, dot, intersectLines, leftOf, samePoint, scale, sub } from '@/core/geometry/vector';
+import {
+  add,
+  advance,
+  cross,
+  directionOf,
+  distance,
+  dot,
+  intersectLines,
+  leftOf,
+  midpoint,
+  ORIGIN,
+  roundMm,
+  roundPoint,
+  samePoint,
+  scale,
+  sub,
+} from '@/core/geometry/vector';
 import type { Box, Curve, Point } from '@/types/geometry';
 import type { Wall } from '@/types/plan';
 
@@ -131,4 +148,63 @@ export function solidNear(walls: readonly Wall[], box: Box, weld = 0): Point[][]
   return near
     .map((wall) => wallBand(wall, -weld, curveLength(wall) + weld, weld))
     .concat(mitres.map((points) => growRing(dropStraightCorners(points, 1e-3), weld, 2)));
+}
+
+/** The same wall with other thicknesses at its start and end. */
+export function withThickness({ taper: _, ...wall }: Wall, atStart: number, atEnd: number): Wall {
+  const taper = atEnd - atStart;
+  return { ...wall, thickness: (atStart + atEnd) / 2, ...(Math.abs(taper) >= 0.5 && { taper }) };
+}
+
+/** The stretch of a wall between two distances along it, which may lie past its ends. */
+export function wallPart(wall: Wall, from: number, to: number): Wall {
+  const part = { ...wall, ...partOf(wall, from, to) };
+  return wall.taper ? withThickness(part, 2 * halfAt(wall, from), 2 * halfAt(wall, to)) : part;
+}
+
+/** The same, from level with one point to level with another. */
+export const wallLevelWith = (wall: Wall, start: Point, end: Point): Wall =>
+  wallPart(wall, locate(wall, start).along, locate(wall, end).along);
+
+const levelAxis = ({ start, end }: Curve): 'x' | 'y' | undefined =>
+  (['x', 'y'] as const).find((axis) => Math.abs(start[axis] - end[axis]) < 1e-4);
+
+/**
+ * The straight wall between two faces that run its way, level with the ends of `like`. Its thickness is negative where
+ * the faces have changed places. Level and upright faces keep the millimetre that they read.
+ */
+export function wallBetween(like: Wall, left: Curve, right: Curve): Wall {
+  const along = directionOf(ORIGIN, add(tangentAlong(left, 0), tangentAlong(right, 0)));
+  const across = leftOf(along);
+  const axis = levelAxis(left) === levelAxis(right) ? levelAxis(left) : undefined;
+  const [start, end] = [like.start, like.end].map((point) => {
+    const [a, b] = [left, right].map(
+      (face) => intersectLines(point, across, face.start, tangentAlong(face, 0)) ?? point,
+    );
+    if (!axis) return { point: midpoint(a, b), thickness: dot(sub(a, b), across) };
+    const [first, second] = [roundMm(left.start[axis]), roundMm(right.start[axis])];
+    return {
+      point: { ...point, [axis]: Math.floor((first + second) / 2) },
+      thickness: (first - second) * Math.sign(across[axis]),
+    };
+  });
+  return withThickness({ ...like, start: start.point, end: end.point, bulge: 0 }, start.thickness, end.thickness);
+}
+
+/** A wall in whole millimetres. A tapered one keeps the face that is more nearly level or upright. */
+export function roundWall(wall: Wall): Wall {
+  const [start, end] = [roundPoint(wall.start), roundPoint(wall.end)];
+  const whole = { ...wall, start, end, bulge: wall.bulge && roundMm(bulgeThrough(start, curveMiddle(wall), end)) };
+  if (!wall.taper) return { ...whole, thickness: roundMm(wall.thickness) };
+  if (
+    Number.isInteger(wall.thickness) &&
+    Number.isInteger(wall.taper) &&
+    samePoint(whole.start, wall.start) &&
+    samePoint(whole.end, wall.end)
+  )
+    return wall;
+  const lean = (face: Curve): number => Math.abs(tangentAlong(face, 0).x * tangentAlong(face, 0).y);
+  const [kept] = SIDES.map((side) => faceOf(wall, side)).sort((a, b) => lean(a) - lean(b));
+  const [atStart, atEnd] = [whole.start, whole.end].map((point) => 2 * roundMm(Math.abs(locate(kept, point).left)));
+  return withThickness(whole, atStart, atEnd);
 }

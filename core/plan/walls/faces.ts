@@ -1,6 +1,6 @@
 /** Stretches of wall face, clear between their neighbours: what a tape measures. */
 import { boxAround, boxHolds, growBox, joinBoxes } from '@/core/geometry/box';
-import { curveBox, curveLength, curveMiddle, distanceTo, locate, partOf, pointAlong } from '@/core/geometry/curve';
+import { curveBox, curveLength, curveMiddle, distanceTo, locate, nearestOn, pointAlong } from '@/core/geometry/curve';
 import { memoByPair } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
 import { clamp, roundMm } from '@/core/geometry/vector';
@@ -10,8 +10,7 @@ import { traceSpaces } from '@/core/plan/rooms/spaces';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { halfAt, wallsNear } from './bodies';
-import { hostsOf, nearerEnd } from './junctions';
+import { halfAt, wallsNear, type Side } from './bodies';
 
 /** Room corners are rounded to whole millimetres, so a side can stand this far off its wall's true face. */
 const ON_FACE_MM = 2;
@@ -53,11 +52,6 @@ function roomSidesAt(floor: Floor, point: Point, reach: number): Face[] {
 export const sideNear = (floor: Floor, point: Point, reach: number): Face | null =>
   lowest(roomSidesAt(floor, point, reach), (side) => distanceTo(side, point), reach);
 
-/** Whether a wall simply runs on into one other at this end, as after a split. */
-function isPlainJoint(walls: readonly Wall[], wall: Wall, near: Point): boolean {
-  return hostsOf(walls, wall, nearerEnd(wall, near)).length === 1;
-}
-
 /** The sides of the free floor that lie along a wall, each to its full length. */
 function sidesAlong(walls: readonly Wall[], wall: Wall): Curve[] {
   let window = growBox(reachOf([wall], walls), 50);
@@ -77,19 +71,17 @@ function sidesAlong(walls: readonly Wall[], wall: Wall): Curve[] {
   }
 }
 
-/** Every clear stretch of both of a wall's faces. A stretch runs from corner to corner, or to where the wall was split. */
+/** Every clear stretch of both of a wall's faces. Each runs from corner to corner, along any walls that carry straight on. */
 export const facesOf = memoByPair((floor: Floor, wall: Wall): Face[] =>
-  sidesAlong(floor.walls, wall).map((side) => {
-    const length = curveLength(side);
-    const own = stretchOn(side, wall) ?? [0, length];
-    const others = wallsBehind(floor.walls, side).map((other) => stretchOn(side, other) ?? own);
-    const stopsAt = (along: number): boolean => isPlainJoint(floor.walls, wall, pointAlong(side, along));
-    const from = others.some(([start]) => start < own[0] - 1) && stopsAt(own[0]) ? own[0] : 0;
-    const to = others.some(([, end]) => end > own[1] + 1) && stopsAt(own[1]) ? own[1] : length;
-    const curve = from === 0 && to === length ? side : partOf(side, from, to);
-    return { ...curve, room: sideNear(floor, curveMiddle(curve), ON_FACE_MM)?.room ?? null };
-  }),
+  sidesAlong(floor.walls, wall).map((side) => ({
+    ...side,
+    room: sideNear(floor, curveMiddle(side), ON_FACE_MM)?.room ?? null,
+  })),
 );
+
+/** Which of a wall's two faces this is. */
+export const sideOfFace = (wall: Wall, face: Curve): Side =>
+  locate(wall, nearestOn(face, curveMiddle(wall))).left > 0 ? 1 : -1;
 
 /** The length that a person reads and types. */
 export const faceLength = (face: Curve): number => roundMm(curveLength(face));

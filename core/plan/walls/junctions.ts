@@ -3,7 +3,7 @@ import { boxAround, growBox } from '@/core/geometry/box';
 import { bulgeTowards, curveLength, locate, meetLine, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { cross, distance, dot, samePoint } from '@/core/geometry/vector';
-import { roomHolds, roomsNear } from '@/core/plan/rooms/shape';
+import { enclosedRoomAt } from '@/core/plan/rooms/shape';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
@@ -105,10 +105,19 @@ export function withEnds(wall: Wall, start: Point, end: Point): Wall {
 export const withEnd = (wall: Wall, end: End, point: Point): Wall =>
   end === 'start' ? withEnds(wall, point, wall.end) : withEnds(wall, wall.start, point);
 
-export const enclosedRoomAt = (floor: Floor, point: Point): Room | null =>
-  roomsNear(floor.rooms, boxAround(point, 0)).find((room) => room.kind === 'enclosed' && roomHolds(room, point)) ??
-  null;
-
 /** The room just off a wall's face: `side` is 1 for its left and −1 for its right. */
 export const roomBeside = (floor: Floor, wall: Wall, along: number, side: number): Room | null =>
   enclosedRoomAt(floor, pointOnFace(wall, along, side, 2 * TOUCH_MM));
+
+/** Whether two straight walls touch along their lengths, and not just at a joint. */
+export function standsBeside(wall: Wall, other: Wall): boolean {
+  if ([wall, other].some(({ bulge, isSolid }) => bulge || isSolid)) return false;
+  const [a, b] = [locate(wall, other.start), locate(wall, other.end)];
+  const shared = Math.min(curveLength(wall), Math.max(a.along, b.along)) - Math.max(0, Math.min(a.along, b.along));
+  const reach = (wall.thickness + other.thickness) / 2 + TOUCH_MM;
+  return (
+    shared > Math.min(wall.thickness, other.thickness) &&
+    Math.abs(a.left - b.left) < 0.02 * curveLength(other) &&
+    Math.abs(a.left + b.left) / 2 <= reach
+  );
+}

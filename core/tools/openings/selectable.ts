@@ -6,7 +6,7 @@ import { encloses } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, dot, roundMm, scale, sub } from '@/core/geometry/vector';
 import { pickById, removeById } from '@/core/plan/changes';
-import { rehang } from '@/core/plan/edits/carry';
+import { rehang } from '@/core/plan/edits/openings/hanging';
 import { released } from '@/core/plan/edits/openings/measuredPlace';
 import { clearancesOf, settled } from '@/core/plan/edits/openings/placeOpening';
 import { hungOn, runThrough, type WallRun } from '@/core/plan/edits/openings/wallRun';

@@ -1,5 +1,4 @@
 /** The Select tool: finds what a finger means, and hands the gesture to that kind of object. */
-
 import { boxCorners, boxOf } from '@/core/geometry/box';
 import { lowest } from '@/core/geometry/spatial';
 import { LOCKED } from '@/core/plan/gate';
@@ -120,6 +119,7 @@ export const selectTool: Tool = {
     const selection = isSelected ? current : isGrabbed ? hit.selection : null;
     if (!selection) return null;
     if (isFrozen(selection, context)) return refuseDrag;
+    if (!isSelected && SELECTABLES[selection.kind].isHeld?.(selection, context.floor)) return null;
     const drag = SELECTABLES[selection.kind].drag(selection, from, { ...context, selection });
     return drag && ((to, trail) => ({ selection, ...drag(to, trail) }));
   },

@@ -18,7 +18,7 @@ const LENGTH_SLACK_PX = 5;
 export function sideSelection({ walls }: Floor, side: Curve, at: Point): Selection | null {
   const wall = lowest(wallsBehind(walls, side), (behind) => distanceTo(behind, at));
   const isRoomSide = !('room' in side);
-  return wall && { kind: 'wall', ids: [wall.id], near: isRoomSide ? nearestOn(side, at) : at, wholeSide: isRoomSide };
+  return wall && { kind: 'wall', ids: [wall.id], near: isRoomSide ? nearestOn(side, at) : at };
 }
 
 /** The room whose title is at a point, and the face whose length is. `grips` are those that the words gave way to. */

@@ -1,12 +1,25 @@
 /** Dragging a wall sideways, a corner, or the handle that curves a wall. */
 import { bulgeTowards, curveLength, curveMiddle, distanceTo, partOf, pointAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { add, advance, directionOf, distance, dot, leftOf, roundPoint, scale, sub } from '@/core/geometry/vector';
+import {
+  add,
+  advance,
+  directionOf,
+  distance,
+  dot,
+  leftOf,
+  magnitude,
+  roundPoint,
+  scale,
+  sub,
+} from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
-import { bendFace, keptFace, sideOfFace } from '@/core/plan/edits/walls/bendWall';
+import { bendFace, keptSide, wholeFace } from '@/core/plan/edits/walls/curving';
 import { moveCorner, moveWalls, wallsAtCorner } from '@/core/plan/edits/walls/moveWalls';
-import { faceNear, type Face } from '@/core/plan/walls/faces';
-import { ENDS, hostsOf, inLineAt, nearerEnd, otherEnd, type End } from '@/core/plan/walls/junctions';
+import { isWallEdit } from '@/core/plan/proposal';
+import { isRefusal } from '@/core/plan/refusal';
+import { faceNear, sideOfFace, type Face } from '@/core/plan/walls/faces';
+import { ENDS, hostsOf, inLineAt, isAlongside, nearerEnd, otherEnd, type End } from '@/core/plan/walls/junctions';
 import {
   centreLineTargets,
   gridStep,
@@ -14,15 +27,16 @@ import {
   roundToStep,
   snapPoint,
   snapRay,
+  TOUCH_PX,
   withCorners,
   type SnapTargets,
 } from '@/core/tools/snap';
-import type { Drag, Mark, ToolContext } from '@/core/tools/types';
+import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { followingFace, lengthTag, wallChoice } from './selection';
+import { isolated, lengthTag, onSameFace, wallChoice } from './selection';
 
 const GUIDE_PX = 8;
 const GUIDE_RANGE_PX = 600;
@@ -91,16 +105,19 @@ function neighboursOf(floor: Floor, wall: Wall, side: number): Neighbour[] {
 }
 
 export function sidewaysDrag(selection: Selection, from: Point, context: ToolContext): Drag | null {
-  const { floor, mmPerPx, settings } = context;
-  const { walls, face } = wallChoice(floor, selection);
+  const { mmPerPx, settings } = context;
+  const { face } = wallChoice(context.floor, selection);
+  const { floor, walls } = isolated(context.floor, selection);
   const wall = lowest(walls, (each) => distanceTo(each, from));
-  if (!wall) return null;
+  if (!wall || !isAlongside(wall, from, wall.thickness + TOUCH_PX * mmPerPx)) return null;
+  const moved = (by: Point): Outcome =>
+    magnitude(by)
+      ? onSameFace(selection, moveWalls(floor, walls, by, face?.room ? [face.room] : []), selection.near ?? from)
+      : {};
   const step = gridStep(context);
   const normal = leftOf(directionOf(wall.start, wall.end));
   if (!walls.every(({ start, end }) => Math.abs(dot(directionOf(start, end), normal)) < 0.01)) {
-    return (to) => ({
-      floor: moveWalls(floor, walls, roundPoint(sub(snapCorner(from, to, NO_TARGETS, context).point, from))),
-    });
+    return (to) => moved(roundPoint(sub(snapCorner(from, to, NO_TARGETS, context).point, from)));
   }
 
   const neighbours = neighboursOf(floor, wall, face ? sideOfFace(wall, face) : 1);
@@ -135,21 +152,21 @@ export function sidewaysDrag(selection: Selection, from: Point, context: ToolCon
         { kind: 'snap', at: guide.corner },
       );
     }
-    return {
-      floor: moveWalls(floor, walls, by),
-      marks,
-      selection: { ...selection, near: add(selection.near ?? from, by) },
-    };
+    return { ...moved(by), marks };
   };
 }
 
-export function cornerDrag(selection: Selection, wall: Wall, end: End, from: Point, context: ToolContext): Drag {
-  const { floor, settings } = context;
+export function cornerDrag(selection: Selection, end: End, from: Point, context: ToolContext): Drag {
+  const { settings } = context;
+  const {
+    floor,
+    walls: [wall],
+  } = isolated(context.floor, selection);
   const origin = wall[end];
   const members = wallsAtCorner(floor, wall, end);
   const farEnds = members.map((member) => member[otherEnd(nearerEnd(member, origin))]);
   const others = centreLineTargets(floor, (other) => members.includes(other));
-  const { face } = wallChoice(floor, selection);
+  const { face } = wallChoice(context.floor, selection);
   const buried = face ? curveLength(wall) - curveLength(face) : 0;
 
   /** The end of a single wall keeps to 45° and a round length, as when it was drawn. */
@@ -164,7 +181,9 @@ export function cornerDrag(selection: Selection, wall: Wall, end: End, from: Poi
     const at = add(origin, sub(to, from));
     const { point, marks } =
       members.length > 1 || wall.bulge ? snapCorner(origin, at, withCorners(others, farEnds), context) : snapEnd(at);
-    const moved = moveCorner(floor, wall, end, point);
+    const proposal = moveCorner(floor, wall, end, point);
+    if (isRefusal(proposal)) return { floor: proposal, marks };
+    const moved = isWallEdit(proposal) ? proposal.floor : proposal;
     const neighbours = pickById(
       moved.walls,
       members.filter((member) => member !== wall).map(({ id }) => id),
@@ -172,16 +191,17 @@ export function cornerDrag(selection: Selection, wall: Wall, end: End, from: Poi
     const tags = neighbours
       .flatMap((each) => faceNear(moved, each, curveMiddle(each)) ?? [])
       .map((each) => lengthTag(each, settings.units));
-    return { floor: moved, marks: [...marks, ...tags], selection: followingFace(selection, wall, moved) };
+    return { ...onSameFace(selection, proposal), marks: [...marks, ...tags], own: face?.room ? [face.room.id] : [] };
   };
 }
 
-export function bendDrag(selection: Selection, wall: Wall, from: Point, context: ToolContext): Drag {
+export function bendDrag(selection: Selection, from: Point, context: ToolContext): Drag {
   const { face } = wallChoice(context.floor, selection);
+  const {
+    floor,
+    walls: [wall],
+  } = isolated(context.floor, selection);
   const side = face ? sideOfFace(wall, face) : 1;
-  const kept = keptFace(context.floor, wall, side);
-  return (to) => {
-    const floor = bendFace(context.floor, wall, side, draggedBulge(kept, from, to, context));
-    return { floor, selection: followingFace(selection, wall, floor) };
-  };
+  const kept = wholeFace(floor, wall, keptSide(floor, wall, side));
+  return (to) => onSameFace(selection, bendFace(floor, wall, side, draggedBulge(kept, from, to, context)));
 }

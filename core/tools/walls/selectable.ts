@@ -1,14 +1,14 @@
 /** How walls answer to selecting. */
-import { boxHasPoint, joinAll } from '@/core/geometry/box';
+import { boxHasPoint, growBox, joinAll } from '@/core/geometry/box';
 import { curveBox, curveLength, distanceTo, flatten, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { distance, headingOf, scale } from '@/core/geometry/vector';
-import { pickById } from '@/core/plan/changes';
-import { sideOfFace } from '@/core/plan/edits/walls/bendWall';
 import { moveWalls } from '@/core/plan/edits/walls/moveWalls';
 import { deleteWalls } from '@/core/plan/edits/walls/splitJoin';
+import { lengthOn, measuredNear, measuredOfRoom } from '@/core/plan/measured/figures';
+import { roomsNear } from '@/core/plan/rooms/shape';
 import { wallBody, wallBox, wallsNear } from '@/core/plan/walls/bodies';
-import type { Face } from '@/core/plan/walls/faces';
-import { ENDS, type End } from '@/core/plan/walls/junctions';
+import { sideOfFace, type Face } from '@/core/plan/walls/faces';
+import { ENDS, TOUCH_MM, type End } from '@/core/plan/walls/junctions';
 import { markFrame } from '@/core/tools/marks';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
@@ -16,7 +16,7 @@ import type { Selection } from '@/types/editor';
 import type { Wall } from '@/types/plan';
 
 import { bendDrag, cornerDrag, sidewaysDrag } from './drags';
-import { lengthTag, wallChoice, wallUnder } from './selection';
+import { isolated, lengthTag, wallChoice, wallUnder } from './selection';
 
 /** On a shorter wall, handles would leave nothing to drag it by. They come back on zooming in. */
 const SHORTEST_WITH_HANDLES_PX = 4 * TOUCH_PX;
@@ -25,13 +25,18 @@ const SHORTEST_WITH_ARROW_PX = 130;
 /** The bend handle stands off the wall, so that the wall can still be dragged by its middle. */
 const BEND_OFFSET_PX = 34;
 
-function faceGrips(selection: Selection, face: Face, movingEnd: End, { settings, mmPerPx }: ToolContext): Grip[] {
+function faceGrips(
+  selection: Selection,
+  face: Face,
+  movingEnd: End,
+  { floor, settings, mmPerPx }: ToolContext,
+): Grip[] {
   const length = curveLength(face);
   const isShort = length < SHORTEST_WITH_ARROW_PX * mmPerPx;
   const fromEnd = isShort ? length / 2 : Math.min(44 * mmPerPx, length / 6);
   const along = movingEnd === 'end' ? length - fromEnd : fromEnd;
   const heading = headingOf(scale(tangentAlong(face, along), movingEnd === 'end' ? 1 : -1));
-  const tag = lengthTag(face, settings.units);
+  const tag = lengthTag(face, settings.units, 0, lengthOn(floor, face, face.room));
   const behindTag = 2 * distance(tag.at, markFrame(tag, mmPerPx).centre) + 14 * mmPerPx;
   return [
     { mark: tag, tap: () => ({ focus: 'length' }) },
@@ -54,11 +59,11 @@ function shapeGrips(selection: Selection, wall: Wall, face: Face | null, context
   return [
     ...ENDS.map((end): Grip => ({
       mark: { kind: 'handle', shape: 'corner', at: wall[end] },
-      drag: (from) => cornerDrag(selection, wall, end, from, context),
+      drag: (from) => cornerDrag(selection, end, from, context),
     })),
     {
       mark: { kind: 'handle', shape: 'bend', at: pointAlong(wall, length / 2, away) },
-      drag: (from) => bendDrag(selection, wall, from, context),
+      drag: (from) => bendDrag(selection, from, context),
     },
   ];
 }
@@ -98,9 +103,29 @@ export const wallSelectable: Selectable = {
 
   drag: sidewaysDrag,
 
-  nudge: ({ ids }, by, floor) => moveWalls(floor, pickById(floor.walls, ids), by),
+  /** A stray swipe must not undo what a tape said. */
+  isHeld: (selection, floor) =>
+    isolated(floor, selection).walls.some(
+      (wall) =>
+        measuredNear(floor.measured, growBox(wallBox(wall), TOUCH_MM)).length > 0 ||
+        roomsNear(floor.rooms, growBox(wallBox(wall), TOUCH_MM)).some(
+          (room) => room.kind === 'enclosed' && measuredOfRoom(floor, room).length > 0,
+        ),
+    ),
 
-  remove: ({ ids }, floor) => deleteWalls(floor, ids),
+  nudge(selection, by, whole) {
+    const { floor, walls } = isolated(whole, selection);
+    const room = wallChoice(whole, selection).face?.room;
+    return moveWalls(floor, walls, by, room ? [room] : []);
+  },
+
+  remove(selection, whole) {
+    const { floor, walls } = isolated(whole, selection);
+    return deleteWalls(
+      floor,
+      walls.map(({ id }) => id),
+    );
+  },
 
   bounds(selection, floor) {
     const { walls, face } = wallChoice(floor, selection);

@@ -7,13 +7,13 @@ import { memoByPair } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
 import { clamp, roundMm } from '@/core/geometry/vector';
 import { changesBetween, updateById } from '@/core/plan/changes';
-import { rehang } from '@/core/plan/edits/carry';
 import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
 import { wallBand, wallBody, wallsById, wallsNear } from '@/core/plan/walls/bodies';
 import { inLineAt, isWithin, TOUCH_MM, wallsAround } from '@/core/plan/walls/junctions';
 import { jambsOf, openingsByWall } from '@/core/plan/walls/openingShape';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
+import { rehang } from './hanging';
 import { centreAt, measuringTape } from './measuredPlace';
 
 /** Two distances along a wall. */
@@ -117,7 +117,7 @@ function slide(gaps: Gap[], openings: Opening[]): Map<Opening, number> | Opening
   return centres;
 }
 
-const noPlaceFor = ({ kind }: Opening): Refusal =>
+export const noPlaceFor = ({ kind }: Opening): Refusal =>
   refuse(`That leaves no room for the ${OPENING_NAMES[kind]}. Move it or make it narrower first`);
 
 /** A measured opening at its measured place, on whichever wall in line holds it. Null where it is there, or can't be. */

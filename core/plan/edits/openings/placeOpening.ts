@@ -2,7 +2,6 @@
 import { curveLength, distanceTo, locate, partOf, pointAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { clamp, distance, roundMm, roundPoint } from '@/core/geometry/vector';
-import { rehang } from '@/core/plan/edits/carry';
 import { newId } from '@/core/plan/ids';
 import { refuse, type Refusal } from '@/core/plan/refusal';
 import { faceOf, pointOnFace, SIDES } from '@/core/plan/walls/bodies';
@@ -16,6 +15,7 @@ import type { Floor, Opening, Plan, Wall } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import { apart, centreIn, gapsFor, OPENING_NAMES } from './fitOpenings';
+import { rehang } from './hanging';
 import { centreAt, measuringTape, readingAt, tapeFrom } from './measuredPlace';
 import { hungOn, runThrough } from './wallRun';
 

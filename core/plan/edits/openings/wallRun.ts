@@ -3,7 +3,6 @@ import { OPENING_END_MARGIN } from '@/config/limits.config';
 import { locate } from '@/core/geometry/curve';
 import { memoByPair } from '@/core/geometry/memo';
 import { changesBetween, updateById } from '@/core/plan/changes';
-import { rehang } from '@/core/plan/edits/carry';
 import { joinWalls } from '@/core/plan/edits/walls/splitJoin';
 import type { Refusal } from '@/core/plan/refusal';
 import { wallsById } from '@/core/plan/walls/bodies';
@@ -11,6 +10,7 @@ import { jambsOf } from '@/core/plan/walls/openingShape';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
 import { apart, misfitOf, type Gap } from './fitOpenings';
+import { rehang } from './hanging';
 
 export interface WallRun {
   /** The floor as it would be with the run joined into `wall`. */

@@ -18,7 +18,6 @@ import {
   sub,
 } from '@/core/geometry/vector';
 import { changesBetween, sameValue } from '@/core/plan/changes';
-import { carryOpenings, carryZones } from '@/core/plan/edits/carry';
 import { refuse, type Refusal } from '@/core/plan/refusal';
 import { wallsById } from '@/core/plan/walls/bodies';
 import { faceOnHand, shorterHand, turnedRound, turningHand, wallsThrough } from '@/core/plan/walls/insideFaces';
@@ -26,6 +25,8 @@ import { hostsOf, isWithin } from '@/core/plan/walls/junctions';
 import type { ChainDraft, ChainLeg, Hand } from '@/types/editor';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
+
+import { carryOpenings, carryZones } from './chainCarry';
 
 /** Corners decide where faces end, and faces where corners go. Square rooms settle in two passes, arcs in a few more. */
 const PASSES = 6;

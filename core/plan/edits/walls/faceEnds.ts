@@ -1,8 +1,9 @@
 /** What closes each end of a face, and so which end a typed length moves. */
 import { boxAround } from '@/core/geometry/box';
-import { curveLength, distanceTo, locate, pointAlong } from '@/core/geometry/curve';
+import { curveLength, distanceTo, line, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { distance } from '@/core/geometry/vector';
+import { distance, fromHeading } from '@/core/geometry/vector';
+import { figuresOn, measuredNear, measuredOfRoom } from '@/core/plan/measured/figures';
 import { sidesOf } from '@/core/plan/rooms/shape';
 import { wallsNear } from '@/core/plan/walls/bodies';
 import { wallsBehind, type Face } from '@/core/plan/walls/faces';
@@ -17,16 +18,18 @@ import {
   TOUCH_MM,
   type End,
 } from '@/core/plan/walls/junctions';
-import type { Curve } from '@/types/geometry';
+import { carriesOn } from '@/core/plan/walls/network';
+import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
 /**
  * In the order in which they give way. At a `joint` the wall simply runs on into another. An `inset` end stands within
- * a larger room, like a closet's. A `flush` end is an outer wall that lines up with another room's.
+ * a larger room, like a closet's. A `flush` end is an outer wall that lines up with another room's. At a `measured` end a longer
+ * measurement begins.
  */
-const KINDS = ['free', 'joint', 'inset', 'outer', 'flush', 'shared'] as const;
+const KINDS = ['free', 'joint', 'inset', 'outer', 'flush', 'shared', 'measured'] as const;
 
-export interface FaceEnd {
+interface FaceEnd {
   kind: (typeof KINDS)[number];
   /** The face's own wall there, and that wall's nearer end. */
   wall: Wall;
@@ -73,7 +76,7 @@ function cornerKind(floor: Floor, face: Face, end: End, thickness: number): Face
 }
 
 /** Null for a side that is only the square end of a wall. */
-export function faceEnd(floor: Floor, face: Face, which: End): FaceEnd | null {
+function faceEnd(floor: Floor, face: Face, which: End): FaceEnd | null {
   const corner = face[which];
   const wall = lowest(wallsBehind(floor.walls, face), (candidate) => distanceTo(candidate, corner));
   if (!wall) return null;
@@ -88,10 +91,34 @@ export function faceEnd(floor: Floor, face: Face, which: End): FaceEnd | null {
   return { kind: cornerKind(floor, face, which, wall.thickness), wall, end };
 }
 
+/** Whether another measurement that runs the face's way ends level with this end, on the wall that closes it. */
+function beginsMeasured(floor: Floor, face: Face, end: End): boolean {
+  const own = figuresOn(floor, face, face.room);
+  const chord = line(face[end], face[otherEnd(end)]);
+  const near = face.room
+    ? measuredOfRoom(floor, face.room)
+    : measuredNear(floor.measured, boxAround(face[end], TOUCH_MM));
+  return near.some((measured) => {
+    const places = [measured.a, measured.b].map((point) => locate(chord, point));
+    const isParallel = measured.kind === 'length' && carriesOn(fromHeading(measured.heading), tangentAlong(chord, 0));
+    const isOnClosingSide = (point: Point): boolean =>
+      distance(point, face[end]) <= TOUCH_MM ||
+      !!(
+        face.room && [sideAfter(face.room, face, end) ?? []].flat().some((side) => distanceTo(side, point) <= TOUCH_MM)
+      );
+    return (
+      isParallel &&
+      !own.includes(measured) &&
+      [measured.a, measured.b].some((point, i) => Math.abs(places[i].along) <= TOUCH_MM && isOnClosingSide(point))
+    );
+  });
+}
+
 /** The end that disturbs least; of two alike, the right or bottom one. */
 export function defaultMovingEnd(floor: Floor, face: Face): End {
   const [x, y] = [face.end.x - face.start.x, face.end.y - face.start.y];
   const usual = (Math.abs(x) >= Math.abs(y) ? x : y) > 0 ? 'end' : 'start';
-  const rank = (end: End): number => KINDS.indexOf(faceEnd(floor, face, end)?.kind ?? 'shared');
+  const rank = (end: End): number =>
+    KINDS.indexOf(beginsMeasured(floor, face, end) ? 'measured' : (faceEnd(floor, face, end)?.kind ?? 'shared'));
   return rank(otherEnd(usual)) < rank(usual) ? otherEnd(usual) : usual;
 }

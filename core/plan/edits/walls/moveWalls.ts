@@ -1,104 +1,145 @@
-/** Moves walls and corners. Their neighbours stretch, so rooms trade space. */
-import { WALL_LENGTH } from '@/config/limits.config';
-import { locate } from '@/core/geometry/curve';
-import { lowest } from '@/core/geometry/spatial';
-import { add, distance, midpoint, roundPoint, samePoint, sub } from '@/core/geometry/vector';
-import type { WallChanges } from '@/core/plan/edits/carry';
-import { newId } from '@/core/plan/ids';
-import { wallsEndingAt } from '@/core/plan/walls/bodies';
+/** Drags walls and corners. Their neighbours stretch, so rooms trade space. */
+import { boxCentre, joinAll } from '@/core/geometry/box';
+import { curveLength } from '@/core/geometry/curve';
+import { plus, projected, type Linear } from '@/core/geometry/linear';
+import { add, directionOf, dot, headingOf, leftOf, magnitude, rotate, roundPoint, sub } from '@/core/geometry/vector';
+import { Freedom } from '@/core/plan/measured/freedom';
+import { hold, networkNear } from '@/core/plan/measured/hold';
+import type { Demand } from '@/core/plan/measured/solve';
+import type { Proposal } from '@/core/plan/proposal';
+import { isRefusal, WALLS_IN_THE_WAY } from '@/core/plan/refusal';
+import { SIDES, wallBox, wallPart, wallsById } from '@/core/plan/walls/bodies';
+import { ENDS, hostsOf, otherEnd, withEnd, type End } from '@/core/plan/walls/junctions';
 import {
-  ENDS,
-  endsAt,
-  hostsOf,
-  inLineAt,
-  meetingNear,
-  nearerEnd,
-  withEnd,
-  withEnds,
-  type End,
-} from '@/core/plan/walls/junctions';
+  carriesOn,
+  endArm,
+  isLoose,
+  networkAround,
+  type Arm,
+  type Junction,
+  type Network,
+  type Stretch,
+} from '@/core/plan/walls/network';
 import type { Point } from '@/types/geometry';
-import type { Floor, Wall } from '@/types/plan';
+import type { Floor, Room, Wall } from '@/types/plan';
 
-import { depthIn, reshapeWalls } from './reshape';
+import { reshape } from './reshape';
+import { gapOf } from './splitJoin';
 
-/** An end slides along its neighbour at most this many times as far as its wall moved. */
-const LONGEST_SLIDE = 4;
+const roomsBeside = (stretches: readonly Stretch[]): Room[] => [
+  ...new Set(stretches.flatMap(({ rooms }) => SIDES.flatMap((side) => rooms[side] ?? []))),
+];
 
-export const shiftWall = (wall: Wall, by: Point): Wall => ({
-  ...wall,
-  start: add(wall.start, by),
-  end: add(wall.end, by),
-});
-
-/** Where the end of a wall that was set aside meets its neighbour again. */
-function trimmedEnd(floor: Floor, wall: Wall, end: End, offsets: WallChanges): Point {
-  const [point, now] = [wall[end], offsets.get(wall) ?? wall];
-  const hosts = hostsOf(floor.walls, wall, end);
-  const isDragged = now.thickness === wall.thickness;
-  const guides = hosts.filter(
-    (host) => !inLineAt(wall, host, point) && !(isDragged && host.bulge && endsAt(host, point) && !offsets.has(host)),
-  );
-  const guide = lowest(guides, (host) => (offsets.has(host) ? 0 : 2) + (endsAt(host, point) ? 0 : 1));
-  const meetings = guides.flatMap((host) => {
-    const hostNow = offsets.get(host) ?? host;
-    const met =
-      guide && inLineAt(guide, host, point) && meetingNear(now, hostNow, now[end], depthIn(point, host, hostNow));
-    const moved = distance(point, now[end]) + Math.abs(locate(hostNow, point).left) + wall.thickness;
-    return met && distance(met, now[end]) <= LONGEST_SLIDE * moved ? met : [];
-  });
-  // Where a straight run has come apart at this junction, the wall reaches the further part.
-  const furthest = lowest(meetings, (met) => (end === 'start' ? 1 : -1) * locate(now, met).along);
-  if (furthest) return furthest;
-  const partner = hosts.find((host) => offsets.has(host) && endsAt(host, point));
-  const partnerNow = partner && offsets.get(partner);
-  if (!partner || partnerNow?.thickness !== now.thickness) return now[end];
-  const theirs = partnerNow[nearerEnd(partner, point)];
-  return distance(theirs, now[end]) < now.thickness / 4 || guide ? midpoint(now[end], theirs) : now[end];
+/** Where part of a straight wall moves aside at a plain joint, a new wall closes the step. */
+export function moveWalls(floor: Floor, walls: readonly Wall[], by: Point, own: readonly Room[] = []): Proposal {
+  if (!magnitude(by)) return floor;
+  const ids = new Set(walls.map(({ id }) => id));
+  const isMoved = ({ wall }: Stretch): boolean => ids.has(wall.id);
+  const seed = joinAll(walls.map(wallBox));
+  const endsOf = (freedom: Freedom, direction: (stretch: Stretch) => Point): Linear[] =>
+    freedom.network.stretches.filter(isMoved).flatMap((stretch) => {
+      const along = direction(stretch);
+      const arms = stretch.wall.bulge
+        ? ENDS.map((end) => endArm(freedom.network.stretchesOf.get(stretch.wall) ?? [], end))
+        : Object.values(stretch.arms);
+      return arms.map((arm) => plus(projected(freedom.endMove(arm), along), -dot(by, along)));
+    });
+  const chordOf = ({ wall }: Stretch): Point => directionOf(wall.start, wall.end);
+  const isStep = ({ arms }: Junction): boolean =>
+    arms.length === 2 &&
+    isMoved(arms[0].stretch) !== isMoved(arms[1].stretch) &&
+    arms.every(({ stretch }) => !stretch.wall.bulge) &&
+    carriesOn(arms[0].direction, arms[1].direction);
+  const goesWhole = walls.length > 1 || walls.every(isFreeStanding(floor));
+  const demand: Demand = {
+    seed,
+    musts: (freedom) => [
+      ...(goesWhole ? freeEnds(freedom, isMoved, by) : []),
+      ...endsOf(freedom, (stretch) => leftOf(chordOf(stretch))),
+    ],
+    parted: ({ junctions }) => new Set(junctions.filter(isStep)),
+    own,
+    manner: 'drag',
+    focus: boxCentre(seed),
+  };
+  return hold(floor, demand);
 }
 
-/** Takes walls that were each set aside from where they stood, and makes their corners meet again. */
-export function offsetWalls(floor: Floor, offsets: WallChanges): WallChanges {
-  const endOf = (wall: Wall, end: End): Point => roundPoint(trimmedEnd(floor, wall, end, offsets));
-  return new Map([...offsets].map(([wall, now]) => [wall, withEnds(now, endOf(wall, 'start'), endOf(wall, 'end'))]));
-}
+const isFreeStanding =
+  (floor: Floor) =>
+  (wall: Wall): boolean =>
+    ENDS.every((end) => !hostsOf(floor.walls, wall, end).length);
 
-/** Where part of a straight run steps aside and no wall crosses there, a new wall closes the step. */
-function stepsFor(floor: Floor, changes: WallChanges): Wall[] {
-  return [...changes].flatMap(([wall, now]) =>
-    ENDS.flatMap((end) => {
-      const hosts = hostsOf(floor.walls, wall, end);
-      const isPlainJoint =
-        hosts.length > 0 && hosts.every((host) => !changes.has(host) && !host.bulge && inLineAt(wall, host, wall[end]));
-      const isAside = Math.abs(locate(wall, now[end]).left) >= WALL_LENGTH.min;
-      return isPlainJoint && isAside && !wall.bulge ? [{ ...wall, id: newId(), start: wall[end], end: now[end] }] : [];
-    }),
-  );
-}
+/** Junctions that only moved walls meet at go the whole way with them. */
+const freeEnds = (freedom: Freedom, isMoved: (stretch: Stretch) => boolean, by: Point): Linear[] =>
+  freedom.network.junctions
+    .filter(({ arms }) => arms.every(({ stretch }) => isMoved(stretch)))
+    .map(({ arms }) => freedom.endMove(arms[0]))
+    .flatMap(({ x, y }) => [plus(x, -by.x), plus(y, -by.y)]);
 
-export function moveWalls(floor: Floor, walls: readonly Wall[], by: Point): Floor {
-  const changes = offsetWalls(floor, new Map(walls.map((wall) => [wall, shiftWall(wall, by)])));
-  const steps = stepsFor(floor, changes);
-  const moved = reshapeWalls(floor, changes);
-  return steps.length ? { ...moved, walls: [...moved.walls, ...steps] } : moved;
-}
+/** A junction, and those that lie within it because the wall between is shorter than it is thick. */
+const junctionsAt = (junction: Junction): Junction[] => [
+  junction,
+  ...junction.arms.flatMap(({ stretch: { body, wall, arms }, end }) =>
+    body !== wall && curveLength(body) < body.thickness / 2 ? arms[otherEnd(end)].junction : [],
+  ),
+];
+
+/** The arms of the walls that end at a junction, as against those that run through it. */
+const endingArms = ({ stretchesOf }: Network, junction: Junction): Arm[] =>
+  junctionsAt(junction)
+    .flatMap(({ arms }) => arms)
+    .filter((arm) => endArm(stretchesOf.get(arm.stretch.wall) ?? [], arm.end) === arm);
 
 /** The walls that end at one end of a wall, itself included, whether or not they share the very point. */
 export function wallsAtCorner(floor: Floor, wall: Wall, end: End): Wall[] {
-  const corner = wall[end];
-  const endsHere = (host: Wall): boolean =>
-    distance(host[nearerEnd(host, corner)], corner) <= Math.hypot(wall.thickness, host.thickness) / 2 + 2;
-  return [...new Set([...wallsEndingAt(floor.walls, corner), ...hostsOf(floor.walls, wall, end).filter(endsHere)])];
+  const network = networkAround(floor, [wall]);
+  return endingArms(network, endArm(network.stretchesOf.get(wall) ?? [], end).junction).map(
+    ({ stretch }) => stretch.wall,
+  );
 }
 
 /** Moves one end of a wall, and with it every wall that ends there. */
-export function moveCorner(floor: Floor, wall: Wall, end: End, to: Point): Floor {
-  const corner = wall[end];
-  const by = sub(roundPoint(to), corner);
-  if (samePoint(roundPoint(to), corner)) return floor;
-  const moved = wallsAtCorner(floor, wall, end).map((member): [Wall, Wall] => {
-    const own = nearerEnd(member, corner);
-    return [member, withEnd(member, own, add(member[own], by))];
-  });
-  return reshapeWalls(floor, new Map(moved));
+export function moveCorner(before: Floor, wall: Wall, end: End, to: Point): Proposal {
+  const by = sub(roundPoint(to), wall[end]);
+  if (!magnitude(by)) return before;
+  const { floor, network } = networkNear(before, joinAll(wallsAtCorner(before, wall, end).map(wallBox)));
+  const own = network.stretchesOf.get(wallsById(floor.walls).get(wall.id) ?? wall);
+  if (!own) return WALLS_IN_THE_WAY;
+  const { junction, stretch: last } = endArm(own, end);
+  const members = endingArms(network, junction);
+  const bodies = new Map<Stretch, Wall>();
+  for (const arm of members) {
+    const was = arm.stretch.wall;
+    const now = withEnd(was, arm.end, add(was[arm.end], by));
+    const rate = curveLength(now) / curveLength(was);
+    for (const stretch of network.stretchesOf.get(was) ?? []) {
+      const [from, until] = gapOf(stretch);
+      bodies.set(stretch, was.bulge ? now : wallPart(now, from * rate, until * rate));
+    }
+  }
+  const isFree =
+    isLoose(last) ||
+    junction.arms.every(({ stretch }) => members.some((member) => member.stretch.wall === stretch.wall));
+  const edit = reshape(
+    floor,
+    { network, bodies, settled: new Set(isFree ? junctionsAt(junction) : []) },
+    roomsBeside([last]).slice(0, 1),
+  );
+  // Drawing a loose end across a room divides it on purpose.
+  return isLoose(last) && !isRefusal(edit) ? edit.floor : edit;
+}
+
+/** Degrees clockwise from level, 0 to 180: a wall has no front or back. */
+export const angleOf = ({ start, end }: Wall): number => (Math.round(headingOf(sub(end, start)) * 10) % 1800) / 10;
+
+/** Swings one end about the other, the short way round. */
+export function setAngle(floor: Floor, wall: Wall, moving: End, degrees: number): Proposal {
+  const turn = degrees - headingOf(sub(wall.end, wall.start));
+  return moveCorner(
+    floor,
+    wall,
+    moving,
+    rotate(wall[moving], turn - 180 * Math.round(turn / 180), wall[otherEnd(moving)]),
+  );
 }

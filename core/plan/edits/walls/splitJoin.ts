@@ -4,13 +4,15 @@ import { bulgeTowards, curveLength, curveMiddle, distanceTo, locate, pointAlong 
 import { lowest } from '@/core/geometry/spatial';
 import { clamp, distance, roundPoint } from '@/core/geometry/vector';
 import { removeById } from '@/core/plan/changes';
-import { rehang } from '@/core/plan/edits/carry';
 import { gapsLess, type Gap } from '@/core/plan/edits/openings/fitOpenings';
-import { networkOf, type Piece } from '@/core/plan/edits/resize/rails';
+import { rehang } from '@/core/plan/edits/openings/hanging';
 import { newId } from '@/core/plan/ids';
+import { networkNear } from '@/core/plan/measured/hold';
 import { refuse, type Refusal } from '@/core/plan/refusal';
-import { wallsEndingAt } from '@/core/plan/walls/bodies';
+import { roomBox } from '@/core/plan/rooms/shape';
+import { roundWall, SIDES, wallPart, wallsEndingAt } from '@/core/plan/walls/bodies';
 import { ENDS, isAlongside, nearerEnd, otherEnd, withEnds } from '@/core/plan/walls/junctions';
+import { isLoose, opposite, type Stretch } from '@/core/plan/walls/network';
 import { jambsOf, openingsByWall } from '@/core/plan/walls/openingShape';
 import type { Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
@@ -23,7 +25,9 @@ export function cutWall(floor: Floor, wall: Wall, stretches: Gap[]): Floor {
   const parts = stretches
     .filter(([from, to]) => to - from >= WALL_LENGTH.min)
     .map(([from, to], i) => ({
-      ...withEnds(wall, roundPoint(pointAlong(wall, from)), roundPoint(pointAlong(wall, to))),
+      ...(wall.taper
+        ? roundWall(wallPart(wall, from, to))
+        : withEnds(wall, roundPoint(pointAlong(wall, from)), roundPoint(pointAlong(wall, to)))),
       id: i ? newId() : wall.id,
     }));
   return {
@@ -62,6 +66,7 @@ export function splitWall(floor: Floor, wall: Wall, near: Point): Floor | Refusa
 function joined(wall: Wall, other: Wall, joint: Point): Wall | null {
   const far = other[otherEnd(nearerEnd(other, joint))];
   const [start, end] = nearerEnd(wall, joint) === 'end' ? [wall.start, far] : [far, wall.end];
+  if ([wall, other].some(({ taper, isSolid }) => taper || isSolid)) return null;
   if (other.thickness !== wall.thickness || !wall.bulge !== !other.bulge || distance(start, end) < wall.thickness)
     return null;
   const half = (curveLength(wall) + curveLength(other)) / 2;
@@ -102,22 +107,30 @@ export const deleteWalls = (floor: Floor, ids: readonly string[]): Floor => ({
   openings: floor.openings.filter(({ wallId }) => !ids.includes(wallId)),
 });
 
-export function stretchOf({ wall, from, to }: Piece): Gap {
-  const ends = [from, to].map(({ point }) => clamp(locate(wall, point).along, 0, curveLength(wall)));
-  return [Math.min(...ends), Math.max(...ends)];
+/** The floor with a stretch of a wall as a wall of its own, which keeps the id. */
+export function isolate(floor: Floor, wall: Wall, [from, to]: Gap): Floor {
+  const others = gapsLess([[0, curveLength(wall)]], [[from, to]]).filter(([a, b]) => b - a >= WALL_LENGTH.min);
+  return others.length ? cutWall(floor, wall, [[from, to], ...others]) : floor;
 }
 
-/** Removes a room and the stretches of wall that no other room needs. */
-export function deleteRoom(floor: Floor, room: Room): Floor | Refusal {
-  const without = { ...floor, rooms: removeById(floor.rooms, [room.id]) };
-  if (room.kind !== 'enclosed') return without;
-  const isOwn = ({ rooms }: Piece): boolean => rooms.length > 0 && rooms.every((each) => each === room);
-  const own = networkOf(floor).rails.flatMap(({ pieces }) => pieces.filter(isOwn));
-  if (!own.some(({ rooms }) => rooms.length === 1)) {
-    return refuse('Other rooms need all of this room’s walls. Leave it out of the totals instead');
-  }
-  return [...new Set(own.map(({ wall }) => wall))].reduce((rest, wall) => {
-    const taken = own.filter((piece) => piece.wall === wall).map(stretchOf);
+export const gapOf = ({ wall, body }: Stretch): Gap => [locate(wall, body.start).along, locate(wall, body.end).along];
+
+/** Removes stretches, and leaves the rest of their walls. */
+export const deleteStretches = (floor: Floor, stretches: readonly Stretch[]): Floor =>
+  [...new Set(stretches.map(({ wall }) => wall))].reduce((rest, wall) => {
+    const taken = stretches.filter((stretch) => stretch.wall === wall).map(gapOf);
     return cutWall(rest, wall, gapsLess([[0, curveLength(wall)]], taken));
-  }, without);
+  }, floor);
+
+/** Removes a room and the stretches of wall that no other room needs. */
+export function deleteRoom(before: Floor, room: Room): Floor | Refusal {
+  const without = (floor: Floor): Floor => ({ ...floor, rooms: removeById(floor.rooms, [room.id]) });
+  if (room.kind !== 'enclosed') return without(before);
+  const { floor, network } = networkNear(before, roomBox(room));
+  const own = network.stretches.filter(({ rooms }) =>
+    SIDES.some((side) => rooms[side] === room && (rooms[opposite(side)] ?? room) === room),
+  );
+  if (own.every(isLoose))
+    return refuse('Other rooms need all of this room’s walls. Leave it out of the totals instead');
+  return without(deleteStretches(floor, own));
 }

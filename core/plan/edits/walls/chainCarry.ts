@@ -9,12 +9,12 @@ import type { Point, Vertex } from '@/types/geometry';
 import type { Opening, Room, Wall } from '@/types/plan';
 
 /** Old walls and what they became. */
-export type WallChanges = ReadonlyMap<Wall, Wall>;
+type WallChanges = ReadonlyMap<Wall, Wall>;
 
 const SAME_HEADING = 0.9999;
 
 /** Where a place along a wall is after the wall has changed, so that it stays put in the room. */
-export function alongAfter(before: Wall, after: Wall, along: number): number {
+function alongAfter(before: Wall, after: Wall, along: number): number {
   const [was, now] = [curveLength(before), curveLength(after)];
   if (distance(sub(after.start, before.start), sub(after.end, before.end)) < 1 && before.bulge === after.bulge)
     return along;
@@ -25,26 +25,6 @@ export function alongAfter(before: Wall, after: Wall, along: number): number {
     if (samePoint(before.end, after.end)) return now - (was - along);
   }
   return (along * now) / was;
-}
-
-export const otherSide = (opening: Opening): Opening => ({
-  ...opening,
-  side: opening.side === 'left' ? 'right' : 'left',
-});
-
-export const otherHinge = (opening: Opening): Opening =>
-  opening.swing === 'none' ? opening : { ...opening, swing: opening.swing === 'left' ? 'right' : 'left' };
-
-/** Puts an opening on another wall, at the place level with `centre`, opening the same way as before. */
-export function rehang(
-  opening: Opening,
-  from: Wall,
-  to: Wall,
-  centre = pointAlong(from, opening.offsetAlongWall),
-): Opening {
-  const { along } = locate(to, centre);
-  const isReversed = dot(tangentAlong(from, opening.offsetAlongWall), tangentAlong(to, along)) < 0;
-  return { ...(isReversed ? otherSide(otherHinge(opening)) : opening), wallId: to.id, offsetAlongWall: along };
 }
 
 export function carryOpenings(openings: Opening[], changes: WallChanges): Opening[] {

@@ -1,0 +1,133 @@
+/** Makes stored walls of the pieces that an edit leaves, and hangs the openings on them. */
+import { WALL_LENGTH } from '@/config/limits.config';
+import { boxAround, growBox } from '@/core/geometry/box';
+import { curveLength, distanceTo, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
+import { distance, dot, sub } from '@/core/geometry/vector';
+import { mapSome, sameValue } from '@/core/plan/changes';
+import { otherHinge, otherSide } from '@/core/plan/edits/openings/hanging';
+import { newId } from '@/core/plan/ids';
+import {
+  armAt,
+  faceOf,
+  halfAt,
+  roundWall,
+  SIDES,
+  wallBox,
+  wallPart,
+  wallsById,
+  wallsNear,
+} from '@/core/plan/walls/bodies';
+import { ENDS, endsAt, hostsOf, inLineAt, nearerEnd, tangentAt } from '@/core/plan/walls/junctions';
+import type { Point } from '@/types/geometry';
+import type { Floor, Opening, Wall } from '@/types/plan';
+
+const SAME_LINE_MM = 0.75;
+
+/** Both pieces as one wall, where the second carries straight on from the first and nobody split them. */
+function asOne(first: Wall, second: Wall): Wall | null {
+  if (first.bulge || second.bulge || first.isSolid || second.isSolid) return null;
+  const isScrap = [first, second].some((piece) => curveLength(piece) < 2 * piece.thickness);
+  if (first.id !== second.id && !isScrap) return null;
+  const [long, short] = curveLength(first) >= curveLength(second) ? [first, second] : [second, first];
+  const places = ENDS.map((end) => ({ ...locate(long, short[end]), half: armAt(short, end).half }));
+  const [from, to] = places.map(({ along }) => along).sort((a, b) => a - b);
+  if (from > curveLength(long) + 1 || to < -1) return null;
+  const isSpeck =
+    curveLength(short) < WALL_LENGTH.min &&
+    Math.abs(places[0].left) < long.thickness / 2 &&
+    to - from > curveLength(short) / 2;
+  const isSame = places.every(
+    ({ along, left, half }) => Math.abs(left) + Math.abs(half - halfAt(long, along)) <= SAME_LINE_MM,
+  );
+  return isSame || isSpeck ? wallPart(long, Math.min(0, from), Math.max(curveLength(long), to)) : null;
+}
+
+/** Square ends that meet at a slight angle leave a crack, so a tapered wall runs on into the next. */
+function lapped(wall: Wall, walls: readonly Wall[]): Wall {
+  const [back, on] = ENDS.map((end) => {
+    const { direction } = armAt(wall, end);
+    const next = hostsOf(walls, wall, end).filter(
+      (host) => inLineAt(host, wall, wall[end]) && !endsAt(host, wall[end]),
+    );
+    const tips = next.flatMap((host) => SIDES.map((side) => faceOf(host, side)[nearerEnd(host, wall[end])]));
+    return Math.max(0, ...tips.map((tip) => -dot(sub(tip, wall[end]), direction)));
+  });
+  return Math.max(back, on) > 1 ? wallPart(wall, -back, curveLength(wall) + on) : wall;
+}
+
+/** Whole-millimetre walls with an id each. The longest piece of a wall keeps its id. */
+export function rejoined(standing: readonly Wall[], pieces: readonly Wall[]): Wall[] {
+  const untouched = new Set(standing);
+  const now = new Map<Wall, Wall>();
+  const current = (piece: Wall): Wall => {
+    const next = now.get(piece);
+    return next ? current(next) : piece;
+  };
+  for (const piece of pieces) {
+    if (untouched.has(piece)) continue;
+    for (const other of wallsNear(pieces, growBox(wallBox(piece), 1))) {
+      const [first, second] = [current(other), current(piece)];
+      const whole = first !== second && asOne(first, second);
+      if (whole) now.set(first, whole).set(second, whole);
+    }
+  }
+  const joined = [...new Set(pieces.map(current))];
+  const walls = joined
+    .map((wall) => (untouched.has(wall) ? wall : roundWall(wall.taper ? lapped(wall, joined) : wall)))
+    .filter((wall) => untouched.has(wall) || distance(wall.start, wall.end) >= WALL_LENGTH.min);
+  const keepers = new Map<string, Wall>();
+  for (const wall of walls) {
+    const keeper = keepers.get(wall.id);
+    if (!keeper || curveLength(wall) > curveLength(keeper)) keepers.set(wall.id, wall);
+  }
+  return walls.map((wall) => (keepers.get(wall.id) === wall ? wall : { ...wall, id: newId() }));
+}
+
+/** The new walls in the order of the old, which keeps each unchanged wall at its index. */
+function inOrderOf(old: readonly Wall[], walls: readonly Wall[]): Wall[] {
+  const [was, now] = [wallsById(old), wallsById(walls)];
+  const kept = old.flatMap((wall) => {
+    const same = now.get(wall.id);
+    return !same ? [] : sameValue(same, wall) ? wall : same;
+  });
+  return [...kept, ...walls.filter(({ id }) => !was.has(id))];
+}
+
+/** An opening's middle on the plan, and the way that its wall runs there. */
+export interface OpeningPlace {
+  centre: Point;
+  heading: Point;
+}
+
+export const placeOf = (wall: Wall, { offsetAlongWall }: Opening): OpeningPlace => ({
+  centre: pointAlong(wall, offsetAlongWall),
+  heading: tangentAlong(wall, offsetAlongWall),
+});
+
+/** An opening on whichever wall now runs through its place, opening the same way. Null where none does. */
+export function hungAt(opening: Opening, { centre, heading }: OpeningPlace, walls: readonly Wall[]): Opening | null {
+  const inLine = wallsNear(walls, boxAround(centre, opening.width)).filter(
+    (wall) => !wall.isSolid && Math.abs(dot(tangentAt(wall, centre), heading)) > 0.9,
+  );
+  const wall = lowest(inLine, (each) => distanceTo(each, centre) - each.thickness / 2, opening.width / 2);
+  if (!wall) return null;
+  const turned = dot(tangentAt(wall, centre), heading) < 0 ? otherSide(otherHinge(opening)) : opening;
+  return { ...turned, wallId: wall.id, offsetAlongWall: locate(wall, centre).along };
+}
+
+/** The floor with other walls. Openings stay where they are, or go to `moved`. One with no wall there is left for the gate to refuse. */
+export function withWalls(
+  floor: Floor,
+  given: readonly Wall[],
+  moved?: (opening: Opening, wall: Wall) => OpeningPlace | null,
+): Floor {
+  const walls = inOrderOf(floor.walls, given);
+  const [was, now] = [wallsById(floor.walls), wallsById(walls)];
+  const openings = mapSome(floor.openings, (opening) => {
+    const wall = was.get(opening.wallId);
+    const place = wall && (moved?.(opening, wall) ?? (now.get(wall.id) === wall ? null : placeOf(wall, opening)));
+    return place ? (hungAt(opening, place, walls) ?? opening) : opening;
+  });
+  return { ...floor, walls, openings };
+}

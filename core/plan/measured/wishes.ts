@@ -1,0 +1,99 @@
+/** What a floor would like to keep when its walls move, as equations on their freedom. */
+import { boxCentre } from '@/core/geometry/box';
+import { curveLength, curveMiddle, locate, tangentAlong } from '@/core/geometry/curve';
+import { between, minus, plus, projected, type Linear, type LinearPoint } from '@/core/geometry/linear';
+import { directionOf, dot, fromHeading, leftOf, midpoint, scale, sub } from '@/core/geometry/vector';
+import { roomBox, sidesOf } from '@/core/plan/rooms/shape';
+import { SIDES } from '@/core/plan/walls/bodies';
+import { ENDS } from '@/core/plan/walls/junctions';
+import { carriesOn, isLoose } from '@/core/plan/walls/network';
+import type { Curve, Point } from '@/types/geometry';
+import type { Floor, Measured, Room } from '@/types/plan';
+
+import { presentFigure } from './figures';
+import { Freedom } from './freedom';
+
+/** Equations that hold together or not at all. */
+export interface Wish {
+  equations: Linear[];
+  /** Where on the plan it applies. */
+  at: Point;
+}
+
+/** A bay, recess or chimney breast stands no further than this out of its wall, and has no more sides. */
+const FEATURE = { depth: 1200, sides: 5 };
+const FLUSH_MM = 2;
+
+const alike = (a: LinearPoint, b: LinearPoint): Linear[] => [minus(a.x, b.x), minus(a.y, b.y)];
+
+/** How much the distance between two places grows along a direction. Null where either lies on no face. */
+export function growthOf(freedom: Freedom, a: Point, b: Point, direction = directionOf(a, b)): Linear | null {
+  const [from, to] = [freedom.pointMove(a), freedom.pointMove(b)];
+  return from && to && projected(between(from, to), direction);
+}
+
+export const keepsLength = (freedom: Freedom, { start, end }: Curve): Wish => ({
+  equations: [growthOf(freedom, start, end) ?? []].flat(),
+  at: midpoint(start, end),
+});
+
+/** A figure reads what was measured. One that holds already is left exactly as it is. */
+export function readsTrue(freedom: Freedom, floor: Floor, measured: Measured): Wish {
+  const { a, b, kind, heading, mm } = measured;
+  const direction = kind === 'length' ? fromHeading(heading) : directionOf(a, b);
+  const growth = growthOf(freedom, a, b, dot(sub(b, a), direction) < -1 ? scale(direction, -1) : direction);
+  const miss = kind === 'length' || kind === 'diagonal' ? presentFigure(floor, measured) - mm : 0;
+  return { equations: growth ? [plus(growth, Math.abs(miss) > 1 ? miss : 0)] : [], at: midpoint(a, b) };
+}
+
+/** A room may shift, but keeps its shape. */
+export function keepsShape(freedom: Freedom, room: Room): Wish {
+  const [first, ...others] = [room.polygon, ...room.holes].flat().flatMap((corner) => freedom.pointMove(corner) ?? []);
+  return { equations: others.flatMap((move) => alike(move, first)), at: boxCentre(roomBox(room)) };
+}
+
+/** The sides of a bay, recess or chimney breast keep their lengths, and the wall on both sides of it stays in line. */
+export function keepsFeatures(freedom: Freedom, room: Room): Wish[] {
+  const sides = sidesOf(room).slice(0, room.polygon.length);
+  return sides.flatMap((side, i) => {
+    const following = [...sides.slice(i + 1), ...sides.slice(0, i)].slice(0, FEATURE.sides + 1);
+    const isInLine = (other: Curve): boolean =>
+      !other.bulge &&
+      ENDS.every((end) => Math.abs(locate(side, other[end]).left) <= FLUSH_MM) &&
+      locate(side, other.start).along > curveLength(side);
+    const feature = following.slice(0, Math.max(0, side.bulge ? 0 : following.findIndex(isInLine)));
+    if (!feature.length || feature.some(({ end }) => Math.abs(locate(side, end).left) > FEATURE.depth)) return [];
+    const inLine = growthOf(freedom, side.end, feature[feature.length - 1].end, leftOf(tangentAlong(side, 0)));
+    return [{ equations: inLine ? [inLine] : [], at: side.end }, ...feature.map((each) => keepsLength(freedom, each))];
+  });
+}
+
+/** Arcs and loose walls keep their lengths, and so go along with what they hang on. */
+export function keepsLooseWalls(freedom: Freedom): Wish[] {
+  return freedom.network.stretches
+    .filter((stretch) => stretch.wall.bulge || isLoose(stretch))
+    .map(({ body, arms }) => {
+      const growth = between(freedom.endMove(arms.start), freedom.endMove(arms.end));
+      return {
+        equations: (body.bulge ? [growth.x, growth.y] : [projected(growth, arms.start.direction)]).map(({ terms }) => ({
+          constant: 0,
+          terms,
+        })),
+        at: curveMiddle(body),
+      };
+    });
+}
+
+/** Joints, and walls that hang outside a room, keep their places along its walls. */
+export function keepsJoints(freedom: Freedom, rooms: ReadonlySet<Room>): Wish[] {
+  return freedom.network.junctions.flatMap(({ arms }) => {
+    const bounding = arms.filter(({ stretch }) => !isLoose(stretch));
+    if (bounding.length !== 2 || !carriesOn(bounding[0].direction, bounding[1].direction)) return [];
+    const [arm] = bounding;
+    const room = SIDES.map((side) => arm.stretch.rooms[side]).find((each) => each && rooms.has(each));
+    const move = room && freedom.pointMove(room.polygon[0]);
+    return move
+      ? [{ equations: [projected(between(move, freedom.endMove(arm)), arm.direction)], at: arm.stretch.body[arm.end] }]
+      : [];
+  });
+}
