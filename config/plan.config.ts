@@ -17,3 +17,6 @@ export const DEFAULT_SETTINGS: Settings = {
 
 /** A room's colour until its name or kind gives it one. */
 export const ROOM_HUE = 212;
+
+/** The steps that a Stairs opening shows, leading away from its wall. */
+export const FIRST_STEPS = { count: 4, going: 250, rise: 180 } as const;

@@ -144,7 +144,7 @@ test('a dragged sofa turns to a wall, shows its gaps on the way, and is marked i
   await expect(page.getByTestId('fit-summary')).toContainText('Sofa fits here');
 
   await drag(page, [await onScreen(page, [3550, 1500]), await onScreen(page, [1500, 2600])]);
-  await expect(page.getByTestId('fit-summary')).toContainText('Sofa runs into another piece');
+  await expect(page.getByTestId('fit-summary')).toContainText('Sofa runs into Rectangle by');
 });
 
 test('a card pulled sideways follows the finger, and is dropped only on the plan', async ({ page }) => {

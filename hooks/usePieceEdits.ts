@@ -1,5 +1,5 @@
 /** Edits to the selected pieces. */
-import { withPieces } from '@/core/furniture/edits/putPieces';
+import { withPiecesMoved } from '@/core/furniture/edits/putPieces';
 import { pickById } from '@/core/plan/changes';
 import { isRefusal, type Refusal } from '@/core/plan/refusal';
 import type { Floor, FurnitureItem } from '@/types/plan';
@@ -19,6 +19,6 @@ export function usePieceEdits(ids: readonly string[]): ChangePieces {
       // A field that is left because its piece was deleted still commits.
       if (!pieces.length) return floor;
       const changed = change(pieces, floor);
-      return isRefusal(changed) ? changed : withPieces(floor, [changed].flat());
+      return isRefusal(changed) ? changed : withPiecesMoved(floor, [changed].flat());
     }, options);
 }

@@ -5,7 +5,7 @@ import { layOutLabels } from '@/core/drawing/labels/layout';
 import { PAPER } from '@/core/drawing/palette';
 import { admitPlan } from '@/core/formats/admitPlan';
 import { readPlanJson } from '@/core/formats/planJson';
-import { allSwings } from '@/core/furniture/fit/obstacles';
+import { swingsNear } from '@/core/furniture/fit/obstacles';
 import { pieceBox, pieceSolids } from '@/core/furniture/footprint';
 import {
   boxCentre,
@@ -154,7 +154,7 @@ test.each([0, 180])('a line takes the wall that has no furniture along it, at %i
 
 test.each([7, 15])('at %i mm a pixel, no line of a flat crosses a door’s swing or a title', (mmPerPx) => {
   const titles = annotationsOf(FLAT, mmPerPx).filter(({ roomId }) => roomId);
-  const shunned = [...allSwings(FLAT.openings, FLAT.walls), ...titles.map(({ frame }) => frame)];
+  const shunned = [...swingsNear(FLAT, floorBounds(FLAT)), ...titles.map(({ frame }) => frame)];
   const lines = dimensionStrokes(FLAT, mmPerPx).filter((stroke) => stroke.length === 2);
   expect(lines.length).toBeGreaterThan(10);
   expect(lines.filter((stroke) => anyOverlap([stroke], shunned))).toEqual([]);

@@ -141,16 +141,16 @@ describe('collisions', () => {
     ['flush with a piece', box({ x: 2000, y: 1800 }), null],
     ['into a piece', box({ x: 2000, y: 1810 }), 'piece'],
     ['a rug under a piece', piece('rug', { x: 2000, y: 2000, width: 2000, depth: 1400 }), null],
-    ['a lamp on a piece', piece('table-lamp', { x: 2000, y: 2500 }), null],
+    ['a lamp on a sofa', piece('table-lamp', { x: 2000, y: 2500 }), 'piece'],
     ['a wall unit over a piece', piece('wall-unit', { x: 2000, y: 2700 }), null],
     ['a table whose chairs are in the wall', piece('dining-table', { x: 2000, y: 600 }), 'wall'],
   ])('%s', (_, added, expected) => expect(collisionOf(lounge, added)).toBe(expected));
 
   test('a door sweeps a quarter circle on its own side', () => {
     const stool = (x, y) => box({ x, y, width: 200, depth: 200 });
-    expect(collisionOf(withDoor(lounge), stool(900, 400))).toBe('door');
+    expect(collisionOf(withDoor(lounge), stool(700, 720))).toBe('door');
     expect(collisionOf(withDoor(lounge), stool(1350, 800))).toBeNull();
-    expect(collisionOf(withDoor(lounge, { side: 'left' }), stool(900, 400))).toBeNull();
+    expect(collisionOf(withDoor(lounge, { side: 'left' }), stool(700, 720))).toBeNull();
   });
 
   test('remembered answers follow pieces, walls and doors as they change, and Undo', () => {
@@ -190,7 +190,7 @@ describe('free space', () => {
     expect(verdict(furnished(room(3000, 1514), desk))).toEqual({ tone: 'good', text: 'Desk fits here' });
     expect(verdict(furnished(room(3000, 1513), desk))).toEqual({
       tone: 'warning',
-      text: 'Desk fits, but is tight in front: 91.4 cm is recommended',
+      text: 'Desk fits, but is tight in front (91.3 cm): 91.4 cm is recommended',
     });
   });
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { aligned, spacedEvenly, turned } from '@/core/furniture/edits/arranging';
+import { turned } from '@/core/furniture/edits/arranging';
+import { aligned, spacedEvenly } from '@/core/furniture/edits/lanes';
 import { CATALOG } from '@/core/furniture/catalog/entries';
 import { collisionOf } from '@/core/furniture/fit/collisions';
 import { fitOf } from '@/core/furniture/fit/verdict';
@@ -93,10 +94,15 @@ describe('a group', () => {
     box({ x: 4000, y: -50, width: 600 }),
   ];
 
-  test('aligns by its edges', () => expect(aligned(row, 'y', 0).map(({ y }) => y)).toEqual([-50, -250, -50]));
+  test('aligns by its edges', () =>
+    expect(
+      aligned(furnished(EMPTY, ...row), row, 'y', 0)
+        .sort((a, b) => a.x - b.x)
+        .map(({ y }) => y),
+    ).toEqual([-50, -250, -50]));
 
   test('is spaced by equal gaps, with its ends in place', () =>
-    expect(spacedEvenly(row, 'x').map(({ x }) => x)).toEqual([0, 1950, 4000]));
+    expect(spacedEvenly(furnished(EMPTY, ...row), row, 'x').map(({ x }) => x)).toEqual([0, 1950, 4000]));
 
   test('is back where it was after four quarter turns', () => {
     expect([1, 2, 3, 4].reduce((pieces) => turned(pieces, 90), row)).toEqual(row);

@@ -2,6 +2,7 @@
 import { defaultShape, entryOf } from '@/core/furniture/catalog/entries';
 import { newPiece, withPiece } from '@/core/furniture/edits/putPieces';
 import { gapsOf } from '@/core/furniture/fit/gaps';
+import { fitOf } from '@/core/furniture/fit/verdict';
 import { rotate } from '@/core/geometry/vector';
 import { blankFloor } from '@/core/plan/blank';
 import { furnitureSelectable } from '@/core/tools/furniture/selectable';
@@ -40,3 +41,24 @@ export function dragged(floor, to, more = {}) {
 
 export const gapsIn = (floor, index = 0) =>
   Object.fromEntries(Object.entries(gapsOf(floor, floor.furniture[index])).map(([side, gap]) => [side, gap && gap.mm]));
+
+/** `at` is the middle's distance from where the clear floor begins. By default it is a door in the top wall, opening in. */
+export const withOpenings = (floor, ...openings) =>
+  gated(floor, {
+    ...floor,
+    openings: openings.map(({ wall = 0, at, ...fields }, i) => ({
+      id: `opening-${i}`,
+      wallId: `wall-${wall}`,
+      kind: 'door',
+      offsetAlongWall: at + 50,
+      width: 900,
+      swing: 'left',
+      side: 'right',
+      leaf: 'single',
+      ...fields,
+    })),
+  });
+
+/** The verdict on the first piece, as "tone: text". */
+export const verdictIn = (floor, index = 0) =>
+  Object.values(fitOf(floor, [floor.furniture[index]], 'metric')).join(': ');

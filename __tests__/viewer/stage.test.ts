@@ -5,6 +5,7 @@ import { prismGeometry } from '@/components/viewer/prismGeometry';
 import { floorSolids, type Prism } from '@/core/drawing/floorSolids';
 import { readPlanFile } from '@/core/formats/planFile';
 
+import { EMPTY, furnished, piece, room, withOpenings } from '../support/furnished';
 import { minimalDocument, wallLoop } from '../support/planDocuments';
 import { zipOf } from '../support/plans';
 
@@ -21,14 +22,14 @@ const BOW_ROOM = {
   ]).map((wall, i) => (i === 0 ? { ...wall, bulge: 1000 } : wall)),
   openings: [
     { wallId: 'walls-0', kind: 'window', offsetAlongWall: 2300, width: 1000, swing: 'none' },
-    { wallId: 'walls-2', kind: 'door', offsetAlongWall: 1000, width: 900, swing: 'left' },
+    { wallId: 'walls-2', kind: 'door', offsetAlongWall: 1000, width: 900, swing: 'left', height: 2100 },
   ],
   furniture: [{ catalogKey: 'sofa', x: 1500, y: 1500, width: 2000, depth: 900, height: 830, rotation: 0 }],
 };
 
 let prisms: Prism[];
 
-beforeAll(async () => {
+beforeEach(async () => {
   const { plan } = await readPlanFile(await zipOf({ 'plan.json': JSON.stringify(minimalDocument(BOW_ROOM)) }));
   prisms = floorSolids(plan.floors[0]);
 });
@@ -58,6 +59,51 @@ test('a door is open from the floor to its head, and a window from its sill', ()
   expect(openAt(3000, 1)).toEqual([10, 890, 910, 2090]);
   expect(openAt(2000, -1)).toEqual([910, 2090]);
   expect(openAt(1000, -1)).toEqual([]);
+});
+
+describe('is not misleading about', () => {
+  const model = (floor) => (prisms = floorSolids(floor));
+  const topAt = (x: number, y: number) => Math.round(hit([x, 9000, y], [0, -1, 0])?.y ?? 0);
+
+  test('typed heights', () => {
+    const walls = withOpenings(
+      { ...room(4000, 3000), ceilingHeight: 3000 },
+      { kind: 'window', at: 2000, sill: 400, height: 2000 },
+    );
+    model(furnished(walls, piece('wall-shelf', { x: 500, y: 120, height: 40, elevation: 1800 })));
+    expect([topAt(4050, 1500), topAt(500, 120)]).toEqual([3000, 1840]);
+    expect([390, 410, 2390, 2410].map((height) => !hit([2000, height, 500], [0, 0, -1]))).toEqual([
+      false,
+      true,
+      true,
+      false,
+    ]);
+  });
+
+  test.each([
+    ['straight-stairs', [0, 1500, 0, 0, 0, -1500]],
+    ['l-stairs', [-650, 1200, -650, 0, -650, -900, 900, -900]],
+    ['u-stairs', [-500, 1100, -500, 0, 0, -900, 500, 0, 500, 1100]],
+    ['spiral-stairs', [-100, 500, -500, 0, 0, -500, 500, 0]],
+  ])('%s, which climb', (key, route) => {
+    model(furnished(EMPTY, piece(key)));
+    const tops = route.flatMap((x, i) => (i % 2 ? [] : topAt(x, route[i + 1])));
+    expect(tops[0]).toBeLessThanOrEqual(400);
+    expect(tops.slice(1).filter((top, i) => top <= tops[i])).toEqual([]);
+  });
+
+  test('a Stairs opening, which has its first steps', () => {
+    model(withOpenings(room(4000, 3000), { kind: 'stairs', at: 2000 }));
+    expect([100, 900, 1100].map((y) => topAt(2000, y))).toEqual([180, 720, 0]);
+  });
+
+  test('open curtains and an open wall bed', () => {
+    model(
+      furnished(EMPTY, piece('curtains', { width: 2000 }), piece('wall-bed', { x: 5000, depth: 2150, height: 2200 })),
+    );
+    expect([-900, 0, 900].map((x) => !hit([x, 1500, 1000], [0, 0, -1]))).toEqual([false, true, false]);
+    expect([topAt(5000, -900), topAt(5000, 500)]).toEqual([2200, 550]);
+  });
 });
 
 test('the renderer draws with no canvas, and without what Hermes lacks', () => {

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ClashButton } from '@/components/furniture/ClashButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
@@ -16,19 +17,22 @@ export function CanvasButtons({ onFit }: { onFit: () => void }): ReactElement {
   const isSelecting = useAppSelector(({ editor }) => editor.tool === 'select');
   const selectMany = useAppSelector(({ editor }) => editor.options.selectMany);
   return (
-    <View style={[styles.group, { backgroundColor: card, borderColor: border }]}>
-      {isSelecting && (
-        <IconButton
-          label="Select several"
-          caption="Several"
-          icon={toolIcon('many')}
-          active={selectMany}
-          onPress={() => dispatch(editorActions.optionsChanged({ selectMany: !selectMany }))}
-          style={styles.wide}
-        />
-      )}
-      <IconButton label="Fit" caption icon="expand-outline" onPress={onFit} />
-    </View>
+    <>
+      <ClashButton />
+      <View style={[styles.group, { backgroundColor: card, borderColor: border }]}>
+        {isSelecting && (
+          <IconButton
+            label="Select several"
+            caption="Several"
+            icon={toolIcon('many')}
+            active={selectMany}
+            onPress={() => dispatch(editorActions.optionsChanged({ selectMany: !selectMany }))}
+            style={styles.wide}
+          />
+        )}
+        <IconButton label="Fit" caption icon="expand-outline" onPress={onFit} />
+      </View>
+    </>
   );
 }
 

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
-import { aligned, spacedEvenly, type Axis } from '@/core/furniture/edits/arranging';
+import { aligned, spacedEvenly, type Axis } from '@/core/furniture/edits/lanes';
 import type { ChangePieces } from '@/hooks/usePieceEdits';
 
 import { FieldRow } from './FieldRow';
@@ -40,7 +40,7 @@ interface AlignButtonsProps {
 
 export function AlignButtons({ count, onChange }: AlignButtonsProps): ReactElement {
   const palette = usePalette();
-  const handleSpace = (axis: Axis): void => void onChange((pieces) => spacedEvenly(pieces, axis));
+  const handleSpace = (axis: Axis): void => void onChange((pieces, floor) => spacedEvenly(floor, pieces, axis));
   return (
     <View style={styles.group}>
       <Text variant="overline" tone="muted">
@@ -52,7 +52,7 @@ export function AlignButtons({ count, onChange }: AlignButtonsProps): ReactEleme
             key={label}
             label={label}
             icon={(color) => alignGlyph(axis, share, color)}
-            onPress={() => onChange((pieces) => aligned(pieces, axis, share))}
+            onPress={() => onChange((pieces, floor) => aligned(floor, pieces, axis, share))}
             style={styles.share}
           />
         ))}

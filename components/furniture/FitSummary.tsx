@@ -1,20 +1,15 @@
-/** Answers "does it fit?" in one line. */
+/** Answers "does it fit?", and for one piece "will it get in?". */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text, TONE_COLOURS } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
-import { usePalette } from '@/components/ui/usePalette';
-import { fitOf, type Fit } from '@/core/furniture/fit/verdict';
+import { withFollowers } from '@/core/furniture/companions';
+import { fitOf } from '@/core/furniture/fit/verdict';
 import { useSettings } from '@/hooks/useSettings';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-const ICONS: Record<Fit['tone'], IconName> = {
-  good: 'checkmark-circle',
-  warning: 'alert-circle',
-  danger: 'close-circle',
-};
+import { Finding } from './Finding';
+import { WayInSummary } from './WayInSummary';
 
 interface FitSummaryProps {
   floor: Floor;
@@ -22,19 +17,14 @@ interface FitSummaryProps {
 }
 
 export function FitSummary({ floor, pieces }: FitSummaryProps): ReactElement {
-  const palette = usePalette();
-  const { tone, text } = fitOf(floor, pieces, useSettings().units);
+  const isAlone = pieces.length === 1;
+  const fit = fitOf(floor, isAlone ? pieces : withFollowers(floor, pieces), useSettings().units);
   return (
-    <View testID="fit-summary" aria-live="polite" style={styles.row}>
-      <Icon name={ICONS[tone]} color={palette[TONE_COLOURS[tone]]} size={18} />
-      <Text variant="caption" tone={tone} style={styles.words}>
-        {text}
-      </Text>
+    <View style={styles.findings}>
+      <Finding testID="fit-summary" {...fit} />
+      {isAlone && <WayInSummary floor={floor} piece={pieces[0]} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ findings: { gap: SPACE.sm } });

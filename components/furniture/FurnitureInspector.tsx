@@ -1,5 +1,5 @@
 /** The Inspector for one piece or many. */
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { inspectorStyles } from '@/components/inspector/inspectorParts';
@@ -8,7 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { HueSlider } from '@/components/ui/HueSlider';
 import { Text } from '@/components/ui/Text';
 import { counted, seatCount } from '@/core/furniture/catalog/inventory';
-import { turned } from '@/core/furniture/edits/arranging';
+import { isMark } from '@/core/furniture/catalog/marks';
+import { turnedInPlace } from '@/core/furniture/edits/arranging';
 import { pickById, restack } from '@/core/plan/changes';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
@@ -21,6 +22,8 @@ import type { Floor } from '@/types/plan';
 import { AlignButtons } from './AlignButtons';
 import { FieldRow } from './FieldRow';
 import { FitSummary } from './FitSummary';
+import { GroupButtons } from './GroupButtons';
+import { HeightFields } from './HeightFields';
 import { OnePieceFields } from './OnePieceFields';
 import { PieceActions } from './PieceActions';
 
@@ -44,20 +47,25 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
   return (
     <View style={inspectorStyles.fields}>
       {pieces.length === 1 ? (
-        <OnePieceFields key={pieces[0].id} floor={floor} piece={pieces[0]} onChange={change} />
+        <Fragment key={pieces[0].id}>
+          <OnePieceFields floor={floor} piece={pieces[0]} onChange={change} />
+          {!isMark(pieces[0]) && <HeightFields floor={floor} piece={pieces[0]} onChange={change} />}
+          <GroupButtons floor={floor} pieces={pieces} />
+        </Fragment>
       ) : (
         <>
           {seats > 0 && <Text variant="label">{counted(seats, 'seat')}</Text>}
           <FitSummary floor={floor} pieces={pieces} />
           <PieceActions pieces={pieces} onChange={change} />
           <AlignButtons count={pieces.length} onChange={change} />
+          <GroupButtons floor={floor} pieces={pieces} />
           <NumberField
             label="Turn together by"
             testID="field-angle"
             suffix="°"
             value={0}
             focusKey={angleFocusKey}
-            onCommit={(degrees) => change((all) => turned(all, degrees), { quiet: true })}
+            onCommit={(degrees) => change((all, now) => turnedInPlace(now, all, degrees), { quiet: true })}
           />
         </>
       )}

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LengthField } from '@/components/length/LengthField';
 import { gapsOf, withGap } from '@/core/furniture/fit/gaps';
-import { SIDE_WORDS } from '@/core/furniture/fit/verdict';
-import type { PieceSide } from '@/core/furniture/sides';
+import { SIDE_WORDS, type PieceSide } from '@/core/furniture/sides';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import type { ChangePieces } from '@/hooks/usePieceEdits';
 import type { Floor, FurnitureItem } from '@/types/plan';

@@ -17,6 +17,8 @@ import {
   tally,
   type InventoryLine,
 } from '@/core/furniture/catalog/inventory';
+import { isMark } from '@/core/furniture/catalog/marks';
+import { lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';
@@ -24,7 +26,7 @@ import { selectFloor } from '@/store/editorSelectors';
 
 import { PiecePicture } from './PiecePicture';
 
-function PieceLine({ line: { name, piece, ids, seats } }: { line: InventoryLine }): ReactElement {
+function PieceLine({ line: { name, hand, piece, ids, seats } }: { line: InventoryLine }): ReactElement {
   const palette = usePalette();
   const { units } = useSettings();
   const { apply } = useEdit();
@@ -43,6 +45,8 @@ function PieceLine({ line: { name, piece, ids, seats } }: { line: InventoryLine 
         </Text>
         <Text variant="caption" tone="muted">
           {footprintLabel(piece, units)}
+          {!isMark(piece) && ` · ${lengthLabel(piece.height, units)} high`}
+          {hand && ` · ${hand}`}
           {seats > 0 && ` · ${counted(seats, 'seat')}`}
         </Text>
       </View>

@@ -1,16 +1,20 @@
-/** Asks for columns, rows and gaps, and fills the grid. */
-import { useState, type ReactElement } from 'react';
+/** Repeats pieces in so many columns and rows, or as often as their room takes them. */
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { LengthField } from '@/components/length/LengthField';
 import { NumberField } from '@/components/length/NumberField';
 import { SubmitButton } from '@/components/length/SubmitButton';
+import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { PIECE_SIZE } from '@/config/limits.config';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { seatCount, tally } from '@/core/furniture/catalog/inventory';
+import { withFollowers } from '@/core/furniture/companions';
+import { cellsFilling } from '@/core/furniture/edits/fillRoom';
 import { gridSize, usualGaps, type RepeatGrid } from '@/core/furniture/edits/repeat';
-import { repeatPieces } from '@/core/tools/furniture/addPieces';
+import { isRefusal } from '@/core/plan/refusal';
+import { fillRoom, repeatPieces } from '@/core/tools/furniture/addPieces';
 import { lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
@@ -20,6 +24,10 @@ import { FieldRow } from './FieldRow';
 
 const COUNT = { integer: true, min: 1, max: 100 } as const;
 const GAP = { min: 0, max: PIECE_SIZE.max } as const;
+const EXTENTS = [
+  { value: false, label: 'Rows and columns' },
+  { value: true, label: 'Fill the room' },
+] as const;
 
 interface RepeatFormProps {
   pieces: readonly FurnitureItem[];
@@ -30,39 +38,53 @@ export function RepeatForm({ pieces, onClose }: RepeatFormProps): ReactElement {
   const { units } = useSettings();
   const canvas = useCanvas();
   const { apply } = useEdit();
-  const [grid, setGrid] = useState<RepeatGrid>(() => ({ columns: 2, rows: 1, ...usualGaps(pieces) }));
+  const [{ floor }] = useState(() => canvas.toolContext());
+  const block = useMemo(() => withFollowers(floor, pieces), [floor, pieces]);
+  const [fills, setFills] = useState(false);
+  const [grid, setGrid] = useState<RepeatGrid>(() => ({ columns: 2, rows: 1, ...usualGaps(block) }));
   // Enter in Columns leads on to Rows.
   const [rowsTurn, setRowsTurn] = useState(0);
   const setter = (field: keyof RepeatGrid) => (value: number) => setGrid((old) => ({ ...old, [field]: value }));
-  const cells = grid.columns * grid.rows;
-  const { width, depth } = gridSize(pieces, grid);
+  const filling = useMemo(() => (fills ? cellsFilling(floor, block, grid) : null), [block, fills, floor, grid]);
+  const total = (cells: number): string => tally(cells * block.length, cells * seatCount(block));
+
+  function summary(): string {
+    if (filling && isRefusal(filling)) return filling.refusal;
+    if (filling)
+      return `${filling.length} ${filling.length === 1 ? 'fits' : 'fit'} in the room: ${total(filling.length)}`;
+    const { width, depth } = gridSize(block, grid);
+    return `${total(grid.columns * grid.rows)} · ${lengthLabel(width, units)} × ${lengthLabel(depth, units)} edge to edge`;
+  }
 
   const handleRepeat = (): void => {
     const ids = pieces.map(({ id }) => id);
-    if (apply(repeatPieces(canvas.toolContext(), ids, grid)) === null) onClose();
+    if (apply((fills ? fillRoom : repeatPieces)(canvas.toolContext(), ids, grid)) === null) onClose();
   };
 
   return (
     <Sheet title="Repeat" onClose={onClose} footer={<SubmitButton label="Add copies" onPress={handleRepeat} />}>
-      <FieldRow>
-        <NumberField
-          {...COUNT}
-          focusKey
-          label="Columns"
-          testID="field-columns"
-          value={grid.columns}
-          onCommit={setter('columns')}
-          onDone={() => setRowsTurn(rowsTurn + 1)}
-        />
-        <NumberField
-          {...COUNT}
-          label="Rows"
-          testID="field-rows"
-          value={grid.rows}
-          focusKey={rowsTurn}
-          onCommit={setter('rows')}
-        />
-      </FieldRow>
+      <Segmented label="How many" options={EXTENTS} value={fills} onChange={setFills} />
+      {!fills && (
+        <FieldRow>
+          <NumberField
+            {...COUNT}
+            focusKey
+            label="Columns"
+            testID="field-columns"
+            value={grid.columns}
+            onCommit={setter('columns')}
+            onDone={() => setRowsTurn(rowsTurn + 1)}
+          />
+          <NumberField
+            {...COUNT}
+            label="Rows"
+            testID="field-rows"
+            value={grid.rows}
+            focusKey={rowsTurn}
+            onCommit={setter('rows')}
+          />
+        </FieldRow>
+      )}
       <FieldRow>
         <LengthField
           measures="gap"
@@ -81,9 +103,8 @@ export function RepeatForm({ pieces, onClose }: RepeatFormProps): ReactElement {
           onCommit={setter('rowGap')}
         />
       </FieldRow>
-      <Text variant="caption" tone="normal">
-        {tally(cells * pieces.length, cells * seatCount(pieces))} · {lengthLabel(width, units)} ×{' '}
-        {lengthLabel(depth, units)} edge to edge
+      <Text testID="repeat-summary" aria-live="polite" variant={fills ? 'label' : 'caption'} tone="normal">
+        {summary()}
       </Text>
     </Sheet>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RoomNaming } from '@/components/area/RoomNaming';
+import { CeilingField } from '@/components/furniture/CeilingField';
 import { FieldRow } from '@/components/furniture/FieldRow';
 import { LengthField } from '@/components/length/LengthField';
 import { NumberField } from '@/components/length/NumberField';
@@ -106,6 +107,7 @@ export function RoomInspector({ floor, selection: { ids } }: InspectorProps): Re
       <SizeFields floor={floor} room={room} />
       <Figures floor={floor} room={room} />
       <RoomNaming room={room} onChange={change} />
+      <CeilingField floor={floor} />
       <HueSlider value={room.hue} onChange={(hue) => change({ hue })} />
       <View>
         <SwitchRow label="Show label" value={room.labelVisible} onChange={(labelVisible) => change({ labelVisible })} />

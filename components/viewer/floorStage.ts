@@ -25,7 +25,7 @@ import { prismGeometry } from './prismGeometry';
 /** In drawing order. Floors leave no depth, so a zone or a rug never flickers against the room beneath it. */
 const PASSES: { parts: Prism['part'][]; finish: MeshLambertMaterialParameters }[] = [
   { parts: ['floor'], finish: { depthWrite: false } },
-  { parts: ['wall', 'piece'], finish: {} },
+  { parts: ['wall', 'sill', 'piece'], finish: {} },
   {
     parts: ['pane', 'overhead'],
     finish: { transparent: true, opacity: 0.25, depthWrite: false, forceSinglePass: true },

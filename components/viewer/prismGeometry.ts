@@ -3,7 +3,6 @@ import earcut from 'earcut';
 import { BufferGeometry, Color, Float32BufferAttribute, SRGBColorSpace } from 'three';
 
 import { DEFAULT_HUE } from '@/config/plan.config';
-import { HEIGHTS } from '@/config/viewer.config';
 import type { Prism } from '@/core/drawing/floorSolids';
 import type { Point } from '@/types/geometry';
 
@@ -14,14 +13,15 @@ const tone = (hue: number, saturation: number, lightness: number): Color =>
   new Color().setHSL(hue / 360, saturation, lightness, SRGBColorSpace);
 
 /** As on the plan, the default hue is neutral and a wall's cut edge is dark. */
-function coloursOf({ part, hue, top }: Prism): [sides: Color, top?: Color] {
+function coloursOf({ part, hue }: Prism): [sides: Color, top?: Color] {
   const isPlain = hue === DEFAULT_HUE;
   switch (part) {
     case 'floor':
       return [tone(hue, isPlain ? 0.1 : 0.35, 0.72)];
+    case 'sill':
     case 'wall': {
       const face = isPlain ? tone(hue, 0.1, 0.95) : tone(hue, 0.6, 0.78);
-      return top === HEIGHTS.wall ? [face, tone(hue, isPlain ? 0.14 : 0.5, 0.4)] : [face];
+      return part === 'wall' ? [face, tone(hue, isPlain ? 0.14 : 0.5, 0.4)] : [face];
     }
     case 'pane':
       return [tone(PANE_HUE, 0.9, 0.7)];

@@ -61,15 +61,17 @@ export function drawPieces(painter: Painter, floor: Floor, view: PlanView, taken
   const stackOf = new Map<FurnitureItem, number>();
   const labels: Annotation[] = [];
   for (const piece of pieces) {
+    const isClashing = view.showsClashes && collides(floor, piece);
     if (pieces.length > CROWD && Math.max(piece.width, piece.depth) < DETAIL_PX * mmPerPx) {
-      painter.paint(LAYER.pieces + 1, palette.pieceInks(piece.hue).filled, outlinePath(piece));
+      const { filled } = isClashing ? palette.clashInks : palette.pieceInks(piece.hue);
+      painter.paint(LAYER.pieces + (isClashing ? 2 : 1), filled, outlinePath(piece));
       continue;
     }
     const under = piecesNear(floor.furniture, growBox(pieceBox(piece), -1));
     const stack = Math.min(HIGHEST_STACK, 1 + Math.max(-1, ...under.map((other) => stackOf.get(other) ?? -1)));
     stackOf.set(piece, stack);
     const ownInks = isMark(piece) ? palette.markInks(piece.hue) : palette.pieceInks(piece.hue);
-    const inks = view.showsClashes && collides(floor, piece) ? palette.clashInks : ownInks;
+    const inks = isClashing ? palette.clashInks : ownInks;
     partPaths(piece).forEach((d, i) => painter.paint(LAYER.pieces + stack * PARTS.length + i, inks[PARTS[i][1]], d));
     const label = labelOf(piece, mmPerPx);
     if (label && ![taken, labels].some((others) => others.some(({ box }) => boxesTouch(box, label.box))))

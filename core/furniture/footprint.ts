@@ -1,10 +1,11 @@
 /** The floor that a piece takes up, in plan coordinates. */
 
 import { boxCentre, boxCorners, boxOf } from '@/core/geometry/box';
+import { line, nearestOn } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { encloses } from '@/core/geometry/polygon';
-import { spatialSearch } from '@/core/geometry/spatial';
-import { fromHeading } from '@/core/geometry/vector';
+import { lowest, spatialSearch } from '@/core/geometry/spatial';
+import { distance, fromHeading } from '@/core/geometry/vector';
 import { isPresent, roomHolds, roomsNear } from '@/core/plan/rooms/shape';
 import type { PieceSymbol } from '@/types/catalog';
 import type { Box, Point } from '@/types/geometry';
@@ -35,9 +36,25 @@ export const pieceSolids = memoByIdentity((piece: FurnitureItem): Point[][] =>
 export const pieceBody = memoByIdentity((piece: FurnitureItem): Point[][] => {
   const { outline, solids } = symbolOf(piece);
   // The first solid is always the piece's own. A chair's middle lies outside its table.
-  const own = solids.filter((solid, i) => i === 0 || encloses(outline, boxCentre(boxOf(solid))));
-  return own.map((solid) => toPlan(piece, solid));
+  return pieceSolids(piece).filter((_, i) => i === 0 || encloses(outline, boxCentre(boxOf(solids[i]))));
 });
+
+/** The chairs and benches that come with a piece. */
+export const pieceChairs = (piece: FurnitureItem): Point[][] =>
+  pieceSolids(piece).filter((solid) => !pieceBody(piece).includes(solid));
+
+/** From a point to the piece or its nearest chair; 0 inside. */
+export function distanceToPiece(piece: FurnitureItem, at: Point): number {
+  const solids = pieceSolids(piece);
+  return solids.some((solid) => encloses(solid, at))
+    ? 0
+    : Math.min(...solids.map((solid) => distance(at, nearestOnRing(solid, at))));
+}
+
+export function nearestOnRing(ring: readonly Point[], at: Point): Point {
+  const feet = ring.map((corner, i) => nearestOn(line(corner, ring[(i + 1) % ring.length]), at));
+  return lowest(feet, (foot) => distance(foot, at)) ?? ring[0];
+}
 
 /** Holds the piece and its chairs. It has room to spare round a turned piece that is not rectangular. */
 export const pieceBox = memoByIdentity((piece: FurnitureItem): Box => boxOf(toPlan(piece, boxCorners(ownBox(piece)))));

@@ -1,5 +1,5 @@
 /** The four sides of a piece, named as the plan shows it at rotation 0. */
-import { advance, rotate } from '@/core/geometry/vector';
+import { advance, headingOf, rotate, wrapDegrees } from '@/core/geometry/vector';
 import type { Clearance } from '@/types/catalog';
 import type { Point } from '@/types/geometry';
 import type { FurnitureItem, PieceShape } from '@/types/plan';
@@ -35,3 +35,14 @@ export const isRound = ({ catalogKey }: PieceShape): boolean => entryOf(catalogK
 export function clearanceOf({ catalogKey, mirrored }: PieceShape, side: PieceSide): number {
   return entryOf(catalogKey)?.clearance[mirrored && OUTWARD[side].x ? OPPOSITE[side] : side] ?? 0;
 }
+
+export const SIDE_WORDS: Record<PieceSide, string> = {
+  front: 'in front',
+  back: 'behind',
+  left: 'at left',
+  right: 'at right',
+};
+
+/** The rotation that points a piece's back along a direction. */
+export const backTowards = (direction: Point): number =>
+  wrapDegrees(Math.round((headingOf(direction) + 90) * 1000) / 1000);

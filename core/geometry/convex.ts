@@ -45,3 +45,15 @@ function overlaps(a: Convex, b: Convex): boolean {
 
 export const anyOverlap = (some: readonly Convex[], others: readonly Convex[]): boolean =>
   some.some((a) => others.some((b) => overlaps(a, b)));
+
+/** The part that lies ahead of a point, going along a direction. Empty where none does. */
+export function partAhead(points: Convex, from: Point, direction: Point): Point[] {
+  const lead = ({ x, y }: Point): number => (x - from.x) * direction.x + (y - from.y) * direction.y;
+  const kept = points.flatMap((a, i) => {
+    const b = points[(i + 1) % points.length];
+    const share = lead(a) / (lead(a) - lead(b));
+    const crossing = lead(a) * lead(b) < 0 ? [{ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share }] : [];
+    return lead(a) >= 0 ? [a, ...crossing] : crossing;
+  });
+  return kept.length > 2 ? kept : [];
+}

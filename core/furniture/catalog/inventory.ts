@@ -1,17 +1,22 @@
 /** What stands on a floor: like pieces counted together, and their seats. */
 import { isRound } from '@/core/furniture/sides';
 import { symbolOf } from '@/core/furniture/symbols';
+import { memoByIdentity } from '@/core/geometry/memo';
 import { sizeLabel } from '@/core/units/format';
+import type { PieceSymbol } from '@/types/catalog';
 import type { FurnitureItem, PieceShape } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import { entryOf } from './entries';
 
 export const MAX_PIECE_NAME = 60;
+const L_CORNERS = 6;
 
 export interface InventoryLine {
   key: string;
   name: string;
+  /** Tells a piece from its mirror image, where the two differ. */
+  hand: 'left-hand' | 'right-hand' | 'mirrored' | null;
   /** The first of them. */
   piece: FurnitureItem;
   ids: string[];
@@ -38,13 +43,26 @@ export function tally(count: number, seats: number): string {
   return seats ? `${counted(count, 'piece')} · ${counted(seats, 'seat')}` : counted(count, 'piece');
 }
 
+/** The same for two drawings of the same points, in whatever order they are drawn. */
+const pointsKey = memoByIdentity(({ beneath, body, raised, lines, dashed, inked }: PieceSymbol): string => {
+  const ends = [beneath, body, raised, lines, dashed, inked].flat().map((step) => step.slice(-2).map(Number));
+  return [...new Set(ends.map((end) => end.map(Math.round).join()))].sort().join(' ');
+});
+
+/** An L is named by the side of its leg, as you face it. */
+function handOf(piece: FurnitureItem): InventoryLine['hand'] {
+  const symbol = symbolOf(piece);
+  if (symbol.legs && symbol.outline.length === L_CORNERS) return piece.mirrored ? 'right-hand' : 'left-hand';
+  return piece.mirrored && pointsKey(symbol) !== pointsKey(symbolOf({ ...piece, mirrored: false })) ? 'mirrored' : null;
+}
+
 /** By name, then by size. */
 export function inventoryOf(pieces: readonly FurnitureItem[]): InventoryLine[] {
   const lines = new Map<string, InventoryLine>();
   for (const piece of pieces) {
-    const [name, { seats }] = [pieceName(piece), symbolOf(piece)];
-    const key = [piece.catalogKey, piece.width, piece.depth, piece.height, seats, name].join('|');
-    const line = lines.get(key) ?? { key, name, piece, ids: [], seats: 0 };
+    const [name, hand, { seats }] = [pieceName(piece), handOf(piece), symbolOf(piece)];
+    const key = [piece.catalogKey, piece.width, piece.depth, piece.height, seats, hand, name].join('|');
+    const line = lines.get(key) ?? { key, name, hand, piece, ids: [], seats: 0 };
     line.ids.push(piece.id);
     line.seats += seats;
     lines.set(key, line);

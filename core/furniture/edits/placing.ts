@@ -2,28 +2,23 @@
 
 import { freeSpaceOf } from '@/core/furniture/fit/clearance';
 import { overlapOf } from '@/core/furniture/fit/collisions';
-import { levelOf } from '@/core/furniture/fit/obstacles';
-import { pieceBody, pieceBox, pieceSolids } from '@/core/furniture/footprint';
+import { cautionsOf } from '@/core/furniture/fit/faults';
+import { pieceBody, piecesNear } from '@/core/furniture/footprint';
+import { backTowards } from '@/core/furniture/sides';
 import { symbolOf } from '@/core/furniture/symbols';
-import { boxCentre, boxHasPoint, boxHeight, boxOf, boxWidth, growBox } from '@/core/geometry/box';
-import { anyOverlap } from '@/core/geometry/convex';
-import { band, curveLength, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { boxCentre, boxHasPoint, boxHeight, boxOf, boxWidth } from '@/core/geometry/box';
+import { curveLength, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { distance, leftOf, roundPoint } from '@/core/geometry/vector';
 import { isPresent, outlineArea, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/rooms/shape';
-import { wallsNear } from '@/core/plan/walls/bodies';
-import { jambsOf, openingsByWall } from '@/core/plan/walls/openingShape';
 import type { Box } from '@/types/geometry';
 import type { Floor, FurnitureItem, Room } from '@/types/plan';
 
-import { backsOntoWalls, backTowards, restingPlace } from './snapping';
+import { spotsWithOthers } from './pairing';
+import { backsOntoWalls, restingPlace } from './snapping';
 
 const STEPS_ALONG_WALL = 6;
 const RINGS = 7;
-/** Kept free on both sides of a doorway. */
-const DOORWAY_MM = 600;
-/** A piece taller than this would stand in front of a window. */
-const SILL_MM = 1000;
 
 /** The smallest room at the middle of the view, or else the nearest in sight. */
 function centralRoom(floor: Floor, view: Box): Room | null {
@@ -31,17 +26,6 @@ function centralRoom(floor: Floor, view: Box): Room | null {
   const rooms = roomsNear(floor.rooms, view).filter(isPresent);
   const holding = rooms.filter((room) => roomHolds(room, middle));
   return lowest(holding, outlineArea) ?? lowest(rooms, (room) => distance(boxCentre(roomBox(room)), middle));
-}
-
-function blocksOpening(floor: Floor, piece: FurnitureItem): boolean {
-  return wallsNear(floor.walls, growBox(pieceBox(piece), DOORWAY_MM)).some((wall) =>
-    (openingsByWall(floor.openings).get(wall.id) ?? []).some((opening) => {
-      const isWindow = opening.kind === 'window';
-      if (isWindow && piece.height <= SILL_MM && levelOf(piece) !== 'wall') return false;
-      const way = band(wall, ...jambsOf(opening), wall.thickness / 2 + (isWindow ? 100 : DOORWAY_MM));
-      return anyOverlap(pieceSolids(piece), [way]);
-    }),
-  );
 }
 
 /** Back to each wall, longest first, from its middle outwards. An L starts in the corner that it suits. */
@@ -55,7 +39,8 @@ function* alongWalls(floor: Floor, room: Room, piece: FurnitureItem): Generator<
       const along = curveLength(side) / 2 + steps * step;
       const rotation = backTowards(leftOf(tangentAlong(side, along)));
       const wanted = { ...piece, ...roundPoint(pointAlong(side, along, -piece.depth / 2)), rotation };
-      yield restingPlace(floor, wanted, { reach: steps ? Math.max(step, 5) : 5 }).piece;
+      const rest = restingPlace(floor, wanted, { reach: steps ? Math.max(step, 5) : 5 });
+      if (rest.touches.length) yield rest.piece;
     }
   }
 }
@@ -85,15 +70,29 @@ export function placedInView(floor: Floor, piece: FurnitureItem, view: Box, chos
   const inRoom = (spot: FurnitureItem): boolean =>
     !room || (roomHolds(room, spot) && pieceBody(spot).every((part) => roomHolds(room, boxCentre(boxOf(part)))));
 
+  /** Free of anything, though with a warning. */
+  let lastResort: FurnitureItem | null = null;
   const best = (spots: Iterable<FurnitureItem>, area: Box): FurnitureItem | null => {
     let cramped: FurnitureItem | null = null;
     for (const spot of spots) {
-      if (!boxHasPoint(area, spot) || !inRoom(spot) || overlapOf(floor, spot) || blocksOpening(floor, spot)) continue;
-      if (!freeSpaceOf(floor, spot).some(({ isTight }) => isTight)) return spot;
-      cramped ??= spot;
+      if (!boxHasPoint(area, spot) || !inRoom(spot) || overlapOf(floor, spot)) continue;
+      if (cautionsOf(floor, spot).length) lastResort ??= spot;
+      else if (freeSpaceOf(floor, spot).some(({ isTight }) => isTight)) cramped ??= spot;
+      else return spot;
     }
     return cramped;
   };
-  const byWall = room?.kind === 'enclosed' && backsOntoWalls(piece) ? best(alongWalls(floor, room, piece), view) : null;
-  return byWall ?? best(open, view) ?? best(whole, bounds) ?? whole.find(inRoom) ?? open[0];
+  const others = piecesNear(floor.furniture, bounds)
+    .filter(inRoom)
+    .sort((a, b) => distance(a, boxCentre(seen)) - distance(b, boxCentre(seen)));
+  const isForWall = room?.kind === 'enclosed' && backsOntoWalls(piece);
+  return (
+    best(spotsWithOthers(floor, piece, others), bounds) ??
+    (isForWall ? best(alongWalls(floor, room, piece), view) : null) ??
+    best(open, view) ??
+    best(whole, bounds) ??
+    lastResort ??
+    whole.find(inRoom) ??
+    open[0]
+  );
 }

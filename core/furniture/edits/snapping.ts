@@ -1,21 +1,31 @@
 /** Where a moved piece comes to rest: back to a wall, then against or in line with what stands beside it. */
 
 import { flushWith } from '@/core/furniture/fit/contacts';
-import { levelOf, neighboursOf, wallParts } from '@/core/furniture/fit/obstacles';
-import { ownBox, pieceBox, pieceOutline, pieceSolids } from '@/core/furniture/footprint';
-import { clearanceOf, isRound, outwardOf } from '@/core/furniture/sides';
+import { topOf } from '@/core/furniture/fit/elevation';
+import { doorwaysNear, groundNear, levelOf, neighboursOf, wallSolidsNear } from '@/core/furniture/fit/obstacles';
+import { coverOf, stretchesBefore } from '@/core/furniture/fit/thresholds';
+import { ownBox, pieceBox, pieceOutline, pieceSolids, piecesNear } from '@/core/furniture/footprint';
+import { backTowards, clearanceOf, isRound, outwardOf } from '@/core/furniture/sides';
 import { firstMeeting, movedAlong, runBetween, type Meeting } from '@/core/furniture/travel';
 import { boxAround, boxCorners, boxOf, growBox } from '@/core/geometry/box';
 import { spanAlong, type Convex } from '@/core/geometry/convex';
 import { curveLength, locate, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { advance, dot, headingOf, leftOf, magnitude, rotate, scale, wrapDegrees } from '@/core/geometry/vector';
-import { wallsNear } from '@/core/plan/walls/bodies';
+import { advance, dot, leftOf, magnitude, rotate, scale, wrapDegrees } from '@/core/geometry/vector';
+import { faceOf, halfAt, pointOnFace, wallsNear } from '@/core/plan/walls/bodies';
+import { sideNear } from '@/core/plan/walls/faces';
+import { TOUCH_MM } from '@/core/plan/walls/junctions';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, PieceShape, Wall } from '@/types/plan';
 
+import { settledWithHost } from './settling';
+
 /** The wall that a piece has its back to keeps it, until the finger is clearly nearer another. */
 const LOYALTY = 0.6;
+/** A piece turns its back only to a wall that is this share of its width, and that has this share solid behind it. */
+const SHORTEST_WALL = 0.6;
+const LEAST_BACKING = 0.25;
+const FACE_DEPTH_MM = 100;
 /** Pieces this far apart still line up, which is across an aisle. */
 const LINE_UP_MM = 2500;
 
@@ -46,10 +56,6 @@ export function backsOntoWalls(shape: PieceShape): boolean {
   );
 }
 
-/** The rotation that points a piece's back along a direction. */
-export const backTowards = (direction: Point): number =>
-  wrapDegrees(Math.round((headingOf(direction) + 90) * 1000) / 1000);
-
 const reachTowards = (shape: PieceShape, rotation: number, direction: Point): number =>
   spanAlong(boxCorners(ownBox(shape)), rotate(direction, -rotation))[1];
 
@@ -61,19 +67,32 @@ interface Berth {
   score: number;
 }
 
-function berthAt(wall: Wall, piece: FurnitureItem, { reach, keepsTurnAt = [] }: SnapRules): Berth | null {
+/** Whether a piece with its middle before `foot` would have next to no wall behind it. */
+function facesDoorway(floor: Floor, piece: FurnitureItem, foot: Point, direction: Point): boolean {
+  const [first, second] = [-1, 1].map((way) => advance(foot, leftOf(direction), (way * piece.width) / 2));
+  const holes = doorwaysNear(floor, boxOf([first, second]), topOf(floor, piece)).map(({ hole }) => hole);
+  const stretches = stretchesBefore({ first, second, outward: direction }, holes, -FACE_DEPTH_MM, FACE_DEPTH_MM);
+  return coverOf(stretches, piece.width).covered > (1 - LEAST_BACKING) * piece.width;
+}
+
+function berthAt(floor: Floor, wall: Wall, piece: FurnitureItem, { reach, keepsTurnAt = [] }: SnapRules): Berth | null {
   const { along, left } = locate(wall, piece);
   if (along < 0 || along > curveLength(wall)) return null;
-  const direction = scale(leftOf(tangentAlong(wall, along)), left > 0 ? -1 : 1);
+  const side = left > 0 ? 1 : -1;
+  const [face, foot] = [faceOf(wall, side), pointOnFace(wall, along, side)];
+  const direction = scale(leftOf(tangentAlong(face, locate(face, foot).along)), -side);
   const backTo = backTowards(direction);
   const squared = wrapDegrees(backTo + Math.round((piece.rotation - backTo) / 90) * 90);
   const turned = backsOntoWalls(piece) && !keepsTurnAt.includes(wall) ? backTo : squared;
   const rotation = isRound(piece) ? piece.rotation : turned;
 
-  const away = Math.abs(left) - wall.thickness / 2;
+  const away = Math.abs(left) - halfAt(wall, along);
   const standing = spanAlong(pieceSolids(piece).flat(), direction)[1] - dot(piece, direction);
   if (away > Math.max(standing, isRound(piece) ? 0 : reachTowards(piece, rotation, direction)) + reach) return null;
-  const isLoyal = backsOntoWalls(piece) && Math.abs(wrapDegrees(rotation - piece.rotation + 180) - 180) < 1;
+  const keepsTurn = Math.abs(wrapDegrees(rotation - piece.rotation + 180) - 180) < 1;
+  const isShort = curveLength(sideNear(floor, foot, TOUCH_MM) ?? face) < SHORTEST_WALL * piece.width;
+  if ((isShort && !keepsTurn) || facesDoorway(floor, piece, foot, direction)) return null;
+  const isLoyal = backsOntoWalls(piece) && keepsTurn;
   return { wall, direction, rotation, score: isLoyal ? Math.min(away, piece.width / 2) * LOYALTY : away };
 }
 
@@ -94,7 +113,7 @@ function nearestStop(
 
 /** The least move along an axis that puts an edge or the middle of the piece in line with a neighbour's. */
 function lineUp(
-  floor: Floor,
+  others: readonly FurnitureItem[],
   piece: FurnitureItem,
   axis: Point,
   reach: number,
@@ -106,7 +125,7 @@ function lineUp(
   const isSquareTo = (other: FurnitureItem): boolean =>
     isRound(other) || Math.abs(((other.rotation - piece.rotation + 405) % 90) - 45) < 0.01;
   const own = marksOf(piece);
-  const choices = neighboursOf(floor, piece, growBox(pieceBox(piece), LINE_UP_MM))
+  const choices = others
     .filter(isSquareTo)
     .flatMap((other) => marksOf(other).map((mark, i) => ({ mark, from: own[i], run: runBetween(own[i], mark, axis) })))
     .filter(({ run }) => Math.abs(run) <= reach);
@@ -117,12 +136,19 @@ function lineUp(
   return best && { run: best.run, guide: [best.mark, advance(best.from, axis, best.run)] };
 }
 
+const unitsBelow = (floor: Floor, piece: FurnitureItem): FurnitureItem[] =>
+  levelOf(piece) === 'wall'
+    ? piecesNear(floor.furniture, pieceBox(piece)).filter((other) => ['floor', 'surface'].includes(levelOf(other)))
+    : [];
+
 /** `wanted` has a whole-millimetre centre and need not be on the floor yet. */
 export function restingPlace(floor: Floor, wanted: FurnitureItem, rules: SnapRules): Rest {
   const { reach, wallsOnly } = rules;
+  const settled = wallsOnly ? null : settledWithHost(floor, wanted, reach);
+  if (settled) return { piece: settled, touches: [], guides: [] };
   const radius = Math.max(...boxCorners(ownBox(wanted)).map(magnitude));
   const berths = wallsNear(floor.walls, boxAround(wanted, radius + reach)).flatMap(
-    (wall) => berthAt(wall, wanted, rules) ?? [],
+    (wall) => berthAt(floor, wall, wanted, rules) ?? [],
   );
   // A mark that isn't for a wall lies where it was found, across a doorway or on top of another.
   const liesFree = levelOf(wanted) === 'mark';
@@ -142,15 +168,13 @@ export function restingPlace(floor: Floor, wanted: FurnitureItem, rules: SnapRul
     if (liesFree) return true;
     const solids = pieceSolids(rest.piece);
     const box = growBox(pieceBox(rest.piece), reach);
-    const walls = wallsNear(floor.walls, box)
-      .filter((wall) => wall !== berth?.wall)
-      .flatMap(wallParts);
+    const walls = wallSolidsNear(floor, box, topOf(floor, rest.piece), berth?.wall);
     const [low, high] = spanAlong(solids.flat(), axis);
     // In a corner the second wall holds the piece however hard it is pushed; a neighbour gives way.
     const stop = lowest(
       [
         nearestStop(solids, walls, axis, reach, berth ? Math.max(reach, (high - low) / 2) : reach),
-        nearestStop(solids, neighboursOf(floor, wanted, box).flatMap(pieceSolids), axis, reach, 2 * reach),
+        nearestStop(solids, groundNear(floor, rest.piece, box), axis, reach, 2 * reach),
       ].flatMap((each) => each ?? []),
       ({ run }) => Math.abs(run),
     );
@@ -161,7 +185,10 @@ export function restingPlace(floor: Floor, wanted: FurnitureItem, rules: SnapRul
     return false;
   });
   for (const axis of loose) {
-    const lined = lineUp(floor, rest.piece, axis, rest.touches.length && !berth ? reach : reach / 2);
+    const near = neighboursOf(floor, rest.piece, growBox(pieceBox(rest.piece), LINE_UP_MM));
+    const lined =
+      lineUp(berth ? unitsBelow(floor, rest.piece) : [], rest.piece, axis, reach) ??
+      lineUp(near, rest.piece, axis, rest.touches.length && !berth ? reach : reach / 2);
     if (!lined) continue;
     rest.piece = movedAlong(rest.piece, axis, lined.run, held);
     rest.guides.push(lined.guide);
@@ -174,7 +201,7 @@ export function restingPlace(floor: Floor, wanted: FurnitureItem, rules: SnapRul
 
 /** The move that brings a group, taken as the box round it, flush with a wall nearby. */
 export function pullOnGroup(floor: Floor, corners: readonly Point[], reach: number): Point {
-  const walls = wallsNear(floor.walls, growBox(boxOf(corners), reach)).flatMap(wallParts);
+  const walls = wallSolidsNear(floor, growBox(boxOf(corners), reach), 0);
   const pull = (axis: Point): number => nearestStop([corners], walls, axis, reach)?.run ?? 0;
   return { x: pull({ x: 1, y: 0 }), y: pull({ x: 0, y: 1 }) };
 }

@@ -1,16 +1,17 @@
 /** What a piece stands against, and keeping it there while its shape changes. */
 
 import { pieceBox, pieceSolids } from '@/core/furniture/footprint';
-import { OPPOSITE, outwardOf, SIDES, type PieceSide } from '@/core/furniture/sides';
-import { firstMeeting, movedAlong } from '@/core/furniture/travel';
+import { dimensionOf, OPPOSITE, outwardOf, SIDES, type PieceSide } from '@/core/furniture/sides';
+import { firstMeeting, movedAlong, type Meeting } from '@/core/furniture/travel';
 import { growBox } from '@/core/geometry/box';
 import { FLUSH_MM, spanAlong, type Convex } from '@/core/geometry/convex';
 import { memoByPair } from '@/core/geometry/memo';
+import { lowest } from '@/core/geometry/spatial';
 import { wallsNear } from '@/core/plan/walls/bodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Wall } from '@/types/plan';
 
-import { neighboursOf, wallParts } from './obstacles';
+import { groundNear, wallParts } from './obstacles';
 
 const touches = (piece: FurnitureItem, side: PieceSide, solids: readonly Convex[]): boolean =>
   firstMeeting(pieceSolids(piece), solids, outwardOf(piece, side), { most: FLUSH_MM }) !== null;
@@ -29,7 +30,22 @@ export const isAgainstWall = (floor: Floor, piece: FurnitureItem, side: PieceSid
   wallContacts(floor.walls, piece).some((contact) => contact.side === side);
 
 export const isAgainstPiece = (floor: Floor, piece: FurnitureItem, side: PieceSide): boolean =>
-  touches(piece, side, neighboursOf(floor, piece, growBox(pieceBox(piece), FLUSH_MM)).flatMap(pieceSolids));
+  touches(piece, side, groundNear(floor, piece, growBox(pieceBox(piece), FLUSH_MM)));
+
+export interface Overrun {
+  side: PieceSide;
+  meeting: Meeting;
+}
+
+/** The side from which parts of a piece are freed soonest. Backing out by its whole size, as through its wall, comes last. */
+export function overrunOf(piece: FurnitureItem, parts: readonly Convex[], struck: readonly Convex[]): Overrun | null {
+  const ways = SIDES.flatMap((side) => {
+    const meeting = firstMeeting(parts, struck, outwardOf(piece, side), { least: -Infinity });
+    return meeting ? [{ side, meeting }] : [];
+  });
+  const partial = ways.filter(({ side, meeting }) => -meeting.run < piece[dimensionOf(side)] - FLUSH_MM);
+  return lowest(partial.length ? partial : ways, ({ meeting }) => -meeting.run);
+}
 
 /** Moves a piece forward or back along a direction until it is flush with a wall. */
 export function flushWith(

@@ -1,19 +1,20 @@
-/** The clear gap on each side of a piece: from its own edge to the nearest wall face or piece. */
+/** The clear gap on each side of a piece: from its own edge to the nearest wall face, piece or chair at its height. */
 
 import { isMark } from '@/core/furniture/catalog/marks';
-import { pieceBody, pieceBox, pieceOutline } from '@/core/furniture/footprint';
+import { pieceBody, pieceBox, pieceChairs, pieceOutline, pieceSolids } from '@/core/furniture/footprint';
 import { dimensionOf, outwardOf, SIDES, type PieceSide } from '@/core/furniture/sides';
 import { firstMeeting, movedAlong, type Meeting } from '@/core/furniture/travel';
 import { boxCorners, boxOf, joinBoxes } from '@/core/geometry/box';
 import { anyOverlap, spanAlong, type Convex } from '@/core/geometry/convex';
 import { memoByPair } from '@/core/geometry/memo';
-import { lowest } from '@/core/geometry/spatial';
 import { advance, dot, leftOf } from '@/core/geometry/vector';
 import { refuse, type Refusal } from '@/core/plan/refusal';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-import { neighboursOf, wallSolidsNear } from './obstacles';
+import { overrunOf } from './contacts';
+import { topOf } from './elevation';
+import { measuredGround, neighboursOf, struckParts, wallSolidsNear } from './obstacles';
 
 /** Most gaps end within the room, so the search widens only when it must. */
 const REACHES_MM = [4000, 15_000, 100_000];
@@ -23,34 +24,38 @@ const ROUNDING_MM = 0.75;
 interface Gap extends Meeting {
   /** Whole millimetres; negative by as much as the piece runs into something. */
   mm: number;
+  /** The piece, or a chair of it, runs into something on this side. */
+  isStruck: boolean;
 }
 
 /** Null where nothing stands on that side. */
 type Gaps = Record<PieceSide, Gap | null>;
 
-const obstaclesIn = (floor: Floor, piece: FurnitureItem, box: Box): Convex[] => [
-  ...wallSolidsNear(floor.walls, box),
-  ...(isMark(piece) ? [] : neighboursOf(floor, piece, box).flatMap(pieceBody)),
-];
+const obstaclesIn = (floor: Floor, piece: FurnitureItem, box: Box): Convex[] =>
+  wallSolidsNear(floor, box, topOf(floor, piece)).concat(
+    isMark(piece) ? [] : measuredGround(floor, piece, neighboursOf(floor, piece, box)),
+  );
 
-/** Each thing that the piece runs into counts against the side from which it would be freed soonest. */
-function overruns(piece: FurnitureItem, struck: Convex[]): Partial<Record<PieceSide, Meeting>> {
+/** For each side, the deepest that these parts of the piece run into something. */
+function overruns(floor: Floor, piece: FurnitureItem, parts: Convex[]): Partial<Record<PieceSide, Meeting>> {
+  const box = pieceBox(piece);
+  const isStruck = (obstacle: Convex): boolean => anyOverlap(parts, [obstacle]);
+  const walls = wallSolidsNear(floor, box, topOf(floor, piece)).filter(isStruck);
+  const pieces = (isMark(piece) ? [] : neighboursOf(floor, piece, box)).flatMap((other) => {
+    const [own = [], theirs = []] = struckParts(floor, piece, other) ?? [];
+    const movers = own.filter((ring) => parts.includes(ring) || !pieceChairs(piece).some((chair) => chair === ring));
+    return overrunOf(piece, movers, theirs);
+  });
   const found: Partial<Record<PieceSide, Meeting>> = {};
-  for (const obstacle of struck) {
-    const ways = SIDES.flatMap((side) => {
-      const meeting = firstMeeting(pieceBody(piece), [obstacle], outwardOf(piece, side), { least: -Infinity });
-      return meeting ? [{ side, meeting }] : [];
-    });
-    const way = lowest(ways, ({ meeting }) => -meeting.run);
+  for (const way of [...walls.map((wall) => overrunOf(piece, parts, [wall])), ...pieces])
     if (way && way.meeting.run < (found[way.side]?.run ?? 0)) found[way.side] = way.meeting;
-  }
   return found;
 }
 
 export const gapsOf = memoByPair((floor: Floor, piece: FurnitureItem): Gaps => {
   const [body, box] = [pieceBody(piece), pieceBox(piece)];
-  const struck = obstaclesIn(floor, piece, box).filter((obstacle) => anyOverlap(body, [obstacle]));
-  const overrun = overruns(piece, struck);
+  const overrun = overruns(floor, piece, body);
+  const withChairs = pieceChairs(piece).length ? overruns(floor, piece, pieceSolids(piece)) : overrun;
 
   /** The part of the piece that is buried in a wall looks nowhere. */
   const laneOf = (side: PieceSide, across: Point): [number, number] => {
@@ -78,7 +83,7 @@ export const gapsOf = memoByPair((floor: Floor, piece: FurnitureItem): Gaps => {
     const meeting = overrun[side] ?? ahead(side);
     if (!meeting) return null;
     const isFlush = !overrun[side] && meeting.run < ROUNDING_MM;
-    return { ...meeting, mm: isFlush ? 0 : Math.round(meeting.run) };
+    return { ...meeting, mm: isFlush ? 0 : Math.round(meeting.run), isStruck: side in withChairs };
   };
   return { front: gap('front'), back: gap('back'), left: gap('left'), right: gap('right') };
 });

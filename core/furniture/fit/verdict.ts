@@ -2,32 +2,24 @@
 import { entryOf } from '@/core/furniture/catalog/entries';
 import { pieceName } from '@/core/furniture/catalog/inventory';
 import { roomOf } from '@/core/furniture/footprint';
-import { clearanceOf, type PieceSide } from '@/core/furniture/sides';
+import { clearanceOf, SIDE_WORDS } from '@/core/furniture/sides';
 import { isPresent } from '@/core/plan/rooms/shape';
 import { lengthLabel } from '@/core/units/format';
 import type { Floor, FurnitureItem } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
-import { freeSpaceOf } from './clearance';
-import { collides, collisionOf, type Collision } from './collisions';
+import { pinchesOf } from './clearance';
+import { collides } from './collisions';
+import { carrierOf } from './elevation';
+import { clashesOf, warningsOf, type ShowLength } from './faults';
 
 export interface Fit {
   tone: 'good' | 'warning' | 'danger';
   text: string;
 }
 
-const STRUCK: Record<Collision, string> = {
-  wall: 'runs into a wall',
-  piece: 'runs into another piece',
-  door: 'stands in a door’s swing',
-};
-
-export const SIDE_WORDS: Record<PieceSide, string> = {
-  front: 'in front',
-  back: 'behind',
-  left: 'at left',
-  right: 'at right',
-};
+/** A pile of pieces is not listed to its end. */
+const MOST_NAMED = 6;
 
 /** On a floor with no rooms yet, nothing is outside. */
 const isOutside = (floor: Floor, piece: FurnitureItem): boolean => !roomOf(floor, piece) && floor.rooms.some(isPresent);
@@ -36,21 +28,35 @@ const isOutside = (floor: Floor, piece: FurnitureItem): boolean => !roomOf(floor
 const outsideTone = (pieces: readonly FurnitureItem[]): Fit['tone'] =>
   pieces.every(({ catalogKey }) => entryOf(catalogKey)?.category === 'outdoor') ? 'good' : 'warning';
 
+const listed = (clauses: readonly string[]): string =>
+  clauses.length > 1 ? `${clauses.slice(0, -1).join(', ')} and ${clauses[clauses.length - 1]}` : clauses[0];
+
+function tightness(floor: Floor, piece: FurnitureItem, show: ShowLength): string[] {
+  const tight = pinchesOf(floor, piece).filter(({ isTight }) => isTight);
+  if (!tight.length) return [];
+  const where = listed(tight.map(({ side, mm }) => `${SIDE_WORDS[side]} (${show(mm)})`));
+  const wanted = listed([...new Set(tight.map(({ side }) => show(clearanceOf(piece, side))))]);
+  return [`is tight ${where}: ${wanted} is recommended`];
+}
+
 function pieceFit(floor: Floor, piece: FurnitureItem, units: Units): Fit {
   const name = pieceName(piece);
-  const collision = collisionOf(floor, piece);
-  if (collision) return { tone: 'danger', text: `${name} ${STRUCK[collision]}` };
-  const tight = [...new Set(freeSpaceOf(floor, piece).flatMap(({ side, isTight }) => (isTight ? side : [])))];
-  const outside = isOutside(floor, piece) && `${name} is outside every room`;
-  if (!tight.length)
-    return outside ? { tone: outsideTone([piece]), text: outside } : { tone: 'good', text: `${name} fits here` };
-  const where = tight
-    .map((side) => SIDE_WORDS[side])
-    .join(', ')
-    .replace(/, (?!.*,)/, ' and ');
-  const wanted = [...new Set(tight.map((side) => lengthLabel(clearanceOf(piece, side), units)))].join(' and ');
-  const lead = outside ? `${outside}, and` : `${name} fits, but`;
-  return { tone: 'warning', text: `${lead} is tight ${where}: ${wanted} is recommended` };
+  const show: ShowLength = (mm) => lengthLabel(mm, units);
+  const clashes = clashesOf(floor, piece);
+  const warnings = warningsOf(floor, piece).map((fault) => fault(show));
+  if (clashes.length) {
+    const named = clashes.slice(0, MOST_NAMED).map((fault) => fault(show));
+    if (clashes.length > MOST_NAMED) named.push(`runs into ${clashes.length - MOST_NAMED} more`);
+    return { tone: 'danger', text: `${name} ${listed([...named, ...warnings])}` };
+  }
+  warnings.push(...tightness(floor, piece, show));
+  if (isOutside(floor, piece)) {
+    const tone = warnings.length ? 'warning' : outsideTone([piece]);
+    return { tone, text: `${name} ${listed(['is outside every room', ...warnings])}` };
+  }
+  if (warnings.length) return { tone: 'warning', text: `${name} fits, but ${listed(warnings)}` };
+  const carrier = carrierOf(floor, piece);
+  return { tone: 'good', text: `${name} fits ${carrier ? `on ${pieceName(carrier)}` : 'here'}` };
 }
 
 export function fitOf(floor: Floor, pieces: readonly FurnitureItem[], units: Units): Fit {
@@ -63,5 +69,9 @@ export function fitOf(floor: Floor, pieces: readonly FurnitureItem[], units: Uni
     return { tone: 'danger', text: `${struck} of them ${struck === 1 ? 'runs' : 'run'} into something${also}` };
   }
   if (outside.length) return { tone: outsideTone(outside), text: `${outside.length} of them ${areOutside}` };
-  return { tone: 'good', text: 'None runs into anything' };
+  const [first, ...others] = pieces.filter((piece) => warningsOf(floor, piece).length);
+  if (!first) return { tone: 'good', text: 'None runs into anything' };
+  const warning = warningsOf(floor, first)[0]((mm) => lengthLabel(mm, units));
+  const also = others.length ? `. ${others.length} more ${others.length === 1 ? 'has' : 'have'} a warning` : '';
+  return { tone: 'warning', text: `None runs into anything, but ${pieceName(first)} ${warning}${also}` };
 }

@@ -3,24 +3,29 @@
 import { ADD_ONS } from '@/config/addOns.config';
 import { missingPack } from '@/core/furniture/catalog/entries';
 import { numbered } from '@/core/furniture/catalog/marks';
+import { withFollowers } from '@/core/furniture/companions';
+import { cellsFilling } from '@/core/furniture/edits/fillRoom';
 import { placedInView } from '@/core/furniture/edits/placing';
 import { newPiece, withPieces, withPiecesAdded, type PieceTemplate } from '@/core/furniture/edits/putPieces';
-import { duplicated, repeated, type RepeatGrid } from '@/core/furniture/edits/repeat';
+import {
+  duplicated,
+  repeated,
+  setOutIn,
+  stepsOf,
+  type RepeatGrid,
+  type Repeats,
+  type RowGaps,
+} from '@/core/furniture/edits/repeat';
 import { restingPlace } from '@/core/furniture/edits/snapping';
 import { roundPoint } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
-import { isRefusal, refuse } from '@/core/plan/refusal';
+import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
 import type { Drag, Outcome, ToolContext } from '@/core/tools/types';
-import type { Selection } from '@/types/editor';
 import type { Box } from '@/types/geometry';
 import type { FurnitureItem } from '@/types/plan';
 
 import { pullOf, restMarks } from './drags';
-
-const selectionOf = (pieces: readonly FurnitureItem[]): Selection => ({
-  kind: 'furniture',
-  ids: pieces.map(({ id }) => id),
-});
+import { selectionOf } from './picking';
 
 /** Adds the pieces and selects them, along with `alongside`. */
 function piecesAdded(
@@ -53,12 +58,30 @@ export function carryPiece(context: ToolContext, template: PieceTemplate): Drag 
   };
 }
 
-export const duplicatePieces = (context: ToolContext, ids: readonly string[]): Outcome =>
-  piecesAdded(context, duplicated(context.floor, pickById(context.floor.furniture, ids)));
+const blockOf = ({ floor }: ToolContext, ids: readonly string[]): FurnitureItem[] =>
+  withFollowers(floor, pickById(floor.furniture, ids));
 
-export function repeatPieces(context: ToolContext, ids: readonly string[], grid: RepeatGrid): Outcome {
-  const pieces = pickById(context.floor.furniture, ids);
-  const block = repeated(context.floor, pieces, grid);
-  if (isRefusal(block)) return { floor: block };
-  return piecesAdded({ ...context, floor: withPieces(context.floor, block.originals) }, block.copies, pieces);
+/** The copies of what was selected are selected in turn; those of its followers follow them. */
+export function duplicatePieces(context: ToolContext, ids: readonly string[]): Outcome {
+  const [block, chosen] = [blockOf(context, ids), new Set(ids)];
+  const copies = duplicated(context.floor, block);
+  const outcome = piecesAdded(context, copies);
+  return outcome.selection
+    ? { ...outcome, selection: selectionOf(copies.filter((_, i) => chosen.has(block[i].id))) }
+    : outcome;
+}
+
+function repeatsAdded(context: ToolContext, repeats: Repeats | Refusal): Outcome {
+  if (isRefusal(repeats)) return { floor: repeats };
+  const { originals, copies } = repeats;
+  return piecesAdded({ ...context, floor: withPieces(context.floor, originals) }, copies, originals);
+}
+
+export const repeatPieces = (context: ToolContext, ids: readonly string[], grid: RepeatGrid): Outcome =>
+  repeatsAdded(context, repeated(context.floor, blockOf(context, ids), grid));
+
+export function fillRoom(context: ToolContext, ids: readonly string[], gaps: RowGaps): Outcome {
+  const block = blockOf(context, ids);
+  const cells = cellsFilling(context.floor, block, gaps);
+  return repeatsAdded(context, isRefusal(cells) ? cells : setOutIn(block, stepsOf(block, gaps), cells));
 }

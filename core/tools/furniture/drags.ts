@@ -1,14 +1,16 @@
 /** Moving, turning and sizing pieces under a finger. */
 import { PIECE_SIZE } from '@/config/limits.config';
 import { footprintLabel } from '@/core/furniture/catalog/inventory';
-import { groupBox, pivotOf, shifted, turned } from '@/core/furniture/edits/arranging';
-import { withPieces } from '@/core/furniture/edits/putPieces';
+import { followersOf, leadersOf, withFollowers } from '@/core/furniture/companions';
+import { pivotOf, turned } from '@/core/furniture/edits/arranging';
+import { groupBox, shifted } from '@/core/furniture/edits/blocks';
+import { withoutPieces, withPieces, withPiecesMoved } from '@/core/furniture/edits/putPieces';
 import { reshaped, withSize } from '@/core/furniture/edits/sizing';
-import { backTowards, pullOnGroup, restingPlace, type Rest } from '@/core/furniture/edits/snapping';
+import { pullOnGroup, restingPlace, type Rest } from '@/core/furniture/edits/snapping';
 import { collisionOf } from '@/core/furniture/fit/collisions';
 import { wallContacts } from '@/core/furniture/fit/contacts';
 import { gapsOf } from '@/core/furniture/fit/gaps';
-import { dimensionOf, middleOfSide, outwardOf, type PieceSide } from '@/core/furniture/sides';
+import { backTowards, dimensionOf, middleOfSide, outwardOf, type PieceSide } from '@/core/furniture/sides';
 import { symbolOf } from '@/core/furniture/symbols';
 import { boxCorners, growBox } from '@/core/geometry/box';
 import { locate, tangentAlong } from '@/core/geometry/curve';
@@ -52,23 +54,26 @@ export const restMarks = ({ touches, guides }: Rest): Mark[] => [
 function movePiece(piece: FurnitureItem, from: Point, context: ToolContext): Drag {
   const { floor } = context;
   const reach = pullOf(context);
+  const others = withoutPieces(floor, followersOf(floor, piece));
   const contacts = wallContacts(floor.walls, piece);
   const keepsTurnAt = contacts.some(({ side }) => side === 'back') ? [] : contacts.map(({ wall }) => wall);
   return (to, trail) => {
     const wanted = { ...piece, ...roundPoint(add(piece, sub(to, from))) };
-    let rest = restingPlace(floor, wanted, { reach, keepsTurnAt });
+    let rest = restingPlace(others, wanted, { reach, keepsTurnAt });
     // A short drag means a short move, so it isn't pulled back to where it began.
     if (samePoint(rest.piece, piece) && trail.every((point) => distance(point, from) <= 3 * reach)) {
-      const loose = restingPlace(floor, wanted, { reach, keepsTurnAt, wallsOnly: true });
-      if (!collisionOf(floor, loose.piece)) rest = loose;
+      const loose = restingPlace(others, wanted, { reach, keepsTurnAt, wallsOnly: true });
+      if (!collisionOf(others, loose.piece)) rest = loose;
     }
-    return { floor: withPieces(floor, [rest.piece]), marks: restMarks(rest) };
+    return { floor: withPiecesMoved(floor, [rest.piece]), marks: restMarks(rest) };
   };
 }
 
 export function moveDrag(pieces: readonly FurnitureItem[], from: Point, context: ToolContext): Drag {
-  if (pieces.length === 1) return movePiece(pieces[0], from, context);
-  const corners = boxCorners(groupBox(pieces));
+  const leaders = leadersOf(context.floor, pieces);
+  if (leaders.length === 1) return movePiece(leaders[0], from, context);
+  const block = withFollowers(context.floor, pieces);
+  const corners = boxCorners(groupBox(block));
   return (to) => {
     const by = roundPoint(sub(to, from));
     const pull = pullOnGroup(
@@ -77,7 +82,7 @@ export function moveDrag(pieces: readonly FurnitureItem[], from: Point, context:
       pullOf(context),
     );
     const snapped = add(by, pull);
-    return { floor: withPieces(context.floor, shifted(pieces, snapped.x || snapped.y ? snapped : by)) };
+    return { floor: withPieces(context.floor, shifted(block, snapped.x || snapped.y ? snapped : by)) };
   };
 }
 
@@ -95,7 +100,7 @@ export function turnDrag(pieces: readonly FurnitureItem[], from: Point, { floor 
     const stops = [...slants.map((slant) => slant + roundToStep(free - slant, 90)), roundToStep(free, TURN_STEP)];
     const angle = lowest(stops, (stop) => Math.abs(stop - free), TURN_PULL) ?? Math.round(free);
     const text = numberText(isAlone ? wrapDegrees(angle) : angle, '°');
-    return { floor: withPieces(floor, turned(pieces, angle - start)), marks: [liveTag(pivot, text)] };
+    return { floor: withPiecesMoved(floor, turned(pieces, angle - start)), marks: [liveTag(pivot, text)] };
   };
 }
 

@@ -1,24 +1,29 @@
 /** The handles and gap tags round selected pieces. */
 
-import { groupBox } from '@/core/furniture/edits/arranging';
+import { groupBox } from '@/core/furniture/edits/blocks';
+import { pinchesBesideGaps } from '@/core/furniture/fit/clearance';
 import { isAgainstWall } from '@/core/furniture/fit/contacts';
 import { gapsOf } from '@/core/furniture/fit/gaps';
 import { toPlan } from '@/core/furniture/footprint';
-import { dimensionOf, OPPOSITE, outwardOf, SIDES, type PieceSide } from '@/core/furniture/sides';
+import { dimensionOf, isRound, OPPOSITE, outwardOf, SIDES, type PieceSide } from '@/core/furniture/sides';
 import { symbolOf } from '@/core/furniture/symbols';
-import { advance, distance, dot, headingOf, sub } from '@/core/geometry/vector';
+import { boxCorners, growBox } from '@/core/geometry/box';
+import { advance, distance, dot, headingOf, leftOf, midpoint, sub } from '@/core/geometry/vector';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Grip, ToolContext } from '@/core/tools/types';
-import { lengthLabel } from '@/core/units/format';
+import { lengthFieldText, planLength } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { legsDrag, sizeDrag, turnDrag } from './drags';
+import { isOnAnother } from './picking';
 
 /** Handles keep this far from the centre, which leaves the middle of the smallest piece free to drag. */
 const CLEAR_PX = 2 * TOUCH_PX;
 /** On a piece smaller than this, a size handle would float too far from its edge to mean anything. */
 const SIZEABLE_PX = 30;
+/** A gap under this would round to nothing, so it keeps its millimetres. */
+const FINE_MM = 10;
 const TURN_PX = 22;
 /** A tag stands clear of the handle on its side, and stays near the piece however long the gap. */
 const TAG_PX = { nearest: 16, half: 34, furthest: 130 } as const;
@@ -33,18 +38,22 @@ const hasHandle = (floor: Floor, piece: FurnitureItem, side: PieceSide): boolean
 function sizeGrips(piece: FurnitureItem, context: ToolContext): Grip[] {
   const { floor, mmPerPx } = context;
   if (Math.max(piece.width, piece.depth) < SIZEABLE_PX * mmPerPx) return [];
-  return SIDES.filter((side) => hasHandle(floor, piece, side)).map((side) => {
+  return SIDES.filter((side) => hasHandle(floor, piece, side)).flatMap((side): Grip[] => {
     const outward = outwardOf(piece, side);
-    return {
-      mark: {
-        kind: 'handle',
-        shape: 'edge',
-        at: advance(piece, outward, handleReach(piece, side, mmPerPx)),
-        heading: headingOf(outward),
+    const middle = advance(piece, outward, handleReach(piece, side, mmPerPx));
+    const length = isRound(piece) ? 0 : piece[dimensionOf(side) === 'width' ? 'depth' : 'width'];
+    // It moves along its side to keep off another piece. A flush neighbour only touches it.
+    const at = [0, 0.38, -0.38]
+      .map((share) => advance(middle, leftOf(outward), share * length))
+      .find((place) => !isOnAnother(floor, [piece], advance(place, outward, -mmPerPx)));
+    if (!at) return [];
+    return [
+      {
+        mark: { kind: 'handle', shape: 'edge', at, heading: headingOf(outward) },
+        drag: (from) => sizeDrag(piece, side, from, context),
+        tap: () => ({ focus: dimensionOf(side) }),
       },
-      drag: (from) => sizeDrag(piece, side, from, context),
-      tap: () => ({ focus: dimensionOf(side) }),
-    };
+    ];
   });
 }
 
@@ -63,7 +72,7 @@ function gapGrips(piece: FurnitureItem, { floor, mmPerPx, settings }: ToolContex
   const gaps = gapsOf(floor, piece);
   return SIDES.flatMap((side): Grip[] => {
     const gap = gaps[side];
-    if (!gap) return [];
+    if (!gap?.mm) return [];
     const outward = outwardOf(piece, side);
     const handle = hasHandle(floor, piece, side)
       ? handleReach(piece, side, mmPerPx) - dot(sub(gap.from, piece), outward)
@@ -74,32 +83,65 @@ function gapGrips(piece: FurnitureItem, { floor, mmPerPx, settings }: ToolContex
       middle >= nearest + TAG_PX.half * mmPerPx
         ? { at: advance(gap.from, outward, middle) }
         : { at: advance(gap.from, outward, nearest), away: outward };
-    const tone = gap.mm < 0 ? 'danger' : gap.mm === 0 ? 'muted' : 'accent';
+    const tone = gap.isStruck ? 'danger' : 'accent';
     return [
       {
-        mark: { kind: 'tag', text: lengthLabel(gap.mm, settings.units), tone, ...place },
+        mark: {
+          kind: 'tag',
+          text: (Math.abs(gap.mm) < FINE_MM ? lengthFieldText : planLength)(gap.mm, settings.units),
+          tone,
+          ...place,
+        },
         tap: () => ({ focus: `gap-${side}` }),
       },
     ];
   });
 }
 
-function turnPlace(pieces: readonly FurnitureItem[], { floor, mmPerPx }: ToolContext): Point {
+/** A tight spot or a walkway, where that is not what the gap on its side measures. */
+const pinchGrips = (piece: FurnitureItem, { floor, settings }: ToolContext): Grip[] =>
+  pinchesBesideGaps(floor, piece).map(({ from, to, mm, isTight }) => ({
+    mark: {
+      kind: 'tag',
+      at: midpoint(from, to),
+      text: planLength(mm, settings.units),
+      tone: isTight ? 'warning' : 'accent',
+    },
+  }));
+
+/** Beyond each corner, the handiest first. */
+function turnPlaces(pieces: readonly FurnitureItem[], { floor, mmPerPx }: ToolContext): Point[] {
   const out = TURN_PX * mmPerPx;
-  if (pieces.length > 1) return { x: groupBox(pieces).maxX + out, y: groupBox(pieces).maxY + out };
+  if (pieces.length > 1) {
+    const corners = boxCorners(growBox(groupBox(pieces), out));
+    return [2, 3, 1, 0].map((i) => corners[i]);
+  }
   const [piece] = pieces;
-  const across = isAgainstWall(floor, piece, 'right') ? -1 : 1;
+  const x = (isAgainstWall(floor, piece, 'right') ? -1 : 1) * (handleReach(piece, 'right', mmPerPx) + out);
+  const y = handleReach(piece, 'front', mmPerPx) + out;
   return toPlan(piece, [
-    { x: across * (handleReach(piece, 'right', mmPerPx) + out), y: handleReach(piece, 'front', mmPerPx) + out },
-  ])[0];
+    { x, y },
+    { x: -x, y },
+    { x, y: -y },
+    { x: -x, y: -y },
+  ]);
 }
 
-export function gripsOn(pieces: readonly FurnitureItem[], context: ToolContext): Grip[] {
-  const turn: Grip = {
-    mark: { kind: 'handle', shape: 'turn', at: turnPlace(pieces, context) },
-    drag: (from) => turnDrag(pieces, from, context),
-    tap: () => ({ focus: 'angle' }),
-  };
-  if (pieces.length > 1) return [turn];
-  return [...gapGrips(pieces[0], context), ...sizeGrips(pieces[0], context), ...legGrips(pieces[0], context), turn];
+function turnGrips(pieces: readonly FurnitureItem[], context: ToolContext): Grip[] {
+  const at = turnPlaces(pieces, context).find((place) => !isOnAnother(context.floor, pieces, place));
+  if (!at) return [];
+  return [
+    {
+      mark: { kind: 'handle', shape: 'turn', at },
+      drag: (from) => turnDrag(pieces, from, context),
+      tap: () => ({ focus: 'angle' }),
+    },
+  ];
 }
+
+export const gripsOn = (pieces: readonly FurnitureItem[], context: ToolContext): Grip[] => [
+  ...(pieces.length > 1
+    ? []
+    : [gapGrips, pinchGrips, sizeGrips, legGrips].flatMap((grips) => grips(pieces[0], context))),
+  ...turnGrips(pieces, context),
+];

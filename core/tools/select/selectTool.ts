@@ -4,6 +4,7 @@ import { lowest } from '@/core/geometry/spatial';
 import { LOCKED } from '@/core/plan/gate';
 import { claimSpace } from '@/core/plan/rooms/findRooms';
 import { outlineArea } from '@/core/plan/rooms/shape';
+import { isOnAnother, nextBeneath, selectedIn } from '@/core/tools/furniture/picking';
 import { markFrame } from '@/core/tools/marks';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Drag, Grip, Hit, Outcome, Tool, ToolContext } from '@/core/tools/types';
@@ -27,8 +28,9 @@ export function gripsOf(context: ToolContext): Grip[] {
     : [];
 }
 
-/** The nearest grip that answers to this kind of gesture. */
+/** The nearest grip that answers to this kind of gesture. A piece's grips leave a touch on another piece to that piece. */
 export function gripAt(at: Point, gesture: 'tap' | 'drag', context: ToolContext): Grip | null {
+  if (isOnAnother(context.floor, selectedIn(context.floor, context.selection), at)) return null;
   const reachPx = ({ mark }: Grip): number => {
     const { centre, half } = markFrame(mark, context.mmPerPx);
     const outside = Math.hypot(
@@ -69,9 +71,26 @@ function offerVoid(at: Point, { floor, settings, locked }: ToolContext): Outcome
 
 function toggled(current: Selection | null, tapped: Selection): Selection | null {
   if (current?.kind !== tapped.kind || !SELECTABLES[tapped.kind].within) return tapped;
-  const [id] = tapped.ids;
-  const ids = current.ids.includes(id) ? current.ids.filter((other) => other !== id) : [...current.ids, id];
+  const ids = current.ids.includes(tapped.ids[0])
+    ? current.ids.filter((id) => !tapped.ids.includes(id))
+    : [...new Set([...current.ids, ...tapped.ids])];
   return ids.length ? { kind: tapped.kind, ids } : null;
+}
+
+/** A tap that builds on the selection. Several keeps what it has gathered through a miss; otherwise a tap goes deeper. */
+function furtherTap(at: Point, context: ToolContext): Outcome | null {
+  const { selection, options, mmPerPx } = context;
+  const kind = selection && !context.locked && SELECTABLES[selection.kind];
+  if (!kind || !kind.within) return null;
+  const hit = hitAt(at, context);
+  const isOnOtherKind = hit?.distance === 0 && ![selection.kind, 'room'].includes(hit.selection.kind);
+  if (isOnOtherKind) return null;
+  if (!options.selectMany) {
+    const beneath = nextBeneath(at, context);
+    return beneath && { selection: beneath };
+  }
+  const own = kind.hit(at, context);
+  return { selection: own && own.distance <= 1.5 * GRAB_PX * mmPerPx ? toggled(selection, own.selection) : selection };
 }
 
 /** A box takes furniture if it holds any, and otherwise walls. */
@@ -97,6 +116,8 @@ const refuseDrag: Drag = () => ({ floor: LOCKED });
 
 export const selectTool: Tool = {
   tap(at, context) {
+    const further = furtherTap(at, context);
+    if (further) return further;
     const { selectMany } = context.options;
     const hit = hitAt(at, context);
     const isOnObject = hit?.distance === 0 && hit.selection.kind !== 'room';
