@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { expectAreas, swipe, tapAt } from './support/canvas';
 import { LOUNGE, openFurnished } from './support/furniture';
-import { button, tap, tapButton, typeOnKeypad } from './support/touch';
+import { button, showMore, tap, tapButton, typeOnKeypad } from './support/touch';
 
 const written = (page, text) => page.getByTestId('plan-picture').getByText(text, { exact: true });
 
@@ -11,6 +11,7 @@ test.beforeEach(({ page }) => openFurnished(page, LOUNGE));
 test('11. Duplicate floor @phone', async ({ page }) => {
   const drawing = () => page.getByTestId('plan-picture').evaluate((svg) => svg.lastElementChild.innerHTML);
   const original = await drawing();
+  await showMore(page);
   await tapButton(page, 'Ground');
   await tapButton(page, 'Duplicate');
   await expect(button(page, 'Ground copy')).toHaveAttribute('aria-pressed', 'true');
@@ -20,6 +21,7 @@ test('11. Duplicate floor @phone', async ({ page }) => {
   await tap(page, page.getByTestId('field-width'));
   await typeOnKeypad(page, '5');
   await expectAreas(page, ['15.00 m²'], '15.00 m²');
+  await showMore(page);
   await tapButton(page, 'Ground');
   await expectAreas(page, ['12.00 m²'], '12.00 m²');
   await page.getByRole('switch', { name: 'All floors' }).tap();

@@ -4,7 +4,7 @@ import { fakeDisto, fakeWebBluetooth } from '../__tests__/meter/fakeDisto';
 import { expectAreas, onScreen, tapAt } from './support/canvas';
 import { field, LOUNGE, openFurnished } from './support/furniture';
 import { openFloor } from './support/plans';
-import { button, goToTab, tap, tapButton } from './support/touch';
+import { button, goToTab, showMore, tap, tapButton } from './support/touch';
 
 const closePairing = (page: Page) => page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
 
@@ -15,6 +15,7 @@ async function focusWallLength(page: Page) {
 
 test('12. Meter reading @phone', async ({ page }) => {
   await openFurnished(page, LOUNGE);
+  await showMore(page);
   await expect(button(page, 'Meter')).toHaveAttribute('aria-pressed', 'false');
   await tapButton(page, 'Meter');
   await tapButton(page, 'Demo meter');

@@ -52,11 +52,11 @@ export function PlanCanvas({ controller, children }: PlanCanvasProps): ReactElem
         .minDistance(0)
         .shouldCancelWhenOutside(false)
         .runOnJS(true)
-        .onTouchesDown(({ changedTouches, pointerType }) => fingers.press(changedTouches, tipOf(pointerType)))
+        .onTouchesDown(({ changedTouches, pointerType }) => controller.press(changedTouches, tipOf(pointerType)))
         .onTouchesMove(({ changedTouches }) => fingers.move(changedTouches))
         .onTouchesUp(({ changedTouches }) => fingers.lift(changedTouches))
         .onTouchesCancelled(() => fingers.cancel()),
-    [fingers],
+    [controller, fingers],
   );
 
   return (

@@ -2,7 +2,7 @@
 import type { View, ViewStyle } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 
-import type { Tip } from './contacts';
+import type { Tip } from './touch/contacts';
 import type { Viewport } from './viewport';
 
 export const OWN_LAYER: ViewStyle = {};

@@ -1,5 +1,5 @@
 /** What only a browser needs of the canvas: the wheel, a contact's size, and layers that move without being repainted. */
-import type { Tip } from './contacts';
+import type { Tip } from './touch/contacts';
 import type { Viewport } from './viewport';
 
 const SETTLE_MS = 120;

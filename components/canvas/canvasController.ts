@@ -2,11 +2,10 @@
 import type { Repeater } from '@/components/interactive/touchGuard';
 import type { CanvasHandle, Carry } from '@/contexts/CanvasContext';
 import { floorBounds } from '@/core/drawing/drawFloor';
-import { boxHasPoint, boxHolds, boxOf, EMPTY_BOX, growBox, joinAll, overlapOf } from '@/core/geometry/box';
-import { viewedBox, type Size } from '@/core/geometry/camera';
+import { boxHasPoint, boxOf, EMPTY_BOX, growBox, joinBoxes } from '@/core/geometry/box';
+import type { Size } from '@/core/geometry/camera';
 import { sub } from '@/core/geometry/vector';
 import { layOutChain } from '@/core/plan/edits/walls/chain';
-import { isPresent, roomBox, roomsNear } from '@/core/plan/rooms/shape';
 import { underlayCorners } from '@/core/plan/underlayShape';
 import { SELECTABLES } from '@/core/tools/select/kinds';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
@@ -16,9 +15,11 @@ import { selectPacks } from '@/store/purchasesSlice';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
-import { Fingers } from './fingers';
+import { NO_SUBJECT, PlaceKeeper, type Subject } from './placeKeeper';
 import { Signal } from './signal';
 import { ToolSession } from './toolSession';
+import type { Tip, Touch } from './touch/contacts';
+import { Fingers } from './touch/fingers';
 import { Viewport } from './viewport';
 
 const FLASH_MS = 3500;
@@ -27,21 +28,23 @@ const CHAIN_END_PX = 24;
 /** A phone's keyboard leaves less than this for a while, and fitting the plan to that would make it a speck. */
 const SLIVER_PX = 120;
 
+const contentBounds = (floor: Floor): Box =>
+  joinBoxes(floorBounds(floor), boxOf(floor.underlay ? underlayCorners(floor.underlay) : []));
+
 export class CanvasController implements CanvasHandle {
   readonly viewport = new Viewport();
   readonly session: ToolSession;
   readonly fingers: Fingers;
   /** Marks that show until their time is up or the floor changes. */
   readonly flashed = new Signal<{ marks: Mark[]; floor: Floor } | null>(null);
+  readonly touchCount = new Signal(0);
   visibleBox = this.viewport.visibleBox;
   reveal = this.viewport.reveal;
   frame = this.viewport.frame;
   zoomOut = this.viewport.zoomOut;
 
   private floor: Floor;
-  private subject = { key: '', box: EMPTY_BOX };
-  /** The canvas's height with no sheet under it. */
-  private fullHeight = 0;
+  private readonly place: PlaceKeeper;
   private isApplying = false;
 
   constructor(
@@ -49,6 +52,7 @@ export class CanvasController implements CanvasHandle {
     onOutcome: (outcome: Outcome) => void,
   ) {
     this.floor = openFloor(selectFloor(store.getState()));
+    this.place = new PlaceKeeper(this.viewport, contentBounds(this.floor));
     const apply = (outcome: Outcome): void => {
       this.isApplying = true;
       onOutcome(outcome);
@@ -80,6 +84,11 @@ export class CanvasController implements CanvasHandle {
     this.fingers.view = view;
   }
 
+  press(touches: Touch[], tip: Tip): void {
+    this.touchCount.set(this.touchCount.get() + 1);
+    this.fingers.press(touches, tip);
+  }
+
   cancelDrag(): boolean {
     const wasDragging = this.session.isRunning;
     if (wasDragging) this.fingers.abandon();
@@ -87,47 +96,32 @@ export class CanvasController implements CanvasHandle {
     return wasDragging;
   }
 
-  fit = (): void => {
-    const { floor } = this.toolContext();
-    this.frame(joinAll([floorBounds(floor), boxOf(floor.underlay ? underlayCorners(floor.underlay) : [])]));
-  };
+  fit = (): void => this.frame(contentBounds(this.toolContext().floor));
 
-  /** The view stays anchored at its top left, and moves only if a panel would hide the selection or, with none, a room. */
   resize(size: Size): void {
-    const { viewport } = this;
     if (!size.width || !size.height) return;
-    const isFirst = !viewport.picture.get();
-    if (!isFirst && size.height < SLIVER_PX) return;
-    const wanted = this.subject.key ? overlapOf(this.subject.box, this.visibleBox()) : this.roomsInSight(size);
-    this.fullHeight = size.width === viewport.size.width ? Math.max(this.fullHeight, size.height) : size.height;
-    viewport.size = size;
-    if (isFirst) return this.fit();
-    if (!this.fingers.isBusy) viewport.reveal(wanted);
-    viewport.settle();
+    const isFirst = !this.viewport.picture.get();
+    const old = this.viewport.size;
+    if (!isFirst && (size.height < SLIVER_PX || (size.width === old.width && size.height === old.height))) return;
+    this.place.resize(size, this.fingers.isBusy);
+    if (isFirst) this.fit();
   }
 
   /** Call on every change of the store. */
   follow = (): void => {
-    const { floor, selection, draft, mmPerPx } = this.toolContext();
-    const isEdited = floor !== this.floor;
-    const isNewFloor = floor.id !== this.floor.id;
-    const before = this.subject;
+    const context = this.toolContext();
+    const { floor } = context;
+    const before = this.floor;
     this.floor = floor;
-    this.subject = { key: selection?.ids.join() ?? draft?.kind ?? '', box: EMPTY_BOX };
-    if (selection) this.subject.box = SELECTABLES[selection.kind].bounds(selection, floor);
-    else if (draft?.kind === 'chain') {
-      const { corners } = layOutChain(draft);
-      this.subject.box = growBox(boxOf(corners.slice(-2)), CHAIN_END_PX * mmPerPx);
-    } else if (!draft && floor.underlay?.pxPerMm === null && this.store.getState().editor.tool === 'underlay') {
-      this.subject = { key: floor.underlay.id, box: boxOf(underlayCorners(floor.underlay)) };
-    }
-    if (!this.viewport.picture.get()) return;
-    if (isNewFloor) return this.fit();
-    // What a finger has just touched is in sight. A panel's edit may have put it out of sight.
-    if (this.isApplying || this.fingers.isBusy) return;
-    const isNew = before.key !== this.subject.key;
-    const wasWhole = boxHolds(growBox(this.visibleBox(), 2 * CHAIN_END_PX * mmPerPx), before.box);
-    if (isNew || (isEdited && wasWhole)) this.reveal(this.subject.box);
+    const isNewFloor = floor.id !== before.id;
+    const isReady = !!this.viewport.picture.get();
+    this.place.follow({
+      subject: this.subjectIn(context),
+      bounds: contentBounds(floor),
+      isEdit: floor !== before,
+      isByFinger: this.isApplying || this.fingers.isBusy || isNewFloor || !isReady,
+    });
+    if (isNewFloor && isReady) this.fit();
   };
 
   flash(marks: Mark[]): void {
@@ -160,11 +154,20 @@ export class CanvasController implements CanvasHandle {
     };
   }
 
-  /** When a taller sheet follows a short one, the rooms that the short one cut into count too. */
-  private roomsInSight(next: Size): Box {
-    const { camera, size } = this.viewport;
-    const view = viewedBox(camera.get(), next.height < size.height ? { ...size, height: this.fullHeight } : size);
-    const boxes = roomsNear(this.floor.rooms, this.visibleBox()).filter(isPresent).map(roomBox);
-    return joinAll(boxes.filter((box) => boxHolds(view, box)));
+  private subjectIn({ floor, selection, draft, mmPerPx }: ToolContext): Subject {
+    const { tool, panel } = this.store.getState().editor;
+    if (selection) {
+      const box = SELECTABLES[selection.kind].bounds(selection, floor);
+      const key = selection.ids.join();
+      // Behind a list, such as the catalog, a selected room is only where the next piece goes.
+      return panel ? { key, box: EMPTY_BOX } : { key, box, near: selection.near };
+    }
+    if (draft?.kind === 'chain') {
+      return { key: draft.kind, box: growBox(boxOf(layOutChain(draft).corners.slice(-2)), CHAIN_END_PX * mmPerPx) };
+    }
+    if (draft) return { key: draft.kind, box: EMPTY_BOX };
+    return floor.underlay?.pxPerMm === null && tool === 'underlay'
+      ? { key: floor.underlay.id, box: boxOf(underlayCorners(floor.underlay)) }
+      : NO_SUBJECT;
   }
 }

@@ -11,7 +11,7 @@ const OVERSCAN = 0.25;
 /** It is redrawn during a pinch once it is stretched this much. */
 const MOST_STRETCH = 2;
 const FIT_MARGIN_PX = 48;
-const REVEAL_MARGIN_PX = 44;
+export const REVEAL_MARGIN_PX = 44;
 /** The corner at the bottom right that the canvas's own buttons cover. */
 const BUTTONS: Size = { width: 124, height: 72 };
 const CLOSEST_FIT_MM_PER_PX = 4;
@@ -28,23 +28,49 @@ interface Picture {
   seen: Surface;
 }
 
+/** The view as the user left it, on a canvas of that size. */
+interface ChosenView {
+  camera: Camera;
+  size: Size;
+  /** What it was fitted to, if it still is. */
+  framed: Box | null;
+}
+
+export const framing = (box: Box, size: Size): Camera =>
+  fitted(isEmptyBox(box) ? EMPTY_VIEW : box, size, FIT_MARGIN_PX, CLOSEST_FIT_MM_PER_PX);
+
+function sightOf(camera: Camera, size: Size): Sight {
+  const corner = planPoint(camera, { x: size.width - BUTTONS.width, y: size.height - BUTTONS.height });
+  return { view: viewedBox(camera, size), covered: viewedBox({ ...camera, ...corner }, BUTTONS) };
+}
+
+/** The nearest camera that shows a box clear of the canvas's buttons: the same one, if it does already. */
+export function showing(camera: Camera, box: Box, size: Size): Camera {
+  const { width, height } = size;
+  const { view, covered } = sightOf(camera, size);
+  const isInSight = boxHolds(growBox(view, -8 * camera.mmPerPx), box) && !boxesTouch(box, covered);
+  if (isEmptyBox(box) || isInSight) return camera;
+  const aboveButtons = { width, height: Math.max(height / 2, height - BUTTONS.height + REVEAL_MARGIN_PX - 1) };
+  return revealing(camera, box, aboveButtons, REVEAL_MARGIN_PX);
+}
+
 export class Viewport {
   readonly camera = new Signal<Camera>({ x: 0, y: 0, mmPerPx: 10 });
   readonly picture = new Signal<Picture | null>(null);
   size: Size = { width: 0, height: 0 };
+  chosen: ChosenView = { camera: this.camera.get(), size: this.size, framed: null };
 
   toPlan = (onCanvas: Point): Point => planPoint(this.camera.get(), onCanvas);
 
   visibleBox = (): Box => viewedBox(this.camera.get(), this.size);
 
   sight(): Sight {
-    const corner = this.toPlan({ x: this.size.width - BUTTONS.width, y: this.size.height - BUTTONS.height });
-    return { view: this.visibleBox(), covered: viewedBox({ ...this.camera.get(), ...corner }, BUTTONS) };
+    return sightOf(this.camera.get(), this.size);
   }
 
   /** Puts a plan point under a finger. */
   hold(point: Point, onCanvas: Point, mmPerPx: number): void {
-    this.camera.set(holding(point, onCanvas, mmPerPx));
+    this.choose(holding(point, onCanvas, mmPerPx));
     if (!this.isCovered()) this.redraw();
   }
 
@@ -60,26 +86,28 @@ export class Viewport {
   }
 
   frame = (box: Box): void => {
-    this.camera.set(fitted(isEmptyBox(box) ? EMPTY_VIEW : box, this.size, FIT_MARGIN_PX, CLOSEST_FIT_MM_PER_PX));
+    this.choose(framing(box, this.size), isEmptyBox(box) ? null : box);
     this.settle();
   };
 
   zoomOut = (about: Point, factor: number): void => {
     const { x, y, mmPerPx } = this.camera.get();
-    this.camera.set(holding(about, { x: (about.x - x) / mmPerPx, y: (about.y - y) / mmPerPx }, mmPerPx * factor));
+    this.choose(holding(about, { x: (about.x - x) / mmPerPx, y: (about.y - y) / mmPerPx }, mmPerPx * factor));
     this.settle();
   };
 
-  reveal = (box: Box): void => {
-    const camera = this.camera.get();
-    const { width, height } = this.size;
-    const { view, covered } = this.sight();
-    const isInSight = boxHolds(growBox(view, -8 * camera.mmPerPx), box) && !boxesTouch(box, covered);
-    if (isEmptyBox(box) || isInSight) return;
-    const aboveButtons = { width, height: Math.max(height / 2, height - BUTTONS.height + REVEAL_MARGIN_PX - 1) };
-    this.camera.set(revealing(camera, box, aboveButtons, REVEAL_MARGIN_PX));
+  reveal = (box: Box): void => this.show(showing(this.camera.get(), box, this.size));
+
+  /** Moves the camera for the time being. */
+  show(camera: Camera): void {
+    this.camera.set(camera);
     this.settle();
-  };
+  }
+
+  private choose(camera: Camera, framed: Box | null = null): void {
+    this.chosen = { camera, size: this.size, framed };
+    this.camera.set(camera);
+  }
 
   private isCovered(): boolean {
     const whole = this.picture.get()?.whole;

@@ -14,14 +14,16 @@ import type { Outcome } from '@/core/tools/types';
 import { applyAndTell } from '@/hooks/useEdit';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { useAppStore } from '@/hooks/useStore';
-import { useWideLayout } from '@/hooks/useWideLayout';
+import { useCompactLayout, useWideLayout } from '@/hooks/useWideLayout';
 import { haptics } from '@/services/device/HapticsService';
 
+import { EditorHeader } from './bars/EditorHeader';
+import { FloorBadge } from './bars/FloorBadge';
+import { FloorBar } from './bars/FloorBar';
+import { MoreMenu } from './bars/MoreMenu';
+import { Toolbar } from './bars/Toolbar';
 import { CanvasButtons } from './CanvasButtons';
-import { EditorHeader } from './EditorHeader';
 import { EditorPanel } from './EditorPanel';
-import { FloorBar } from './FloorBar';
-import { Toolbar } from './Toolbar';
 
 function useCanvasController(): CanvasController {
   const store = useAppStore();
@@ -57,23 +59,27 @@ export function Workspace(): ReactElement {
   const { paper } = usePlanPalette();
   const isWide = useWideLayout();
   const { width, height } = useWindowDimensions();
+  const isCompact = useCompactLayout();
+  const [showsMore, setShowsMore] = useState(false);
   const hasRail = isWide && width > height;
   return (
     <CanvasContext value={controller}>
       <Shortcuts />
-      <EditorHeader />
+      <EditorHeader showsMore={showsMore} onShowMore={setShowsMore} />
       <SaveBanner />
       <View style={[styles.body, isWide && styles.beside, { backgroundColor: paper }]}>
         <View style={styles.body}>
-          <FloorBar />
+          {!isCompact && <FloorBar />}
           <View style={[styles.body, styles.beside]}>
             {hasRail && <Toolbar isRail />}
             <PlanCanvas controller={controller}>
               <CanvasButtons onFit={controller.fit} />
+              {isCompact && !showsMore && <FloorBadge onPress={() => setShowsMore(true)} />}
             </PlanCanvas>
           </View>
         </View>
         <EditorPanel />
+        {isCompact && showsMore && <MoreMenu controller={controller} onClose={() => setShowsMore(false)} />}
       </View>
       {!hasRail && <Toolbar isRail={false} />}
     </CanvasContext>

@@ -2,8 +2,6 @@
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
-import { SPACE } from '@/components/ui/theme';
-
 /** A field passes its view while it is focused, and gets back the way to stop. */
 const RevealContext = createContext<(field: View) => () => void>(() => () => undefined);
 
@@ -15,9 +13,20 @@ export function useKeptInView(isFocused: boolean): RefObject<View | null> {
   return frame;
 }
 
-type FieldScrollProps = Omit<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'>;
+interface FieldScrollProps extends Omit<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'> {
+  /** Tells how much height the focused field needs, with its message. */
+  onFieldHeight?: (height: number) => void;
+}
 
-export function FieldScroll({ children, style, contentContainerStyle, ...rest }: FieldScrollProps): ReactElement {
+const MARGIN = 6;
+
+export function FieldScroll({
+  children,
+  style,
+  contentContainerStyle,
+  onFieldHeight,
+  ...rest
+}: FieldScrollProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const target = useRef<View | null>(null);
@@ -27,10 +36,12 @@ export function FieldScroll({ children, style, contentContainerStyle, ...rest }:
     if (!content.current) return;
     target.current?.measureLayout(content.current, (_x, y, _width, height) => {
       const seen = viewport.current;
-      const top = Math.min(y - SPACE.sm, Math.max(seen.top, y + height + SPACE.sm - seen.height));
+      // Where both don't fit, the message under the field matters more than its caption.
+      const top = Math.max(y + height + MARGIN - seen.height, Math.min(seen.top, y - MARGIN));
+      onFieldHeight?.(Math.ceil(height) + 2 * MARGIN);
       if (seen.height > 0 && top !== seen.top) scroller.current?.scrollTo({ y: Math.max(0, top), animated: false });
     });
-  }, []);
+  }, [onFieldHeight]);
 
   const follow = useCallback(
     (field: View) => {

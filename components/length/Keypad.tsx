@@ -22,6 +22,10 @@ import { KEEPS_FOCUS } from '@/services/device/FocusService';
 import { haptics } from '@/services/device/HapticsService';
 
 export const KEYPAD_BESIDE_WIDTH = 304;
+const KEYS_HEIGHT = 4 * TOUCH + 3 * SPACE.xs;
+const FOOT = 6;
+/** With buttons beside its reading. */
+export const KEYPAD_HEIGHT = 1 + TOUCH + KEYS_HEIGHT + FOOT;
 
 const HIDE = 'Hide keypad';
 const DIGIT_ROWS = [
@@ -99,10 +103,12 @@ interface KeypadProps {
   isDefault?: boolean;
   /** It stands to the right of its fields, in a row. */
   isBeside?: boolean;
+  /** Buttons beside the reading. */
+  actions?: ReactNode;
 }
 
 /** Draws nothing unless a field in the same Screen or Sheet is active. */
-export function Keypad({ isDefault = false, isBeside = false }: KeypadProps): ReactElement | null {
+export function Keypad({ isDefault = false, isBeside = false, actions }: KeypadProps): ReactElement | null {
   const id = useId();
   const dock = useContext(DockContext);
   const tracker = useActiveField();
@@ -124,18 +130,19 @@ export function Keypad({ isDefault = false, isBeside = false }: KeypadProps): Re
       onTouchStart={tracker.claimTouch}
       style={[styles.keypad, isBeside && styles.beside, { backgroundColor: palette.card, borderColor: palette.border }]}
     >
-      <View style={styles.head}>
+      <View style={[styles.head, !!actions && styles.fullHead]}>
         <Text
           testID="keypad-reading"
           variant="label"
           tone="normal"
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
-          style={styles.reading}
+          style={[styles.reading, !!actions && styles.fullReading]}
         >
           {view.reading}
         </Text>
         {demoButton}
+        {!!actions && <View style={styles.actions}>{actions}</View>}
       </View>
       <View {...REPEATS} style={styles.keys}>
         <KeyBlock rows={DIGIT_ROWS} flex={3} />
@@ -159,11 +166,14 @@ export function KeypadDock({
 }
 
 const styles = StyleSheet.create({
-  keypad: { alignItems: 'center', paddingHorizontal: 6, paddingBottom: SPACE.sm, borderTopWidth: 1 },
+  keypad: { alignItems: 'center', paddingHorizontal: 6, paddingBottom: FOOT, borderTopWidth: 1 },
   beside: { width: KEYPAD_BESIDE_WIDTH, justifyContent: 'center', borderTopWidth: 0, borderLeftWidth: 1 },
   head: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  fullHead: { width: '100%', maxWidth: 480, paddingLeft: SPACE.md - 2 },
+  fullReading: { flexGrow: 1 },
+  actions: { flexDirection: 'row' },
   reading: { flexShrink: 1, paddingVertical: SPACE.xs },
-  keys: { width: '100%', maxWidth: 480, height: 4 * TOUCH + 3 * SPACE.xs, flexDirection: 'row', gap: SPACE.xs },
+  keys: { width: '100%', maxWidth: 480, height: KEYS_HEIGHT, flexDirection: 'row', gap: SPACE.xs },
   block: { gap: SPACE.xs },
   row: { flex: 1, flexDirection: 'row', gap: SPACE.xs },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.sm },

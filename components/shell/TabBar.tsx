@@ -1,4 +1,4 @@
-/** The bottom tabs: outline icons, with the active one filled on a tinted patch. */
+/** The bottom tabs: outline icons, with the active one filled on a tinted patch. On a phone they step aside for a plan or a keypad. */
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
-import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
+import { useAppSelector } from '@/hooks/useStore';
+import { useCompactLayout, useShortLayout } from '@/hooks/useWideLayout';
 
 export type TabIcon = 'albums' | 'create' | 'bag-handle' | 'settings';
 
@@ -20,10 +21,11 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ state, navigation, insets, icons }: TabBarProps): ReactElement {
   const palette = usePalette();
   const isShort = useShortLayout();
-  const isWide = useWideLayout();
-  const givesWayToKeypad = useKeypadOpen() && (isShort || !isWide);
+  const isCompact = useCompactLayout();
+  const isTyping = useKeypadOpen();
+  const isEditing = useAppSelector(({ editor }) => editor.plan !== null) && state.routes[state.index].name === 'Editor';
   const ground = { backgroundColor: palette.card, borderColor: palette.border, paddingBottom: insets.bottom };
-  if (givesWayToKeypad) return <View style={ground} />;
+  if (isCompact && (isTyping || isEditing)) return <View style={ground} />;
 
   return (
     <View role="tablist" style={[styles.bar, ground]}>

@@ -19,13 +19,22 @@ interface MenuItem {
   remove(): Promise<void>;
 }
 
+/** Resolves to null where the name stays as it is. */
+export async function askNewName(
+  dialogs: Dialogs,
+  { noun, name, maxName }: Pick<MenuItem, 'noun' | 'name' | 'maxName'>,
+): Promise<string | null> {
+  const answer = await dialogs.prompt({ title: `Rename ${noun}`, value: name, maxLength: maxName });
+  return answer === name ? null : answer;
+}
+
 export async function showItemMenu(dialogs: Dialogs, item: MenuItem): Promise<void> {
-  const { noun, name, maxName, loss } = item;
+  const { name, loss } = item;
   const choice = await dialogs.choose({ title: name, options: MENU.filter(({ value }) => value !== 'delete' || loss) });
   if (choice === 'duplicate') await item.duplicate();
   if (choice === 'rename') {
-    const newName = await dialogs.prompt({ title: `Rename ${noun}`, value: name, maxLength: maxName });
-    if (newName && newName !== name) await item.rename(newName);
+    const newName = await askNewName(dialogs, item);
+    if (newName) await item.rename(newName);
   }
   if (choice === 'delete' && loss) {
     const question = { title: `Delete “${name}”?`, message: loss, confirmLabel: 'Delete', danger: true };

@@ -52,3 +52,23 @@ export function revealing(camera: Camera, box: Box, size: Size, marginPx: number
     mmPerPx,
   };
 }
+
+/** The camera that has the same point in the middle of a canvas of another size. */
+export const recentred = (camera: Camera, from: Size, to: Size): Camera =>
+  holding(boxCentre(viewedBox(camera, from)), { x: to.width / 2, y: to.height / 2 }, camera.mmPerPx);
+
+/** Pans as little as it takes to show all of a box or, where that is too large, to leave no canvas empty beside it. */
+export function filling(camera: Camera, box: Box, size: Size, marginPx: number): Camera {
+  const { mmPerPx } = camera;
+  const along = (at: number, min: number, max: number, spanPx: number): number => {
+    const spare = spanPx * mmPerPx - (max - min);
+    if (spare < 0) return clamp(at, min, min - spare);
+    const margin = Math.min(marginPx * mmPerPx, spare / 2);
+    return clamp(at, min - spare + margin, min - margin);
+  };
+  return {
+    x: along(camera.x, box.minX, box.maxX, size.width),
+    y: along(camera.y, box.minY, box.maxY, size.height),
+    mmPerPx,
+  };
+}

@@ -2,7 +2,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { fixture } from '../../__tests__/support/plans';
-import { tap, typeOnKeypad, type Point } from './touch';
+import { showMore, tap, typeOnKeypad, type Point } from './touch';
 
 export const sample = (name: string) => fixture(`imports/${name}`);
 
@@ -10,6 +10,8 @@ export const underlayImage = (page: Page) => page.getByTestId('underlay').locato
 
 /** `content` is the file's bytes, or its path. */
 export async function chooseImport(page: Page, name: string, content: Buffer | string = sample(name)) {
+  const replace = page.getByRole('button', { name: 'Replace', exact: true });
+  if (!(await replace.isVisible())) await showMore(page);
   const chooser = page.waitForEvent('filechooser');
   await tap(page, page.getByRole('button', { name: /^(Import|Replace)$/ }));
   const file = typeof content === 'string' ? content : { name, mimeType: 'application/octet-stream', buffer: content };

@@ -134,9 +134,31 @@ export async function doubleTap(page: Page, target: Point | Locator, gapMs: numb
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
-export const tapButton = (page: Page, name: string) => tap(page, button(page, name));
+/** A phone's Editor keeps these, and the floor tabs, under More. */
+const UNDER_MORE = ['Lock', 'Meter', 'Import', 'Underlay', '3D View', 'Add floor'];
 
-export const goToTab = (page: Page, name: string) => tap(page, page.getByRole('tab', { name, exact: true }));
+/** Opens More if the Editor has it and it is closed. */
+export async function showMore(page: Page) {
+  if ((await button(page, 'More').isVisible()) && !(await page.getByTestId('more-menu').isVisible()))
+    await tap(page, button(page, 'More'));
+}
+
+export async function tapButton(page: Page, name: string) {
+  if (UNDER_MORE.includes(name) && !(await page.getByRole('dialog').count())) await showMore(page);
+  await tap(page, button(page, name));
+}
+
+/** A phone's Editor has no tab bar, so the way leads through Plans. */
+export async function goToTab(page: Page, name: string) {
+  const tab = page.getByRole('tab', { name, exact: true });
+  await tab.or(button(page, 'Plans')).first().waitFor();
+  if (await button(page, 'Plans').isVisible()) {
+    if (name === 'Editor') return;
+    await tapButton(page, 'Plans');
+    if (name === 'Plans') return;
+  }
+  await tap(page, tab);
+}
 
 export const closeSheet = (page: Page) => tap(page, page.getByRole('dialog').getByRole('button', { name: 'Close' }));
 

@@ -1,11 +1,11 @@
 /** Tells taps, drags, pans and pinches apart, from raw touches in canvas pixels. */
+import type { Viewport } from '@/components/canvas/viewport';
 import { DOUBLE_TAP, touchGuard, type Repeater } from '@/components/interactive/touchGuard';
 import { planPoint, type Camera } from '@/core/geometry/camera';
 import { distance, midpoint } from '@/core/geometry/vector';
 import type { Point } from '@/types/geometry';
 
 import { Contacts, type Contact, type Tip, type Touch } from './contacts';
-import type { Viewport } from './viewport';
 
 /** A finger that slips no further than this still taps. */
 const TAP_SLOP_PX = 12;

@@ -2,14 +2,16 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { toolIcon } from '@/components/editor/ToolIcon';
+import { BAR_HEIGHT, useTypingLayout } from '@/components/editor/useTypingLayout';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACE } from '@/components/ui/theme';
+import { SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
+import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
 import type { ToolName } from '@/types/editor';
-
-import { toolIcon } from './ToolIcon';
 
 const TOOL_BUTTONS = [
   { tool: 'select', label: 'Select' },
@@ -21,10 +23,15 @@ const TOOL_BUTTONS = [
   { tool: 'note', label: 'Note' },
 ] as const satisfies { tool: ToolName; label: string }[];
 
-export function Toolbar({ isRail }: { isRail: boolean }): ReactElement {
+export function Toolbar({ isRail }: { isRail: boolean }): ReactElement | null {
   const { card, border } = usePalette();
   const dispatch = useAppDispatch();
   const active = useAppSelector(({ editor }) => editor.tool);
+  const isShort = useShortLayout();
+  const isWide = useWideLayout();
+  const { hasRoomForTools } = useTypingLayout();
+  const givesWay = useKeypadOpen() && !isWide && !hasRoomForTools;
+  if (givesWay) return null;
   const ground = { backgroundColor: card, borderColor: border };
   const buttons = TOOL_BUTTONS.map(({ tool, label }) => (
     <IconButton
@@ -34,14 +41,14 @@ export function Toolbar({ isRail }: { isRail: boolean }): ReactElement {
       icon={toolIcon(tool)}
       active={tool === active}
       onPress={() => dispatch(editorActions.toolChosen(tool))}
-      style={isRail ? styles.railButton : styles.rowButton}
+      style={isRail ? [styles.railButton, isShort && styles.lowRailButton] : styles.rowButton}
     />
   ));
   if (!isRail) return <View style={[styles.row, ground]}>{buttons}</View>;
   return (
     <ScrollView
       style={[styles.rail, ground]}
-      contentContainerStyle={styles.railContent}
+      contentContainerStyle={isShort ? styles.lowRailContent : styles.railContent}
       keyboardShouldPersistTaps="handled"
     >
       {buttons}
@@ -50,9 +57,17 @@ export function Toolbar({ isRail }: { isRail: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', padding: SPACE.xs, borderTopWidth: StyleSheet.hairlineWidth },
-  rowButton: { flex: 1, maxWidth: 88, height: 50, paddingHorizontal: 0 },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    height: BAR_HEIGHT.tools,
+    padding: 2,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  rowButton: { flex: 1, maxWidth: 88, paddingVertical: 0, paddingHorizontal: 0 },
   rail: { flexGrow: 0, borderRightWidth: StyleSheet.hairlineWidth },
   railContent: { padding: 6, gap: SPACE.xs },
   railButton: { width: 64, height: 58 },
+  lowRailContent: { padding: 2 },
+  lowRailButton: { height: TOUCH, paddingVertical: 0, gap: 0 },
 });
