@@ -27,7 +27,8 @@ const crossingsByRoom = memoByPair((thresholds: readonly Threshold[], rooms: Roo
     if (opening.kind === 'window') continue;
     const sides = mouths.map((mouth) => ({
       mouth,
-      room: enclosedRoomAt(rooms, advance(midpoint(mouth.first, mouth.second), mouth.outward, INTO_ROOM_MM)) ?? null,
+      room:
+        enclosedRoomAt({ rooms }, advance(midpoint(mouth.first, mouth.second), mouth.outward, INTO_ROOM_MM)) ?? null,
     }));
     sides.forEach(({ room, mouth }, i) => {
       if (room) byRoom.set(room, [...(byRoom.get(room) ?? []), { opening, from: sides[1 - i], into: { room, mouth } }]);
