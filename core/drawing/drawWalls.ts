@@ -1,5 +1,6 @@
 /** Walls as one solid with real gaps, and the openings' plan symbols. */
 
+import { FIRST_STEPS } from '@/config/plan.config';
 import { growBox } from '@/core/geometry/box';
 import { band, flatten, pointAlong } from '@/core/geometry/curve';
 import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
@@ -16,8 +17,7 @@ import type { PieceInks } from './palette';
 import { included, LAYER, type PlanView } from './view';
 
 const LEAF_MM = 40;
-const TREAD_MM = 250;
-const TREADS = 4;
+const { count: TREADS, going: TREAD_MM } = FIRST_STEPS;
 /** A door can swing into view from a wall this far outside it. */
 const SWING_REACH_MM = 2000;
 

@@ -32,7 +32,7 @@ import { roundToStep, SNAP_PX } from '@/core/tools/snap';
 import type { Drag, Mark, ToolContext } from '@/core/tools/types';
 import { numberText } from '@/core/units/entry';
 import { sizeLabel } from '@/core/units/format';
-import { MM_PER } from '@/core/units/scale';
+import { MM_PER, systemOf } from '@/core/units/scale';
 import type { Point } from '@/types/geometry';
 import type { FurnitureItem } from '@/types/plan';
 
@@ -105,7 +105,7 @@ export function turnDrag(pieces: readonly FurnitureItem[], from: Point, { floor 
 }
 
 function steppedSize(mm: number, { settings, mmPerPx }: ToolContext): number {
-  const steps = SIZE_STEPS[settings.units];
+  const steps = SIZE_STEPS[systemOf(settings.units)];
   const step = steps.find((each) => each >= STEP_PX * mmPerPx) ?? steps[steps.length - 1];
   return clamp(Math.round(roundToStep(mm, step)), PIECE_SIZE.min, PIECE_SIZE.max);
 }

@@ -3,14 +3,15 @@ import { groupOf } from '@/core/furniture/companions';
 import { carrierOf, isFlat, standingOf } from '@/core/furniture/fit/elevation';
 import { levelOf } from '@/core/furniture/fit/obstacles';
 import { distanceToPiece, piecesNear } from '@/core/furniture/footprint';
-import { boxAround } from '@/core/geometry/box';
+import { boxAround, boxCentre } from '@/core/geometry/box';
 import { memoByPair } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
+import { distance } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Hit, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
-import type { Point } from '@/types/geometry';
+import type { Box, Point } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
 const pickOnce = memoByPair((furniture: readonly FurnitureItem[], ids: readonly string[]) => pickById(furniture, ids));
@@ -71,3 +72,9 @@ export function isOnAnother(floor: Floor, selected: readonly FurnitureItem[], at
     : undefined;
   return top !== undefined && !selected.includes(top);
 }
+
+/** The pieces in a box that would take a touch from the selection's tags and handles, the nearest to its middle first. */
+export const rivalsIn = (floor: Floor, selected: readonly FurnitureItem[], box: Box): FurnitureItem[] =>
+  (selected.length ? piecesNear(floor.furniture, box) : [])
+    .filter((other) => !selected.includes(other) && !isBackdrop(floor, other, selected))
+    .sort((a, b) => distance(a, boxCentre(box)) - distance(b, boxCentre(box)));

@@ -1,10 +1,10 @@
 /** Keeps a selection's tags, and the handles that float beside it, on the canvas and clear of its buttons, each other and their own piece. */
-import { pieceSolids } from '@/core/furniture/footprint';
-import { boxCorners, boxesTouch, boxHolds, growBox } from '@/core/geometry/box';
+import { pieceBox, pieceSolids } from '@/core/furniture/footprint';
+import { boxCorners, boxesTouch, boxHolds, growBox, overlapOf } from '@/core/geometry/box';
 import { anyOverlap, convexBox, type Convex } from '@/core/geometry/convex';
 import { lowest } from '@/core/geometry/spatial';
 import { add, ORIGIN } from '@/core/geometry/vector';
-import { pickById } from '@/core/plan/changes';
+import { rivalsIn, selectedIn } from '@/core/tools/furniture/picking';
 import { markBox } from '@/core/tools/marks';
 import type { Grip, ToolContext } from '@/core/tools/types';
 import type { Box, Point } from '@/types/geometry';
@@ -12,6 +12,9 @@ import type { Box, Point } from '@/types/geometry';
 const SPACE_PX = 2;
 /** Any further, and it would no longer seem to belong to its object: that has been panned out of sight. */
 const FURTHEST_PX = 110;
+/** How far it steps aside for other pieces, and for how many. */
+const SIDESTEP_PX = 44;
+const MOST_RIVALS = 6;
 
 type Placed = Grip['mark'];
 
@@ -42,14 +45,24 @@ export function keptInSight(grips: Grip[], { sight, mmPerPx, floor, selection }:
   if (!sight) return grips;
   const taken = [sight.covered, ...grips.flatMap(({ mark }) => (isPinned(mark) ? markBox(mark, mmPerPx) : []))];
   // A group has no tags, and its pieces would only slow the search.
-  const own =
-    selection?.kind === 'furniture' && selection.ids.length === 1
-      ? pickById(floor.furniture, selection.ids).flatMap(pieceSolids)
-      : [];
+  const selected = selectedIn(floor, selection);
+  const own = selected.length === 1 ? pieceSolids(selected[0]) : [];
   return grips.map((grip) => {
     if (isPinned(grip.mark)) return grip;
     const box = markBox(grip.mark, mmPerPx);
-    const by = wayOut(box, sight.view, taken, own, mmPerPx) ?? wayOut(box, sight.view, taken, [], mmPerPx);
+    // On another piece it would lose its touches to that piece.
+    const beside = growBox(box, SIDESTEP_PX * mmPerPx);
+    const rivals = rivalsIn(floor, selected, beside).slice(0, MOST_RIVALS);
+    const aside = rivals.length
+      ? wayOut(
+          box,
+          overlapOf(sight.view, beside),
+          taken,
+          [...own, ...rivals.map((rival) => boxCorners(pieceBox(rival)))],
+          mmPerPx,
+        )
+      : null;
+    const by = aside ?? wayOut(box, sight.view, taken, own, mmPerPx) ?? wayOut(box, sight.view, taken, [], mmPerPx);
     const mark = by ? { ...grip.mark, at: add(grip.mark.at, by) } : grip.mark;
     taken.push(markBox(mark, mmPerPx));
     return { ...grip, mark };
