@@ -43,6 +43,7 @@ const CLOSED: EditorState = {
   options: {
     roomWalls: true,
     arc: false,
+    measureOutside: false,
     selectMany: false,
     opening: { kind: 'door', leaf: 'single' },
     proportionedIds: [],

@@ -26,6 +26,8 @@ export interface ToolOptions {
   /** The Room tool builds walls; off, it draws a zone. */
   roomWalls: boolean;
   arc: boolean;
+  /** The Wall tool takes typed lengths as outside faces, and the plan shows outside lengths. */
+  measureOutside: boolean;
   /** Taps add to the selection, and a drag over empty space selects by box. */
   selectMany: boolean;
   opening: Pick<Opening, 'kind' | 'leaf'>;
