@@ -19,6 +19,7 @@ import {
 } from '@/core/geometry/box';
 import { anyOverlap } from '@/core/geometry/convex';
 import { curveMiddle, pointAlong, curveLength } from '@/core/geometry/curve';
+import { figureBetween, withFigure } from '@/core/plan/measured/figures';
 import { roomHolds, sidesOf } from '@/core/plan/rooms/shape';
 import { wallBody } from '@/core/plan/walls/bodies';
 import { faceLength, faceNear } from '@/core/plan/walls/faces';
@@ -239,4 +240,26 @@ test('every side of a small room can be tapped to type its length', () => {
       ).toBe(faceLength(side));
     }
   }
+});
+
+describe('a measured length', () => {
+  const bare = room(4000, 3000);
+  const taped = (mm, floor = bare) => withFigure(floor, figureBetween({ x: 0, y: 3000 }, { x: 4000, y: 3000 }, mm));
+  const looks = (floor, mmPerPx) =>
+    Object.fromEntries(
+      drawFloor(floor, viewOf(floor, mmPerPx)).labels.map(({ text, bold, color }) => [text, [bold, color]]),
+    );
+
+  test('looks different from a rough one, whichever side of a rectangle it was taken on', () => {
+    expect(looks(taped(4000), 10)).toMatchObject({ '4.00 m': [true, PAPER.text], '3.00 m': [false, PAPER.faintText] });
+  });
+
+  test.each([10, 30, 50])('that is overruled shows what was measured, at %i mm a pixel', (mmPerPx) => {
+    expect(looks(taped(4100), mmPerPx)['measured 4.10 m']).toEqual([false, PAPER.warning]);
+  });
+
+  test('shows that on its line where the room has no label, to the millimetre if need be', () => {
+    const unnamed = { ...bare, rooms: [{ ...bare.rooms[0], labelVisible: false }] };
+    expect(texts(taped(4004, unnamed))).toEqual(['4.00 m, measured 4.004 m', '3.00 m']);
+  });
 });

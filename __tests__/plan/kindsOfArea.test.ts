@@ -1,10 +1,19 @@
+import { readdirSync } from 'node:fs';
+
+import { boxAround } from '@/core/geometry/box';
+import { traceSpaces } from '@/core/plan/rooms/spaces';
 import { readPlanJson, writePlanJson } from '@/core/formats/planJson';
 import { blankPlan } from '@/core/plan/blank';
+import { outerWalls } from '@/core/plan/rooms/outerWalls';
+import { voidsOf } from '@/core/plan/rooms/perimeter';
+import { outlineArea } from '@/core/plan/rooms/shape';
 import { subtotals, totalArea } from '@/core/plan/rooms/totals';
 import { pickedName, pickedUse, typedName } from '@/core/plan/rooms/uses';
 
 import { areasOf, floorWithWalls, gated } from '../support/drawn';
-import { roomWalls, segment, wallLoop } from '../support/planDocuments';
+import { estateWalls } from '../support/estates';
+import { gridFloor, roomWalls, segment, wallLoop } from '../support/planDocuments';
+import { hasShared, readSharedJson, sharedPath } from '../support/shared';
 
 const FOOT = 304.8;
 const mm = (feet) => Math.round(feet * FOOT);
@@ -159,5 +168,52 @@ describe('a closet of 0.8 × 0.6 m', () => {
     expect(areasOf(floorWithWalls(closed.walls, { openings: opened(kind).openings }))).toEqual([11.37, 0.48]);
   });
 
+  test('is a void without one', () => {
+    expect([voidsOf(closed).map(outlineArea), voidsOf(opened('door'))]).toEqual([[480_000], []]);
+  });
+
   test('stays a void behind a window', () => expect(areasOf(opened('window'))).toEqual([11.37]));
+});
+
+test.each([
+  [
+    'a grid with a shaft in an inner room',
+    [...gridFloor(5).walls, segment(6000, 6600, 6600, 6600), segment(6600, 6600, 6600, 6000)],
+  ],
+  ['an untidy estate', estateWalls(1, 9, 6)],
+])('the voids of %s are those that a trace of every wall finds', (_, walls) => {
+  const floor = floorWithWalls(walls);
+  const traced = traceSpaces(floor.walls, boxAround({ x: 0, y: 0 }, 60_000))
+    .map(outlineArea)
+    .filter((area) => area >= 5000 && area < 500_000);
+  expect(traced.length).toBeGreaterThan(0);
+  expect(voidsOf(floor).map(outlineArea)).toEqual(traced);
+});
+
+describe('the outer walls of the floor below', () => {
+  const above = (floor) => floorWithWalls(outerWalls(floor, 'above'));
+  const outside = (floor) => totalArea([floor], 'outside') / 1e6;
+
+  test('are the house’s, without its garage', () => {
+    const [ground] = house(114, 900);
+    expect([above(ground).walls.length, above(ground).rooms.length]).toEqual([8, 1]);
+    expect(outside(above(ground))).toBeCloseTo(outside(ground), 2);
+  });
+
+  test.each([-50, 0])('are cut where they run on along a garage, and meet a wall that ended at y = %i', (y) => {
+    const pair = floorWithWalls([
+      ...roomWalls(6600, 3000),
+      segment(4050, y, 4050, 3000 - y),
+      segment(0, 1500, 4000, 1500),
+    ]);
+    const upper = above(changed(pair, 1, { use: 'garage' }));
+    expect([upper.walls.length, areasOf(upper), outside(upper)]).toEqual([4, [12], expect.closeTo(13.44, 3)]);
+  });
+
+  for (const file of hasShared ? readdirSync(sharedPath('floors')) : []) {
+    test(`close round the same ground on ${file}`, () => {
+      const floor = floorWithWalls(readSharedJson('floors', file).walls);
+      expect(Math.abs(outside(above(floor)) - outside(floor))).toBeLessThanOrEqual(outside(floor) / 100);
+    });
+  }
 });

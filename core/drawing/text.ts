@@ -9,8 +9,8 @@ export const LINE_HEIGHT_EM = 1.3;
 
 /** Lines of text, and the ground that they cover. */
 export interface Lettering {
-  /** With no `tone`, a line is in the plain ink. */
-  labels: (Omit<Label, 'color'> & { tone?: 'faint' | 'warning' })[];
+  /** Only a length has a `tone`. All else is in the plain ink. */
+  labels: (Omit<Label, 'color'> & { tone?: 'plain' | 'faint' | 'warning' })[];
   frame: Point[];
   box: Box;
 }

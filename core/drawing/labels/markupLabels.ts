@@ -97,7 +97,7 @@ export function markupLabels(
     place(
       note,
       freeCard(note, mmPerPx, reachPx, (box) => isClear(box) && isLedTo(box)) ??
-        (isPrint ? ownCard(note, mmPerPx) : null),
+        (isPrint ? (freeCard(note, mmPerPx, reachPx, isClear) ?? ownCard(note, mmPerPx)) : null),
     );
   }
   return labels;

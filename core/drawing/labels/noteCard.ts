@@ -7,7 +7,7 @@ import type { Note } from '@/types/plan';
 
 export const NOTE_WIDTH_PX = 180;
 /** How far a card may stand from its point. Paper can't be zoomed, so there it may go further. */
-export const NOTE_REACH_PX = { screen: 100, print: 260 } as const;
+export const NOTE_REACH_PX = { screen: 100, print: 600 } as const;
 /** Type size, line width, and the distance in pixels that is worth moving to avoid this form. */
 const FORMS = [
   [12, NOTE_WIDTH_PX, 0],
@@ -16,7 +16,7 @@ const FORMS = [
   [10, 70, 30],
   [8.5, 60, 50],
 ] as const;
-const DISTANCES_PX = [8, 16, 26, 38, 54, 74, 100, 135, 190, 260];
+const DISTANCES_PX = [8, 16, 26, 38, 54, 74, 100, 135, 190, 260, 340, 450, 600];
 const HEADINGS = [270, 90, 0, 180, 315, 225, 45, 135];
 
 /** Every form at every place, the best first. */

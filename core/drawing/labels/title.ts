@@ -160,7 +160,9 @@ export function titleOf(room: Room, size: TitleLine[], around: Surroundings): An
     }
     if (!best) continue;
     const { form, angle, at, hidden } = best;
-    return { ...stacked(form, rotate(at, angle), angle, mmPerPx), isCrowded: hidden > 0, roomId: room.id };
+    // The cross of a room that is open to below runs through its middle.
+    const isCrowded = hidden > 0 || room.use === 'openToBelow';
+    return { ...stacked(form, rotate(at, angle), angle, mmPerPx), isCrowded, roomId: room.id };
   }
   return null;
 }

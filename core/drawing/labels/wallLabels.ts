@@ -18,8 +18,8 @@ import { openGround } from './surroundings';
 
 const SHORTEST_WALL_PX = 64;
 
-const lengthsOf = (sides: Curve[], style: LabelStyle): Annotation[] =>
-  sides.flatMap((side) => lengthOf(side, figureOf(side, style.units), openGround(style)) ?? []);
+const lengthsOf = (floor: Floor, sides: Curve[], style: LabelStyle): Annotation[] =>
+  sides.flatMap((side) => lengthOf(side, figureOf(floor, side, null, style), openGround(style)) ?? []);
 
 /** They stand on the side that typed lengths go to, which is the same for a whole run of walls. */
 export function annotateLooseWall(floor: Floor, wall: Wall, style: LabelStyle): Annotation[] {
@@ -29,6 +29,7 @@ export function annotateLooseWall(floor: Floor, wall: Wall, style: LabelStyle): 
   if ([0.5, 0.2, 0.8].some(bounds)) return [];
   const hand = insideHandOf(floor, wall);
   return lengthsOf(
+    floor,
     facesOf(floor, wall).filter((face) => !face.room && hand * locate(wall, curveMiddle(face)).left < 0),
     style,
   );
@@ -42,6 +43,7 @@ export function overallLengths(floor: Floor, style: LabelStyle): Annotation[] {
   const off = (OVERALL_MARGIN_PX - 2 * DIMENSION_INSET_PX) * style.mmPerPx;
   const [x, y] = [all.minX - off, all.minY - off];
   return lengthsOf(
+    floor,
     [line({ x: built.maxX, y }, { x: built.minX, y }), line({ x, y: built.minY }, { x, y: built.maxY })],
     style,
   );

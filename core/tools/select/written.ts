@@ -15,7 +15,7 @@ import type { Floor } from '@/types/plan';
 const LENGTH_SLACK_PX = 5;
 
 /** The wall behind a side, selected so that a typed length is that side's. Null for a zone's side that has none. */
-export function sideSelection({ walls }: Floor, side: Curve, at: Point): Selection | null {
+function sideSelection({ walls }: Floor, side: Curve, at: Point): Selection | null {
   const wall = lowest(wallsBehind(walls, side), (behind) => distanceTo(behind, at));
   const isRoomSide = !('room' in side);
   return wall && { kind: 'wall', ids: [wall.id], near: isRoomSide ? nearestOn(side, at) : at };
