@@ -1,17 +1,20 @@
 /** Defaults for new plans and objects. */
-import type { Settings, Units } from '@/types/settings';
+import type { Settings, UnitSystem } from '@/types/settings';
 
 export const DEFAULT_HUE = 220;
 export const NOTE_HUE = 16;
 
-export const DEFAULT_GRID_MM: Record<Units, number> = { metric: 100, imperial: 152.4 };
+export const DEFAULT_GRID_MM: Record<UnitSystem, number> = { metric: 100, imperial: 152.4 };
+
+/** 10 cm, or the 4½" of a stud wall with its boards. */
+export const DEFAULT_WALL_MM: Record<UnitSystem, number> = { metric: 100, imperial: 114 };
 
 export const DEFAULT_SETTINGS: Settings = {
   units: 'metric',
   snap45: true,
   gridMm: DEFAULT_GRID_MM.metric,
   blueprintTheme: false,
-  defaultWallMm: 100,
+  defaultWallMm: DEFAULT_WALL_MM.metric,
   autoBackup: false,
 };
 

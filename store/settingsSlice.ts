@@ -1,18 +1,21 @@
 /** What the user sets once for all plans. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { DEFAULT_GRID_MM, DEFAULT_SETTINGS } from '@/config/plan.config';
+import { DEFAULT_GRID_MM, DEFAULT_SETTINGS, DEFAULT_WALL_MM } from '@/config/plan.config';
+import { systemOf } from '@/core/units/scale';
 import type { Settings } from '@/types/settings';
 
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState: DEFAULT_SETTINGS,
   reducers: {
-    /** A grid that was left at its default follows the units. */
+    /** A grid or a wall thickness that was left at its default follows the units. */
     changed(settings, { payload: change }: PayloadAction<Partial<Settings>>): Settings {
-      const hasDefaultGrid = settings.gridMm === DEFAULT_GRID_MM[settings.units];
-      const gridMm = hasDefaultGrid ? DEFAULT_GRID_MM[change.units ?? settings.units] : settings.gridMm;
-      return { ...settings, gridMm, ...change };
+      const [from, to] = [settings.units, change.units ?? settings.units].map(systemOf);
+      const gridMm = settings.gridMm === DEFAULT_GRID_MM[from] ? DEFAULT_GRID_MM[to] : settings.gridMm;
+      const defaultWallMm =
+        settings.defaultWallMm === DEFAULT_WALL_MM[from] ? DEFAULT_WALL_MM[to] : settings.defaultWallMm;
+      return { ...settings, gridMm, defaultWallMm, ...change };
     },
   },
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { annotateLooseWall } from '@/core/drawing/labels/wallLabels';
+import { layOutLabels } from '@/core/drawing/labels/layout';
+import { floorBounds } from '@/core/drawing/drawFloor';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, distance, fromHeading } from '@/core/geometry/vector';
 import { faceLength } from '@/core/plan/walls/faces';
@@ -32,7 +33,7 @@ export function surveyor(defaultWallMm = 100, walls = [], more = {}) {
     freeEnd: (x, y) => lowest(strayEnds(context.floor), (end) => distance(end, { x, y })),
     areas: () => areasOf(context.floor),
     labels: () =>
-      context.floor.walls.flatMap((each) => annotateLooseWall(context.floor, each, { units: 'imperial', mmPerPx: 2 })),
+      layOutLabels(context.floor, { units: 'imperial', mmPerPx: 2, window: floorBounds(context.floor) }).annotations,
   };
 }
 

@@ -2,7 +2,7 @@
 import type { Repeater } from '@/components/interactive/touchGuard';
 import type { CanvasHandle, Carry } from '@/contexts/CanvasContext';
 import { floorBounds } from '@/core/drawing/drawFloor';
-import { boxHasPoint, boxOf, EMPTY_BOX, growBox, joinBoxes } from '@/core/geometry/box';
+import { boxesTouch, boxHasPoint, boxOf, EMPTY_BOX, growBox, isEmptyBox, joinBoxes } from '@/core/geometry/box';
 import type { Size } from '@/core/geometry/camera';
 import { sub } from '@/core/geometry/vector';
 import { layOutChain } from '@/core/plan/edits/walls/chain';
@@ -10,7 +10,7 @@ import { underlayCorners } from '@/core/plan/underlayShape';
 import { SELECTABLES } from '@/core/tools/select/kinds';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import type { AppStore } from '@/store';
-import { openFloor, selectFloor, selectSelection } from '@/store/editorSelectors';
+import { openFloor, selectFloor, selectFloorBelow, selectSelection } from '@/store/editorSelectors';
 import { selectPacks } from '@/store/purchasesSlice';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
@@ -69,6 +69,7 @@ export class CanvasController implements CanvasHandle {
     const floor = selectFloor(state) ?? this.floor;
     return {
       floor,
+      below: selectFloorBelow(state),
       settings: state.settings,
       options,
       selection: selectSelection(state),
@@ -115,13 +116,15 @@ export class CanvasController implements CanvasHandle {
     this.floor = floor;
     const isNewFloor = floor.id !== before.id;
     const isReady = !!this.viewport.picture.get();
+    const bounds = contentBounds(floor);
     this.place.follow({
       subject: this.subjectIn(context),
-      bounds: contentBounds(floor),
+      bounds,
       isEdit: floor !== before,
       isByFinger: this.isApplying || this.fingers.isBusy || isNewFloor || !isReady,
     });
-    if (isNewFloor && isReady) this.fit();
+    // Floors lie one above the other, so the view stays unless it would show nothing of this one.
+    if (isNewFloor && isReady && !isEmptyBox(bounds) && !boxesTouch(bounds, this.visibleBox())) this.fit();
   };
 
   flash(marks: Mark[]): void {

@@ -1,4 +1,4 @@
-/** The selection's tags and handles that the still picture's words must give way to. */
+/** The tags and handles that the still picture's words must give way to. */
 import { useMemo } from 'react';
 
 import { coversWords } from '@/core/drawing/labels/layout';
@@ -13,7 +13,7 @@ import type { CanvasController } from './canvasController';
 export function useMarksOverWords(controller: CanvasController, mmPerPx: number): Box[] {
   const text = useAppSelector(({ editor }) => {
     const context = controller.toolContext();
-    const marks = context.selection ? markBoxes(marksWith(editor.tool, context), context.mmPerPx) : [];
+    const marks = markBoxes(marksWith(editor.tool, context), context.mmPerPx);
     return JSON.stringify(coversWords(context.floor, { units: context.settings.units, mmPerPx }, marks) ? marks : []);
   });
   return useMemo(() => JSON.parse(text) as Box[], [text]);

@@ -29,10 +29,9 @@ const dimensionPath = memoByIdentity(({ side, inset, gaps, mmPerPx }: Dimension)
 });
 
 export function drawAnnotations(painter: Painter, annotations: Annotation[], { palette }: PlanView): void {
-  const colours = { plain: palette.text, faint: palette.faintText, warning: palette.warning };
   for (const { labels, frame, isCrowded, dimension } of annotations) {
     for (const { text, at, angle, sizePx, bold, tone } of labels) {
-      painter.write({ text, at, angle, sizePx, bold, color: colours[tone ?? 'plain'] });
+      painter.write({ text, at, angle, sizePx, bold, color: tone === 'faint' ? palette.faintText : palette.text });
     }
     if (isCrowded) painter.paint(LAYER.plates, palette.plateInk, polygon(frame));
     if (dimension) painter.paint(LAYER.dimensions, palette.dimensionInk, dimensionPath(dimension));

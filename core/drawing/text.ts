@@ -10,7 +10,7 @@ export const LINE_HEIGHT_EM = 1.3;
 /** Lines of text, and the ground that they cover. */
 export interface Lettering {
   /** Only a length has a `tone`. All else is in the plain ink. */
-  labels: (Omit<Label, 'color'> & { tone?: 'plain' | 'faint' | 'warning' })[];
+  labels: (Omit<Label, 'color'> & { tone?: 'plain' | 'faint' })[];
   frame: Point[];
   box: Box;
 }

@@ -23,6 +23,8 @@ export interface LabelStyle {
   sizesUnderNames?: boolean;
   /** Adds the width and depth over the outside faces. */
   overall?: boolean;
+  /** Adds the length of each outside face. */
+  outside?: boolean;
   /** The ground of the selection's tags and handles, to which all words give way. */
   marks?: readonly Box[];
 }

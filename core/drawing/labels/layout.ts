@@ -1,8 +1,9 @@
 /** The one layout of a floor's words, for the canvas, the exports and a finger. No two of them overlap. */
-import type { Annotation } from '@/core/drawing/annotations';
+import { DIMENSION_INSET_PX, type Annotation } from '@/core/drawing/annotations';
 import { included, type LabelStyle, type PlanView } from '@/core/drawing/view';
 import { piecesNear } from '@/core/furniture/footprint';
-import { boxesTouch } from '@/core/geometry/box';
+import { boxesTouch, growBox } from '@/core/geometry/box';
+import { curveBox } from '@/core/geometry/curve';
 import { isPresent, roomsNear } from '@/core/plan/rooms/shape';
 import { wallsNear } from '@/core/plan/walls/bodies';
 import type { Box } from '@/types/geometry';
@@ -10,7 +11,7 @@ import type { Floor } from '@/types/plan';
 
 import { markupLabels, type MarkupLabels } from './markupLabels';
 import { roomLabeller } from './roomLabels';
-import { annotateLooseWall, overallLengths } from './wallLabels';
+import { looseFaces, outsideFaces, overallSides, wallLength } from './wallLabels';
 
 /** Among more walls than this, the loose ones are specks, and finding them would cost a frame. */
 const MOST_WALLS = 300;
@@ -22,7 +23,10 @@ interface Layout {
 }
 
 /** The words of what touches the window. Rooms place theirs first, then loose walls, measurements and notes. */
-export function layOutLabels(floor: Floor, view: LabelStyle & Pick<PlanView, 'window' | 'includes'>): Layout {
+export function layOutLabels(
+  floor: Floor,
+  view: LabelStyle & Pick<PlanView, 'window' | 'includes' | 'isOverlay'>,
+): Layout {
   const labelsOf = roomLabeller(floor, view);
   const roomsIn = (box: Box): Floor['rooms'] => roomsNear(floor.rooms, box).filter(isPresent);
   const others: Annotation[] = [];
@@ -30,11 +34,21 @@ export function layOutLabels(floor: Floor, view: LabelStyle & Pick<PlanView, 'wi
 
   if (view.shows?.dimensions !== false) {
     const walls = included(wallsNear(floor.walls, view.window), view);
-    const loose =
-      walls.length > MOST_WALLS && !view.isPrint ? [] : walls.flatMap((wall) => annotateLooseWall(floor, wall, view));
-    for (const length of [...(view.overall ? overallLengths(floor, view) : []), ...loose]) {
-      const taken = [...written(length.box).map(({ box }) => box), ...(view.marks ?? [])];
-      if (!taken.some((box) => boxesTouch(box, length.box))) others.push(length);
+    const isCrowd = walls.length > MOST_WALLS && !view.isPrint;
+    const reach = 2 * DIMENSION_INSET_PX * view.mmPerPx;
+    const sides = [
+      ...(view.overall ? overallSides(floor, view.mmPerPx) : []),
+      ...(view.outside && !view.isOverlay ? outsideFaces(floor, growBox(view.window, reach)) : []),
+      ...(isCrowd ? [] : walls.flatMap((wall) => looseFaces(floor, wall, view.mmPerPx))),
+    ];
+    for (const side of sides) {
+      const length = wallLength(
+        floor,
+        side,
+        view,
+        written(growBox(curveBox(side), reach)).map(({ box }) => box),
+      );
+      if (length && !view.marks?.some((box) => boxesTouch(box, length.box))) others.push(length);
     }
   }
   return {

@@ -11,7 +11,7 @@ import { isTraced } from '@/core/plan/tracing';
 import type { Box, Curve, Point } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 
-import { figureOf, overruledLines, roomSizeText, sizeLine } from './figures';
+import { figureOf, roomSizeText, sizeLine } from './figures';
 import { cheapest, lengthOf } from './lengths';
 import { bareRoom, surroundingsOf, type Surroundings } from './surroundings';
 import { titleOf } from './title';
@@ -32,7 +32,6 @@ interface Brief {
   around: Surroundings;
   /** One for each of `sidesOf(room)`, or none where no size is stated. */
   figures: TitleLine[];
-  warnings: TitleLine[];
   sizesUnderNames: boolean;
 }
 
@@ -61,18 +60,18 @@ const titled = (room: Room, size: TitleLine[], around: Surroundings): Annotation
 const isInside = (room: Room) => (frame: Point[]) => frame.every((point) => roomHolds(room, point));
 
 /** Each of the two sizes is stated once: by a line along either of its sides, or under the name. */
-function rectangleLabels(room: Room, top: Curve, { around, figures, warnings, sizesUnderNames }: Brief): Annotation[] {
+function rectangleLabels(room: Room, top: Curve, { around, figures, sizesUnderNames }: Brief): Annotation[] {
   const sides = sidesOf(room);
   const first = sides.findIndex(({ start }) => samePoint(start, top.start));
   const [width, depth] = [first, (first + 3) % 4];
-  const underName = (): Annotation[] => titled(room, [sizeLine(figures[width], figures[depth]), ...warnings], around);
+  const underName = (): Annotation[] => titled(room, [sizeLine(figures[width], figures[depth])], around);
   const sizesPx = [width, depth].map((i) => curveLength(sides[i]) / around.mmPerPx);
   const { short, long } = LINES_FROM_PX.rectangle;
   if (room.labelVisible && (sizesUnderNames || Math.min(...sizesPx) < short || Math.max(...sizesPx) < long)) {
     return underName();
   }
 
-  const placed = titled(room, warnings, around);
+  const placed = titled(room, [], around);
   for (const i of [width, depth]) {
     const options = { deepest: DEEPEST_LINE * curveLength(sides[(i + 1) % 4]), isAllowed: isInside(room) };
     const along = (j: number) => lengthOf(sides[j], figures[j], withPlaced(around, placed), options);
@@ -85,12 +84,12 @@ function rectangleLabels(room: Room, top: Curve, { around, figures, warnings, si
 }
 
 function layOut(room: Room, brief: Brief): Annotation[] {
-  const { around, figures, warnings, sizesUnderNames } = brief;
+  const { around, figures, sizesUnderNames } = brief;
   const rectangle = figures.length > 0 && rectangleSides(room);
   if (rectangle) return rectangleLabels(room, rectangle.width, brief);
   const size: TitleLine[] =
     sizesUnderNames && figures.length ? [{ text: roomSizeText(room, around.units), bold: false, tone: 'faint' }] : [];
-  const placed = titled(room, [...size, ...warnings], around);
+  const placed = titled(room, size, around);
   const { short, long } = extentsPx(room, around.mmPerPx);
   if (sizesUnderNames || short < LINES_FROM_PX.other.short || long < LINES_FROM_PX.other.long) return placed;
   const sides = figures.map((figure, i) => ({ figure, side: sidesOf(room)[i] }));
@@ -111,8 +110,7 @@ function briefOf(floor: Floor, room: Room, style: LabelStyle, zoneLabels: (zone:
   const isSized = style.shows?.dimensions !== false && !isInvalid(room) && !isTraced(floor, room.id);
   return {
     around,
-    figures: isSized ? sidesOf(room).map((side) => figureOf(floor, side, room, style)) : [],
-    warnings: isSized ? overruledLines(floor, room, style) : [],
+    figures: isSized ? sidesOf(room).map((side) => figureOf(floor, side, room, style.units)) : [],
     sizesUnderNames: !!style.sizesUnderNames,
   };
 }
@@ -136,7 +134,7 @@ export function roomLabeller(floor: Floor, style: LabelStyle): (room: Room) => A
     if (long < (isCrowd ? CROWD.namedFromPx : SMALLEST_NAMED_PX)) return [];
     const brief =
       isCrowd && long < CROWD.placedFromPx && !zonesOver(floor, room).length
-        ? { around: bareRoom(floor, room, style), figures: [], warnings: [], sizesUnderNames: true }
+        ? { around: bareRoom(floor, room, style), figures: [], sizesUnderNames: true }
         : briefOf(floor, room, style, labelsOf);
     const last = lastLaidOut.get(room);
     const labels = last && sameValue(last.brief, brief) ? last.labels : layOut(room, brief);

@@ -59,14 +59,14 @@ function formsOf(names: string[][], under: TitleLine[], largestPx: number, small
 
 export interface TitleWords {
   name: string;
-  /** The lines that state the room's size, and what was measured where that differs. */
+  /** The lines that state a rectangle's size. */
   size: TitleLine[];
   figure: string;
 }
 
 /**
- * Groups of forms, each to be tried only if none of the one before fits: all the words, then only what was measured
- * or only the area under the name, then the name alone, and last the name cut short. `shortPx` and `longPx` are the room's extents.
+ * Groups of forms, each to be tried only if none of the one before fits: all the words, then without the size, then the
+ * name alone, and last the name cut short. `shortPx` and `longPx` are the room's extents.
  */
 export function* titleForms(
   { name, size, figure }: TitleWords,
@@ -77,8 +77,6 @@ export function* titleForms(
   const names = wrappings(name);
   const area: TitleLine = { text: figure, bold: false };
   if (size.length) yield formsOf(names, [...size, area], largest, isPrint ? 0 : SMALLEST_SIZE_LINE_PX);
-  const warnings = size.filter(({ tone, bold }) => tone === 'warning' && !bold);
-  if (warnings.length) yield formsOf(names, warnings, largest, 0);
   yield formsOf(names, [area], largest, 0);
   if (!names[0].length) return;
   yield formsOf(names, [], largest, 0);

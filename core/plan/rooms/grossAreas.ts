@@ -1,8 +1,18 @@
 /** Areas that include walls, in mm², for each kind of area. */
 import { growBox, joinAll } from '@/core/geometry/box';
-import { inflate, intersect, regionArea, subtract, unite, withoutHoles, type Region } from '@/core/geometry/clip';
+import {
+  inflate,
+  intersect,
+  overlapArea,
+  regionArea,
+  subtract,
+  unite,
+  withoutHoles,
+  type Region,
+} from '@/core/geometry/clip';
+import { curveLength } from '@/core/geometry/curve';
 import { memoByPair } from '@/core/geometry/memo';
-import { solidNear, wallBox, wallsNear } from '@/core/plan/walls/bodies';
+import { solidNear, wallBand, wallBody, wallBox, wallsNear } from '@/core/plan/walls/bodies';
 import type { Room, RoomUse, Wall } from '@/types/plan';
 
 import { countsAs, netArea, zonesOver, type Shell } from './areas';
@@ -30,26 +40,37 @@ export function footprintOf(floor: Shell, uses: readonly RoomUse[]): Record<keyo
   const own = floor.rooms.filter(isOwn);
   if (!own.length) return { inside: [], outside: [] };
   const thickest = floor.walls.reduce(
-    (most, wall) => Math.max(most, wall.thickness + Math.abs(wall.taper ?? 0) / 2),
+    (most, { isSolid, thickness, taper = 0 }) => Math.max(most, isSolid ? 0 : thickness + Math.abs(taper) / 2),
     0,
   );
   const reach = growBox(joinAll(own.map(roomBox)), 3 * thickest);
   const walls = wallsNear(floor.walls, reach).filter((wall) => !roomsParted(floor, wall)?.every(isOwn));
-  const rim = [...new Set(walls.flatMap((wall) => roomsNear(own, growBox(wallBox(wall), thickest))))].map(regionOf);
+  const ownNear = (wall: Wall): Room[] => roomsNear(own, growBox(wallBox(wall), thickest));
+  // A chimney breast is inside the outer walls, though it is no part of its room.
+  const solids = walls.filter(
+    (wall) =>
+      wall.isSolid && overlapArea([wallBand(wall, -5, curveLength(wall) + 5, 5)], ownNear(wall).flatMap(regionOf)) > 0,
+  );
+  const rim = [...[...new Set(walls.flatMap(ownNear))].map(regionOf), ...solids.map((wall) => [wallBody(wall)])];
   const others = roomsNear(floor.rooms, growBox(reach, thickest)).filter(
     (room) => room.kind === 'enclosed' && !isOwn(room),
   );
 
   // It stands `WELD_MM` proud, so that hairline gaps are closed.
   const whole = withoutHoles(unite(solidNear(walls, joinAll(walls.map(wallBox)), WELD_MM)));
-  const built = others.length ? subtract(whole, others.flatMap((room) => inflate(regionOf(room), -WELD_MM))) : whole;
+  const built = others.length
+    ? subtract(
+        whole,
+        others.flatMap((room) => inflate(regionOf(room), -WELD_MM)),
+      )
+    : whole;
   // Growing and reshrinking fills the partitions; shrinking and regrowing removes garden walls and overshoots.
   const grown = withoutHoles(unite(rim.flatMap((region) => inflate(region, thickest))));
   const inside = intersect(inflate(grown, -thickest), built);
   const stub = thickest / 2 + 2;
   const cores = inflate(built, -stub - WELD_MM);
-  // Beside other rooms, a void or a pillar among their walls can have a core of its own.
-  const ownCores = others.length ? intersect(cores, grown) : cores;
+  // A void or a pillar that is no part of these rooms can have a core of its own.
+  const ownCores = others.length || cores.length > 1 ? intersect(cores, grown) : cores;
   return { inside, outside: unite([...intersect(inflate(ownCores, stub), built), ...inside]) };
 }
 

@@ -48,6 +48,7 @@ export function outerWalls(below: Floor, floorId: string): Wall[] {
   const { outside } = footprintOf(below, ['living', 'unfinished']);
   const isBuilt = (point: Point): boolean => outside.filter((ring) => encloses(ring, point)).length % 2 === 1;
   const stretches = below.walls.flatMap((wall) => {
+    if (wall.isSolid) return [];
     const stops = junctionsAlong(below.walls, wall);
     const runs: [number, number][] = [];
     stops.slice(1).forEach((to, i) => {

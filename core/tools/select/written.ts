@@ -6,6 +6,7 @@ import { encloses } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
 import { wallsBehind } from '@/core/plan/walls/faces';
 import { markBoxes } from '@/core/tools/marks';
+import { overruledMarks } from '@/core/tools/report';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Grip, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
@@ -24,17 +25,15 @@ function sideSelection({ walls }: Floor, side: Curve, at: Point): Selection | nu
 /** The room whose title is at a point, and the face whose length is. `grips` are those that the words gave way to. */
 export function writtenAt(
   at: Point,
-  { floor, settings, mmPerPx }: ToolContext,
+  context: ToolContext,
   grips: readonly Grip[],
 ): Record<'title' | 'length', Selection | null> {
+  const { floor, settings, mmPerPx } = context;
   const { annotations } = layOutLabels(floor, {
     units: settings.units,
     mmPerPx,
     window: boxAround(at, 2 * TOUCH_PX * mmPerPx),
-    marks: markBoxes(
-      grips.map(({ mark }) => mark),
-      mmPerPx,
-    ),
+    marks: markBoxes([...grips.map(({ mark }) => mark), ...overruledMarks(context)], mmPerPx),
   });
   const roomId = annotations.find((each) => each.roomId && encloses(each.frame, at))?.roomId;
   const side = annotations.find(
