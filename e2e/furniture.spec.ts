@@ -25,15 +25,15 @@ test('5. Resize furniture @phone', async ({ page }) => {
   await page.goto('/');
   await tapButton(page, 'New');
   await placeFromCatalog(page, 'Sofa');
-  await expect(field(page, 'width')).toHaveValue('2.134 m');
+  await expect(field(page, 'width')).toHaveValue('2.20 m');
 
   await typeInto(page, 'width', '2100mm');
   await expect(field(page, 'width')).toHaveValue('2.10 m');
   expect(await drawnWidth(page)).toBe(2100);
 
   await tapButton(page, 'Undo');
-  await expect(field(page, 'width')).toHaveValue('2.134 m');
-  expect(await drawnWidth(page)).toBe(2134);
+  await expect(field(page, 'width')).toHaveValue('2.20 m');
+  expect(await drawnWidth(page)).toBe(2200);
 });
 
 test('a two-room flat with a door, a window and a sofa takes at most 16 actions @phone', async ({ page }) => {
@@ -55,7 +55,7 @@ test('a two-room flat with a door, a window and a sofa takes at most 16 actions 
   await placeFromCatalog(page, 'Sofa');
   await typeInto(page, 'width', '2.1');
   await expect(field(page, 'gap-back')).toHaveValue('0.00 m');
-  await expect(tag(page, '2.11 m')).toBeInViewport();
+  await expect(tag(page, '2.10 m').first()).toBeInViewport();
   expect(actions()).toBeLessThanOrEqual(16);
 });
 

@@ -9,7 +9,10 @@ export interface SizePreset {
   name: string;
   width: number;
   depth: number;
+  height?: number;
   seats?: number;
+  /** The figures that shops name it by, where they are not its outside: a bed's mattress, a pool table's bed. */
+  soldAs?: readonly number[];
 }
 
 /** Recommended free space on each side of a piece's own edges; 0 where it needs none. */
@@ -65,6 +68,10 @@ export interface CatalogEntry extends Standing {
   readonly svgPath: string;
   synonyms: readonly string[];
   presets: readonly SizePreset[];
+  /** The preset that imperial users get, where that is not just the default in whole inches. */
+  usSize?: string;
+  /** What a single figure in its name means, where that is not its width or length. */
+  soldBy?: 'height' | 'diagonal';
   clearance: Clearance;
   /** Width and depth are one diameter. */
   round: boolean;

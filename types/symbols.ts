@@ -1,4 +1,5 @@
 /** The families that draw catalog symbols, and the options that an entry gives its family. */
+import type { SimpleFamily } from './simpleFamilies';
 
 export type ChairStyle = 'side' | 'carver' | 'banquet' | 'folding' | 'task' | 'cantilever' | 'stool' | 'child';
 
@@ -51,7 +52,8 @@ export type Find =
   | 'bottle'
   | 'clothing';
 
-type TableTop = 'bare' | 'leaves' | 'glass' | 'slats' | 'cloth' | 'flowers' | 'cables' | 'parasol' | 'paper' | 'cake';
+type TableTop =
+  'bare' | 'leaves' | 'flaps' | 'glass' | 'slats' | 'cloth' | 'flowers' | 'cables' | 'parasol' | 'paper' | 'cake';
 
 interface OptionsByFamily {
   plain: { form: 'rectangle' | 'round' | 'l' };
@@ -71,15 +73,32 @@ interface OptionsByFamily {
   cornerCabinet: { kind: 'base' | 'wardrobe' };
   wallUnit: { corner?: boolean };
   bed: {
-    frame: 'headboard' | 'boards' | 'padded' | 'posts' | 'sleigh' | 'platform' | 'wall' | 'bunk' | 'guards' | 'care';
+    frame:
+      | 'headboard'
+      | 'drawers'
+      | 'rails'
+      | 'boards'
+      | 'padded'
+      | 'posts'
+      | 'sleigh'
+      | 'platform'
+      | 'wall'
+      | 'bunk'
+      | 'guards'
+      | 'care';
   };
   cot: { kind: 'crib' | 'playpen' };
   kitchen: { form: 'straight' | 'l' | 'u' };
-  island: { sink?: boolean };
+  island: { fitting?: 'sink' | 'hob' };
+  cornerStand: { holds: Contents };
+  standingScreen: { stand: 'feet' | 'base' };
+  wallMirror: { cabinet?: boolean };
+  mat: { pile: 'tufted' | 'coir' };
+  trailer: { roofed?: boolean };
   sink: { bowls: 1 | 2; drainer?: boolean; style?: 'apron' | 'utility' };
   hob: { heat: 'gas' | 'induction' | 'coil'; cooker?: boolean };
-  fridge: { doors: 'one' | 'two' | 'lid' };
-  appliance: { mark: 'dishes' | 'oven' | 'wine' | 'wash' | 'dry' | 'stack' | 'lid' | 'flame' };
+  fridge: { doors: 'one' | 'two' | 'lid' | 'low' | 'drawers' };
+  appliance: { mark: 'dishes' | 'oven' | 'ovens' | 'combined' | 'wine' | 'wash' | 'dry' | 'stack' | 'lid' | 'flame' };
   toilet: { kind: 'cistern' | 'hung' | 'bidet' | 'urinal' | 'accessible' };
   basin: { kind: 'pedestal' | 'hung' | 'corner' };
   vanity: { bowl: 'inset' | 'vessel' };
@@ -109,132 +128,6 @@ interface OptionsByFamily {
   wallDamage: { kind: 'bulletHole' | 'forced' };
   trail: { of: 'steps' | 'blood' | 'dragging' | 'tyre' | 'tape' | 'shot' };
 }
-
-/** Families that draw one kind of thing and need no options. */
-type SimpleFamily =
-  | 'sofaBed'
-  | 'curvedSofa'
-  | 'chaiseLongue'
-  | 'ottoman'
-  | 'pouf'
-  | 'nook'
-  | 'wingChair'
-  | 'tubChair'
-  | 'recliner'
-  | 'rocker'
-  | 'beanBag'
-  | 'officeChair'
-  | 'chairRow'
-  | 'nestingTables'
-  | 'trolley'
-  | 'uTable'
-  | 'serpentine'
-  | 'benchDesks'
-  | 'printer'
-  | 'whiteboard'
-  | 'serverRack'
-  | 'waterCooler'
-  | 'phoneBooth'
-  | 'clothesRail'
-  | 'coatStand'
-  | 'coatHooks'
-  | 'safe'
-  | 'carton'
-  | 'racking'
-  | 'mattress'
-  | 'daybed'
-  | 'loftBed'
-  | 'bassinet'
-  | 'changingTable'
-  | 'highChair'
-  | 'stroller'
-  | 'playTent'
-  | 'playMat'
-  | 'pedalBin'
-  | 'hood'
-  | 'microwave'
-  | 'coffeeMachine'
-  | 'toaster'
-  | 'kettle'
-  | 'towelRail'
-  | 'sauna'
-  | 'ironingBoard'
-  | 'airer'
-  | 'basket'
-  | 'cylinder'
-  | 'danceFloor'
-  | 'stage'
-  | 'djBooth'
-  | 'bar'
-  | 'lectern'
-  | 'projection'
-  | 'flowerArch'
-  | 'ropeBarrier'
-  | 'grandPiano'
-  | 'uprightPiano'
-  | 'stagePiano'
-  | 'drumKit'
-  | 'guitar'
-  | 'speaker'
-  | 'treadmill'
-  | 'exerciseBike'
-  | 'rower'
-  | 'crossTrainer'
-  | 'weightBench'
-  | 'dumbbells'
-  | 'yogaMat'
-  | 'poolTable'
-  | 'tableTennis'
-  | 'foosball'
-  | 'arcLamp'
-  | 'deskLamp'
-  | 'ceilingFan'
-  | 'trackLights'
-  | 'sconce'
-  | 'television'
-  | 'curtains'
-  | 'standingMirror'
-  | 'aquarium'
-  | 'petBed'
-  | 'foldingScreen'
-  | 'parasol'
-  | 'lounger'
-  | 'hammock'
-  | 'gasGrill'
-  | 'kettleGrill'
-  | 'firePit'
-  | 'hotTub'
-  | 'pool'
-  | 'trampoline'
-  | 'hedge'
-  | 'planter'
-  | 'swingSet'
-  | 'motorcycle'
-  | 'bicycle'
-  | 'mower'
-  | 'wheelieBin'
-  | 'wheelchair'
-  | 'turningCircle'
-  | 'scooter'
-  | 'rollator'
-  | 'grabBar'
-  | 'showerSeat'
-  | 'ramp'
-  | 'spiralStairs'
-  | 'lift'
-  | 'beam'
-  | 'railing'
-  | 'shaft'
-  | 'skylight'
-  | 'fireplace'
-  | 'cornerFireplace'
-  | 'stove'
-  | 'radiator'
-  | 'columnRadiator'
-  | 'airConditioner'
-  | 'stripLight'
-  | 'breakerPanel'
-  | 'shoePrint';
 
 export type FamilyName = keyof OptionsByFamily | SimpleFamily;
 

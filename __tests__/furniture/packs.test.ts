@@ -4,7 +4,8 @@ import { thumbnailSvg } from '@/core/drawing/thumbnail';
 import { CATALOG } from '@/core/furniture/catalog/entries';
 import { collisionOf } from '@/core/furniture/fit/collisions';
 import { toPlan } from '@/core/furniture/footprint';
-import { allListings, filterListings } from '@/core/furniture/catalog/listing';
+import { filterListings } from '@/core/furniture/catalog/filter';
+import { allListings } from '@/core/furniture/catalog/listing';
 import { pathData } from '@/core/furniture/symbols/path';
 import { withSize } from '@/core/furniture/edits/sizing';
 import { symbolOf } from '@/core/furniture/symbols';
@@ -27,7 +28,7 @@ describe.each([
 ])('the %s pack', (pack, key, name) => {
   const floor = furnished(LOUNGE, piece('pouf', { x: 500, y: 2000 }), piece(key, { x: 500, y: 1000 }));
   const ids = floor.furniture.map(({ id }) => id);
-  const [saved] = allListings([{ ...template(key), id: 'mine', name: 'Mine' }]);
+  const [saved] = allListings([{ ...template(key), id: 'mine', name: 'Mine' }], 'metric');
 
   test('has at least 25 symbols', () => {
     expect(CATALOG.filter(({ packId }) => packId === pack).length).toBeGreaterThanOrEqual(25);
@@ -56,7 +57,11 @@ describe.each([
 test('a search offers what is still locked after everything that can be placed', () => {
   const filter = { shelf: 'all', mostWidth: null, mostDepth: null };
   const keys = (query, packs) =>
-    filterListings(allListings([]), { ...filter, query }, {} as never, packs).map(({ key }) => key);
+    filterListings(
+      allListings([], 'metric'),
+      { ...filter, query },
+      { favourites: [], recents: [], packs, units: 'metric' },
+    ).map(({ key }) => key);
   expect(keys('bottle', ALL_PACKS)[0]).toBe('bottle');
   expect(keys('fire', ['base']).slice(-4).sort()).toEqual(['fire-origin', 'pistol', 'revolver', 'rifle']);
 });

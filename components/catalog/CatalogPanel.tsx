@@ -2,34 +2,36 @@
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldRow } from '@/components/furniture/FieldRow';
-import { LengthField } from '@/components/length/LengthField';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
-import { PIECE_SIZE } from '@/config/limits.config';
 import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { CATALOG } from '@/core/furniture/catalog/entries';
+import { filterListings, type ListingFilter } from '@/core/furniture/catalog/filter';
 import { counted } from '@/core/furniture/catalog/inventory';
-import { allListings, filterListings, searchListings, type ListingFilter } from '@/core/furniture/catalog/listing';
+import { allListings } from '@/core/furniture/catalog/listing';
+import { searchListings } from '@/core/furniture/catalog/search';
+import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
 import { selectPacks } from '@/store/purchasesSlice';
+import type { Floor } from '@/types/plan';
 
 import { CatalogGrid } from './CatalogGrid';
 import { SavedPieceSheet } from './SavedPieceSheet';
+import { SearchField } from './SearchField';
 import { ShelfChips } from './ShelfChips';
+import { SizeLimit } from './SizeLimit';
 
 const FREE_COUNT = CATALOG.filter(({ packId }) => packId === 'base').length;
 const ANY_SIZE = { mostWidth: null, mostDepth: null } as const;
 const NEW_PIECE = 'new';
-const WARM_UP_MS = 100;
+const UNFILTERED: ListingFilter = { query: '', shelf: 'all', ...ANY_SIZE };
 
-/** Placing a piece closes the panel, and someone fitting a kitchen wants the same shelf next time. */
-let lastShelf = 'all';
+/** Placing a piece closes the panel, and the next piece is often found the same way. Another plan keeps the shelf alone. */
+let last = { planId: '', filter: UNFILTERED };
 
 function emptyWords({ query, shelf, mostWidth, mostDepth }: ListingFilter): string {
   if (mostWidth !== null || mostDepth !== null)
@@ -40,40 +42,39 @@ function emptyWords({ query, shelf, mostWidth, mostDepth }: ListingFilter): stri
   return shelf === 'favourites' ? 'Tap the heart on a piece to keep it here.' : 'Pieces that you place appear here.';
 }
 
-export function CatalogPanel(): ReactElement {
+export function CatalogPanel({ floor: { planId } }: { floor: Floor }): ReactElement {
   const dispatch = useAppDispatch();
-  const library = useAppSelector((state) => state.library);
+  const { saved, favourites, recents } = useAppSelector((state) => state.library);
   const packs = useAppSelector(selectPacks);
-  const [filter, setFilter] = useState<ListingFilter>({ query: '', shelf: lastShelf, ...ANY_SIZE });
-  const [isSizing, setSizing] = useState(false);
-  // Enter in the width leads on to the depth.
-  const [depthTurn, setDepthTurn] = useState(0);
+  const { units } = useSettings();
+  const [filter, setFilter] = useState(() =>
+    last.planId === planId ? last.filter : { ...UNFILTERED, shelf: last.filter.shelf },
+  );
+  const isLimited = filter.mostWidth !== null || filter.mostDepth !== null;
+  const [sizing, setSizing] = useState<'off' | 'kept' | 'asked'>(isLimited ? 'kept' : 'off');
+  const [isBrowsing, setBrowsing] = useState(false);
   const [editedId, setEditedId] = useState<string | null>(null);
-  const everything = allListings(library.saved);
+  const everything = allListings(saved, units);
   const listings = useMemo(
-    () => filterListings(everything, filter, library, packs),
-    [everything, filter, library, packs],
+    () => filterListings(everything, filter, { favourites, recents, packs, units }),
+    [everything, filter, favourites, recents, packs, units],
   );
   const isWide = useWideLayout();
   // Over a phone's keypad there is room for the size fields alone.
-  const isCramped = useKeypadOpen() && isSizing && !isWide;
+  const isCramped = useKeypadOpen() && sizing !== 'off' && !isWide;
   const isSearching = filter.query.trim() !== '';
 
   useEffect(() => {
-    lastShelf = filter.shelf;
-  }, [filter.shelf]);
+    last = { planId, filter };
+  }, [planId, filter]);
 
-  // A first search builds the index, which would otherwise hold up the first key.
-  useEffect(() => {
-    const timer = setTimeout(() => searchListings('a', everything), WARM_UP_MS);
-    return () => clearTimeout(timer);
-  }, [everything]);
-
-  const narrow = useCallback((change: Partial<ListingFilter>): void => setFilter((old) => ({ ...old, ...change })), []);
+  const narrow = useCallback((change: Partial<ListingFilter>): void => {
+    setFilter((old) => ({ ...old, ...change }));
+    setBrowsing(false);
+  }, []);
   const handleShelf = useCallback((shelf: string): void => narrow({ shelf, query: '' }), [narrow]);
   const handleSizing = (): void => {
-    setSizing(!isSizing);
-    setDepthTurn(0);
+    setSizing(sizing === 'off' ? 'asked' : 'off');
     narrow(ANY_SIZE);
   };
 
@@ -96,21 +97,19 @@ export function CatalogPanel(): ReactElement {
   return (
     <View style={styles.panel}>
       <View style={[styles.bar, isCramped && styles.hidden]}>
-        <Input
-          hideLabel
-          label="Search furniture"
-          placeholder="Search"
-          icon="search"
-          value={filter.query}
-          maxLength={60}
-          autoCapitalize="none"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          enterKeyHint="search"
-          onChangeText={(query) => narrow({ query })}
-          style={styles.search}
+        <SearchField
+          query={filter.query}
+          onChange={(query) => narrow({ query })}
+          // A first search builds the index, which would otherwise hold up the first key.
+          onReady={() => searchListings('bed', everything, units)}
         />
-        <IconButton caption="Fits in" label="Fits in" icon="resize-outline" active={isSizing} onPress={handleSizing} />
+        <IconButton
+          caption="Fits in"
+          label="Fits in"
+          icon="resize-outline"
+          active={sizing !== 'off'}
+          onPress={handleSizing}
+        />
         <IconButton
           caption="List"
           label="Piece list"
@@ -118,42 +117,25 @@ export function CatalogPanel(): ReactElement {
           onPress={() => dispatch(editorActions.panelShown('pieces'))}
         />
       </View>
-      {isSizing && (
-        <View style={styles.gutter}>
-          <FieldRow>
-            <LengthField
-              rough
-              measures="piece"
-              focusKey
-              label="Max width"
-              placeholder="Any"
-              valueMm={filter.mostWidth}
-              range={PIECE_SIZE}
-              onCommit={(mostWidth) => narrow({ mostWidth })}
-              onDone={() => setDepthTurn(depthTurn + 1)}
-            />
-            <LengthField
-              rough
-              measures="piece"
-              label="Max depth"
-              placeholder="Any"
-              valueMm={filter.mostDepth}
-              range={PIECE_SIZE}
-              focusKey={depthTurn}
-              onCommit={(mostDepth) => narrow({ mostDepth })}
-            />
-          </FieldRow>
-        </View>
+      {sizing !== 'off' && (
+        <SizeLimit limit={filter} isAsked={sizing === 'asked'} onChange={narrow} onClear={handleSizing} />
       )}
-      <ShelfChips shelf={isSearching ? null : filter.shelf} onChoose={handleShelf} />
-      {(isSearching ? !listings.length : filter.shelf === 'mine') && (
+      <ShelfChips
+        shelf={isSearching ? null : filter.shelf}
+        isSpread={isBrowsing}
+        onSpread={setBrowsing}
+        onChoose={handleShelf}
+      />
+      {!isBrowsing && (isSearching ? !listings.length : filter.shelf === 'mine') && (
         <View style={styles.gutter}>
           <Button small tone="tinted" icon="add" label="New piece" onPress={() => setEditedId(NEW_PIECE)} />
         </View>
       )}
-      <CatalogGrid listings={listings} subject={filter} header={header} empty={empty} onEdit={setEditedId} />
+      {!isBrowsing && (
+        <CatalogGrid listings={listings} subject={filter} header={header} empty={empty} onEdit={setEditedId} />
+      )}
       {editedId && (
-        <SavedPieceSheet piece={library.saved.find(({ id }) => id === editedId)} onClose={() => setEditedId(null)} />
+        <SavedPieceSheet piece={saved.find(({ id }) => id === editedId)} onClose={() => setEditedId(null)} />
       )}
     </View>
   );
@@ -164,7 +146,6 @@ const styles = StyleSheet.create({
   gutter: { paddingHorizontal: SPACE.lg },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
   hidden: { display: 'none' },
-  search: { flex: 1 },
   counts: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -11,12 +11,14 @@ import { Input } from '@/components/ui/Input';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDialogs } from '@/contexts/DialogContext';
-import { CATALOG, defaultShape } from '@/core/furniture/catalog/entries';
+import { CATALOG } from '@/core/furniture/catalog/entries';
 import { MAX_PIECE_NAME } from '@/core/furniture/catalog/inventory';
+import { usualShape } from '@/core/furniture/catalog/usualSizes';
 import { shapeOf } from '@/core/furniture/edits/sizing';
 import { sameValue } from '@/core/plan/changes';
 import { newId } from '@/core/plan/ids';
 import { isRefusal } from '@/core/plan/refusal';
+import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
 import { libraryActions } from '@/store/librarySlice';
 import type { SavedPiece } from '@/types/catalog';
@@ -32,7 +34,8 @@ interface SavedPieceSheetProps {
 export function SavedPieceSheet({ piece, onClose }: SavedPieceSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
-  const firstShape = piece ? shapeOf(piece) : defaultShape(PLAIN[0]);
+  const { units } = useSettings();
+  const firstShape = piece ? shapeOf(piece) : usualShape(PLAIN[0], units);
   const [shape, setShape] = useState(firstShape);
   const [name, setName] = useState(piece?.name ?? '');
   const [isNameMissing, setNameMissing] = useState(false);
@@ -93,7 +96,7 @@ export function SavedPieceSheet({ piece, onClose }: SavedPieceSheetProps): React
           label="Shape"
           options={PLAIN.map((entry) => ({ value: entry, label: entry.name }))}
           value={PLAIN.find(({ key }) => key === shape.catalogKey) ?? PLAIN[0]}
-          onChange={(entry) => setShape(defaultShape(entry))}
+          onChange={(entry) => setShape(usualShape(entry, units))}
         />
       )}
       <View style={styles.picture}>

@@ -1,10 +1,11 @@
-/** The user's own shelves, then the categories, in one scrolling row. */
+/** The user's own shelves, then the categories, in one scrolling row that can be spread out to show them all. */
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { SPACE, TOUCH } from '@/components/ui/theme';
 import { CATEGORIES } from '@/core/furniture/catalog/entries';
 import { useAppSelector } from '@/hooks/useStore';
@@ -22,10 +23,13 @@ interface Shelf {
 interface ShelfChipsProps {
   /** Null while a search looks through them all. */
   shelf: string | null;
+  isSpread: boolean;
+  onSpread: (isSpread: boolean) => void;
   onChoose: (shelf: string) => void;
 }
 
-export const ShelfChips = memo(function ShelfChips({ shelf, onChoose }: ShelfChipsProps): ReactElement {
+export const ShelfChips = memo(function ShelfChips(props: ShelfChipsProps): ReactElement {
+  const { shelf, isSpread, onSpread, onChoose } = props;
   const scroller = useRef<ScrollView>(null);
   const { recents, favourites } = useAppSelector(({ library }) => library);
   const packs = useAppSelector(selectPacks);
@@ -48,32 +52,54 @@ export const ShelfChips = memo(function ShelfChips({ shelf, onChoose }: ShelfChi
     if (unbought) navigation.navigate('Store', { wanted: unbought });
   };
 
+  const offered = shelves.filter(({ key, isEmpty }) => !isEmpty || key === shelf);
+  const chipFor = ({ key, name, icon, unbought }: Shelf): ReactElement => (
+    <Chip key={key} label={name} icon={icon} selected={key === shelf} onPress={() => handlePress(key, unbought)} />
+  );
+  const handleChosenLayout = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scroller.current?.scrollTo({ x: nativeEvent.layout.x - 2 * TOUCH, animated: false });
+
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
-      {shelves
-        .filter(({ key, isEmpty }) => !isEmpty || key === shelf)
-        .map(({ key, name, icon, unbought }) => (
-          <View
-            key={key}
-            onLayout={({ nativeEvent }) =>
-              key === shelf && scroller.current?.scrollTo({ x: nativeEvent.layout.x - 2 * TOUCH, animated: false })
-            }
-          >
-            <Chip label={name} icon={icon} selected={key === shelf} onPress={() => handlePress(key, unbought)} />
-          </View>
-        ))}
-    </ScrollView>
+    <View style={[styles.frame, isSpread && styles.spread]}>
+      {isSpread ? (
+        <ScrollView key="spread" keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.row, styles.wrap]}>
+          {offered.map(chipFor)}
+        </ScrollView>
+      ) : (
+        <ScrollView
+          ref={scroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.row}
+        >
+          {offered.map((one) =>
+            one.key === shelf && shelf !== 'all' ? (
+              <View key={one.key} onLayout={handleChosenLayout}>
+                {chipFor(one)}
+              </View>
+            ) : (
+              chipFor(one)
+            ),
+          )}
+        </ScrollView>
+      )}
+      <IconButton
+        label="Categories"
+        caption={isSpread ? 'Less' : 'More'}
+        icon={isSpread ? 'chevron-up' : 'chevron-down'}
+        active={isSpread}
+        onPress={() => onSpread(!isSpread)}
+        style={styles.toggle}
+      />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  frame: { flexDirection: 'row', gap: SPACE.xs, paddingRight: SPACE.sm },
+  spread: { flex: 1 },
+  row: { alignItems: 'center', gap: SPACE.sm, paddingLeft: SPACE.lg },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, paddingBottom: SPACE.sm },
+  toggle: { alignSelf: 'flex-start', paddingVertical: 0, gap: 0 },
 });

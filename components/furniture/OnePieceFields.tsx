@@ -6,16 +6,17 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Input } from '@/components/ui/Input';
 import { SwitchRow } from '@/components/ui/SettingRow';
-import { defaultShape, entryOf } from '@/core/furniture/catalog/entries';
+import { entryOf } from '@/core/furniture/catalog/entries';
 import { MAX_PIECE_NAME, pieceName } from '@/core/furniture/catalog/inventory';
-import { withPreset } from '@/core/furniture/catalog/listing';
 import { isMark } from '@/core/furniture/catalog/marks';
+import { firstShape, presetsOf, withPreset } from '@/core/furniture/catalog/usualSizes';
 import { turnedInPlace } from '@/core/furniture/edits/arranging';
 import { reshaped, shapeOf } from '@/core/furniture/edits/sizing';
 import { sameValue } from '@/core/plan/changes';
 import { isRefusal } from '@/core/plan/refusal';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import type { ChangePieces } from '@/hooks/usePieceEdits';
+import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
@@ -42,7 +43,10 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
   const isWide = useWideLayout();
   const angleFocusKey = useFocusKey('angle');
   const entry = entryOf(piece.catalogKey);
-  const usual = entry && { ...defaultShape(entry), mirrored: piece.mirrored };
+  const { units } = useSettings();
+  const saved = useAppSelector(({ library }) => library.saved);
+  const first = firstShape(piece, saved, units);
+  const presets = entry ? presetsOf(entry, units) : [];
 
   const handleReshape: Reshape = (change) =>
     onChange(
@@ -67,13 +71,17 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
     <>
       <SizeFields {...fields} />
       {!isMark(piece) && <FitSummary floor={floor} pieces={[piece]} />}
-      {!!entry?.presets.length && (
-        <ChipRow wrap={isWide && entry.presets.length <= MOST_WRAPPED}>
-          {entry.presets.map((preset) => (
+      {presets.length > 0 && (
+        <ChipRow wrap={isWide && presets.length <= MOST_WRAPPED}>
+          {presets.map((preset) => (
             <Chip
               key={preset.name}
               label={preset.name}
-              selected={preset.width === piece.width && preset.depth === piece.depth}
+              selected={
+                preset.width === piece.width &&
+                preset.depth === piece.depth &&
+                (preset.height ?? piece.height) === piece.height
+              }
               onPress={() => handleShape(withPreset(piece, preset))}
             />
           ))}
@@ -91,8 +99,8 @@ export function OnePieceFields({ floor, piece, onChange }: OnePieceFieldsProps):
       />
       <PartFields {...fields} />
       {!entry?.rigid && <SwitchRow label="Keep proportions" value={keepProportions} onChange={handleProportions} />}
-      {usual && !sameValue(usual, shapeOf(piece)) && (
-        <Button small tone="outlined" icon="arrow-undo-outline" label="Reset size" onPress={() => handleShape(usual)} />
+      {first && !sameValue(shapeOf(first), shapeOf(piece)) && (
+        <Button small tone="outlined" icon="arrow-undo-outline" label="Reset size" onPress={() => handleShape(first)} />
       )}
       <Input
         label="Label"

@@ -15,6 +15,8 @@ export interface FieldBasics {
   label: string;
   /** A returned string refuses the value: it is shown beside the field, and the old value stays. */
   onCommit: (value: number, source: EntrySource, reading: Reading) => string | null | void;
+  /** With this, emptying the field is an answer too. */
+  onClear?: () => void;
   /** After a successful Enter, also on an untouched field. */
   onDone?: () => void;
   /** Whenever this changes to something truthy, the field takes the focus with its text selected. */
@@ -45,7 +47,7 @@ interface FieldEntry {
 }
 
 export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | null>): FieldEntry {
-  const { label, kind, shown, focusKey, judge, judgeReading, describe, onCommit, onDone } = rules;
+  const { label, kind, shown, focusKey, judge, judgeReading, describe, onCommit, onClear, onDone } = rules;
   const tracker = useActiveField();
   const dock = useContext(DockContext);
   const [isFocused, setFocused] = useState(false);
@@ -82,7 +84,13 @@ export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | nu
     return false;
   };
 
-  const settle = (): boolean => pending.current === null || apply(judge(pending.current), 'manual');
+  const settle = (): boolean => {
+    if (pending.current === null) return true;
+    if (!onClear || pending.current.trim()) return apply(judge(pending.current), 'manual');
+    handleType(null);
+    onClear();
+    return true;
+  };
 
   const finish = (): void => {
     setObjection(null);

@@ -1,5 +1,5 @@
 /** A text input with an uppercase caption and its error beneath. */
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { REPEATS } from '@/components/interactive/touchGuard';
@@ -18,6 +18,8 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
   /** Less padding and smaller figures, for three in a row. */
   narrow?: boolean;
   icon?: IconName;
+  /** A button at the end of the box. */
+  after?: ReactNode;
   error?: string | null;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
@@ -28,6 +30,7 @@ export function Input({
   hideLabel,
   narrow,
   icon,
+  after,
   error,
   style,
   onFocus,
@@ -72,6 +75,7 @@ export function Input({
           }}
           style={[styles.input, narrow && styles.narrow, ink(palette.strong)]}
         />
+        {after}
       </View>
       {!!error && (
         <Text role="alert" variant="caption" tone="danger">

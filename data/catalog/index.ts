@@ -1,28 +1,33 @@
 /** The catalog's categories, in the order that they are offered. */
 import type { CatalogSection, PieceDefinition } from '@/types/catalog';
 
-import { ACCESSIBILITY } from './accessibility';
-import { APPLIANCES } from './appliances';
-import { BATHROOM } from './bathroom';
-import { BEDROOM } from './bedroom';
-import { CHILDREN } from './children';
-import { CRIME_SCENE } from './crimeScene';
-import { DECOR } from './decor';
-import { DINING } from './dining';
-import { EVENT } from './event';
-import { KITCHEN } from './kitchen';
-import { LAUNDRY } from './laundry';
-import { LEISURE } from './leisure';
-import { LIVING } from './living';
-import { OFFICE } from './office';
-import { OUTDOOR } from './outdoor';
+import { ACCESSIBILITY } from './fitted/accessibility';
+import { APPLIANCES } from './fitted/appliances';
+import { BATHROOM } from './fitted/bathroom';
+import { KITCHEN } from './fitted/kitchen';
+import { LAUNDRY } from './fitted/laundry';
+import { STRUCTURE } from './fitted/structure';
+import { BEDROOM } from './home/bedroom';
+import { CHILDREN } from './home/children';
+import { DECOR } from './home/decor';
+import { DINING } from './home/dining';
+import { LIGHTING } from './home/lighting';
+import { LIVING } from './home/living';
+import { SEATING } from './home/seating';
+import { STORAGE } from './home/storage';
+import { CRIME_SCENE } from './packs/crimeScene';
+import { WIRING } from './packs/wiring';
+import { EVENT } from './places/event';
+import { GARAGE } from './places/garage';
+import { GARDEN } from './places/garden';
+import { LEISURE } from './places/leisure';
+import { OFFICE } from './places/office';
+import { PATIO } from './places/patio';
+import { WORKPLACE } from './places/workplace';
 import { PLAIN } from './plain';
-import { STORAGE } from './storage';
-import { STRUCTURE } from './structure';
-import { WIRING } from './wiring';
 
 export const SECTIONS: readonly CatalogSection[] = [
-  { key: 'living', name: 'Living', packId: 'base', pieces: LIVING },
+  { key: 'living', name: 'Living', packId: 'base', pieces: [...SEATING, ...LIVING] },
   { key: 'dining', name: 'Dining', packId: 'base', pieces: DINING },
   { key: 'bedroom', name: 'Bedroom', packId: 'base', pieces: BEDROOM },
   { key: 'children', name: 'Children', packId: 'base', pieces: CHILDREN },
@@ -31,11 +36,11 @@ export const SECTIONS: readonly CatalogSection[] = [
   { key: 'bathroom', name: 'Bathroom', packId: 'base', pieces: BATHROOM },
   { key: 'laundry', name: 'Laundry', packId: 'base', pieces: LAUNDRY },
   { key: 'storage', name: 'Storage', packId: 'base', pieces: STORAGE },
-  { key: 'office', name: 'Office and meeting', packId: 'base', pieces: OFFICE },
+  { key: 'office', name: 'Office and meeting', packId: 'base', pieces: [...OFFICE, ...WORKPLACE] },
   { key: 'event', name: 'Party and event', packId: 'base', pieces: EVENT },
   { key: 'leisure', name: 'Music and fitness', packId: 'base', pieces: LEISURE },
-  { key: 'decor', name: 'Lighting and decor', packId: 'base', pieces: DECOR },
-  { key: 'outdoor', name: 'Outdoor and garage', packId: 'base', pieces: OUTDOOR },
+  { key: 'decor', name: 'Lighting and decor', packId: 'base', pieces: [...LIGHTING, ...DECOR] },
+  { key: 'outdoor', name: 'Outdoor and garage', packId: 'base', pieces: [...PATIO, ...GARDEN, ...GARAGE] },
   { key: 'accessibility', name: 'Accessibility', packId: 'base', pieces: ACCESSIBILITY },
   { key: 'structure', name: 'Structure', packId: 'base', pieces: STRUCTURE },
   { key: 'plain', name: 'Plain shapes', packId: 'base', pieces: PLAIN },

@@ -1,7 +1,7 @@
 /** Standard mattress sizes, and the beds that hold them. */
 import type { SizePreset } from '@/types/catalog';
 
-import { sizes } from './define';
+import { nominal } from './define';
 
 type Mattresses = Record<string, [width: number, length: number]>;
 
@@ -27,9 +27,7 @@ export const DOUBLES: Mattresses = {
 
 /** The outside sizes of a frame that adds this much to each mattress. */
 export function framed(mattresses: Mattresses, extraWidth: number, extraLength: number): SizePreset[] {
-  return sizes(mattresses).map(({ name, width, depth }) => ({
-    name: `${name} frame`,
-    width: width + extraWidth,
-    depth: depth + extraLength,
-  }));
+  return Object.entries(mattresses).map(([name, [width, length]]) =>
+    nominal(`${name} frame`, [width + extraWidth, length + extraLength], [width, length]),
+  );
 }

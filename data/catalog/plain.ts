@@ -1,7 +1,6 @@
 /** Bare shapes to start a piece of one's own from. */
+import { piece } from '@/data/catalog/define';
 import type { PieceDefinition } from '@/types/catalog';
-
-import { piece } from './define';
 
 export const PLAIN: readonly PieceDefinition[] = [
   piece(

@@ -50,6 +50,12 @@ export function snowflake(frame: Pen): void {
   spread(-30, 360, 6, (angle) => pen.at(50, 50, 100, 100, angle).lines.line(38, 9, 50, 22, 62, 9));
 }
 
+export function paw(frame: Pen): void {
+  const { lines } = frame.fitted(100, 100);
+  lines.poly([50, 32, 92, 92, 8, 92], SMOOTH).oval(0, 28, 20, 28).oval(24, 4, 22, 32);
+  lines.oval(54, 4, 22, 32).oval(80, 28, 20, 28);
+}
+
 /** A pointed leaf with its tip at the back of the frame. */
 export function leaf(ink: Ink, w: number, d: number): void {
   ink.poly([w / 2, 0, w, d * 0.4, w / 2, d, 0, d * 0.4], [0, SMOOTH, 0, SMOOTH]);

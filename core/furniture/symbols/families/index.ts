@@ -2,30 +2,41 @@
 import type { Family } from '@/core/furniture/symbols/pen';
 import type { FamilyName } from '@/types/symbols';
 
-import * as appliances from './appliances';
-import * as bathrooms from './bathrooms';
-import * as beds from './beds';
-import * as cabinets from './cabinets';
-import * as chairs from './chairs';
-import * as decor from './decor';
-import * as desks from './desks';
-import * as events from './events';
-import * as evidence from './evidence';
-import * as figures from './figures';
-import * as garden from './garden';
-import * as kitchens from './kitchens';
-import * as lights from './lights';
-import * as music from './music';
-import * as nursery from './nursery';
-import * as plain from './plain';
-import * as plants from './plants';
-import * as sceneMarks from './sceneMarks';
-import * as sofas from './sofas';
-import * as sports from './sports';
-import * as structure from './structure';
-import * as tables from './tables';
-import * as vehicles from './vehicles';
-import * as wiring from './wiring';
+import * as appliances from './fittings/appliances';
+import * as bathrooms from './fittings/bathrooms';
+import * as decor from './fittings/decor';
+import * as electronics from './fittings/electronics';
+import * as kitchens from './fittings/kitchens';
+import * as lights from './fittings/lights';
+import * as smallAppliances from './fittings/smallAppliances';
+import * as structure from './fittings/structure';
+import * as wallDecor from './fittings/wallDecor';
+import * as washrooms from './fittings/washrooms';
+import * as beds from './furniture/beds';
+import * as cabinets from './furniture/cabinets';
+import * as chairs from './furniture/chairs';
+import * as desks from './furniture/desks';
+import * as easyChairs from './furniture/easyChairs';
+import * as nursery from './furniture/nursery';
+import * as plain from './furniture/plain';
+import * as sofas from './furniture/sofas';
+import * as spareBeds from './furniture/spareBeds';
+import * as stands from './furniture/stands';
+import * as tables from './furniture/tables';
+import * as toys from './furniture/toys';
+import * as evidence from './packs/evidence';
+import * as figures from './packs/figures';
+import * as sceneMarks from './packs/sceneMarks';
+import * as wiring from './packs/wiring';
+import * as events from './places/events';
+import * as games from './places/games';
+import * as garden from './places/garden';
+import * as music from './places/music';
+import * as plants from './places/plants';
+import * as sports from './places/sports';
+import * as trade from './places/trade';
+import * as vehicles from './places/vehicles';
+import * as yard from './places/yard';
 
 export const FAMILIES: { [Name in FamilyName]: Family<Name> } = {
   ...appliances,
@@ -35,9 +46,12 @@ export const FAMILIES: { [Name in FamilyName]: Family<Name> } = {
   ...chairs,
   ...decor,
   ...desks,
+  ...easyChairs,
+  ...electronics,
   ...events,
   ...evidence,
   ...figures,
+  ...games,
   ...garden,
   ...kitchens,
   ...lights,
@@ -46,10 +60,18 @@ export const FAMILIES: { [Name in FamilyName]: Family<Name> } = {
   ...plain,
   ...plants,
   ...sceneMarks,
+  ...smallAppliances,
   ...sofas,
+  ...spareBeds,
   ...sports,
+  ...stands,
   ...structure,
   ...tables,
+  ...toys,
+  ...trade,
   ...vehicles,
+  ...wallDecor,
+  ...washrooms,
   ...wiring,
+  ...yard,
 };
