@@ -129,7 +129,11 @@ describe('the catalog’s cards', () => {
   ])('"%s" comes first at %i wide', (query, width) => expect(shown({ query })[0].template.width).toBe(width));
 
   test('come in standard sizes only where the search names them', () => {
-    expect(keys({ query: 'king bed' }).slice(0, 20).filter((key) => !/king/.test(key))).toEqual([]);
+    expect(
+      keys({ query: 'king bed' })
+        .slice(0, 20)
+        .filter((key) => !/king/.test(key)),
+    ).toEqual([]);
     expect(shown({ query: 'bed' }).filter(({ presetName }) => presetName)).toEqual([]);
   });
 

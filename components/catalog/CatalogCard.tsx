@@ -1,6 +1,6 @@
 /** A piece in the catalog: its symbol, name and size. */
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { PiecePicture } from '@/components/furniture/PiecePicture';
 import { PRESS } from '@/components/interactive/press';
@@ -10,23 +10,30 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { ADD_ONS } from '@/config/addOns.config';
-import { missingPack } from '@/core/furniture/catalog/entries';
 import { footprintLabel } from '@/core/furniture/catalog/inventory';
 import type { Listing } from '@/core/furniture/catalog/listing';
-import { useSettings } from '@/hooks/useSettings';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { libraryActions } from '@/store/librarySlice';
-import { selectPacks } from '@/store/purchasesSlice';
+import type { ProductId } from '@/types/purchases';
+import type { Units } from '@/types/settings';
 
 const PICTURE_HEIGHT = 60;
 const FRAME_HEIGHT = 28;
 /** Two lines of name and one of size. */
 const WORDS_HEIGHT = 50;
 
+/** One height for all: the list keeps a recycled row's old height, and rows would overlap after a search. */
+export const cardHeight = (fontScale: number): number =>
+  PICTURE_HEIGHT + FRAME_HEIGHT + WORDS_HEIGHT * Math.min(fontScale, 1.6);
+
 interface CatalogCardProps {
   listing: Listing;
   pictureWidth: number;
+  height: number;
+  units: Units;
   isCarried: boolean;
+  isFavourite: boolean;
+  /** The pack that must be bought first. */
+  unbought: ProductId | null;
+  onFavourite: (key: string) => void;
   onPlace: (listing: Listing) => void;
   onTouch: (listing: Listing) => void;
   onEdit: (id: string) => void;
@@ -34,16 +41,22 @@ interface CatalogCardProps {
 
 /** Plain pressables, because a search swaps a screenful of cards on every key. */
 export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): ReactElement {
-  const { listing, pictureWidth, isCarried, onPlace, onTouch, onEdit } = props;
+  const {
+    listing,
+    pictureWidth,
+    height,
+    units,
+    isCarried,
+    isFavourite,
+    unbought,
+    onFavourite,
+    onPlace,
+    onTouch,
+    onEdit,
+  } = props;
   const { key, name, template, presetName } = listing;
   const fullName = presetName ? `${name}, ${presetName}` : name;
   const palette = usePalette();
-  const { units } = useSettings();
-  const dispatch = useAppDispatch();
-  const isFavourite = useAppSelector(({ library }) => library.favourites.includes(key));
-  const unbought = useAppSelector((state) => missingPack(template, selectPacks(state)));
-  // One height for all: the list keeps a recycled row's old height, and rows would overlap after a search.
-  const height = PICTURE_HEIGHT + FRAME_HEIGHT + WORDS_HEIGHT * Math.min(useWindowDimensions().fontScale, 1.6);
   const detail = unbought ? ADD_ONS[unbought].name : footprintLabel(template, units);
   const ground = isCarried
     ? { backgroundColor: palette.accentTint, borderColor: palette.accent }
@@ -72,18 +85,16 @@ export const CatalogCard = memo(function CatalogCard(props: CatalogCardProps): R
             {presetName}
           </Text>
         )}
-        <View style={styles.detail}>
+        <Text variant="tiny" tone={unbought ? 'warning' : 'muted'} numberOfLines={1} style={styles.words}>
           {unbought && <Icon name="lock-closed" color={palette.warningText} size={12} />}
-          <Text variant="tiny" tone={unbought ? 'warning' : 'muted'} numberOfLines={1} style={styles.words}>
-            {detail}
-          </Text>
-        </View>
+          {unbought ? ` ${detail}` : detail}
+        </Text>
       </Pressable>
       <Pressable
         role="button"
         aria-label={`Favourite ${fullName}`}
         {...selectedState(isFavourite)}
-        onPress={() => dispatch(libraryActions.favouriteToggled(key))}
+        onPress={() => onFavourite(key)}
         style={({ pressed }) => [styles.corner, styles.right, pressed && styles.dimmed]}
       >
         <Icon
@@ -120,8 +131,7 @@ const styles = StyleSheet.create({
   },
   pressed: { transform: [{ scale: PRESS.scale }] },
   dimmed: { opacity: 0.4 },
-  words: { textAlign: 'center', userSelect: 'none' },
-  detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  words: { maxWidth: '100%', textAlign: 'center', userSelect: 'none' },
   corner: { position: 'absolute', top: 0, width: TOUCH, height: TOUCH, padding: SPACE.md },
   left: { left: 0 },
   right: { right: 0, alignItems: 'flex-end' },

@@ -1,19 +1,27 @@
 /** The grid of cards. A tap places a piece, and a drag carries it to the plan. */
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { SPACE } from '@/components/ui/theme';
+import { missingPack } from '@/core/furniture/catalog/entries';
 import type { Listing } from '@/core/furniture/catalog/listing';
 import { usePlacing } from '@/hooks/usePlacing';
+import { useSettings } from '@/hooks/useSettings';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { libraryActions } from '@/store/librarySlice';
+import { selectPacks } from '@/store/purchasesSlice';
 
-import { CatalogCard } from './CatalogCard';
+import { cardHeight, CatalogCard } from './CatalogCard';
 import { useCardDrag } from './useCardDrag';
 
 const LEAST_CARD_WIDTH = 118;
 /** Keeps the picture clear of the buttons in the card's corners. */
 const PICTURE_MARGIN = 28;
+
+/** Otherwise the list draws two rows at a time, and lays the page out again after each batch. */
+const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 8 };
 
 interface CatalogGridProps {
   listings: Listing[];
@@ -27,6 +35,12 @@ interface CatalogGridProps {
 export function CatalogGrid({ listings, subject, header, empty, onEdit }: CatalogGridProps): ReactElement {
   const { place, pickUp } = usePlacing();
   const { gesture, touch, carriedKey } = useCardDrag(pickUp);
+  const dispatch = useAppDispatch();
+  const { units } = useSettings();
+  const favourites = useAppSelector(({ library }) => library.favourites);
+  const packs = useAppSelector(selectPacks);
+  const height = cardHeight(useWindowDimensions().fontScale);
+  const handleFavourite = useCallback((key: string) => void dispatch(libraryActions.favouriteToggled(key)), [dispatch]);
   const list = useRef<FlashListRef<Listing>>(null);
   const [width, setWidth] = useState(0);
   const columns = Math.max(2, Math.floor(width / LEAST_CARD_WIDTH));
@@ -46,6 +60,7 @@ export function CatalogGrid({ listings, subject, header, empty, onEdit }: Catalo
             data={listings}
             numColumns={columns}
             drawDistance={80}
+            overrideProps={SCREENFUL_AT_ONCE}
             keyExtractor={({ key }) => key}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
@@ -56,6 +71,11 @@ export function CatalogGrid({ listings, subject, header, empty, onEdit }: Catalo
               <CatalogCard
                 listing={item}
                 pictureWidth={width / columns - 2 * PICTURE_MARGIN}
+                height={height}
+                units={units}
+                isFavourite={favourites.includes(item.key)}
+                unbought={missingPack(item.template, packs)}
+                onFavourite={handleFavourite}
                 isCarried={item.key === carriedKey}
                 onPlace={place}
                 onTouch={touch}

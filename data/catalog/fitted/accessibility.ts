@@ -56,7 +56,11 @@ export const ACCESSIBILITY: readonly PieceDefinition[] = [
     'Overbed table',
     [800, 400, 850],
     { family: 'overbedTable' },
-    { also: 'bed table, hospital table, laptop table, laptop stand', top: 'table', openBelow: { thickness: 40, legs: 'left' } },
+    {
+      also: 'bed table, hospital table, laptop table, laptop stand',
+      top: 'table',
+      openBelow: { thickness: 40, legs: 'left' },
+    },
   ),
   piece(
     'accessible-toilet',

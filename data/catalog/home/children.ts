@@ -12,7 +12,11 @@ export const CHILDREN: readonly PieceDefinition[] = [
     {
       also: 'cot, baby bed, cot bed, baby cot, convertible crib',
       clearance: inFront(610),
-      presets: [nominal('US, with frame', [1400, 780], [1321, 711]), nominal('EU, with frame', [1260, 660], [1200, 600]), nominal('UK large, with frame', [1460, 760], [1400, 700])],
+      presets: [
+        nominal('US, with frame', [1400, 780], [1321, 711]),
+        nominal('EU, with frame', [1260, 660], [1200, 600]),
+        nominal('UK large, with frame', [1460, 760], [1400, 700]),
+      ],
     },
   ),
   piece(
@@ -28,7 +32,8 @@ export const CHILDREN: readonly PieceDefinition[] = [
     [820, 1500, 600],
     { family: 'bed', frame: 'guards' },
     {
-      also: 'junior bed, kids bed', presets: framed({ Short: [700, 1400], Long: [700, 1600] }, 120, 100),
+      also: 'junior bed, kids bed',
+      presets: framed({ Short: [700, 1400], Long: [700, 1600] }, 120, 100),
       clearance: inFront(610),
     },
   ),
@@ -50,7 +55,9 @@ export const CHILDREN: readonly PieceDefinition[] = [
     [1000, 2450, 1850],
     { family: 'loftBed' },
     {
-      also: 'high sleeper, cabin bed, mid sleeper, bed with desk', presets: framed(SINGLES, 100, 450), usSize: 'US twin frame',
+      also: 'high sleeper, cabin bed, mid sleeper, bed with desk',
+      presets: framed(SINGLES, 100, 450),
+      usSize: 'US twin frame',
       clearance: inFront(610),
     },
   ),

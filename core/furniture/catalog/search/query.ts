@@ -57,10 +57,12 @@ const countIn = (text: string): number => NUMBER_WORDS.indexOf(text) + 1 || Math
 /** The counts that a text gives, as in "Three-seat" or "table for 8", and the rest of it. */
 export function takeCounts(plain: string): { counts: Counts; rest: string } {
   const counts: Counts = {};
-  let rest = plain.replace(/\b(?:1|one|single)[ -]?seat(?:er)?(?: sofa| couch)?/, 'armchair').replace(
-    /\b(single|double|triple)(?: door)?(?=(?: [a-z]+)? (?:ward)?robe)/,
-    (_, name: string) => `${DOORS_BY_NAME.indexOf(name) + 1} door`,
-  );
+  let rest = plain
+    .replace(/\b(?:1|one|single)[ -]?seat(?:er)?(?: sofa| couch)?/, 'armchair')
+    .replace(
+      /\b(single|double|triple)(?: door)?(?=(?: [a-z]+)? (?:ward)?robe)/,
+      (_, name: string) => `${DOORS_BY_NAME.indexOf(name) + 1} door`,
+    );
   for (const [counted, pattern, left] of COUNTING) {
     rest = rest.replace(pattern, (_, count: string) => {
       counts[counted] ??= countIn(count);
@@ -82,5 +84,9 @@ export function readQuery(text: string): Query {
   const { figures, rest } = findSize(sizes.replace(LITRES, '$1 $2').replace(RANGE, ''));
   const [first] = figures;
   const isQuantity = figures.length === 1 && !first.unit && !/[.,]/.test(first.text) && +first.text < LEAST_BARE_SIZE;
-  return { clauses: clausesOf(BED_SIZE_ALONE.test(rest) ? `${rest} bed` : rest), counts, figures: isQuantity ? [] : figures };
+  return {
+    clauses: clausesOf(BED_SIZE_ALONE.test(rest) ? `${rest} bed` : rest),
+    counts,
+    figures: isQuantity ? [] : figures,
+  };
 }

@@ -1,13 +1,7 @@
 /** Ranks pieces by how well one of their names matches the words of a query. The noun counts most. */
 import { DESCRIPTIVE, FORMS, VAGUE } from '@/data/catalog/wording';
 
-import {
-  READING_COST,
-  readingsOf,
-  vocabularyOf,
-  type Readings,
-  type Searchable, type Vocabulary,
-} from './vocabulary';
+import { READING_COST, readingsOf, vocabularyOf, type Readings, type Searchable, type Vocabulary } from './vocabulary';
 import { headOf } from './words';
 
 export interface Match<Entry> {
@@ -42,10 +36,18 @@ const costAmong = (words: readonly string[], { readings }: Term): number =>
   words.reduce((least, word) => Math.min(least, readings.get(word) ?? Infinity), Infinity);
 
 function costOf(vocabulary: Vocabulary, place: number, terms: readonly Term[]): number {
-  const [phrases, sizeWords, shelfWords] = [vocabulary.phrases[place], vocabulary.sizeWords[place], vocabulary.shelfWords[place]];
+  const [phrases, sizeWords, shelfWords] = [
+    vocabulary.phrases[place],
+    vocabulary.sizeWords[place],
+    vocabulary.shelfWords[place],
+  ];
   const byPhrase = terms.map((term) => phrases.map(({ words }) => costAmong(words, term)));
   const elsewhere = terms.map((term, t) =>
-    Math.min(Math.min(...byPhrase[t], costAmong(shelfWords, term)) + COST.otherName, costAmong(sizeWords, term) + COST.sizeName, term.missing),
+    Math.min(
+      Math.min(...byPhrase[t], costAmong(shelfWords, term)) + COST.otherName,
+      costAmong(sizeWords, term) + COST.sizeName,
+      term.missing,
+    ),
   );
   const noun = terms.find(({ isHead }) => isHead);
 

@@ -70,7 +70,8 @@ function withSeats(shape: PieceShape, seats: number | undefined): PieceShape {
 }
 
 /** One figure gives both sides of a square table or a quadrant shower, but only the width of a unit or a machine. */
-const isSquare = ({ defaultWidth, defaultDepth }: CatalogEntry): boolean => defaultWidth === defaultDepth && defaultWidth > UNIT_DEPTH;
+const isSquare = ({ defaultWidth, defaultDepth }: CatalogEntry): boolean =>
+  defaultWidth === defaultDepth && defaultWidth > UNIT_DEPTH;
 
 function byFigures(listing: Listing, named: Listing[], entry: CatalogEntry, wish: Wish): Sized | null {
   const { figures, lengths, units } = wish;
@@ -82,8 +83,13 @@ function byFigures(listing: Listing, named: Listing[], entry: CatalogEntry, wish
           (size) => strayOf(size, wish),
         );
   // In Britain a bed of 150 cm is sold as 5 ft.
-  const british = units === 'metric' && figures[0].unit === 'ft' ? listing.sizes.filter(({ presetName }) => presetName?.startsWith('UK')) : [];
-  const standard = entry.soldBy ? null : (nearestOf(named) ?? nearestOf(british) ?? nearestOf([...listing.sizes, listing]));
+  const british =
+    units === 'metric' && figures[0].unit === 'ft'
+      ? listing.sizes.filter(({ presetName }) => presetName?.startsWith('UK'))
+      : [];
+  const standard = entry.soldBy
+    ? null
+    : (nearestOf(named) ?? nearestOf(british) ?? nearestOf([...listing.sizes, listing]));
   if (standard && (standard.soldAs || strayOf(standard, wish) === 0) && !wish.counts.seats)
     return { listings: [standard], cost: 0 };
 
@@ -102,8 +108,14 @@ function byFigures(listing: Listing, named: Listing[], entry: CatalogEntry, wish
   }
   const shape = withSeats(withWholeSize(template, size), wish.counts.seats);
   if (![shape.width, shape.depth, shape.height].every(isPieceSize)) return null;
-  const cost = guess.doubt > IMPOSSIBLE_DOUBT ? COST.impossible : Math.min(COST.mostUnusual, COST.unusual + Math.max(0, guess.doubt - ORDINARY_DOUBT));
-  return { listings: [inOwnSize(listing, shape, units)], cost: standard ? 0 : cost + (entry.category === 'plain' ? COST.unusual : 0) };
+  const cost =
+    guess.doubt > IMPOSSIBLE_DOUBT
+      ? COST.impossible
+      : Math.min(COST.mostUnusual, COST.unusual + Math.max(0, guess.doubt - ORDINARY_DOUBT));
+  return {
+    listings: [inOwnSize(listing, shape, units)],
+    cost: standard ? 0 : cost + (entry.category === 'plain' ? COST.unusual : 0),
+  };
 }
 
 /** The piece made as much wider as its seats ask. Null for one that seats one person or none, or far from so many. */

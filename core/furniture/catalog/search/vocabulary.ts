@@ -163,6 +163,7 @@ export function readingsOf(typed: string, vocabulary: Vocabulary, { isLast, isAl
       offer(word, READING_COST.ending);
     }
   }
-  if (!readings.size && !DESCRIPTIVE.has(typed)) typosOf(typed, vocabulary, isAlone).forEach(([word, cost]) => offer(word, cost));
+  if (!readings.size && !DESCRIPTIVE.has(typed))
+    typosOf(typed, vocabulary, isAlone).forEach(([word, cost]) => offer(word, cost));
   return readings;
 }
