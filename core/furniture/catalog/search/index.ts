@@ -11,7 +11,7 @@ import { respaced, vocabularyOf } from './vocabulary';
 import { clausesOf, plainWords } from './words';
 
 /** Counting seats takes a drawing of each piece, so only this many are tried. */
-const MOST_SEATED = 16;
+const MOST_SEATED = 10;
 
 const byCost = (a: { cost: number }, b: { cost: number }): number => a.cost - b.cost;
 

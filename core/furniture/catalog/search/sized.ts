@@ -45,6 +45,7 @@ function countsOf({ presetName = '' }: Listing): Counts {
 
 /** The standard sizes that the words and counts name best, as "king" and "3 door" do. Those with fewer words first. */
 function namedSizes({ sizes }: Listing, { clauses, counts }: Wish): Listing[] {
+  if (!sizes.length) return [];
   const words = new Set(clauses.flat().flatMap((word) => SAME_THING.find((group) => group.includes(word)) ?? word));
   const asked = Object.entries(counts) as [keyof Counts, number][];
   const scored = sizes.map((size) => {

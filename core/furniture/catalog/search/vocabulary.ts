@@ -54,7 +54,7 @@ function phraseOf(text: string): Phrase {
   let phrase = phraseCache.get(text);
   if (!phrase) {
     // "Sofa bed, open" is a sofa bed.
-    const clauses = clausesOf(plainWords(text).replace(/, open$/, ''));
+    const clauses = clausesOf(plainWords(text.replace(', open', '')));
     phrase = { words: clauses.flat(), head: headOf(clauses, () => true) };
     phraseCache.set(text, phrase);
   }
@@ -87,9 +87,10 @@ export const vocabularyOf = memoByIdentity((entries: readonly Searchable[]): Voc
     }
     [...sizeWords[place], ...shelfWords[place]].forEach((word) => use(word, place));
   });
-  const fuzzy = new Fuse([...users.keys()], { threshold: 0.4, distance: 10, includeScore: true });
+  let fuzzy: Fuse<string> | undefined;
   const near = new Map<string, FuseResult<string>[]>();
   const nearTo = (typed: string): FuseResult<string>[] => {
+    fuzzy ??= new Fuse([...users.keys()], { threshold: 0.4, distance: 10, includeScore: true });
     const found = near.get(typed) ?? fuzzy.search(typed, { limit: MOST_GUESSES });
     near.set(typed, found);
     return found;
