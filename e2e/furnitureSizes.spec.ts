@@ -99,7 +99,9 @@ test('Fits in outlasts a placement, and can be cleared', async ({ page }) => {
   await expect(button(page, 'Sofa')).toBeVisible();
 });
 
-test('the value that a field shows is committed when it is typed again, and not when it is left alone', async ({ page }) => {
+test('the value that a field shows is committed when it is typed again, and not when it is left alone', async ({
+  page,
+}) => {
   await openFurnished(page, LOUNGE, [{ catalogKey: 'sofa', x: 2000, y: 450, width: 2200, depth: 900 }]);
   await tap(page, await onScreen(page, [2000, 450]));
   const letFollow = button(page, 'Let seats follow the size');
