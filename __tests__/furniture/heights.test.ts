@@ -2,7 +2,7 @@
 import { drawFloor, floorBounds } from '@/core/drawing/drawFloor';
 import { PAPER } from '@/core/drawing/palette';
 import { CATALOG } from '@/core/furniture/catalog/entries';
-import { withPreset } from '@/core/furniture/catalog/listing';
+import { withPreset } from '@/core/furniture/catalog/usualSizes';
 import { pinchesBesideGaps } from '@/core/furniture/fit/clearance';
 import { clashingIn } from '@/core/furniture/fit/collisions';
 import { undersideOf } from '@/core/furniture/fit/elevation';

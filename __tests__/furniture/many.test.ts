@@ -12,7 +12,7 @@ import { duplicatePieces, repeatPieces } from '@/core/tools/furniture/addPieces'
 import { furnitureSelectable } from '@/core/tools/furniture/selectable';
 import { ROW_GAPS } from '@/data/catalog/rows';
 
-import { EMPTY, furnished, gapsIn, piece, room, SEEDED, selected, template } from '../support/furnished';
+import { EMPTY, furnished, gapsIn, piece, room, SEEDED, selected } from '../support/furnished';
 import { contextOf, gated } from '../support/drawn';
 
 const box = (fields) => piece('plain-rectangle', fields);

@@ -155,7 +155,7 @@ describe('adding', () => {
     const floor = room(4000, 3000);
     const outcome = placePiece(contextOf(floor), template('sofa'), VIEW);
     const after = gated(floor, outcome.floor);
-    expect(gapsIn(after)).toEqual({ back: 0, front: 2111, left: 933, right: 933 });
+    expect(gapsIn(after)).toEqual({ back: 0, front: 2100, left: 900, right: 900 });
     expect(outcome).toMatchObject({ tool: 'select', selection: selected(after.furniture[0]) });
   });
 

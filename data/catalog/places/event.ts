@@ -130,7 +130,7 @@ export const EVENT: readonly PieceDefinition[] = [
     {
       also: 'theatre seating, theater, ceremony, audience, theatre seats, ceremony chairs, pew',
       clearance: inFront(457),
-      presets: sizes({ '4 seats': [2000, 480], '6 seats': [3000, 480], '10 seats': [5000, 480] }),
+      presets: sizes({ '4 seats': [2100, 480], '6 seats': [3000, 480], '10 seats': [5000, 480] }),
     },
   ),
   piece(
