@@ -11,6 +11,7 @@ export const DEFAULT_WALL_MM: Record<UnitSystem, number> = { metric: 100, imperi
 
 export const DEFAULT_SETTINGS: Settings = {
   units: 'metric',
+  feet: 'imperial',
   snap45: true,
   gridMm: DEFAULT_GRID_MM.metric,
   blueprintTheme: false,

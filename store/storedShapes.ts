@@ -9,7 +9,8 @@ const size = z.number().positive();
 
 export const SETTINGS_SHAPE = z
   .object({
-    units: z.enum(['metric', 'imperial']),
+    units: z.enum(['metric', 'imperial', 'decimalFeet']),
+    feet: z.enum(['imperial', 'decimalFeet']),
     gridMm: z.number().min(0),
     defaultWallMm: z.number().min(WALL_THICKNESS.min).max(WALL_THICKNESS.max),
   })

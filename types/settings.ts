@@ -2,10 +2,13 @@
 
 export type UnitSystem = 'metric' | 'imperial';
 
-export type Units = UnitSystem;
+/** `imperial` is feet and inches, and `decimalFeet` the appraiser's feet and tenths. */
+export type Units = UnitSystem | 'decimalFeet';
 
 export interface Settings {
   units: Units;
+  /** The way of writing feet that was last chosen, for when the units return to them. */
+  feet: Exclude<Units, 'metric'>;
   snap45: boolean;
   /** 0 switches the grid off. */
   gridMm: number;

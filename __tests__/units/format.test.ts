@@ -1,4 +1,5 @@
-import { areaLabel, lengthFieldText, lengthLabel, sizeLabel } from '@/core/units/format';
+import { areaLabel, lengthFieldText, lengthLabel, planLength, roundLengthLabel, sizeLabel } from '@/core/units/format';
+import { parseLength } from '@/core/units/parse';
 
 import { hasShared, readSharedJson } from '../support/shared';
 
@@ -30,4 +31,17 @@ test('shows areas and footprints', () => {
   expect(areaLabel(12e6, 'imperial')).toBe('129.2 ft²');
   expect(sizeLabel(2100, 955, 'metric')).toBe('210 × 95.5 cm');
   expect(sizeLabel(2134, 914, 'imperial')).toBe('84" × 36"');
+});
+
+test('decimal feet read as they were typed, with thicknesses still in inches', () => {
+  for (let hundredths = 1; hundredths < 6000; hundredths += 7) {
+    const shown = lengthFieldText(parseLength(`${hundredths / 100}`, 'ft').mm, 'decimalFeet');
+    expect([parseFloat(shown), parseLength(shown, 'm').mm]).toEqual([hundredths / 100, Math.round(hundredths * 3.048)]);
+  }
+  expect([12_253, 3658, 3734].map((mm) => planLength(mm, 'decimalFeet'))).toEqual(["40.2'", "12.0'", "12.25'"]);
+  expect([lengthFieldText(114, 'decimalFeet', 'thickness'), roundLengthLabel(3048, 'decimalFeet')]).toEqual([
+    '4 1/2"',
+    "10'",
+  ]);
+  expect(areaLabel(12e6, 'decimalFeet')).toBe('129.2 ft²');
 });

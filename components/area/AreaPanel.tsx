@@ -54,7 +54,7 @@ export function AreaPanel({ floor }: { floor: Floor }): ReactElement {
       data={rows}
       keyExtractor={(row) => (row.room ?? row.floor).id}
       initialNumToRender={16}
-      windowSize={5}
+      windowSize={3}
       renderItem={({ item }) =>
         item.room ? (
           <AreaRow

@@ -17,6 +17,7 @@ import { AREA_BASES, BASIS_WORDS, subtotals, totalArea } from '@/core/plan/rooms
 import { USE_NAMES } from '@/core/plan/rooms/uses';
 import { isToScale, NOT_TO_SCALE } from '@/core/plan/tracing';
 import { areaLabel } from '@/core/units/format';
+import { systemOf } from '@/core/units/scale';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
 import { editorActions } from '@/store/editorSlice';
@@ -56,7 +57,7 @@ const Figure = ({ name, meaning, figure, testID }: FigureProps): ReactElement =>
 );
 
 export function AreaTotals({ floors }: { floors: Floor[] }): ReactElement {
-  const { units } = useSettings();
+  const { units, feet } = useSettings();
   const headline = useHeadline();
   const dispatch = useAppDispatch();
   const palette = usePalette();
@@ -78,8 +79,8 @@ export function AreaTotals({ floors }: { floors: Floor[] }): ReactElement {
         <Segmented
           label="Area unit"
           options={UNIT_CHOICES}
-          value={units}
-          onChange={(chosen) => dispatch(settingsActions.changed({ units: chosen }))}
+          value={systemOf(units)}
+          onChange={(chosen) => dispatch(settingsActions.changed({ units: chosen === 'metric' ? chosen : feet }))}
           style={styles.units}
         />
       </View>

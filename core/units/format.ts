@@ -23,6 +23,11 @@ function feetAndInches(mm: number): string {
   return feet > 0 ? `${feet}' ${inchesText(eighths % EIGHTHS_PER_FOOT)}` : inchesAlone(eighths);
 }
 
+/** To the hundredth, as fine as an eighth of an inch, with no zero after the tenths: 40.2' or 12.25'. */
+const decimalFeet = (mm: number): string => `${(mm / MM_PER.ft).toFixed(2).replace(/0$/, '')}'`;
+
+const FEET = { imperial: feetAndInches, decimalFeet };
+
 const centimetres = (mm: number): string => `${(Math.round(mm) / 10).toFixed(1)} cm`;
 
 // Rounded as an integer first: (1.005).toFixed(2) is "1.00".
@@ -31,9 +36,9 @@ const metres = (mm: number): string => `${(Math.round(mm / 10) / 100).toFixed(2)
 const signed = (mm: number, show: (size: number) => string): string =>
   (Math.round(mm) < 0 ? '-' : '') + show(Math.abs(mm));
 
-/** A length on the plan: "3.46 m", "91.4 cm" or 11' 4 1/8". */
+/** A length in a sentence or a list: "3.46 m", "91.4 cm", 11' 4 1/8" or 11.34'. */
 export function lengthLabel(mm: number, units: Units): string {
-  if (units === 'imperial') return signed(mm, feetAndInches);
+  if (units !== 'metric') return signed(mm, FEET[units]);
   return signed(mm, Math.abs(Math.round(mm)) < MM_PER.m ? centimetres : metres);
 }
 
@@ -43,12 +48,14 @@ export const planLength = (mm: number, units: Units): string =>
 
 /** A round length, as on a scale bar: "2 m" or 10'. */
 export const roundLengthLabel = (mm: number, units: Units): string =>
-  lengthLabel(mm, units).replace(/\.0+ /, ' ').replace(/ 0"$/, '');
+  lengthLabel(mm, units)
+    .replace(/\.0+(?=[ '])/, '')
+    .replace(/ 0"$/, '');
 
 /** A length in a field. Metric text keeps every millimetre, and its unit never depends on the value. */
 export function lengthFieldText(mm: number, units: Units, role: LengthRole = 'length'): string {
   return signed(mm, (size) => {
-    if (units === 'imperial') return role === 'thickness' ? inchesAlone(toEighths(size)) : feetAndInches(size);
+    if (units !== 'metric') return role === 'thickness' ? inchesAlone(toEighths(size)) : FEET[units](size);
     if (role === 'thickness') return centimetres(size);
     const whole = Math.round(size);
     return `${(whole / MM_PER.m).toFixed(whole % 10 === 0 ? 2 : 3)} m`;
@@ -57,12 +64,12 @@ export function lengthFieldText(mm: number, units: Units, role: LengthRole = 'le
 
 /** "12.00 m²" or "129.2 ft²". */
 export function areaLabel(mm2: number, units: Units): string {
-  if (units === 'imperial') return `${(Math.round((mm2 * SQUARE_FEET_PER_M2) / 1e5) / 10).toFixed(1)} ft²`;
+  if (units !== 'metric') return `${(Math.round((mm2 * SQUARE_FEET_PER_M2) / 1e5) / 10).toFixed(1)} ft²`;
   return `${(Math.round(mm2 / 1e4) / 100).toFixed(2)} m²`;
 }
 
 /** A footprint the way shops list it: "210 × 95 cm" or 82 5/8" × 37 3/8". */
 export function sizeLabel(width: number, depth: number, units: Units): string {
-  if (units === 'imperial') return `${inchesAlone(toEighths(width))} × ${inchesAlone(toEighths(depth))}`;
+  if (units !== 'metric') return `${inchesAlone(toEighths(width))} × ${inchesAlone(toEighths(depth))}`;
   return `${Math.round(width) / 10} × ${Math.round(depth) / 10} cm`;
 }

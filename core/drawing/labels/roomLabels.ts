@@ -13,7 +13,7 @@ import type { Floor, Room } from '@/types/plan';
 
 import { figureOf, roomSizeText, sizeLine } from './figures';
 import { cheapest, lengthOf } from './lengths';
-import { bareRoom, surroundingsOf, type Surroundings } from './surroundings';
+import { bareRoom, openGround, surroundingsOf, type Surroundings } from './surroundings';
 import { titleOf } from './title';
 import type { TitleLine } from './titleForms';
 
@@ -25,7 +25,7 @@ const DEEPEST_LINE = 0.4;
 /** A rectangle's line that costs more is mostly hidden, and the size is better written under the name. */
 const WORST_LINE = 0.6;
 /** On a screen, a floor of more rooms than this is labelled only as far as a frame's time allows. */
-const CROWD = { rooms: 100, namedFromPx: 90, placedFromPx: 240 } as const;
+const CROWD = { rooms: 100, namedFromPx: 90, areaFromPx: 160, placedFromPx: 240 } as const;
 
 /** All that decides a room's labels besides the room. */
 interface Brief {
@@ -134,7 +134,11 @@ export function roomLabeller(floor: Floor, style: LabelStyle): (room: Room) => A
     if (long < (isCrowd ? CROWD.namedFromPx : SMALLEST_NAMED_PX)) return [];
     const brief =
       isCrowd && long < CROWD.placedFromPx && !zonesOver(floor, room).length
-        ? { around: bareRoom(floor, room, style), figures: [], sizesUnderNames: true }
+        ? {
+            around: long < CROWD.areaFromPx ? openGround(style) : bareRoom(floor, room, style),
+            figures: [],
+            sizesUnderNames: true,
+          }
         : briefOf(floor, room, style, labelsOf);
     const last = lastLaidOut.get(room);
     const labels = last && sameValue(last.brief, brief) ? last.labels : layOut(room, brief);

@@ -77,7 +77,7 @@ export function* titleForms(
   const names = wrappings(name);
   const area: TitleLine = { text: figure, bold: false };
   if (size.length) yield formsOf(names, [...size, area], largest, isPrint ? 0 : SMALLEST_SIZE_LINE_PX);
-  yield formsOf(names, [area], largest, 0);
+  if (figure) yield formsOf(names, [area], largest, 0);
   if (!names[0].length) return;
   yield formsOf(names, [], largest, 0);
   const cuts = SIZES.flatMap(([sizePx]) =>

@@ -9,10 +9,11 @@ import { facesOf, sideNear } from '@/core/plan/walls/faces';
 import { roomBeside, TOUCH_MM } from '@/core/plan/walls/junctions';
 import { jambsOf, sideSign } from '@/core/plan/walls/openingShape';
 import { lengthLabel } from '@/core/units/format';
+import { systemOf } from '@/core/units/scale';
 import type { OpeningWidths } from '@/types/editor';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Opening, Plan, Wall } from '@/types/plan';
-import type { Units } from '@/types/settings';
+import type { Units, UnitSystem } from '@/types/settings';
 
 import { apart, centreIn, gapsFor, OPENING_NAMES } from './fitOpenings';
 import { rehang } from './hanging';
@@ -21,7 +22,7 @@ import { hungOn, runThrough } from './wallRun';
 
 export type OpeningType = Pick<Opening, 'kind' | 'leaf'>;
 
-const USUAL_WIDTHS: Record<Units, Required<OpeningWidths>> = {
+const USUAL_WIDTHS: Record<UnitSystem, Required<OpeningWidths>> = {
   metric: { single: 900, double: 1500, sliding: 1600, window: 1200, stairs: 900, other: 900 },
   imperial: { single: 914, double: 1524, sliding: 1829, window: 1219, stairs: 914, other: 914 },
 };
@@ -33,7 +34,7 @@ const widthKey = ({ kind, leaf }: OpeningType): keyof OpeningWidths => (kind ===
 
 /** The width that the next opening of a type gets. */
 export const widthFor = (widths: OpeningWidths, type: OpeningType, units: Units): number =>
-  widths[widthKey(type)] ?? USUAL_WIDTHS[units][widthKey(type)];
+  widths[widthKey(type)] ?? USUAL_WIDTHS[systemOf(units)][widthKey(type)];
 
 export const withWidth = (widths: OpeningWidths, type: OpeningType, width: number): OpeningWidths => ({
   ...widths,
