@@ -262,7 +262,18 @@ describe('a measured length', () => {
   });
 });
 
-test('outside lengths run round a building', () => {
+test('outside lengths run round a building, and a tap on one is a tap on the outside face', () => {
   const floor = room(4000, 3000);
   expect(texts(floor, 10, { outside: true }).slice(4).sort()).toEqual(['3.20 m', '3.20 m', '4.20 m', '4.20 m']);
+  const at = { x: 2000, y: -230 };
+  const { selection, focus } = tapWith(
+    'select',
+    at,
+    contextOf(floor, { mmPerPx: 10, options: { measureOutside: true } }),
+  );
+  expect([focus, selection.ids, faceLength(faceNear(floor, floor.walls[0], selection.near))]).toEqual([
+    'length',
+    ['wall-0'],
+    4200,
+  ]);
 });

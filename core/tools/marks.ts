@@ -3,11 +3,12 @@
 import { polygon, polyline, type DisplayList, type Paint } from '@/core/drawing/displayList';
 import type { PlanPalette } from '@/core/drawing/palette';
 import { textWidthPx } from '@/core/drawing/text';
+import type { LabelStyle } from '@/core/drawing/view';
 import { boxesTouch, boxOf, growBox } from '@/core/geometry/box';
 import { add, advance, rotate, scale, sub } from '@/core/geometry/vector';
 import type { Box, Point } from '@/types/geometry';
 
-import type { Mark, MarkTone } from './types';
+import type { Mark, MarkTone, ToolContext } from './types';
 
 const TAG_TEXT_PX = 12;
 const TAG_HEIGHT_PX = 24;
@@ -34,6 +35,13 @@ export function markBox(mark: Placed, mmPerPx: number): Box {
   const { centre, half } = markFrame(mark, mmPerPx);
   return growBox(boxOf([sub(centre, half), add(centre, half)]), mark.kind === 'tag' ? 0 : HANDLE_PX * mmPerPx);
 }
+
+/** How the canvas writes the plan's words. */
+export const labelStyleOf = ({ settings, options, mmPerPx }: ToolContext): LabelStyle => ({
+  units: settings.units,
+  mmPerPx,
+  outside: options.measureOutside,
+});
 
 /** The ground that the tags and handles among these marks take. */
 export const markBoxes = (marks: readonly Mark[], mmPerPx: number): Box[] =>

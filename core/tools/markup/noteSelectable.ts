@@ -7,6 +7,7 @@ import { distanceTo, line } from '@/core/geometry/curve';
 import { add, sub } from '@/core/geometry/vector';
 import { pickById, removeById } from '@/core/plan/changes';
 import { changeNotes } from '@/core/plan/edits/markup';
+import { labelStyleOf } from '@/core/tools/marks';
 import type { Selectable, ToolContext } from '@/core/tools/types';
 import type { Box, Point } from '@/types/geometry';
 import type { Note } from '@/types/plan';
@@ -16,8 +17,8 @@ import { hitOnInk } from './ink';
 const OUTLINE_GAP_PX = 4;
 
 /** The box that each note near a place is drawn in: a card may have moved off its point, or be only a dot. */
-function drawnBoxes({ floor, settings, mmPerPx }: ToolContext, window: Box): (note: Note) => Box {
-  const { markup } = layOutLabels(floor, { units: settings.units, mmPerPx, window });
+function drawnBoxes(context: ToolContext, window: Box): (note: Note) => Box {
+  const { markup } = layOutLabels(context.floor, { ...labelStyleOf(context), window });
   return (note) => markup.get(note)?.box ?? noteBox(note);
 }
 

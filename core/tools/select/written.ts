@@ -5,7 +5,7 @@ import { distanceTo, nearestOn } from '@/core/geometry/curve';
 import { encloses } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
 import { wallsBehind } from '@/core/plan/walls/faces';
-import { markBoxes } from '@/core/tools/marks';
+import { labelStyleOf, markBoxes } from '@/core/tools/marks';
 import { overruledMarks } from '@/core/tools/report';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Grip, ToolContext } from '@/core/tools/types';
@@ -28,10 +28,9 @@ export function writtenAt(
   context: ToolContext,
   grips: readonly Grip[],
 ): Record<'title' | 'length', Selection | null> {
-  const { floor, settings, mmPerPx } = context;
+  const { floor, mmPerPx } = context;
   const { annotations } = layOutLabels(floor, {
-    units: settings.units,
-    mmPerPx,
+    ...labelStyleOf(context),
     window: boxAround(at, 2 * TOUCH_PX * mmPerPx),
     marks: markBoxes([...grips.map(({ mark }) => mark), ...overruledMarks(context)], mmPerPx),
   });
