@@ -4,6 +4,7 @@ import { shapeOf } from '@/core/furniture/edits/sizing';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { sameValue } from '@/core/plan/changes';
 import { sizeLabel } from '@/core/units/format';
+import { systemOf } from '@/core/units/scale';
 import type { CatalogEntry, SavedPiece } from '@/types/catalog';
 import type { PieceShape } from '@/types/plan';
 import type { Units } from '@/types/settings';
@@ -58,7 +59,7 @@ const listerFor = (units: Units): ((saved: readonly SavedPiece[]) => Listing[]) 
 const LISTERS = { metric: listerFor('metric'), imperial: listerFor('imperial') };
 
 /** Saved pieces come first, and are also found by what they were made from. */
-export const allListings = (saved: readonly SavedPiece[], units: Units): Listing[] => LISTERS[units](saved);
+export const allListings = (saved: readonly SavedPiece[], units: Units): Listing[] => LISTERS[systemOf(units)](saved);
 
 /** The card for a catalog piece in any size. A standard size keeps its own card. */
 export function inOwnSize(listing: Listing, shape: PieceShape, units: Units, sizeName?: string): Listing {

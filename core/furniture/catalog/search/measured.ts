@@ -2,12 +2,12 @@
 import { PIECE_SIZE } from '@/config/limits.config';
 import { lowest } from '@/core/geometry/spatial';
 import type { WholeSize } from '@/core/units/entry';
-import type { LengthUnit } from '@/core/units/scale';
+import { systemOf, type LengthUnit } from '@/core/units/scale';
 import { figureMm, type Figure } from '@/core/units/sizeText';
 import { sortFigures, type SizeToReplace } from '@/core/units/wholeSize';
 import { screenSize } from '@/data/catalog/define';
 import type { CatalogEntry } from '@/types/catalog';
-import type { Units } from '@/types/settings';
+import type { Units, UnitSystem } from '@/types/settings';
 
 type Dimension = keyof WholeSize;
 
@@ -24,7 +24,7 @@ export interface SizeGuess {
   doubt: number;
 }
 
-const UNIT_DOUBT: Record<Units, Record<LengthUnit, number>> = {
+const UNIT_DOUBT: Record<UnitSystem, Record<LengthUnit, number>> = {
   metric: { cm: 0, mm: 0, m: 0, in: 0.6, ft: 0.2 },
   imperial: { in: 0, ft: 0, cm: 0.6, mm: 0.3, m: 0.5 },
 };
@@ -55,7 +55,7 @@ const WRONG_OUTLINE = 2;
 export const isPieceSize = (mm: number): boolean => mm >= PIECE_SIZE.min && mm <= PIECE_SIZE.max;
 
 export function lengthsOf(figures: readonly Figure[], units: Units): Lengths[] {
-  const doubts = figures[0].unit ? [[figures[0].unit, 0]] : Object.entries(UNIT_DOUBT[units]);
+  const doubts = figures[0].unit ? [[figures[0].unit, 0]] : Object.entries(UNIT_DOUBT[systemOf(units)]);
   return (doubts as [LengthUnit, number][])
     .map(([unit, doubt]) => ({ mm: figures.map((figure) => figureMm(figure, unit)), doubt }))
     .filter(({ mm }) => mm.every(isPieceSize));
