@@ -28,7 +28,7 @@ const PARTS = [
 const HIGHEST_STACK = 100;
 /** In a crowd of more pieces than this, one smaller than `DETAIL_PX` is only an outline. */
 const CROWD = 400;
-const DETAIL_PX = 40;
+const DETAIL_PX = { screen: 80, print: 40 } as const;
 const LABEL_PX = 10;
 
 const partPaths = memoByIdentity((piece: FurnitureItem): string[] => {
@@ -58,11 +58,12 @@ function labelOf(piece: FurnitureItem, mmPerPx: number): Annotation | null {
 export function drawPieces(painter: Painter, floor: Floor, view: PlanView, taken: readonly Annotation[]): Annotation[] {
   const { palette, mmPerPx } = view;
   const pieces = included(piecesNear(floor.furniture, view.window), view);
+  const detailedFrom = DETAIL_PX[view.isPrint ? 'print' : 'screen'] * mmPerPx;
   const stackOf = new Map<FurnitureItem, number>();
   const labels: Annotation[] = [];
   for (const piece of pieces) {
     const isClashing = view.showsClashes && collides(floor, piece);
-    if (pieces.length > CROWD && Math.max(piece.width, piece.depth) < DETAIL_PX * mmPerPx) {
+    if (pieces.length > CROWD && Math.max(piece.width, piece.depth) < detailedFrom) {
       const { filled } = isClashing ? palette.clashInks : palette.pieceInks(piece.hue);
       painter.paint(LAYER.pieces + (isClashing ? 2 : 1), filled, outlinePath(piece));
       continue;
