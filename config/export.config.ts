@@ -18,10 +18,12 @@ export const PRINT_SCALES = [
 ] as const;
 
 export const PAGE_MARGIN = 10;
-export const TITLE_BLOCK_HEIGHT = 20;
 export const TILE_OVERLAP = 10;
 /** What a pixel of the display list becomes on paper: lengths are set in 7 point type. */
 export const PAPER_MM_PER_PX = 0.225;
+
+/** In characters. */
+export const CAPTION_LENGTH = { title: 80, subtitle: 200 } as const;
 
 export const MAX_PDF_PAGES = 200;
 /** Each one opens the share sheet. */

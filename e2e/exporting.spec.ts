@@ -58,10 +58,11 @@ test('7. Multi-page to scale @phone', async ({ page }) => {
   await expect(summary(page)).toHaveText('4 pages at 1:50');
 
   const pages = await readPdf(await share(page));
-  expect(pages.map(sizeOf)).toEqual(Array(4).fill([297, 210]));
+  expect(pages.map(sizeOf)).toEqual(Array(4).fill([210, 297]));
+  expect(pages.pop().texts).toEqual(expect.arrayContaining(['Areas', 'Living area, net', 'Page 4 of 4']));
   expectMetreWall(pages, 20);
   pages.forEach(({ texts, images }, i) => {
-    const place = `Row ${Math.floor(i / 2) + 1}, column ${(i % 2) + 1} · Page ${i + 1} of 4`;
+    const place = `Row 1, column ${i + 1} · Page ${i + 1} of 4`;
     expect(texts).toEqual(expect.arrayContaining(['Hall', 'Ground', 'Scale 1:50', '2 m is 40 mm at 100% size', place]));
     expect(pages[i].outlines.map(sizeOf)).toContainEqual([40, 1.6]);
     expect(images).toEqual([]);
@@ -75,7 +76,7 @@ test('every scale is true on every page size, and Fit names the scale that it to
 
   await toggle(page, 'Tile across pages');
   for (const [choices, paperMm, size] of [
-    [['A3', '1:100'], 10, [420, 297]],
+    [['A3', 'Landscape', '1:100'], 10, [420, 297]],
     [['Letter', `1/4"=1'`], 20.833, [279.4, 215.9]],
     [['Legal', 'Portrait', `1/8"=1'`], 10.417, [215.9, 355.6]],
   ]) {

@@ -12,7 +12,17 @@ import { calibrate, chooseImport, pictureAfter, pixelOnScreen, sample, underlayI
 import { chooseNativeFile, openFloor } from './support/plans';
 import { button, drag, goToTab, tap, tapButton } from './support/touch';
 
-const NEWER_TYPES = ['clear.webp', 'sideways.avif', 'clear.gif', 'plain.bmp', 'sideways.tiff', 'fax.tiff', 'plain.svg'];
+const NEWER_TYPES = [
+  'clear.webp',
+  'sideways.avif',
+  'sideways.webp',
+  'grey-clear.tiff',
+  'clear.gif',
+  'plain.bmp',
+  'sideways.tiff',
+  'fax.tiff',
+  'plain.svg',
+];
 
 const written = (page, text) => page.getByTestId('plan-picture').getByText(text, { exact: true });
 const imported = (page, name, content?, cells?) => pictureAfter(page, () => chooseImport(page, name, content), cells);

@@ -55,7 +55,8 @@ const CLOSED: EditorState = {
   focus: { field: null, count: 0 },
 };
 
-export type PlanAmendment = Partial<Pick<Plan, 'name' | 'locked' | 'headline'>> & Pick<Plan, 'modifiedAt'>;
+export type PlanAmendment = Partial<Pick<Plan, 'name' | 'locked' | 'headline' | 'title' | 'subtitle'>> &
+  Pick<Plan, 'modifiedAt'>;
 
 interface FloorsEdit extends Omit<HistoryStep, 'otherFloorId'> {
   at: string;

@@ -5,7 +5,7 @@ import type { Plan } from '@/types/plan';
 
 import type { PlanAmendment } from './editorSlice';
 
-const AMENDABLE = ['name', 'locked', 'headline'] as const;
+const AMENDABLE = ['name', 'locked', 'headline', 'title', 'subtitle'] as const;
 
 /**
  * The name and settings that `theirs` changed since `base` and `ours` left alone.

@@ -16,10 +16,11 @@ import type { AppThunk } from './index';
 
 const MOST_NAME_CHARACTERS = 60;
 
-const asStored = ({ bytes, width, height, sourceType, pageIndex, page }: ImportedPicture): StoredPicture => ({
+const asStored = ({ bytes, width, height, sourceType, pageIndex, page, ink = [] }: ImportedPicture): StoredPicture => ({
   filePath: newUnderlayPath(bytes),
   sourceType,
   pageIndex,
+  ink,
   paperMm: page?.paperMm ?? null,
   documentKey: page?.documentKey ?? null,
   widthPx: width,

@@ -135,6 +135,8 @@ export interface Underlay {
   heightPx: number;
   /** The ids of what was on the floor before the picture, and so owes nothing to its scale. */
   drawnBefore: string[];
+  /** Pixels that sample where the picture is drawn on. Empty where that is not known. */
+  ink: Point[];
   /** For a PDF page: its long side on paper, which turns a printed scale into a true one. */
   paperMm: number | null;
   /** The same for every page of one PDF. */
@@ -178,5 +180,8 @@ export interface Plan {
   locked: boolean;
   /** Which total is the headline, and how the subtotals are measured. */
   headline: AreaBasis;
+  /** For the pages of an export. A blank title stands for the name. */
+  title: string;
+  subtitle: string;
   floors: Floor[];
 }

@@ -1,4 +1,5 @@
 /** What the rasteriser is asked and what it answers. A job is plain JSON, since on a device it crosses to a web view. */
+import type { Point } from './geometry';
 import type { Underlay } from './plan';
 
 export type RasterFormat = 'png' | 'jpg';
@@ -8,6 +9,7 @@ export interface Raster {
   bytes: Uint8Array;
   width: number;
   height: number;
+  ink?: Point[];
   /** For a PDF page: its long side on paper, and what tells its document from others. */
   page?: { paperMm: number; documentKey: string };
 }
@@ -18,18 +20,23 @@ export interface LineStyle {
   color: string;
 }
 
+export interface SheetRequest {
+  format: RasterFormat;
+  /** For an import: says where the picture is drawn on, and refuses a blank PDF page. */
+  findsInk?: boolean;
+}
+
 /** Jobs with one `pdfId` share the opened document. */
 export type PdfJob =
   | { kind: 'count'; pdfId: string }
-  | { kind: 'page'; pdfId: string; pageIndex: number; longSidePx: number; format: RasterFormat; needsInk?: boolean };
+  | ({ kind: 'page'; pdfId: string; pageIndex: number; longSidePx: number } & SheetRequest);
 
-export interface ImageJob {
+export interface ImageJob extends SheetRequest {
   kind: 'image';
   /** A smaller image keeps its size. */
   maxSidePx: number;
-  format: RasterFormat;
-  /** For the types that a browser's own decoders don't take. */
-  decoder?: 'svg' | 'tiff';
+  /** For the types that a browser's own decoders don't take as they are. */
+  decoder?: 'svg' | 'tiff' | 'webp';
 }
 
 export type RasterJob = PdfJob | ImageJob | { kind: 'text'; text: string; style: LineStyle };

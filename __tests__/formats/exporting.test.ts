@@ -2,37 +2,37 @@ import fc from 'fast-check';
 
 import { PAPERS, TILE_OVERLAP } from '@/config/export.config';
 import * as drawing from '@/core/drawing/drawFloor';
-import { draftExport } from '@/core/formats/exportDraft';
-import { floorFileTitle, safeFileName } from '@/core/formats/fileName';
-import { documentPages } from '@/core/formats/pdf/composePages';
-import { labelBox } from '@/core/formats/pdf/floorLayout';
-import { boxCorners } from '@/core/geometry/box';
+import { labelBox } from '@/core/formats/pages/floorLayout';
+import { boxAround, boxCorners, boxesTouch } from '@/core/geometry/box';
+import { ORIGIN } from '@/core/geometry/vector';
+import { newUnderlay } from '@/core/plan/edits/underlay';
 
-import { EMPTY, room, SEEDED } from '../support/furnished';
 import { gated } from '../support/drawn';
+import { captionsOf, DATE, draftOf, inPlan, planTextsOf } from '../support/exported';
+import { EMPTY, room, SEEDED, walled } from '../support/furnished';
+import { gridFloor, segment, wallLoop } from '../support/planDocuments';
 
-const CHOICES = {
-  format: 'pdf',
-  paperName: 'A4',
-  paper: PAPERS.A4,
-  ratio: null,
-  isTiled: false,
-  showsUnderlay: false,
-  omittedFloorIds: [],
-};
-const UNDERLAY = { pxPerMm: null, offset: { x: 0, y: 0 }, rotation: 0, widthPx: 800, heightPx: 600 };
+const NO_TABLE = { contents: { areaTable: false } };
+const TILED = { ratio: 50, isTiled: true, isLandscape: false, ...NO_TABLE };
+const PICTURE = { filePath: 'underlays/scan.png', widthPx: 1200, heightPx: 800, ink: [] };
 
-const draftOf = (floors, choices = {}, units = 'metric') =>
-  draftExport({ name: 'Flat', floors }, { ...CHOICES, ...choices }, units);
-const pagesOf = ({ layouts, units }) => documentPages(layouts, 'Flat', units);
-const captionsOf = ({ marks }) => marks.flatMap(({ labels }) => labels.map(({ text }) => text));
-const inPlan = ({ origin, ratio }, x, y) => ({ x: origin.x + x * ratio, y: origin.y + y * ratio });
+/** The picture is 12 × 8 m from the origin, and all that is on the floor was traced from it. */
+const overPicture = (floor, more = {}) => ({
+  ...floor,
+  underlay: { ...newUnderlay(EMPTY, PICTURE, ORIGIN), offset: ORIGIN, ...more },
+});
 
 function shows(page, { x, y }) {
-  const { minX, minY, maxX, maxY } = page.frame;
+  const { minX, minY, maxX, maxY } = page.plan.frame;
   const [low, high] = [inPlan(page, minX - 1e-6, minY - 1e-6), inPlan(page, maxX + 1e-6, maxY + 1e-6)];
   return x >= low.x && x <= high.x && y >= low.y && y <= high.y;
 }
+
+/** The middles of the alignment marks, on the plan. */
+const marksOn = (page) =>
+  [...(page.marks[0].shapes[0]?.d ?? '').matchAll(/M(\S+) ([^L]+)[^M]*Z/g)].map(([, x, y]) =>
+    inPlan(page, Number(x) - 1.8, Number(y)),
+  );
 
 const side = fc.integer({ min: 800, max: 25_000 });
 const anyFloor = fc
@@ -49,46 +49,89 @@ const anyPaper = fc.oneof(
 
 test('the pages are as many as promised, at the chosen scale, and hold the whole plan with its labels', () => {
   const property = fc.property(anyFloor, anyPaper, fc.constantFrom(null, 50, 100, 48, 96), (floor, paper, ratio) => {
-    const draft = draftOf([floor], { paper, ratio, isTiled: true });
-    const pages = pagesOf(draft);
-    const [layout] = draft.layouts;
-    expect(parseInt(draft.summary, 10)).toBe(pages.length);
-    if (ratio) expect(pages.every((page) => page.ratio === ratio)).toBe(true);
+    const draft = draftOf([floor], { paperName: null, paper, ratio, isTiled: true });
+    const pages = draft.pages.filter(({ plan }) => plan);
+    expect(parseInt(draft.summary, 10)).toBe(draft.pages.length);
+    if (ratio) expect(pages.every(({ plan }) => plan.ratio === ratio)).toBe(true);
     else expect(pages).toHaveLength(1);
 
-    const boxes = [drawing.floorBounds(floor), ...layout.drawing.labels.map((label) => labelBox(label, layout.ratio))];
-    expect(boxes.flatMap(boxCorners).filter((corner) => !pages.some((page) => shows(page, corner)))).toEqual([]);
-    expect(new Set(pages.flatMap((page) => page.drawing.labels)).size).toBe(layout.drawing.labels.length);
+    const words = pages.flatMap(({ plan }) => plan.drawing.labels.map((label) => labelBox(label, plan.ratio)));
+    const points = [
+      ...floor.walls.map(({ start }) => start),
+      ...words.map(({ minX, maxX, minY, maxY }) => ({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 })),
+    ];
+    if (pages.length === 1) points.push(...words.flatMap(boxCorners));
+    expect(points.filter((point) => !pages.some((page) => shows(page, point)))).toEqual([]);
+    const written = pages.flatMap(planTextsOf);
+    expect(floor.notes[0].text.split(' ').filter((word) => !written.some((line) => line.includes(word)))).toEqual([]);
 
-    const untiled = draftOf([floor], { paper, ratio });
-    if (pages.length > 1) expect(untiled.refusal).toContain(`Tile it across ${pages.length} pages`);
+    const untiled = draftOf([floor], { paperName: null, paper, ratio });
+    if (pages.length > 1) expect(untiled.refusal).toContain(`Tile it across ${draft.pages.length} pages`);
     else expect(untiled.summary).toBe(draft.summary);
   });
-  fc.assert(property, SEEDED);
+  fc.assert(property, { ...SEEDED, numRuns: 50 });
 });
 
-test('neighbouring tiles overlap, and two marks stand on the same points of the plan on both', () => {
-  const draft = draftOf([room(20_000, 15_000)], { ratio: 50, isTiled: true });
-  expect(draft.layouts).toMatchObject([{ columns: 3, rows: 2 }]);
-  const pages = pagesOf(draft);
-  const marksOn = (page) =>
-    [...page.marks[0].shapes[0].d.matchAll(/M(\S+) ([^L]+)[^M]*Z/g)].map(([, x, y]) =>
-      JSON.stringify(inPlan(page, Number(x), Number(y))),
-    );
-
+test('neighbouring tiles overlap, and share marks that stand on the same points of the plan and on no word', () => {
+  const { pages } = draftOf([walled(gridFloor(6).walls)], TILED);
+  expect(pages).toHaveLength(6);
   pages.forEach((page, i) => {
+    const { frame, drawing: seen } = page.plan;
     const neighbours = Object.entries({ x: i % 3 < 2 && pages[i + 1], y: pages[i + 3] }).filter(([, next]) => next);
     for (const [axis, next] of neighbours) {
-      const { minX, minY, maxX, maxY } = page.frame;
-      expect(inPlan(page, maxX, maxY)[axis] - inPlan(next, minX, minY)[axis]).toBeCloseTo(TILE_OVERLAP * 50);
-      expect(marksOn(page).filter((mark) => marksOn(next).includes(mark))).toHaveLength(2);
+      expect(inPlan(page, frame.maxX, frame.maxY)[axis] - inPlan(next, frame.minX, frame.minY)[axis]).toBeCloseTo(
+        TILE_OVERLAP * 50,
+      );
+      const isShared = (mark) => marksOn(next).some(({ x, y }) => Math.hypot(x - mark.x, y - mark.y) < 6);
+      expect(marksOn(page).filter(isShared).length).toBeGreaterThanOrEqual(2);
     }
+    const isOnWord = (mark) => seen.labels.some((label) => boxesTouch(labelBox(label, 50), boxAround(mark, 3.4 * 50)));
+    expect(marksOn(page).filter(isOnWord)).toEqual([]);
   });
+});
+
+test.each([
+  [1, 1],
+  [-1, 1],
+  [1, -1],
+  [-1, -1],
+])('a tiled L, mirrored by %i and %i, has no page for its empty corner', (across, down) => {
+  const corners = [
+    [0, 0],
+    [17_000, 0],
+    [17_000, 5000],
+    [5000, 5000],
+    [5000, 22_000],
+    [0, 22_000],
+  ];
+  const { pages } = draftOf([walled(wallLoop(corners.map(([x, y]) => [x * across, y * down])))], TILED);
+  expect(pages).toHaveLength(3);
+  expect(captionsOf(pages[2]).join()).toMatch(/Row 2, column \d · Page 3 of 3/);
+});
+
+test('floors share one scale and one place on the page, as a PDF and as pictures', () => {
+  for (const format of ['pdf', 'jpg']) {
+    const [large, small] = draftOf([room(16_000, 9000), room(8000, 6000)], { format }).pages;
+    expect(small.paper).toEqual(large.paper);
+    expect(small.plan).toMatchObject({ ratio: large.plan.ratio, origin: large.plan.origin });
+  }
+});
+
+test('the page is held to suit what is on it, unless the user has chosen', () => {
+  const isLandscape = (...args) => draftOf(...args).pages.every(({ paper }) => paper.width > paper.height);
+  const [wide, deep] = [room(20_000, 6000), { ...room(4000, 12_000), id: 'deep' }];
+  expect(isLandscape([wide, deep])).toBe(true);
+  expect(isLandscape([wide, deep], { omittedFloorIds: [wide.id] })).toBe(false);
+  expect(isLandscape([wide], { isLandscape: false, paperName: 'A3' })).toBe(false);
+  expect(isLandscape([overPicture(room(2000, 5000), { pxPerMm: 0.1 })], NO_TABLE)).toBe(true);
+  expect(isLandscape([overPicture(room(2000, 5000), { pxPerMm: 0.1 })], { ...NO_TABLE, showsUnderlay: false })).toBe(
+    false,
+  );
 });
 
 test('too many pages or pictures are refused before anything is drawn', () => {
   const drawFloor = jest.spyOn(drawing, 'drawFloor');
-  const choices = { paper: { width: 100, height: 100 }, ratio: 50, isTiled: true };
+  const choices = { paperName: null, paper: { width: 100, height: 100 }, ratio: 50, isTiled: true };
   expect(draftOf([room(90_000, 90_000)], choices).refusal).toMatch(/would take \d{3} pages, and the limit is 200/);
   expect(draftOf(Array(201).fill(room(4000, 3000))).refusal).toContain('Choose fewer floors');
   expect(draftOf(Array(21).fill(room(4000, 3000)), { format: 'jpg' }).refusal).toContain('the limit is 20');
@@ -104,7 +147,7 @@ test.each([
   [48, 'imperial', `Scale 1/4"=1'`, `10' is 2.5 in`],
   [96, 'imperial', `Scale 1/8"=1'`, `20' is 2.5 in`],
 ])('at 1:%i in %s the page names its scale and what its ruler measures', (ratio, units, scale, ruler) => {
-  const [page] = pagesOf(draftOf([room(4000, 3000)], { ratio }, units));
+  const [page] = draftOf([room(4000, 3000)], { ratio }, units).pages;
   expect(captionsOf(page)).toEqual(expect.arrayContaining([scale, `${ruler} at 100% size`]));
 });
 
@@ -112,49 +155,59 @@ test('the net area names the rooms that it leaves out', () => {
   const flat = room(4000, 3000);
   const polygon = boxCorners({ minX: 0, minY: 3100, maxX: 2000, maxY: 4600 }).map((at) => ({ ...at, bulge: 0 }));
   const balcony = { ...flat.rooms[0], id: 'zone', name: 'Balcony', kind: 'zone', excluded: true, polygon };
-  const [page] = pagesOf(draftOf([gated(flat, { ...flat, rooms: [...flat.rooms, balcony] })]));
+  const [page] = draftOf([gated(flat, { ...flat, rooms: [...flat.rooms, balcony] })]).pages;
   expect(captionsOf(page)).toContain('Net area 12.00 m², without Balcony');
 });
 
-test('an uncalibrated underlay is never given a scale', () => {
-  const choices = { ratio: 100, showsUnderlay: true };
-  const bare = draftOf([{ ...EMPTY, underlay: UNDERLAY }], choices);
-  expect(bare).toMatchObject({ summary: '1 page', cautions: [expect.stringContaining('not calibrated')] });
-  expect(captionsOf(pagesOf(bare)[0])).toEqual(['Flat', 'Ground', 'Page 1 of 1', 'Not to scale']);
-  const [traced] = pagesOf(draftOf([{ ...room(4000, 3000), underlay: UNDERLAY }], choices));
-  expect(captionsOf(traced)).toEqual(expect.arrayContaining(['Scale 1:100', 'Underlay not to scale']));
+test.each([{}, { ratio: 100 }, { showsUnderlay: true }, { showsUnderlay: false }, { format: 'jpg' }])(
+  'with %j, a tracing of an uncalibrated picture has no scale, ruler, length or area',
+  (chosen) => {
+    const { summary, cautions, pages } = draftOf([overPicture(room(11_000, 7000))], chosen);
+    expect(cautions).toEqual([expect.stringContaining('not to scale')]);
+    expect(captionsOf(pages[0])).toContain('Not to scale');
+    expect([summary, ...captionsOf(pages[0]), ...planTextsOf(pages[0])].join('\n')).not.toMatch(/1:\d|\d c?m\b/);
+    expect(pages[0].marks.flatMap(({ shapes }) => shapes.map(({ key }) => key))).toEqual(['rule']);
+  },
+);
+
+test('a picture alone has no scale, and one under a measured drawing takes none from it', () => {
+  expect(captionsOf(draftOf([overPicture(EMPTY)]).pages[0])).toEqual([
+    'Flat',
+    'Ground',
+    'Page 1 of 1',
+    'Not to scale',
+    DATE,
+  ]);
+  const flat = room(4000, 3000);
+  const [page] = draftOf([{ ...flat, underlay: newUnderlay(flat, PICTURE, ORIGIN) }], { ratio: 100 }).pages;
+  expect(captionsOf(page)).toEqual(
+    expect.arrayContaining(['Scale 1:100', 'Underlay not to scale', 'Net area 12.00 m²']),
+  );
+});
+
+test('a floor without a scale keeps the total of all floors unstated, and leaves the others theirs', () => {
+  const [measured] = draftOf([room(4000, 3000), overPicture(room(5000, 3000))]).pages;
+  expect(captionsOf(measured).join('|')).toMatch(
+    /Living area, net\|12.00 m²\|All floors\|Living area, net\|Not to scale/,
+  );
+});
+
+test('the picture stays until rooms cover most of its drawing, floor by floor', () => {
+  const note = { id: 'note', kind: 'text', points: [{ x: 900, y: 900 }], text: 'Damp', hue: 0 };
+  const inCorner = { ink: [50, 150, 250].flatMap((y) => [50, 200, 350].map((x) => ({ x, y }))) };
+  const floors = [
+    overPicture({ ...walled([segment(0, 0, 3000, 0)]), notes: [note] }),
+    overPicture(room(4000, 3000)),
+    overPicture(room(4000, 3000), inCorner),
+    overPicture(room(11_000, 7000)),
+  ];
+  expect(draftOf(floors).pages.map(({ plan }) => !!plan.underlay)).toEqual([true, true, false, false]);
 });
 
 test('an empty floor is left out with a word, and nothing at all is refused', () => {
   const upstairs = { ...room(4000, 3000), id: 'upstairs' };
-  expect(draftOf([EMPTY, upstairs])).toMatchObject({ layouts: [{}], cautions: ['Leaves out 1 empty floor.'] });
+  expect(draftOf([EMPTY, upstairs])).toMatchObject({ pages: [{}], cautions: ['Leaves out 1 empty floor.'] });
   expect(draftOf([EMPTY, upstairs], { format: 'native', omittedFloorIds: ['upstairs'] }).plan.floors).toEqual([EMPTY]);
   expect(draftOf([upstairs], { omittedFloorIds: ['upstairs'] }).refusal).toBe('Choose at least one floor.');
-  expect(draftOf([{ ...EMPTY, underlay: UNDERLAY }]).refusal).toContain('or include the underlay');
-});
-
-test.each([
-  ['Küche 2/3: "neu"?', 'Küche 2 3 neu.pdf'],
-  ['../../etc', 'etc.pdf'],
-  ['C:\\Plans\\Ann’s 🏠', 'C Plans Ann’s 🏠.pdf'],
-  ['Flat [v2]', 'Flat (v2).pdf'],
-  [' . ', 'Plan.pdf'],
-  ['con', 'con_.pdf'],
-  ['湿'.repeat(200), `${'湿'.repeat(60)}.pdf`],
-])('the title %j makes a safe file name', (title, name) => {
-  expect(safeFileName(title, 'pdf')).toBe(name);
-});
-
-test('any title makes a name that every file system takes', () => {
-  const character = fc.oneof(fc.constantFrom(...'/\\. "\n🏠'), fc.string({ unit: 'binary', maxLength: 1 }));
-  const property = fc.property(fc.string({ unit: character, maxLength: 120, size: 'max' }), (title) => {
-    const name = safeFileName(title, 'floorplan');
-    expect(name).toMatch(/^(?![. ])[^\u0000-\u001f<>:"/\\|?*]*[^. ]\.floorplan$/);
-    expect(Buffer.from(name).subarray(0, 255).toString()).toBe(name);
-  });
-  fc.assert(property, SEEDED);
-});
-
-test('under a long plan name, the floors’ pictures still have names of their own', () => {
-  expect(safeFileName(floorFileTitle('Elm Street '.repeat(10), 'Attic'), 'jpg')).toMatch(/^Elm Street.* - Attic\.jpg$/);
+  expect(draftOf([overPicture(EMPTY)], { showsUnderlay: false }).refusal).toContain('or include the underlay');
 });

@@ -8,7 +8,7 @@ import { PAPER_SIDE } from '@/config/export.config';
 import { MM_PER } from '@/core/units/scale';
 import { useSettings } from '@/hooks/useSettings';
 
-import type { ChoiceProps } from './choices';
+import type { ChoiceProps } from './choiceProps';
 
 const PAPER_UNITS = [
   { value: 'mm', label: 'Millimetres' },

@@ -5,13 +5,13 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useActiveField } from '@/contexts/ActiveFieldContext';
 import { useAppSelector } from '@/hooks/useStore';
-import type { ExportChoices } from '@/types/export';
+import type { ChosenExport } from '@/types/export';
 
 import { ExportSheet } from './ExportSheet';
 
 export function ExportButton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const [chosen, setChosen] = useState<Partial<ExportChoices>>({});
+  const [chosen, setChosen] = useState<ChosenExport>({});
   const plan = useAppSelector(({ editor }) => (isOpen ? editor.plan : null));
   const { leaveActiveField } = useActiveField();
 

@@ -1,57 +1,102 @@
-/** Export: the format, the floors and the pages, then Share or Print. */
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+/** Export: the first page as it will come out, the choices that shape it, then Share or Print. */
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SwitchRow } from '@/components/ui/SettingRow';
+import { FieldScroll } from '@/components/length/FieldScroll';
+import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import { SPACE } from '@/components/ui/theme';
-import { draftExport } from '@/core/formats/exportDraft';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/components/ui/theme';
+import { usePalette } from '@/components/ui/usePalette';
+import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
+import { draftExport, exportChoices } from '@/core/formats/exportDraft';
+import { isRefusal } from '@/core/plan/refusal';
 import { useSettings } from '@/hooks/useSettings';
+import { useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
-import type { ExportChoices } from '@/types/export';
+import type { ChosenExport } from '@/types/export';
 import type { Plan } from '@/types/plan';
 
 import { ChoiceGroup } from './ChoiceGroup';
-import { suggestedChoices, type ChoiceProps } from './choices';
+import type { ChoiceProps } from './choiceProps';
+import { ContentSwitches } from './ContentSwitches';
 import { FloorChips } from './FloorChips';
 import { FormatRows } from './FormatRows';
 import { PageChoices } from './PageChoices';
+import { PagePreview } from './PagePreview';
 import { SendBar } from './SendBar';
+import { TitleFields } from './TitleFields';
+
+const SHEET_WIDTH = 1120;
 
 interface ExportSheetProps {
   plan: Plan;
   /** What the user has changed from the suggestions. */
-  chosen: Partial<ExportChoices>;
+  chosen: ChosenExport;
   onChange: ChoiceProps['onChange'];
   onClose: () => void;
 }
 
+const today = (): string =>
+  new Date().toLocaleDateString(undefined, { day: 'numeric', month: 'long', year: 'numeric' });
+
 export function ExportSheet({ plan, chosen, onChange, onClose }: ExportSheetProps): ReactElement {
   const { units } = useSettings();
+  const { inset, muted } = usePalette();
+  const { width, height } = useWindowDimensions();
   const isWide = useWideLayout();
-  const choices = useMemo(() => ({ ...suggestedChoices(plan, units), ...chosen }), [plan, units, chosen]);
-  const outcome = useMemo(() => draftExport(plan, choices, units), [plan, choices, units]);
-  const isPdf = choices.format === 'pdf';
+  const isKeypadOpen = useKeypadOpen();
+  const [date] = useState(today);
+  const [isTyping, setTyping] = useState(false);
+  // A native file is a safe copy, so it starts with every floor each time.
+  const [nativeOmittedIds, setNativeOmittedIds] = useState<string[]>([]);
+  const { format = 'pdf' } = chosen;
+  const contents = useAppSelector(({ paper }) => (format === 'native' ? undefined : paper.switches[format]));
+
+  const { choices, outcome } = useMemo(() => {
+    const own = format === 'native' ? { omittedFloorIds: nativeOmittedIds } : { contents };
+    const filled = exportChoices(plan, { ...chosen, ...own }, { units, date });
+    return { choices: filled, outcome: draftExport(plan, filled, { units, date }) };
+  }, [plan, chosen, format, nativeOmittedIds, contents, units, date]);
+
+  const handleChange = (change: ChosenExport): void => {
+    if (change.format && change.format !== format) setNativeOmittedIds([]);
+    if (format === 'native' && change.omittedFloorIds) setNativeOmittedIds(change.omittedFloorIds);
+    else onChange(change);
+  };
+
+  const parts = { choices, onChange: handleChange };
+  const isBeside = isWide && width > height;
+  const page = isRefusal(outcome) ? undefined : outcome.pages[0];
+  const footer = <SendBar outcome={outcome} canPrint={format === 'pdf'} />;
 
   return (
-    <Sheet title="Export" width={760} onClose={onClose} footer={<SendBar outcome={outcome} canPrint={isPdf} />}>
-      <View style={[styles.stack, isWide && styles.columns]}>
-        <View style={isWide && styles.formats}>
-          <ChoiceGroup label="Format">
-            <FormatRows choices={choices} onChange={onChange} />
-          </ChoiceGroup>
-        </View>
-        <View style={[styles.stack, isWide && styles.options]}>
-          <FloorChips floors={plan.floors} choices={choices} onChange={onChange} />
-          {choices.format !== 'native' && plan.floors.some(({ underlay }) => underlay) && (
-            <SwitchRow
-              label="Include underlay"
-              detail="The imported picture under the drawing"
-              value={choices.showsUnderlay}
-              onChange={(showsUnderlay) => onChange({ showsUnderlay })}
-            />
-          )}
-          {isPdf && <PageChoices choices={choices} onChange={onChange} />}
+    <Sheet title="Export" width={SHEET_WIDTH} scroll={false} onClose={onClose} footer={footer}>
+      <View style={[styles.body, isBeside && styles.beside]}>
+        {(isWide || !(isTyping || isKeypadOpen)) && (
+          <View style={[styles.stage, isBeside ? styles.stageBeside : styles.stageAbove, { backgroundColor: inset }]}>
+            {page ? (
+              <PagePreview planId={plan.id} page={page} />
+            ) : (
+              <View style={styles.blank}>
+                <Icon name={format === 'native' ? 'cube-outline' : 'document-outline'} color={muted} size={48} />
+                <Text variant="caption" tone="normal">
+                  {format === 'native' ? 'The whole drawing, to open and edit' : 'No page to show'}
+                </Text>
+              </View>
+            )}
+          </View>
+        )}
+        <View style={styles.options}>
+          <FieldScroll contentContainerStyle={styles.stack}>
+            <ChoiceGroup label="Format">
+              <FormatRows {...parts} />
+            </ChoiceGroup>
+            <FloorChips floors={plan.floors} {...parts} />
+            {format !== 'native' && <ContentSwitches format={format} floors={plan.floors} {...parts} />}
+            {format === 'pdf' && <PageChoices {...parts} />}
+            {format !== 'native' && <TitleFields plan={plan} onTyping={setTyping} />}
+          </FieldScroll>
         </View>
       </View>
     </Sheet>
@@ -59,9 +104,12 @@ export function ExportSheet({ plan, chosen, onChange, onClose }: ExportSheetProp
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACE.md },
-  // As high as the PDF's options, so that the card doesn't jump under the finger when the format changes.
-  columns: { minHeight: 380, flexDirection: 'row', gap: SPACE.xl },
-  formats: { flex: 3 },
-  options: { flex: 4 },
+  body: { flex: 1 },
+  beside: { flexDirection: 'row' },
+  stage: { marginBottom: SPACE.md, marginLeft: SPACE.xl, padding: SPACE.md, borderRadius: RADIUS.md },
+  stageBeside: { flex: 1 },
+  stageAbove: { flex: 0.62, marginRight: SPACE.xl },
+  blank: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
+  options: { flex: 1 },
+  stack: { gap: SPACE.md, paddingHorizontal: SPACE.xl, paddingBottom: SPACE.lg },
 });

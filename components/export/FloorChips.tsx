@@ -5,7 +5,7 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { Floor } from '@/types/plan';
 
 import { ChoiceGroup } from './ChoiceGroup';
-import type { ChoiceProps } from './choices';
+import type { ChoiceProps } from './choiceProps';
 
 const ALL_CHIP_FROM = 4;
 

@@ -1,4 +1,4 @@
-/** The kinds of file, as rows with an icon tile. A phone has room only for their names, side by side. */
+/** The kinds of file, as cards with an icon tile. A phone has room only for their names. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,19 +10,19 @@ import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { useWideLayout } from '@/hooks/useWideLayout';
 
-import type { ChoiceProps } from './choices';
+import type { ChoiceProps } from './choiceProps';
 
 const FORMATS = [
-  { format: 'pdf', label: 'PDF', icon: 'document-text-outline', purpose: 'To send or print, true to scale' },
-  { format: 'jpg', label: 'JPG', icon: 'image-outline', purpose: 'A picture for a website' },
-  { format: 'native', label: 'Native', icon: 'cube-outline', purpose: 'To open and edit in this app' },
+  { format: 'pdf', label: 'PDF', icon: 'document-text-outline', purpose: 'To send or print' },
+  { format: 'jpg', label: 'JPG', icon: 'image-outline', purpose: 'For a listing' },
+  { format: 'native', label: 'Native', icon: 'cube-outline', purpose: 'To edit' },
 ] as const;
 
 export function FormatRows({ choices, onChange }: ChoiceProps): ReactElement {
   const { accent, border } = usePalette();
   const isWide = useWideLayout();
   return (
-    <View style={[styles.list, !isWide && styles.sideBySide]}>
+    <View style={styles.list}>
       {FORMATS.map(({ format, label, icon, purpose }) => {
         const isChosen = format === choices.format;
         return (
@@ -31,11 +31,11 @@ export function FormatRows({ choices, onChange }: ChoiceProps): ReactElement {
             {...selectedState(isChosen)}
             aria-label={label}
             onPress={() => onChange({ format })}
-            style={[styles.card, isWide ? styles.row : styles.tile, { borderColor: isChosen ? accent : border }]}
+            style={[styles.card, { borderColor: isChosen ? accent : border }]}
           >
-            <IconTile icon={icon} size={isWide ? undefined : 32} />
+            <IconTile icon={icon} size={32} />
             <View style={styles.words}>
-              <Text variant={isWide ? 'subtitle' : 'label'} tone={isChosen ? 'accent' : 'strong'}>
+              <Text variant="label" tone={isChosen ? 'accent' : 'strong'}>
                 {label}
               </Text>
               {isWide && (
@@ -52,10 +52,15 @@ export function FormatRows({ choices, onChange }: ChoiceProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACE.sm },
-  sideBySide: { flexDirection: 'row' },
-  card: { alignItems: 'center', borderWidth: 2, borderRadius: RADIUS.md },
-  row: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.md },
-  tile: { flex: 1, gap: SPACE.xs, padding: SPACE.sm },
+  list: { flexDirection: 'row', gap: SPACE.sm },
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+    borderWidth: 2,
+    borderRadius: RADIUS.md,
+  },
   words: { flexShrink: 1 },
 });

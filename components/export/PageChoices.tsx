@@ -4,15 +4,14 @@ import type { ReactElement } from 'react';
 import { Segmented } from '@/components/ui/Segmented';
 import { SwitchRow } from '@/components/ui/SettingRow';
 import { PAPERS, PRINT_SCALES } from '@/config/export.config';
-import type { PaperSize } from '@/types/export';
+import { turned } from '@/core/formats/exportDraft';
 
 import { ChoiceGroup } from './ChoiceGroup';
-import { turned, type ChoiceProps } from './choices';
+import type { ChoiceProps } from './choiceProps';
 import { CustomPaperFields } from './CustomPaperFields';
 
-const SIZES: Record<string, PaperSize> = PAPERS;
 const SIZE_OPTIONS = [
-  ...Object.keys(SIZES).map((name) => ({ value: name, label: name })),
+  ...(Object.keys(PAPERS) as (keyof typeof PAPERS)[]).map((name) => ({ value: name, label: name })),
   { value: null, label: 'Custom' },
 ];
 const ORIENTATIONS = [
@@ -30,18 +29,14 @@ export function PageChoices({ choices, onChange }: ChoiceProps): ReactElement {
   return (
     <>
       <ChoiceGroup label="Page size">
-        <Segmented
-          options={SIZE_OPTIONS}
-          value={paperName}
-          onChange={(name) => onChange({ paperName: name, paper: name ? turned(SIZES[name], isLandscape) : paper })}
-        />
+        <Segmented options={SIZE_OPTIONS} value={paperName} onChange={(name) => onChange({ paperName: name, paper })} />
         {paperName === null && <CustomPaperFields choices={choices} onChange={onChange} />}
       </ChoiceGroup>
       <ChoiceGroup label="Orientation">
         <Segmented
           options={ORIENTATIONS}
           value={isLandscape}
-          onChange={(value) => onChange({ paperName, paper: turned(paper, value) })}
+          onChange={(value) => onChange({ isLandscape: value, paper: turned(paper, value) })}
         />
       </ChoiceGroup>
       <ChoiceGroup label="Scale">

@@ -43,9 +43,9 @@ export function useSending(): Sending {
   }, []);
 
   function makersOf(draft: ExportDraft): (() => Promise<OutgoingFile>)[] {
-    const { format, plan, layouts } = draft;
+    const { format, plan, pages } = draft;
     if (format === 'pdf') return [async () => (await loadPdfService()).makePdf(draft)];
-    if (format === 'jpg') return layouts.map((layout) => async () => (await loadPdfService()).makeJpg(draft, layout));
+    if (format === 'jpg') return pages.map((page) => async () => (await loadPdfService()).makeJpg(draft, page));
     return [async () => ({ ...PLAN_FILE, title: plan.name, bytes: await dispatch(packPlan(plan)) })];
   }
 
@@ -73,6 +73,6 @@ export function useSending(): Sending {
   return {
     isBusy,
     share: (draft) => void send(draft, "Couldn't export", shareFile),
-    print: (draft) => void send(draft, "Couldn't print", (file) => printPdf(file, draft.layouts[0].paper)),
+    print: (draft) => void send(draft, "Couldn't print", (file) => printPdf(file, draft.pages[0].paper)),
   };
 }

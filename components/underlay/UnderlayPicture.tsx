@@ -18,9 +18,16 @@ const NEGATIVE = Platform.select<{ ground?: ViewStyle; picture: ViewStyle }>({
   default: { picture: { filter: 'invert(1) hue-rotate(180deg)' } },
 });
 
-export function UnderlayPicture({ planId, underlay }: { planId: string; underlay: Underlay }): ReactElement | null {
+interface UnderlayPictureProps {
+  planId: string;
+  underlay: Underlay;
+  /** A page is white whatever the canvas is. */
+  isOnPaper?: boolean;
+}
+
+export function UnderlayPicture({ planId, underlay, isOnPaper = false }: UnderlayPictureProps): ReactElement | null {
   const { filePath, offset, rotation, opacity, widthPx, heightPx } = underlay;
-  const negative = usePlanPalette() === PAPER ? null : NEGATIVE;
+  const negative = usePlanPalette() === PAPER || isOnPaper ? null : NEGATIVE;
   const toast = useToast();
   const [uri, setUri] = useState<string | null>(null);
 
@@ -41,7 +48,10 @@ export function UnderlayPicture({ planId, underlay }: { planId: string; underlay
   ];
   const place = { width: widthPx / density, height: heightPx / density, opacity, transform };
   return (
-    <View testID="underlay" style={[styles.sheet, OWN_LAYER, negative?.ground, place]}>
+    <View
+      testID={isOnPaper ? 'underlay-on-page' : 'underlay'}
+      style={[styles.sheet, OWN_LAYER, negative?.ground, place]}
+    >
       <View style={[styles.fill, negative?.picture]}>
         <Image source={{ uri }} cachePolicy="memory" contentFit="fill" accessibilityLabel="" style={styles.fill} />
       </View>

@@ -37,9 +37,9 @@ function hasSaneNumbers({ walls, rooms, openings, furniture, measurements, notes
   );
 }
 
-function checkTexts({ name, floors }: Plan): void {
+function checkTexts({ name, title, subtitle, floors }: Plan): void {
   const check = (text: string): void => checkCount(text.length, MAX_TEXT_LENGTH, 'characters in one name or note');
-  check(name);
+  [name, title, subtitle].forEach(check);
   for (const floor of floors) {
     check(floor.name);
     floor.rooms.forEach((room) => check(room.name));

@@ -1,8 +1,6 @@
 /** plan.json: a plan as flat arrays. The plan file and the app's own storage both hold this text. */
 import type { ZodType } from 'zod';
 
-import * as schemas from './planSchema';
-
 import { MAX_OBJECTS } from '@/config/limits.config';
 import { FILE_LIMITS, SCHEMA_VERSION } from '@/config/storage.config';
 import { memoByIdentity } from '@/core/geometry/memo';
@@ -10,6 +8,7 @@ import { OBJECT_LISTS, objectCount, type ObjectList } from '@/core/plan/gate';
 import type { Floor, Plan } from '@/types/plan';
 
 import { NewerVersionError, PlanFileError } from './PlanFileError';
+import * as schemas from './planSchema';
 
 type Header = ReturnType<typeof schemas.headerSchema.parse>;
 type ListName = ObjectList | 'floors' | 'underlays';
@@ -39,6 +38,8 @@ export function writePlanJson(plan: Plan): string {
   const head = JSON.stringify({
     ...planFields(plan),
     headline: plan.headline,
+    title: plan.title,
+    subtitle: plan.subtitle,
     floors: floors.map(({ id, name, order, ceilingHeight, underlay, tracing, measured }) => ({
       id,
       planId: plan.id,
@@ -139,6 +140,9 @@ export function readPlanJson(text: string): ParsedPlan {
   readRows(header, 'measurements', schemas.measurementSchema).forEach((line) => floorOf(line).measurements.push(line));
   readRows(header, 'notes', schemas.noteSchema).forEach((note) => floorOf(note).notes.push(note));
 
-  const { id, name, createdAt, modifiedAt, locked, headline } = header;
-  return { plan: { id, name, createdAt, modifiedAt, locked, headline, floors: [...floors.values()] }, assumedRoomIds };
+  const { id, name, createdAt, modifiedAt, locked, headline, title, subtitle } = header;
+  return {
+    plan: { id, name, createdAt, modifiedAt, locked, headline, title, subtitle, floors: [...floors.values()] },
+    assumedRoomIds,
+  };
 }

@@ -7,6 +7,7 @@ import { entryOf } from '@/core/furniture/catalog/entries';
 import { AREA_BASES } from '@/core/plan/rooms/totals';
 import { ROOM_USES } from '@/core/plan/rooms/uses';
 
+const MOST_INK_POINTS = 1000;
 const UNKNOWN_PIECE_HEIGHT = 750;
 
 const id = z.string();
@@ -32,6 +33,8 @@ export const headerSchema = z.object({
   modifiedAt: date,
   locked: z.boolean().default(false),
   headline: z.enum(AREA_BASES).default('net'),
+  title: z.string().default(''),
+  subtitle: z.string().default(''),
   floorIds: rows,
   floors: rows,
   underlays: rows,
@@ -83,6 +86,7 @@ export const underlaySchema = z.object({
   widthPx: number.min(0).default(0),
   heightPx: number.min(0).default(0),
   drawnBefore: z.array(id).default([]),
+  ink: z.array(point).max(MOST_INK_POINTS).default([]),
   paperMm: number.positive().nullable().default(null),
   documentKey: z.string().nullable().default(null),
 });

@@ -21,6 +21,8 @@ export function blankPlan(name: string): Plan {
     modifiedAt: createdAt,
     locked: false,
     headline: 'net',
+    title: '',
+    subtitle: '',
     floors: [blankFloor(id, 'Ground', 0)],
   };
 }

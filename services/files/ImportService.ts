@@ -29,14 +29,14 @@ async function convert(file: PickedFile, askPage: PageQuestion, signal: AbortSig
     const count = await pages.count();
     checkPageCount(count);
     const pageIndex = count > 1 ? await askPage(pages, count) : 0;
-    const page = await pages.draw({ pageIndex, longSidePx: storedSidePx, format: 'png', needsInk: true });
+    const page = await pages.draw({ pageIndex, longSidePx: storedSidePx, format: 'png', findsInk: true });
     return { ...page, fileName: file.name, sourceType: 'pdf', pageIndex };
   }
   checkImagePixels(bytes, type);
   const source = type === 'heic' ? await heicToJpeg(file) : bytes;
   const format = ['jpg', 'heic'].includes(type) ? 'jpg' : 'png';
-  const decoder = type === 'svg' || type === 'tiff' ? type : undefined;
-  const image = await flattenImage(source, { maxSidePx: storedSidePx, format, decoder }, signal);
+  const decoder = (['svg', 'tiff', 'webp'] as const).find((special) => special === type);
+  const image = await flattenImage(source, { maxSidePx: storedSidePx, format, decoder, findsInk: true }, signal);
   return { ...image, fileName: file.name, sourceType: 'image', pageIndex: 0 };
 }
 

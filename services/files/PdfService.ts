@@ -9,14 +9,11 @@ import { IMPORT_LIMITS } from '@/config/storage.config';
 import type { ExportDraft } from '@/core/formats/exportDraft';
 import { floorFileTitle } from '@/core/formats/fileName';
 import { imageSize } from '@/core/formats/imageSize';
-import { documentPages, picturePage } from '@/core/formats/pdf/composePages';
-import type { FloorLayout } from '@/core/formats/pdf/floorLayout';
-import type { Page } from '@/core/formats/pdf/page';
+import type { Page } from '@/core/formats/pages/page';
 import { writePdf } from '@/core/formats/pdf/writePdf';
 import { notLoaded } from '@/services/raster/RasterError';
 import { flattenImage, pdfToJpeg, textToPng } from '@/services/raster/RasterService';
 import { readUnderlay } from '@/services/storage/PlanStorageService';
-import type { Plan } from '@/types/plan';
 import type { OutgoingFile } from '@/types/storage';
 
 import { readAsset } from './AssetService';
@@ -29,21 +26,20 @@ async function underlayJpeg(planId: string, filePath: string): Promise<Uint8Arra
   return (await flattenImage(bytes, request, new AbortController().signal)).bytes;
 }
 
-async function pdfOf({ id, name }: Plan, pages: Page[]): Promise<Uint8Array> {
+async function pdfOf({ plan, title }: ExportDraft, pages: Page[]): Promise<Uint8Array> {
   const [regular, bold] = await Promise.all([Inter_400Regular, Inter_600SemiBold].map(readAsset)).catch(notLoaded);
   return writePdf(pages, {
-    title: name,
+    title,
     lettering: { regular, bold, textToPng },
-    readJpeg: (filePath) => underlayJpeg(id, filePath),
+    readJpeg: (filePath) => underlayJpeg(plan.id, filePath),
   });
 }
 
-export async function makePdf({ plan, layouts, units }: ExportDraft): Promise<OutgoingFile> {
-  return { ...PDF_FILE, title: plan.name, bytes: await pdfOf(plan, documentPages(layouts, plan.name, units)) };
+export async function makePdf(draft: ExportDraft): Promise<OutgoingFile> {
+  return { ...PDF_FILE, title: draft.title, bytes: await pdfOf(draft, draft.pages) };
 }
 
-export async function makeJpg({ plan, units }: ExportDraft, layout: FloorLayout): Promise<OutgoingFile> {
-  const pdf = await pdfOf(plan, [picturePage(layout, plan.name, units)]);
-  const title = floorFileTitle(plan.name, layout.floor.name);
-  return { ...JPG_FILE, title, bytes: await pdfToJpeg(pdf, JPG_LONG_SIDE_PX) };
+export async function makeJpg(draft: ExportDraft, page: Page): Promise<OutgoingFile> {
+  const bytes = await pdfToJpeg(await pdfOf(draft, [page]), JPG_LONG_SIDE_PX);
+  return { ...JPG_FILE, title: floorFileTitle(draft.title, page.name), bytes };
 }

@@ -34,7 +34,7 @@ export function drawImage({ image, orientation = 1, ...stored }: Picture, job: I
   const [across, down] = [stored.width, stored.height].map((side) => Math.max(1, Math.round(side * factor)));
   const [a, b, c, d] = UPRIGHT[orientation - 1] ?? UPRIGHT[0];
   const [width, height] = a ? [across, down] : [down, across];
-  return drawSheet({ width, height }, job.format, (pen) => {
+  return drawSheet({ width, height }, job, (pen) => {
     pen.imageSmoothingQuality = 'high';
     pen.setTransform(a, b, c, d, width / 2, height / 2);
     pen.drawImage(image, -across / 2, -down / 2, across, down);

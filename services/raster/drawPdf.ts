@@ -59,14 +59,14 @@ export async function drawPdf(job: PdfJob, inputs: RasterInputs): Promise<Raster
     const page = await pdf.getPage(job.pageIndex + 1);
     const { width, height } = page.getViewport({ scale: 1 });
     const viewport = page.getViewport({ scale: job.longSidePx / Math.max(width, height) });
-    const sheet = await drawSheet(viewport, job.format, async (pen) => {
+    const sheet = await drawSheet(viewport, job, async (pen) => {
       // The display intent waits for animation frames, which a hidden view is not given.
       const rendering = page.render({ canvas: pen.canvas, viewport, intent: 'print' });
       rendering.onContinue = (carryOn: () => void) => setTimeout(carryOn);
       await rendering.promise;
       page.cleanup();
       // pdf.js leaves out an image that is broken or too large, and reports nothing.
-      if (job.needsInk && !hasInk(pen)) throw new RasterError('blank');
+      if (job.findsInk && !hasInk(pen)) throw new RasterError('blank');
     });
     const paperMm = (Math.max(width, height) * MM_PER.in) / POINTS_PER_INCH;
     // Without an id of its own, a PDF's fingerprint covers only its first kilobyte.

@@ -11,7 +11,7 @@ export function drawText(text: string, { sizePx, bold, color }: LineStyle): Prom
   const font = `${bold ? 600 : 400} ${sizePx}px system-ui, sans-serif`;
   const ruler = Object.assign(document.createElement('canvas').getContext('2d')!, { font });
   const size = { width: ruler.measureText(text).width + MARGINS_EM * sizePx, height: HEIGHT_EM * sizePx };
-  return drawSheet(size, 'png', (pen) => {
+  return drawSheet(size, { format: 'png' }, (pen) => {
     Object.assign(pen, { font, fillStyle: color, textAlign: 'center', textBaseline: 'middle' });
     // The isolate lets the first letter decide the line's direction.
     pen.fillText(`\u2068${text}\u2069`, pen.canvas.width / 2, pen.canvas.height / 2);

@@ -6,8 +6,10 @@ import { RasterError } from './RasterError';
 
 const TAG = {
   compression: 259,
+  colours: 262,
   stripStarts: 273,
   orientation: 274,
+  samples: 277,
   stripSizes: 279,
   acrossDpi: 282,
   downDpi: 283,
@@ -17,6 +19,8 @@ const TAG = {
 } as const;
 /** None, the three for faxes, LZW, both JPEGs, both Deflates and PackBits. */
 const COMPRESSIONS = [1, 2, 3, 4, 5, 6, 7, 8, 32946, 32773];
+const JPEG_COMPRESSIONS = [6, 7];
+const [GREY, LUMA_AND_CHROMA] = [1, 6];
 const SEPARATE_PLANES = 2;
 const ENTRY_BYTES = 12;
 
@@ -36,7 +40,8 @@ function checkReadable(page: IFD, fileBytes: number): void {
   const starts = [...tagOf(page, 'stripStarts'), ...tagOf(page, 'tileStarts')];
   if (!starts.length || starts.some((start, i) => start + (sizes[i] ?? 0) > fileBytes)) throw new Error('Cut short');
   const [compression = 1] = tagOf(page, 'compression');
-  if (!COMPRESSIONS.includes(compression) || tagOf(page, 'planes')[0] === SEPARATE_PLANES) {
+  const isRawVideo = tagOf(page, 'colours')[0] === LUMA_AND_CHROMA && !JPEG_COMPRESSIONS.includes(compression);
+  if (!COMPRESSIONS.includes(compression) || isRawVideo || tagOf(page, 'planes')[0] === SEPARATE_PLANES) {
     throw new RasterError('variant');
   }
 }
@@ -48,6 +53,10 @@ export async function openTiff({ buffer }: Uint8Array<ArrayBuffer>): Promise<Pic
   decodeImage(buffer, page);
   const pixels = new Uint8ClampedArray(toRGBA8(page).buffer as ArrayBuffer);
   if (!pixels.some(Boolean)) throw new RasterError('variant');
+  // The decoder drops the transparency of a grey picture.
+  if (tagOf(page, 'colours')[0] === GREY && tagOf(page, 'samples')[0] === 2 && page.data.length * 2 === pixels.length) {
+    for (let i = 1; i < page.data.length; i += 2) pixels[2 * i + 1] = page.data[i];
+  }
   const dpi = (tag: 'acrossDpi' | 'downDpi'): number => {
     const [[dots, inches] = [0, 1]] = tagOf<number[]>(page, tag);
     return dots / inches;

@@ -6,6 +6,7 @@ import type { drawPdf } from './drawPdf';
 import { openSvg } from './drawSvg';
 import { drawText } from './drawText';
 import type { openTiff } from './drawTiff';
+import { openWebp } from './drawWebp';
 
 /** The caller supplies the large readers: a browser loads them on demand, which a web view's bundle can't. */
 interface Readers {
@@ -16,6 +17,6 @@ interface Readers {
 export async function performJob(job: RasterJob, inputs: RasterInputs, readers: Readers): Promise<Raster | number> {
   if (job.kind === 'text') return drawText(job.text, job.style);
   if (job.kind !== 'image') return readers.drawPdf(job, inputs);
-  const open = job.decoder ? { svg: openSvg, tiff: readers.openTiff }[job.decoder] : openBitmap;
+  const open = job.decoder ? { svg: openSvg, webp: openWebp, tiff: readers.openTiff }[job.decoder] : openBitmap;
   return drawImage(await open(await inputs.source(), job.maxSidePx), job);
 }

@@ -1,8 +1,9 @@
 /** A browser canvas to draw on once and encode. */
 import { MEGABYTE } from '@/config/storage.config';
 import type { Size } from '@/core/geometry/camera';
-import type { Raster, RasterFormat } from '@/types/raster';
+import type { Raster, RasterFormat, SheetRequest } from '@/types/raster';
 
+import { drawnPoints } from './drawnPoints';
 import { RasterError } from './RasterError';
 
 const MIME_TYPES = { png: 'image/png', jpg: 'image/jpeg' } as const;
@@ -18,7 +19,7 @@ async function encode(canvas: HTMLCanvasElement, format: RasterFormat): Promise<
 
 export async function drawSheet(
   size: Size,
-  format: RasterFormat,
+  { format, findsInk }: SheetRequest,
   draw: (pen: CanvasRenderingContext2D) => void | Promise<void>,
 ): Promise<Raster> {
   const [width, height] = [size.width, size.height].map((side) => Math.max(1, Math.round(side)));
@@ -30,7 +31,12 @@ export async function drawSheet(
     await draw(pen);
     let blob = await encode(canvas, format);
     if (format === 'png' && blob.size > LARGEST_PNG_BYTES) blob = await encode(canvas, 'jpg');
-    return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
+    return {
+      bytes: new Uint8Array(await blob.arrayBuffer()),
+      width,
+      height,
+      ink: findsInk ? drawnPoints(canvas) : undefined,
+    };
   } finally {
     // Safari counts a canvas against a fixed allowance until it is emptied.
     canvas.width = 0;

@@ -21,9 +21,9 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { BASELINE_EM } from '@/core/drawing/displayList';
+import { labelRoomPx, type PageLabel } from '@/core/formats/pages/page';
 import type { LineStyle } from '@/types/raster';
 
-import { labelRoomPx, type PageLabel } from './page';
 import { channelsOf } from './shapeForm';
 
 /** About 550 dots an inch for a room's name. */

@@ -18,6 +18,7 @@ import {
 
 import { PAPER_MM_PER_PX } from '@/config/export.config';
 import type { Shape } from '@/core/drawing/displayList';
+import type { Page, PageMarks, PlanOnPage } from '@/core/formats/pages/page';
 import { PlanFileError } from '@/core/formats/PlanFileError';
 import { boxHeight, boxWidth } from '@/core/geometry/box';
 import { sub } from '@/core/geometry/vector';
@@ -25,7 +26,6 @@ import { underlayCorners } from '@/core/plan/underlayShape';
 import { MM_PER } from '@/core/units/scale';
 import type { Underlay } from '@/types/plan';
 
-import type { Page, PageMarks } from './page';
 import { shapeForm } from './shapeForm';
 import { Typesetter, type Lettering } from './Typesetter';
 
@@ -81,10 +81,8 @@ export async function writePdf(
     for (const label of labels) await typesetter.write(sheet, label, mmPerPx);
   }
 
-  for (const { paper, frame, origin, ratio, underlay, drawing, marks } of pages) {
-    const sheet = document.addPage([paper.width * POINTS_PER_MM, paper.height * POINTS_PER_MM]);
-    // First to paper millimetres with y down, and inside the frame on to plan millimetres.
-    sheet.pushOperators(translate(0, sheet.getHeight()), scale(POINTS_PER_MM, -POINTS_PER_MM), pushGraphicsState());
+  async function drawPlan(sheet: PDFPage, { frame, origin, ratio, underlay, drawing }: PlanOnPage): Promise<void> {
+    sheet.pushOperators(pushGraphicsState());
     sheet.pushOperators(rectangle(frame.minX, frame.minY, boxWidth(frame), boxHeight(frame)), clip(), endPath());
     sheet.pushOperators(scale(1 / ratio, 1 / ratio), translate(-origin.x, -origin.y));
     if (underlay) {
@@ -94,6 +92,13 @@ export async function writePdf(
     }
     await drawList(sheet, drawing, ratio * PAPER_MM_PER_PX);
     sheet.pushOperators(popGraphicsState());
+  }
+
+  for (const { paper, plan, marks } of pages) {
+    const sheet = document.addPage([paper.width * POINTS_PER_MM, paper.height * POINTS_PER_MM]);
+    // From here on, paper millimetres with y down.
+    sheet.pushOperators(translate(0, sheet.getHeight()), scale(POINTS_PER_MM, -POINTS_PER_MM));
+    if (plan) await drawPlan(sheet, plan);
     for (const list of marks) await drawList(sheet, list, PAPER_MM_PER_PX);
   }
   return document.save();

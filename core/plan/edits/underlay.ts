@@ -14,7 +14,7 @@ const SAME_SCALE_WITHIN = 1e-4;
 
 export type StoredPicture = Pick<
   Underlay,
-  'filePath' | 'sourceType' | 'pageIndex' | 'widthPx' | 'heightPx' | 'paperMm' | 'documentKey'
+  'filePath' | 'sourceType' | 'pageIndex' | 'widthPx' | 'heightPx' | 'ink' | 'paperMm' | 'documentKey'
 >;
 
 const middleOf = ({ widthPx, heightPx }: Underlay): Point => ({ x: widthPx / 2, y: heightPx / 2 });
