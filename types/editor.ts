@@ -15,9 +15,25 @@ export interface Selection {
   near?: Point;
   /** A typed length moves the other end than it would by default. */
   flipped?: boolean;
-  /** A new room's corners, in the order in which they were drawn. */
-  drawn?: Point[];
+  /** What the keypad is asking of a room. */
+  taping?: Walk | Diagonal | { kind: 'quad'; asking: QuadFigure };
 }
+
+/** A walk round a room's sides from one corner, clockwise (1) or not. */
+export interface Walk {
+  kind: 'sides';
+  from: Point;
+  way: 1 | -1;
+  step: number;
+}
+
+/** The corners tapped so far. */
+export interface Diagonal {
+  kind: 'diagonal';
+  corners: Point[];
+}
+
+export type QuadFigure = 'top' | 'right' | 'bottom' | 'left' | 'diagonal';
 
 /** By kind of opening, and for doors by their leaves. */
 export type OpeningWidths = Partial<Record<Exclude<Opening['kind'], 'door'> | Opening['leaf'], number>>;

@@ -18,7 +18,7 @@ export interface Wall extends Curve {
 
 /** A figure that was typed or came from the meter, and the two places on faces or corners that it was taken between. */
 export interface Measured {
-  /** A `length` runs along `heading`, a `diagonal` straight from `a` to `b`. The others belong to the curved face between them. */
+  /** A `length` runs along `heading`, a `diagonal` straight from `a` to `b`. The others belong to the curved face from `a` to `b`, which has the open floor on its right. */
   kind: 'length' | 'diagonal' | 'rise' | 'arc';
   a: Point;
   b: Point;

@@ -2,17 +2,20 @@ import fc from 'fast-check';
 
 import { curveMiddle } from '@/core/geometry/curve';
 import { add, distance } from '@/core/geometry/vector';
-import { bendFace, radiusOf, riseOf, setRadius, setRise } from '@/core/plan/edits/walls/curving';
+import { setLength } from '@/core/plan/edits/rooms/surveying';
+import { bendFace, radiusOf, riseOf, setRadius, setRise, wholeFace } from '@/core/plan/edits/walls/curving';
 import { splitWall } from '@/core/plan/edits/walls/splitJoin';
 import { setThickness } from '@/core/plan/edits/walls/thickness';
+import { setSpan } from '@/core/plan/edits/walls/typedLength';
+import { lengthOn } from '@/core/plan/measured/figures';
 import { sidesOf } from '@/core/plan/rooms/shape';
-import { sideOfFace } from '@/core/plan/walls/faces';
+import { faceLength, roomFaces, sideOfFace } from '@/core/plan/walls/faces';
 import { bendDrag } from '@/core/tools/walls/drags';
 import { lastWallOf } from '@/core/tools/walls/wallTool';
 
 import { areas, faceAt, roomAt, twoRooms, wallAt } from './floors';
-import { contextOf, floorWithWalls, gated } from '../support/drawn';
-import { gridFloor, roomWalls, wallLoop } from '../support/planDocuments';
+import { contextOf, floorWithWalls, gated, toldOf, tryGate } from '../support/drawn';
+import { gridFloor, roomWalls, segment, wallLoop } from '../support/planDocuments';
 import { coinFlips, sideLengths, size, sorted, surveyor, thicknesses } from '../support/surveyor';
 
 const cornersOf = ({ polygon }) => polygon.map(({ x, y }) => [x, y]).sort();
@@ -203,5 +206,77 @@ describe('with the Wall tool', () => {
     const { floor } = pen.context;
     expect(sideLengths(floor.rooms[0])).toEqual(expect.arrayContaining([1000, 1100, 3000, 4100]));
     expect(riseOf(floor, floor.walls[2], -1)).toBe(700);
+  });
+});
+
+describe('typed curves', () => {
+  const first = (floor) => floor.walls[0];
+  const flipped = (floor) => bent(floor, 'wall-0', -1, -wholeFace(floor, first(floor), -1).bulge);
+
+  test.each([300, 1000, 1500])('a rise of %i, flipped twice and straightened, leaves the room as it was', (rise) => {
+    const floor = floorWithWalls(roomWalls(4000, 3000));
+    const twice = flipped(flipped(gated(floor, setRise(floor, first(floor), -1, rise))));
+    const straight = gated(twice, setRise(twice, first(twice), -1, 0));
+    expect([straight.rooms[0].polygon, straight.measured]).toEqual([floor.rooms[0].polygon, []]);
+  });
+
+  test('a curve through another wall is refused', () => {
+    for (const [walls, bulge] of [
+      [roomWalls(8000, 1500), -2500],
+      [[...roomWalls(4000, 3000), segment(-1000, -800, 5000, -800)], 1500],
+    ]) {
+      const floor = floorWithWalls(walls);
+      expect(tryGate(floor, bendFace(floor, first(floor), -1, bulge)).refusal).toMatch(
+        /through another wall|leaves no floor/,
+      );
+    }
+  });
+
+  test('the rooms beyond the ends of an arc keep their sizes as its rise changes', () => {
+    const floor = floorWithWalls([
+      ...roomWalls(6000, 8000),
+      segment(-50, 2050, 6050, 2050),
+      segment(-50, 6050, 6050, 6050),
+      segment(3000, 2050, 3000, 6050),
+    ]);
+    [400, 1500, -900, 0].reduce((before, bulge) => {
+      const after = bent(before, 'wall-6', 1, bulge);
+      expect([1000, 7000].map((y) => roomAt(after, 100, y).polygon)).toEqual(
+        [1000, 7000].map((y) => roomAt(floor, 100, y).polygon),
+      );
+      return after;
+    }, floor);
+  });
+
+  const arcOfRoom = (floor) => roomFaces(floor.rooms[0]).find(({ bulge }) => bulge);
+  const figures = (floor) => {
+    const arc = arcOfRoom(floor);
+    return [Math.round(distance(arc.start, arc.end)), Math.abs(arc.bulge), lengthOn(floor, arc, arc.room)];
+  };
+
+  test('a bow takes its span, its rise and its length', () => {
+    const split = [1000, 2500].reduce(
+      (floor, x) => gated(floor, splitWall(floor, wallAt(floor, x, -50), { x, y: 0 })),
+      floorWithWalls(roomWalls(4000, 3000)),
+    );
+    const bowed = gated(split, setRise(split, wallAt(split, 2000, -50), -1, 500));
+    const bay = gated(bowed, setSpan(bowed, arcOfRoom(bowed), 2000));
+    expect(figures(bay)).toEqual([2000, 500, 2318]);
+    expect(faceLength(faceAt(bay, curveMiddle(arcOfRoom(bay)).x, -490))).toBe(2318);
+    expect(figures(gated(bay, setLength(bay, arcOfRoom(bay), 2318)))).toEqual([2000, 500, 2318]);
+    const deeper = setLength(bay, arcOfRoom(bay), 2500);
+    expect([figures(gated(bay, deeper)), toldOf(bay, deeper)]).toEqual([
+      [2000, expect.closeTo(635, -1), 2500],
+      expect.stringMatching(/the measured rise of 0.50 m is now 0.63/),
+    ]);
+  });
+
+  test('so does a round room', () => {
+    const round = floorWithWalls([segment(0, 0, 4000, 0, 200, 2000), segment(4000, 0, 0, 0, 200, 2000)]);
+    const wider = gated(round, setSpan(round, arcOfRoom(round), 5000));
+    expect([figures(wider)[0], areas(wider)]).toEqual([5000, [expect.closeTo(19.63, 1)]]);
+    expect(figures(gated(round, setLength(round, arcOfRoom(round), 6283)))[2]).toBe(6283);
+    const flatter = gated(round, setRise(round, first(round), -1, 1500));
+    expect(riseOf(flatter, first(flatter), -1)).toBe(1500);
   });
 });

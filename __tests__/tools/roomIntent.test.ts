@@ -3,7 +3,9 @@ import fc from 'fast-check';
 import { evenlySpaced } from '@/core/geometry/stroke';
 import { add, advance, distance, fromHeading, rotate, roundPoint } from '@/core/geometry/vector';
 import { roomBox } from '@/core/plan/rooms/shape';
+import { faceLength } from '@/core/plan/walls/faces';
 import { marksWith } from '@/core/tools/registry';
+import { sideOfWalk } from '@/core/tools/rooms/taping';
 import { lengthLabel } from '@/core/units/format';
 
 import { areasOf, floorWithWalls, hands } from '../support/drawn';
@@ -13,8 +15,10 @@ const ZOOMS = [8, 15, 25, 45];
 
 const newest = ({ floor, selection }) => floor.rooms.find(({ id }) => id === selection.ids[0]);
 const figuresOf = (marks) => marks.filter(({ kind }) => kind === 'tag').map(({ text }) => text);
-const sidesDrawn = ({ drawn }) =>
-  drawn.map((corner, i) => lengthLabel(Math.round(distance(corner, drawn[(i + 1) % drawn.length])), 'metric'));
+/** The new room's sides, in the order in which the keypad asks for them. */
+const walked = (context) =>
+  newest(context).polygon.map((_, i) => sideOfWalk(newest(context), context.selection.taping, i));
+const sidesDrawn = (context) => walked(context).map((side) => lengthLabel(faceLength(side), 'metric'));
 const slips = (count, px) => fc.array(fc.integer({ min: -px, max: px }), { minLength: count, maxLength: count });
 const cornerSet = (ring) => ring.map(({ x, y }) => `${x} ${y}`).sort();
 
@@ -43,7 +47,7 @@ describe('tapped corners', () => {
     const figures = ['4.40 m', '1.90 m', '2.10 m', '2.50 m', '6.50 m'];
     expect(figuresOf(marksWith('room', context))).toEqual(figures);
     expect(tap(...L_BELOW[0]).focus).toBe('sides');
-    expect(sidesDrawn(context.selection)).toEqual([...figures, '4.40 m']);
+    expect(sidesDrawn(context)).toEqual([...figures, '4.40 m']);
   });
 
   test('whatever the misses, the start and the direction, the room is the one previewed', () => {
@@ -61,7 +65,6 @@ describe('tapped corners', () => {
         const previewed = figuresOf(marksWith('room', context));
         tap(...taps[0]);
         expect(sidesDrawn(context.selection).slice(0, -1)).toEqual(previewed);
-        expect(cornerSet(newest(context).polygon)).toEqual(cornerSet(context.selection.drawn));
         expect([areasOf(context.floor)[1], roomBox(newest(context)).minY]).toEqual([12, 3100]);
       },
     );
@@ -103,9 +106,9 @@ describe('a dragged rectangle', () => {
             const { context, drag } = hands('room', { floor: floorWithWalls(walls), mmPerPx });
             expect(drag(...path).focus).toBe('width');
             expect(areasOf(context.floor)).toEqual([12, 9]);
-            expect(distance(context.selection.drawn[0], { x: path[0][0], y: path[0][1] })).toBeLessThan(
-              20 * mmPerPx + 100,
-            );
+            expect(
+              Math.min(...newest(context).polygon.map((corner) => distance(corner, { x: path[0][0], y: path[0][1] }))),
+            ).toBeLessThan(20 * mmPerPx + 100);
           }
         }
       }
@@ -150,7 +153,7 @@ describe('a dragged rectangle', () => {
       const floor = floorWithWalls(walls);
       const { context, drag } = hands('room', { floor, mmPerPx: 25 });
       drag([0, 3100 + 25 * slip], [4900, 6000]);
-      expect(context.selection.drawn[0]).toEqual({ x: 0, y: 3100 + Math.max(0, step) });
+      expect(newest(context).polygon[0]).toMatchObject({ x: 0, y: 3100 + Math.max(0, step) });
     });
     fc.assert(property, { seed: 4, numRuns: 60 });
   });
@@ -210,12 +213,13 @@ describe('one stroke', () => {
           expect([focus, room.kind, figuresOf(marks)]).toEqual([
             'sides',
             roomWallsOn ? 'enclosed' : 'zone',
-            sidesDrawn(selection),
+            sidesDrawn(context),
           ]);
-          expect(cornerSet(room.polygon)).toEqual(cornerSet(selection.drawn));
-          selection.drawn.forEach((corner, i) =>
-            expect(distance(corner, { x: corners[i][0], y: corners[i][1] })).toBeLessThan(25 * mmPerPx),
-          );
+          walked(context)
+            .map((side) => (selection.taping.way > 0 ? side.start : side.end))
+            .forEach((corner, i) =>
+              expect(distance(corner, { x: corners[i][0], y: corners[i][1] })).toBeLessThan(25 * mmPerPx),
+            );
           expect([roomBox(room).minY, context.floor.rooms.length]).toEqual([3100, 2]);
           expect(areasOf(context.floor)).toContain(19.5);
         },

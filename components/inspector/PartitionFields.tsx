@@ -5,7 +5,7 @@ import { FieldRow } from '@/components/furniture/FieldRow';
 import { LengthField } from '@/components/length/LengthField';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { curveMiddle } from '@/core/geometry/curve';
-import { reachesOf, withReach, type Reach } from '@/core/plan/edits/walls/partitions';
+import { isReachMeasured, reachesOf, withReach, type Reach } from '@/core/plan/edits/walls/partitions';
 import { onSameFace } from '@/core/tools/walls/selection';
 import { useEdit } from '@/hooks/useEdit';
 import type { Wall } from '@/types/plan';
@@ -32,6 +32,7 @@ export function PartitionFields({ floor, selection, wall }: InspectorProps & { w
           label={`Space ${sideWord(reach)}`}
           testID={`field-space-${sideWord(reach)}`}
           valueMm={reach.mm}
+          isMeasured={isReachMeasured(floor, reach)}
           range={WALL_LENGTH}
           onCommit={(mm) => handleCommit(reach, mm)}
         />

@@ -5,62 +5,36 @@ import { View } from 'react-native';
 import { RoomNaming } from '@/components/area/RoomNaming';
 import { CeilingField } from '@/components/furniture/CeilingField';
 import { FieldRow } from '@/components/furniture/FieldRow';
-import { LengthField } from '@/components/length/LengthField';
 import { NumberField } from '@/components/length/NumberField';
 import { HueSlider } from '@/components/ui/HueSlider';
 import { SwitchRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
-import { WALL_LENGTH } from '@/config/limits.config';
 import { pickById, restack, updateById } from '@/core/plan/changes';
-import { lengthOn } from '@/core/plan/measured/figures';
+import { isFourSided } from '@/core/plan/edits/rooms/outOfSquare';
+import { measuredOfRoom } from '@/core/plan/measured/figures';
 import { roomArea } from '@/core/plan/rooms/areas';
 import { isPresent, perimeterOf, rectangleSides } from '@/core/plan/rooms/shape';
 import { isTraced, NOT_TO_SCALE } from '@/core/plan/tracing';
-import { typedRoomSize } from '@/core/tools/walls/selection';
 import { areaLabel, lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
-import { useFocusKey, useRequestFocus } from '@/hooks/useFocusRequest';
 import { useSettings } from '@/hooks/useSettings';
-import { useAppSelector } from '@/hooks/useStore';
-import type { Floor, Room } from '@/types/plan';
+import type { Room } from '@/types/plan';
 
-import { inspectorStyles, type InspectorProps } from './inspectorParts';
+import { inspectorStyles, type InspectorProps, type RoomPartProps } from './inspectorParts';
+import { MeasuredList } from './MeasuredList';
+import { OutOfSquareFields } from './room/OutOfSquareFields';
+import { SizeFields, SurveyButtons } from './room/SizeFields';
+import { DiagonalField, SideField } from './room/TapingFields';
 
-interface RoomPartProps {
-  floor: Floor;
-  room: Room;
+function Sizes(props: RoomPartProps): ReactElement | null {
+  const { taping } = props.selection;
+  if (!taping || !isPresent(props.room)) return <SizeFields {...props} />;
+  if (taping.kind === 'sides') return <SideField {...props} walk={taping} />;
+  if (taping.kind === 'diagonal') return <DiagonalField {...props} diagonal={taping} />;
+  return isFourSided(props.room) ? <OutOfSquareFields {...props} /> : <SizeFields {...props} />;
 }
 
-function SizeFields({ floor, room }: RoomPartProps): ReactElement | null {
-  const { apply } = useEdit();
-  const requestFocus = useRequestFocus();
-  const focusKeys = { width: useFocusKey('width'), depth: useFocusKey('depth') };
-  // A room that was just sketched has only a guess for its size.
-  const isSketch = useAppSelector(({ editor }) => editor.tool === 'room') || focusKeys.width + focusKeys.depth > 0;
-  const sides = isPresent(room) ? rectangleSides(room) : null;
-  if (!sides) return null;
-
-  const field = (dimension: 'width' | 'depth', label: string, onDone?: () => void): ReactElement => (
-    <LengthField
-      label={label}
-      testID={`field-${dimension}`}
-      valueMm={lengthOn(floor, sides[dimension], room)}
-      range={WALL_LENGTH}
-      rough={isSketch}
-      focusKey={focusKeys[dimension]}
-      onCommit={(mm) => apply(typedRoomSize(floor, room, dimension, mm), { quiet: true })}
-      onDone={onDone}
-    />
-  );
-  return (
-    <FieldRow>
-      {field('width', 'Width', () => isSketch && requestFocus('depth'))}
-      {field('depth', 'Depth')}
-    </FieldRow>
-  );
-}
-
-function Figures({ floor, room }: RoomPartProps): ReactElement {
+function Figures({ floor, room }: Omit<RoomPartProps, 'selection'>): ReactElement {
   const { units } = useSettings();
   const area = roomArea(floor, room);
   if (area === null) {
@@ -91,7 +65,8 @@ function Figures({ floor, room }: RoomPartProps): ReactElement {
   );
 }
 
-export function RoomInspector({ floor, selection: { ids } }: InspectorProps): ReactElement | null {
+export function RoomInspector({ floor, selection }: InspectorProps): ReactElement | null {
+  const { ids } = selection;
   const { edit } = useEdit();
   const [room] = pickById(floor.rooms, ids);
   if (!room) return null;
@@ -104,10 +79,16 @@ export function RoomInspector({ floor, selection: { ids } }: InspectorProps): Re
 
   return (
     <View style={inspectorStyles.fields}>
-      <SizeFields floor={floor} room={room} />
+      <Sizes floor={floor} selection={selection} room={room} />
       <Figures floor={floor} room={room} />
       <RoomNaming room={room} onChange={change} />
       <CeilingField floor={floor} />
+      {rectangleSides(room) && isPresent(room) && !selection.taping && (
+        <View style={inspectorStyles.row}>
+          <SurveyButtons floor={floor} selection={selection} room={room} />
+        </View>
+      )}
+      <MeasuredList floor={floor} figures={measuredOfRoom(floor, room)} />
       <HueSlider value={room.hue} onChange={(hue) => change({ hue })} />
       <View>
         <SwitchRow label="Show label" value={room.labelVisible} onChange={(labelVisible) => change({ labelVisible })} />

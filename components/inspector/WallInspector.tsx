@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { FieldRow } from '@/components/furniture/FieldRow';
 import { LengthField } from '@/components/length/LengthField';
 import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { HueSlider } from '@/components/ui/HueSlider';
 import { Text } from '@/components/ui/Text';
 import { WALL_LENGTH } from '@/config/limits.config';
@@ -12,15 +13,24 @@ import { curveMiddle } from '@/core/geometry/curve';
 import { pickById, updateById } from '@/core/plan/changes';
 import { joinWalls, nextToJoin } from '@/core/plan/edits/walls/splitJoin';
 import { setOuterThickness } from '@/core/plan/edits/walls/thickness';
-import { lengthOn } from '@/core/plan/measured/figures';
+import { figuresOn, isMeasured, lengthOn } from '@/core/plan/measured/figures';
 import { insideOf, stretchesAlong } from '@/core/plan/walls/network';
-import { isolated, splitSelected, typedLength, typedThickness, wallChoice } from '@/core/tools/walls/selection';
+import {
+  isolated,
+  onSameFace,
+  splitSelected,
+  typedLength,
+  typedThickness,
+  wallChoice,
+} from '@/core/tools/walls/selection';
+import { lengthFieldText } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useSettings } from '@/hooks/useSettings';
 import { useTypeToFocus } from '@/hooks/useTypeToFocus';
 
 import { inspectorStyles, type InspectorProps } from './inspectorParts';
+import { MeasuredList, MeasuredRow } from './MeasuredList';
 import { PartitionFields } from './PartitionFields';
 import { WallShapeFields } from './WallShapeFields';
 
@@ -38,6 +48,10 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
   const stored = pickById(floor.walls, ids);
   const thickness = walls.every((each) => each.thickness === wall.thickness) ? wall.thickness : null;
   const isOuter = insideOf(stretchesAlong(cut, wall)) !== null;
+  const isThicknessTyped = thickness !== null && walls.every((each) => each.isMeasured);
+  const figures = face
+    ? (['length', 'arc', 'rise'] as const).flatMap((kind) => figuresOn(floor, face, face.room, kind))
+    : [];
   const among = walls.length > 1 ? ids : undefined;
   const joinable = stored.find((each) => nextToJoin(floor, each, among));
 
@@ -53,6 +67,7 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
             label="Length"
             testID="field-length"
             valueMm={lengthOn(floor, face, face.room)}
+            isMeasured={isMeasured(floor, face, face.room)}
             range={WALL_LENGTH}
             focusKey={lengthFocusKey}
             onCommit={handleLength}
@@ -63,26 +78,25 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           testID="field-thickness"
           role="thickness"
           valueMm={thickness}
+          isMeasured={isThicknessTyped}
           placeholder="Mixed"
           onCommit={(mm) => apply(typedThickness(floor, selection, mm), { quiet: true })}
         />
       </FieldRow>
-      {face && (
-        <Text variant="caption" tone="muted">
-          Length is clear, along the blue face. The arrow shows which end moves; tap it to swap.
-        </Text>
-      )}
       {walls.length === 1 && <PartitionFields floor={floor} selection={selection} wall={stored[0]} />}
       {isOuter && thickness !== null && (
-        <Button
-          small
-          tone="tinted"
-          label="Use for all outer walls"
-          icon="scan-outline"
-          onPress={() =>
-            apply({ floor: setOuterThickness(floor, thickness), notice: 'All outer walls have this thickness' })
-          }
-        />
+        <ChipRow wrap>
+          <Chip
+            label="Use for all outer walls"
+            icon="scan-outline"
+            onPress={() =>
+              apply({
+                ...onSameFace(selection, setOuterThickness(floor, thickness)),
+                notice: 'All outer walls have this thickness.',
+              })
+            }
+          />
+        </ChipRow>
       )}
       {face && walls.length === 1 && (
         <WallShapeFields floor={floor} selection={selection} face={face} movingEnd={movingEnd} />
@@ -107,6 +121,20 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           />
         )}
       </FieldRow>
+      {face && (
+        <Text variant="caption" tone="muted">
+          Length is clear, along the blue face. The arrow shows which end moves; tap it to swap.
+        </Text>
+      )}
+      <MeasuredList floor={floor} figures={figures} />
+      {isThicknessTyped && (
+        <MeasuredRow
+          text={`${lengthFieldText(thickness, units, 'thickness')} thick`}
+          onRelease={() =>
+            edit((now) => ({ ...now, walls: updateById(now.walls, ids, ({ isMeasured: _, ...each }) => each) }))
+          }
+        />
+      )}
       <HueSlider value={wall.hue} onChange={handleHue} />
     </View>
   );

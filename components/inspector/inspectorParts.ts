@@ -3,11 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/components/ui/theme';
 import type { Selection } from '@/types/editor';
-import type { Floor } from '@/types/plan';
+import type { Floor, Room } from '@/types/plan';
 
 export interface InspectorProps {
   floor: Floor;
   selection: Selection;
 }
 
-export const inspectorStyles = StyleSheet.create({ fields: { gap: SPACE.md } });
+export interface RoomPartProps extends InspectorProps {
+  room: Room;
+}
+
+export const inspectorStyles = StyleSheet.create({ fields: { gap: SPACE.md }, row: { flexDirection: 'row' } });

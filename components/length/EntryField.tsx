@@ -17,6 +17,8 @@ export interface FieldLooks {
   testID?: string;
   placeholder?: string;
   hideLabel?: boolean;
+  /** Its value was typed or came from the meter, and holds. */
+  isMeasured?: boolean;
   /** For a field that shares its row with two others. */
   narrow?: boolean;
   /** Lets the field before this one pass the focus on. */
@@ -36,6 +38,7 @@ const SteadyField = memo(function SteadyField({
   testID,
   placeholder,
   hideLabel,
+  isMeasured,
   narrow,
   inputRef,
   style,
@@ -63,6 +66,7 @@ const SteadyField = memo(function SteadyField({
         ref={input}
         label={rules.label}
         hideLabel={hideLabel}
+        isMeasured={isMeasured}
         narrow={narrow}
         testID={testID}
         placeholder={placeholder}

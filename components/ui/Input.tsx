@@ -15,6 +15,8 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
   /** The caption and the accessible name. */
   label: string;
   hideLabel?: boolean;
+  /** Puts a lock before the caption. */
+  isMeasured?: boolean;
   /** Less padding and smaller figures, for three in a row. */
   narrow?: boolean;
   icon?: IconName;
@@ -28,6 +30,7 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
 export function Input({
   label,
   hideLabel,
+  isMeasured,
   narrow,
   icon,
   after,
@@ -45,9 +48,12 @@ export function Input({
   return (
     <View ref={frame} collapsable={false} style={[styles.field, style]}>
       {!hideLabel && (
-        <Text variant="overline" tone="muted" numberOfLines={1}>
-          {label}
-        </Text>
+        <View style={styles.caption}>
+          {isMeasured && <Icon name="lock-closed" color={palette.accentText} size={11} />}
+          <Text variant="overline" tone={isMeasured ? 'accent' : 'muted'} numberOfLines={1} style={styles.captionText}>
+            {label}
+          </Text>
+        </View>
       )}
       <View
         {...(isFocused && REPEATS)}
@@ -88,6 +94,8 @@ export function Input({
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  captionText: { flexShrink: 1 },
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.md, borderWidth: 1.5 },
   icon: { paddingLeft: SPACE.md, marginRight: -SPACE.xs },
   narrow: { paddingLeft: SPACE.sm, paddingRight: 2, fontSize: 15 },

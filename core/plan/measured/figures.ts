@@ -40,11 +40,14 @@ export const sideBetween = (floor: Floor, a: Point, b: Point): Face | undefined 
     .flatMap(roomFaces)
     .find((side) => joins(side, a, b));
 
-/** The curved face that runs between two points, across any walls that end on it. */
+/** The curved face that runs from one point to another with the open floor on its right, across any walls that end on it. */
 export function arcBetween({ walls }: Floor, a: Point, b: Point): Curve | null {
   const far = facesThrough(walls, b);
   const face = facesThrough(walls, a).find(
-    ({ wall, side }) => wall.bulge && far.some((other) => other.wall === wall && other.side === side),
+    ({ wall, side }) =>
+      wall.bulge &&
+      side * (locate(wall, a).along - locate(wall, b).along) > 0 &&
+      far.some((other) => other.wall === wall && other.side === side),
   );
   if (!face) return null;
   const middle = (locate(face.wall, a).along + locate(face.wall, b).along) / 2;
@@ -102,7 +105,9 @@ export function lengthOn(floor: Floor, side: Curve, room: Room | null): number {
   return measured && !isOverruled(floor, measured) ? measured.mm : faceLength(side);
 }
 
-export const isOnItsOwnSide = ({ a, b }: Measured, side: Curve): boolean => joins(side, a, b);
+/** The two arcs of a round room share both corners, so a curve's figure also runs the way that its face does. */
+export const isOnItsOwnSide = ({ a, b, kind }: Measured, side: Curve): boolean =>
+  joins(side, a, b) && (kind === 'length' || kind === 'diagonal' || distance(a, side.start) < distance(a, side.end));
 
 export const measuredOfZone = (floor: Floor, zone: Room): Measured[] =>
   measuredNear(floor.measured, roomBox(zone)).filter(
@@ -131,7 +136,7 @@ export const withoutFigures = (floor: Floor, figures: readonly (Measured | undef
 
 /** The floor with a figure as its newest, in place of any of that kind between the same two places. */
 export function withFigure(floor: Floor, figure: Measured): Floor {
-  const isSame = ({ kind, a, b, onZone }: Measured): boolean =>
-    kind === figure.kind && !!onZone === !!figure.onZone && joins(line(figure.a, figure.b), a, b);
+  const isSame = (each: Measured): boolean =>
+    each.kind === figure.kind && !!each.onZone === !!figure.onZone && isOnItsOwnSide(each, line(figure.a, figure.b));
   return { ...floor, measured: [...floor.measured.filter((each) => !isSame(each)), figure] };
 }

@@ -14,6 +14,7 @@ import type { WallEdit } from '@/core/plan/proposal';
 import { WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
 import { roomBox, roomsNear } from '@/core/plan/rooms/shape';
 import { faceOf, SIDES, wallBetween, wallBox, wallsNear, withThickness, type Side } from '@/core/plan/walls/bodies';
+import { facingOut } from '@/core/plan/walls/faces';
 import { ENDS, otherEnd, TOUCH_MM } from '@/core/plan/walls/junctions';
 import { endArm, insideOf, networkOf, type Network, type Stretch } from '@/core/plan/walls/network';
 import type { Box, Curve } from '@/types/geometry';
@@ -60,7 +61,7 @@ function movedArc(floor: Floor, { freedom, answer }: Solution, stretches: Stretc
     const move = freedom.pointMove(was[which]);
     return add(was[which], move ? answer.pointOf(move) : shifts[i]);
   });
-  const bulge = figureOn(floor, was, null, 'rise')
+  const bulge = figureOn(floor, facingOut(was, side), null, 'rise')
     ? was.bulge
     : (was.bulge * distance(start, end)) / distance(was.start, was.end);
   return { stretches, like: base, side, was, now: { start, end, bulge } };

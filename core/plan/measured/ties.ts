@@ -42,6 +42,7 @@ function tieAcross(freedom: Freedom, arm: Arm, next: Arm, ties: Ties): void {
     return {
       wish: { equations: [minus(projected(freedom.endMove(arm, side), normal), move)], at: own[arm.end] },
       isFlush: Math.abs(locate(own, other[next.end]).left) <= FLUSH_MM,
+      isAlike: !rooms[0] === !rooms[1],
       isOneSide: faceBeside(arm, side).arm === next && rooms.some(Boolean),
     };
   });
@@ -58,7 +59,10 @@ function tieAcross(freedom: Freedom, arm: Arm, next: Arm, ties: Ties): void {
       ? [flush[0] ?? pairs.find(({ isOneSide }) => isOneSide) ?? pairs[0]]
       : [];
   ties.firm.push(...holding.map(({ wish }) => wish));
-  ties.straight.push(...flush.filter((pair) => !holding.includes(pair)).map(({ wish }) => wish));
+  if (!holding.length)
+    ties.straight.push(
+      ...flush.filter(({ isAlike }) => isAlike || !flush.some((pair) => pair.isAlike)).map(({ wish }) => wish),
+    );
 }
 
 export function tiesOf(freedom: Freedom, parted: ReadonlySet<Junction>): Ties {

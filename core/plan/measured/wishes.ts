@@ -63,8 +63,13 @@ export function keepsFeatures(freedom: Freedom, room: Room): Wish[] {
       locate(side, other.start).along > curveLength(side);
     const feature = following.slice(0, Math.max(0, side.bulge ? 0 : following.findIndex(isInLine)));
     if (!feature.length || feature.some(({ end }) => Math.abs(locate(side, end).left) > FEATURE.depth)) return [];
+    const slide = freedom.pointMove(side.end);
     const inLine = growthOf(freedom, side.end, feature[feature.length - 1].end, leftOf(tangentAlong(side, 0)));
-    return [{ equations: inLine ? [inLine] : [], at: side.end }, ...feature.map((each) => keepsLength(freedom, each))];
+    return [
+      { equations: inLine ? [inLine] : [], at: side.end },
+      ...feature.map((each) => keepsLength(freedom, each)),
+      { equations: slide ? [projected(slide, tangentAlong(side, 0))] : [], at: side.end },
+    ];
   });
 }
 

@@ -1,6 +1,15 @@
 /** Stretches of wall face, clear between their neighbours: what a tape measures. */
 import { boxAround, boxHolds, growBox, joinBoxes } from '@/core/geometry/box';
-import { curveBox, curveLength, curveMiddle, distanceTo, locate, nearestOn, pointAlong } from '@/core/geometry/curve';
+import {
+  curveBox,
+  curveLength,
+  curveMiddle,
+  distanceTo,
+  locate,
+  nearestOn,
+  pointAlong,
+  reversed,
+} from '@/core/geometry/curve';
 import { memoByPair } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
 import { clamp, roundMm } from '@/core/geometry/vector';
@@ -95,3 +104,6 @@ export function faceNear(floor: Floor, wall: Wall, point: Point): Face | null {
   const penalty = (face: Face): number => (face.room ? 0 : wall.thickness * (curveLength(face) < longest ? 2 : 4));
   return lowest(faces, (face) => distanceTo(face, point) + (isOnWall ? penalty(face) : 0));
 }
+
+/** A face that runs its wall's way, turned so that the open floor lies to its right. */
+export const facingOut = (face: Curve, side: Side): Curve => (side > 0 ? reversed(face) : face);

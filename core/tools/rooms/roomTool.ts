@@ -36,6 +36,7 @@ import type { Point } from '@/types/geometry';
 import { faceAt, otherAxis, type Axis } from './roomSnap';
 import { closingAxis, levelAxis, snappedStroke, snappedTaps } from './snapOutline';
 import { strokeOutline } from './strokeOutline';
+import { walkOf } from './taping';
 
 const SMALLEST_ROOM_MM = 50;
 const CROOK_PX = 50;
@@ -56,7 +57,11 @@ function finish(
   return {
     floor: added.floor,
     draft: null,
-    selection: { kind: 'room', ids: [added.room.id], drawn: drawn.map(roundPoint) },
+    selection: {
+      kind: 'room',
+      ids: [added.room.id],
+      taping: focus === 'sides' && !isTangled ? walkOf(added.room, drawn) : undefined,
+    },
     focus: isTangled ? undefined : focus,
   };
 }

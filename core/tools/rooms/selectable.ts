@@ -16,6 +16,8 @@ import type { Selection } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 
+import { cornerGrips, tapingMarks } from './taping';
+
 const roomIn = (floor: Floor, { ids }: Selection): Room | undefined => pickById(floor.rooms, ids)[0];
 
 const shiftZone = (floor: Floor, zone: Room, by: Point): Floor => reshapeZone(floor, zone, (vertex) => add(vertex, by));
@@ -52,8 +54,8 @@ export const roomSelectable: Selectable = {
     return room ? { selection: { kind: 'room', ids: [room.id], near: at }, distance: 0 } : null;
   },
 
-  marks(selection, { floor }) {
-    const room = roomIn(floor, selection);
+  marks(selection, context) {
+    const room = roomIn(context.floor, selection);
     if (!room) return [];
     const [rings, tone] = [regionOf(room), isPresent(room) ? 'accent' : 'warning'] as const;
     const outlines = rings.map((points): Mark => ({
@@ -61,14 +63,15 @@ export const roomSelectable: Selectable = {
       points,
       tone,
       closed: true,
-      bold: true,
+      bold: !selection.taping,
       dashed: !isPresent(room),
     }));
-    return [{ kind: 'area', rings, tone }, ...outlines];
+    return [{ kind: 'area', rings, tone }, ...outlines, ...tapingMarks(selection, room, context)];
   },
 
   grips(selection, context) {
     const room = roomIn(context.floor, selection);
+    if (room && selection.taping) return cornerGrips(selection, room);
     return room?.kind === 'zone' ? zoneGrips(room, context) : [];
   },
 

@@ -16,7 +16,7 @@ import {
 import { pickById } from '@/core/plan/changes';
 import { bendFace, keptSide, wholeFace } from '@/core/plan/edits/walls/curving';
 import { moveCorner, moveWalls, wallsAtCorner } from '@/core/plan/edits/walls/moveWalls';
-import { isWallEdit } from '@/core/plan/proposal';
+import { floorOf } from '@/core/plan/proposal';
 import { isRefusal } from '@/core/plan/refusal';
 import { faceNear, sideOfFace, type Face } from '@/core/plan/walls/faces';
 import { ENDS, hostsOf, inLineAt, isAlongside, nearerEnd, otherEnd, type End } from '@/core/plan/walls/junctions';
@@ -183,7 +183,7 @@ export function cornerDrag(selection: Selection, end: End, from: Point, context:
       members.length > 1 || wall.bulge ? snapCorner(origin, at, withCorners(others, farEnds), context) : snapEnd(at);
     const proposal = moveCorner(floor, wall, end, point);
     if (isRefusal(proposal)) return { floor: proposal, marks };
-    const moved = isWallEdit(proposal) ? proposal.floor : proposal;
+    const moved = floorOf(proposal);
     const neighbours = pickById(
       moved.walls,
       members.filter((member) => member !== wall).map(({ id }) => id),

@@ -22,7 +22,7 @@ import { faceLength, faceNear, type Face } from '@/core/plan/walls/faces';
 import { inLineAt, isAlongside, otherEnd, type End } from '@/core/plan/walls/junctions';
 import { isLoose, isPartition, stretchesAlong, type Stretch } from '@/core/plan/walls/network';
 import type { Mark, Outcome } from '@/core/tools/types';
-import { lengthFieldText, lengthLabel } from '@/core/units/format';
+import { lengthFieldText, planLength } from '@/core/units/format';
 import type { Selection } from '@/types/editor';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
@@ -90,7 +90,7 @@ export function lengthTag(face: Curve, units: Units, offMm = 0, mm = faceLength(
     kind: 'tag',
     at: pointAlong(face, middle, -offMm),
     away,
-    text: lengthLabel(mm, units),
+    text: planLength(mm, units),
     tone: 'accent',
   };
 }

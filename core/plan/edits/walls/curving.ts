@@ -7,7 +7,7 @@ import { networkNear } from '@/core/plan/measured/hold';
 import { amended, type Proposal } from '@/core/plan/proposal';
 import { refuse, WALLS_IN_THE_WAY } from '@/core/plan/refusal';
 import { pointOnFace, wallBox, wallsById, type Side } from '@/core/plan/walls/bodies';
-import { sideOfFace, wallsBehind, type Face } from '@/core/plan/walls/faces';
+import { facingOut, sideOfFace, wallsBehind, type Face } from '@/core/plan/walls/faces';
 import type { End } from '@/core/plan/walls/junctions';
 import { insideOf, stretchesAlong } from '@/core/plan/walls/network';
 import type { Curve } from '@/types/geometry';
@@ -43,20 +43,20 @@ export function bendFace(before: Floor, wall: Wall, chosen: Side, bulge: number)
 }
 
 /** The floor without the typed rise and length of a face, for an edit that replaces its curve. */
-export const withoutCurveFigures = (floor: Floor, face: Curve): Floor =>
+const withoutCurveFigures = (floor: Floor, face: Curve): Floor =>
   withoutFigures(floor, [figureOn(floor, face, null, 'rise'), figureOn(floor, face, null, 'arc')]);
 
 /** A straight wall bows away from the chosen face, which makes that room larger. */
 const bowOf = (wall: Wall, side: Side): number => Math.sign(wall.bulge) || -side;
 
 export function riseOf(floor: Floor, wall: Wall, side: Side): number {
-  const face = wholeFace(floor, wall, side);
+  const face = facingOut(wholeFace(floor, wall, side), side);
   const typed = figureOn(floor, face, null, 'rise');
   return typed && !isOverruled(floor, typed) ? typed.mm : roundMm(Math.abs(face.bulge));
 }
 
 export function setRise(floor: Floor, wall: Wall, side: Side, riseMm: number): Proposal {
-  const face = wholeFace(floor, wall, side);
+  const face = facingOut(wholeFace(floor, wall, side), side);
   if (riseMm < 0.5) return amended(bendFace(floor, wall, side, 0), (bent) => withoutCurveFigures(bent, face));
   const figure = figureBetween(face.start, face.end, riseMm, 'rise');
   return holdFigure(floor, figure, (marked, aim) => bendFace(marked, wall, side, bowOf(wall, side) * aim));
@@ -68,7 +68,7 @@ export const radiusOf = (wall: Wall, side: Side): number | null =>
 
 export function setRadius(floor: Floor, wall: Wall, side: Side, radiusMm: number): Proposal {
   const [bow, kept] = [bowOf(wall, side), keptSide(floor, wall, side)];
-  const face = wholeFace(floor, wall, kept);
+  const face = facingOut(wholeFace(floor, wall, kept), kept);
   const radius = radiusMm + (bow * (kept - side) * wall.thickness) / 2;
   const half = distance(face.start, face.end) / 2;
   if (radius < half - 1) return refuse('That radius is too small to reach both ends of the wall');
@@ -98,7 +98,7 @@ export function setArcLength(floor: Floor, face: Face, lengthMm: number, movingE
   const [side, span, rise] = [sideOfFace(wall, face), distance(face.start, face.end), Math.abs(face.bulge)];
   const whole = wholeFace(floor, wall, side);
   const figure = figureBetween(face.start, face.end, lengthMm, 'arc');
-  const bends = figureOn(floor, face, null) && lengthMm > span && isOnItsOwnSide(figure, whole);
+  const bends = figureOn(floor, face, null) && lengthMm > span && isOnItsOwnSide(figure, facingOut(whole, side));
   const keepsRise = figureOn(floor, face, null, 'rise') && lengthMm > Math.PI * rise;
   return holdFigure(floor, figure, (marked, aim) => {
     if (bends)

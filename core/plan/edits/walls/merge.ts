@@ -82,7 +82,8 @@ function fused(floor: Floor, wall: Wall, another: Wall, gapMm: number): Fusion |
     const faces = (needed[i].length ? needed[i] : parts).map((part) => faceOf(part, side));
     return lowest(faces, (face) => -side * locate(first, curveMiddle(face)).left) ?? faces[0];
   });
-  const whole = wallBetween(first, left, right);
+  const { id, hue } = curveLength(wall) >= curveLength(other) ? wall : other;
+  const whole = wallBetween({ ...first, id, hue }, left, right);
   if (whole.thickness > WALL_THICKNESS.max) return null;
   const rest = [wall, other].flatMap((each, i) => [
     ...(locate(each, parts[i].start).along > 0.5 ? [wallLevelWith(each, each.start, parts[i].start)] : []),

@@ -1,7 +1,7 @@
 /** Places a partition by number. It trades space between its two rooms, so a measured outline stays as it is. */
-import { curveLength, locate, meetLine } from '@/core/geometry/curve';
+import { curveLength, line, locate, meetLine } from '@/core/geometry/curve';
 import { advance, clamp, directionOf, dot, leftOf, roundMm, roundPoint, scale, sub } from '@/core/geometry/vector';
-import { figureBetween, figuresOn, withoutFigures } from '@/core/plan/measured/figures';
+import { figureBetween, figuresOn, isMeasured, withoutFigures } from '@/core/plan/measured/figures';
 import { hold } from '@/core/plan/measured/hold';
 import type { Proposal } from '@/core/plan/proposal';
 import { rectangleSides, sidesOf } from '@/core/plan/rooms/shape';
@@ -41,11 +41,16 @@ export function reachesOf(floor: Floor, wall: Wall, near: Point): Reach[] {
 }
 
 /** The side of its room that a reach runs the whole length of, as across a rectangle. */
-export const sideOfReach = ({ room, from, direction, mm }: Reach): Curve | undefined =>
+const sideOfReach = ({ room, from, direction, mm }: Reach): Curve | undefined =>
   sidesOf(room).find((side) => {
     const [first, second] = ENDS.map((end) => dot(sub(side[end], from), direction)).sort((a, b) => a - b);
     return rectangleSides(room) && Math.abs(first) <= TOUCH_MM && Math.abs(second - mm) <= TOUCH_MM;
   });
+
+export function isReachMeasured(floor: Floor, reach: Reach): boolean {
+  const tape = line(reach.from, advance(reach.from, reach.direction, reach.mm));
+  return isMeasured(floor, sideOfReach(reach) ?? tape, reach.room);
+}
 
 /** Slides the wall until one reach is as typed. Rooms beside it trade space, unless theirs was measured. */
 export function withReach(floor: Floor, reach: Reach, wantedMm: number): Proposal {
