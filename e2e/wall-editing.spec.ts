@@ -2,8 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { expectAreas, onScreen, swipe, tapAt } from './support/canvas';
 import { field, openFurnished, typeInto } from './support/furniture';
-import { openFloor, roomWalls, wallLoop } from './support/plans';
+import { openFloor } from './support/plans';
 import { button, drag, goToTab, sendTouch, tap, tapButton, typeOnKeypad } from './support/touch';
+import { roomWalls, wallLoop } from '../__tests__/support/planDocuments';
 
 const partition = (x, depth) => ({ start: { x, y: -50 }, end: { x, y: depth + 50 }, bulge: 0, thickness: 100 });
 const FLAT = [...roomWalls(6600, 3000), partition(4050, 3000)];
@@ -133,7 +134,7 @@ test('half of a split wall drags out into a bay', async ({ page }) => {
   await openFurnished(page, roomWalls(4000, 3000));
   await tapAt(page, [1200, 3050]);
   await tapButton(page, 'Split');
-  await typeInto(page, 'length', '2');
+  await typeInto(page, 'span', '2');
   await swipe(page, [
     [3500, 3050],
     [3500, 2550],

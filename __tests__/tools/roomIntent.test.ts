@@ -64,7 +64,7 @@ describe('tapped corners', () => {
         taps.forEach((at) => tap(...at));
         const previewed = figuresOf(marksWith('room', context));
         tap(...taps[0]);
-        expect(sidesDrawn(context.selection).slice(0, -1)).toEqual(previewed);
+        expect(sidesDrawn(context).slice(0, -1)).toEqual(previewed);
         expect([areasOf(context.floor)[1], roomBox(newest(context)).minY]).toEqual([12, 3100]);
       },
     );
@@ -151,9 +151,11 @@ describe('a dragged rectangle', () => {
         segment(4950, -50, 4950, 3050 + step),
       ];
       const floor = floorWithWalls(walls);
-      const { context, drag } = hands('room', { floor, mmPerPx: 25 });
-      drag([0, 3100 + 25 * slip], [4900, 6000]);
-      expect(newest(context).polygon[0]).toMatchObject({ x: 0, y: 3100 + Math.max(0, step) });
+      const { drag } = hands('room', { floor, mmPerPx: 25 });
+      expect(drag([0, 3100 + 25 * slip], [4900, 6000]).floor.rooms.at(-1).polygon[0]).toMatchObject({
+        x: 0,
+        y: 3100 + Math.max(0, step),
+      });
     });
     fc.assert(property, { seed: 4, numRuns: 60 });
   });

@@ -4,7 +4,7 @@ import { boxHolds, boxOf, growBox } from '@/core/geometry/box';
 import { curveBox, distanceTo, line } from '@/core/geometry/curve';
 import { known, plus, projected } from '@/core/geometry/linear';
 import { lowest } from '@/core/geometry/spatial';
-import { directionOf, distance, fromHeading, roundPoint } from '@/core/geometry/vector';
+import { clamp, directionOf, distance, fromHeading, roundPoint } from '@/core/geometry/vector';
 import {
   figureBetween,
   figuresOn,
@@ -46,7 +46,7 @@ export function holdFigure(
 ): Proposal {
   const marked = withFigure(floor, figure);
   if (presentFigure(floor, figure) === figure.mm) return marked;
-  const tries: WallEdit[] = [];
+  const tries: { edit: WallEdit; aim: number; miss: number }[] = [];
   let aim = figure.mm;
   for (const share of CORRECTIONS) {
     const edit = attempt(marked, aim);
@@ -54,12 +54,14 @@ export function holdFigure(
       if (!tries.length) return edit;
       break;
     }
-    const miss = missOf(edit);
+    const [miss, last] = [missOf(edit), tries.at(-1)];
     if (!miss) return edit;
-    tries.push(edit);
-    aim += miss * (Math.abs(miss) > HOLDS_MM ? 1 : share);
+    tries.push({ edit, aim, miss });
+    const rate =
+      last && Math.abs(last.miss - miss) > HOLDS_MM ? clamp((aim - last.aim) / (last.miss - miss), 0.2, 5) : 1;
+    aim += miss * (Math.abs(miss) > HOLDS_MM ? rate : share);
   }
-  return lowest(tries, (edit) => Math.abs(missOf(edit)), HOLDS_MM) ?? WALLS_IN_THE_WAY;
+  return lowest(tries, ({ miss }) => Math.abs(miss), HOLDS_MM)?.edit ?? WALLS_IN_THE_WAY;
 }
 
 /** The rooms that a measured length runs through along with this one. They share what is left of that length. */
