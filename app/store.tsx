@@ -1,12 +1,13 @@
 /** The Store tab. */
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AddOnCard } from '@/components/add-ons/AddOnCard';
 import { usePrices } from '@/components/add-ons/usePrices';
 import { StandInNote } from '@/components/settings/StandInNote';
 import { Notice } from '@/components/storage/Notice';
+import { BroughtIntoView } from '@/components/ui/BroughtIntoView';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -16,6 +17,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { useAppDispatch } from '@/hooks/useStore';
 import { billing } from '@/services/billing/BillingService';
 import { SandboxBilling } from '@/services/billing/SandboxBilling';
+import { watchConnection } from '@/services/device/ConnectionService';
 import type { AppThunk } from '@/store';
 import { buyAddOn, restoreAddOns } from '@/store/purchaseThunks';
 import type { TabRoutes } from '@/types/navigation';
@@ -26,7 +28,11 @@ export function StoreScreen({ route }: BottomTabScreenProps<TabRoutes, 'Store'>)
   const { priceOf, isUnreachable, reload } = usePrices();
   const [isBusy, setBusy] = useState(false);
 
+  const [isOnline, setOnline] = useState(true);
+  useEffect(() => watchConnection(setOnline), []);
+
   const ask = async (request: AppThunk<Promise<string>>): Promise<void> => {
+    if (!isOnline) return toast.show("You're offline, so the store can't be reached. Connect and try again.");
     setBusy(true);
     toast.show(await dispatch(request));
     setBusy(false);
@@ -64,14 +70,15 @@ export function StoreScreen({ route }: BottomTabScreenProps<TabRoutes, 'Store'>)
           </Card>
         )}
         {PRODUCT_IDS.map((productId) => (
-          <AddOnCard
-            key={productId}
-            productId={productId}
-            price={priceOf(productId)}
-            isHighlighted={productId === route.params?.wanted}
-            isBusy={isBusy}
-            onBuy={() => void ask(buyAddOn(productId))}
-          />
+          <BroughtIntoView key={productId} request={productId === route.params?.wanted && route.params}>
+            <AddOnCard
+              productId={productId}
+              price={priceOf(productId)}
+              isHighlighted={productId === route.params?.wanted}
+              isBusy={isBusy}
+              onBuy={() => void ask(buyAddOn(productId))}
+            />
+          </BroughtIntoView>
         ))}
       </View>
     </Screen>

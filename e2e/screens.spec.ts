@@ -98,3 +98,13 @@ test('a side panel leaves no empty canvas beside a flat that it cuts off, and th
   await tap(page, button(page, 'Save'));
   await expect(page.getByRole('heading', { name: 'Elm Street' })).toBeVisible();
 });
+
+test('a refusal goes once its reason has', async ({ page }) => {
+  await openFurnished(page, roomWalls(3400, 4200));
+  await tapAt(page, [1000, 3000]);
+  await typeInto(page, 'width', '5');
+  await typeInto(page, 'depth', '1mm');
+  await expect(page.getByText(/^Must be between/)).toBeVisible();
+  await tapButton(page, 'Undo');
+  await expect(page.getByText(/^Must be between/)).toBeHidden();
+});

@@ -1,4 +1,5 @@
 /** What the user can ask of the backup. A thunk rejects with an error whose message names the cause. */
+import { totalArea } from '@/core/plan/rooms/totals';
 import { BackupRefusedError, BackupTimeoutError } from '@/services/backup/backupErrors';
 import { backupStore } from '@/services/backup/BackupService';
 import type { BackupCopy } from '@/types/backup';
@@ -61,8 +62,16 @@ export const setAutoBackup =
 
 export const uploadPlan =
   ({ id, name }: PlanRecord): AppThunk<Promise<BackupCopy>> =>
-  async (dispatch) =>
-    dispatch(answerTo(backupStore.upload(id, await dispatch(packPlan(id)), name)));
+  async (dispatch, _getState, saver) => {
+    const plan = await saver.read(id);
+    const summary = { floors: plan.floors.length, area: totalArea(plan.floors, 'net'), createdAt: plan.createdAt };
+    return dispatch(answerTo(backupStore.upload(id, await dispatch(packPlan(plan)), name, summary)));
+  };
+
+export const removeBackup =
+  (planId: string): AppThunk<Promise<void>> =>
+  (dispatch) =>
+    dispatch(answerTo(backupStore.remove(planId)));
 
 /** The latest first. */
 export const listBackups = (): AppThunk<Promise<BackupCopy[]>> => async (dispatch) => {

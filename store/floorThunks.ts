@@ -7,6 +7,7 @@ import { LOCKED } from '@/core/plan/gate';
 import { copyUnderlay } from '@/services/storage/PlanStorageService';
 import type { Floor, Plan } from '@/types/plan';
 
+import { distinctName } from './distinctName';
 import { editorActions } from './editorSlice';
 import { commitFloors } from './editThunks';
 import type { AppThunk } from './index';
@@ -47,10 +48,14 @@ export const renameFloor = (id: string, name: string): FloorThunk =>
   changeFloors((plan) => [updateById(plan.floors, [id], (floor) => ({ ...floor, name })), placeOf(plan, id)]);
 
 /** The copy's image is written before the drawing that names it. */
-async function copyOf(floor: Floor): Promise<Floor> {
+async function copyOf(floor: Floor, others: Floor[]): Promise<Floor> {
   const { underlay, ...copy } = withNewIds(floor);
   const filePath = underlay && (await copyUnderlay(floor.planId, underlay.filePath));
-  return { ...copy, name: `${floor.name} copy`, underlay: filePath ? { ...underlay, filePath } : null };
+  return {
+    ...copy,
+    name: distinctName(`${floor.name} copy`, others),
+    underlay: filePath ? { ...underlay, filePath } : null,
+  };
 }
 
 export const duplicateFloor =
@@ -60,7 +65,7 @@ export const duplicateFloor =
     if (!plan) return null;
     if (plan.locked) return LOCKED.refusal;
     const place = placeOf(plan, id) + 1;
-    const copy = await copyOf(plan.floors[place - 1]).catch(() => null);
+    const copy = await copyOf(plan.floors[place - 1], plan.floors).catch(() => null);
     if (!copy) return "Couldn't copy the underlay. Free some storage and try again";
     if (getState().editor.plan?.id !== plan.id) return null;
     return dispatch(changeFloors(({ floors }) => [[...floors.slice(0, place), copy, ...floors.slice(place)], place]));

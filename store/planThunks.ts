@@ -6,10 +6,11 @@ import { blankPlan, now } from '@/core/plan/blank';
 import { bundleOf, pathIn, writeThumbnail } from '@/services/storage/PlanStorageService';
 import type { Plan } from '@/types/plan';
 
+import { distinctName } from './distinctName';
 import { editorActions } from './editorSlice';
 import type { AppThunk } from './index';
 import { patiently } from './planIndex';
-import { plansActions, recordOf } from './plansSlice';
+import { plansActions, recordOf, selectPlanRecords } from './plansSlice';
 
 const THUMBNAIL_PX = 480;
 const NUMBERED_NAME = /^Plan (\d{1,6})$/;
@@ -39,9 +40,9 @@ export const openPlan =
 /** Stores the content of a .floorplan file as a new plan, without opening it. */
 export const addPlanFromFile =
   (bytes: Uint8Array): AppThunk<Promise<Plan>> =>
-  async (_dispatch, _getState, saver) => {
+  async (_dispatch, getState, saver) => {
     const { plan: read, images } = await readPlanFile(bytes);
-    const plan = { ...read, modifiedAt: now() };
+    const plan = { ...read, name: distinctName(read.name, selectPlanRecords(getState())), modifiedAt: now() };
     await saver.add({ plan, images });
     return plan;
   };
@@ -81,9 +82,10 @@ export const renamePlan =
   };
 
 const addCopy =
-  (source: Plan, name: string): AppThunk<Promise<Plan>> =>
-  async (_dispatch, _getState, saver) => {
+  (source: Plan, wanted: string): AppThunk<Promise<Plan>> =>
+  async (_dispatch, getState, saver) => {
     const { plan, images } = await bundleOf(source);
+    const name = distinctName(wanted, selectPlanRecords(getState()));
     const copy = { ...withNewIds(plan), name, createdAt: now(), modifiedAt: now() };
     await saver.add({ plan: copy, images });
     return copy;

@@ -1,12 +1,15 @@
 /** Buying and restoring. Each resolves to the message that tells the user how it went. */
 import { ADD_ONS } from '@/config/addOns.config';
 import { billing } from '@/services/billing/BillingService';
+import { PurchaseStorageError } from '@/services/billing/PurchaseStorageError';
 import type { ProductId, Transaction } from '@/types/purchases';
 
 import type { AppThunk } from './index';
 import { purchasesActions } from './purchasesSlice';
 
 const UNREACHABLE = "Can't reach the store. Check your connection and try again.";
+
+const causeOf = (error: unknown): string => (error instanceof PurchaseStorageError ? error.message : UNREACHABLE);
 
 function messageFor({ productId, status }: Transaction): string {
   const { name } = ADD_ONS[productId];
@@ -21,15 +24,15 @@ function messageFor({ productId, status }: Transaction): string {
 export const buyAddOn =
   (productId: ProductId): AppThunk<Promise<string>> =>
   async (dispatch) => {
-    const transaction = await billing.buy(productId).catch(() => null);
-    if (!transaction) return UNREACHABLE;
+    const transaction = await billing.buy(productId).catch(causeOf);
+    if (typeof transaction === 'string') return transaction;
     dispatch(purchasesActions.storeAnswered(transaction));
     return messageFor(transaction);
   };
 
 export const restoreAddOns = (): AppThunk<Promise<string>> => async (dispatch, getState) => {
-  const history = await billing.restore().catch(() => null);
-  if (!history) return UNREACHABLE;
+  const history = await billing.restore().catch(causeOf);
+  if (typeof history === 'string') return history;
   const { pending } = getState().purchases;
   history.forEach((transaction) => dispatch(purchasesActions.storeAnswered(transaction)));
   const news = history.filter(

@@ -1,7 +1,8 @@
 /** What the user sets once for all plans. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { DEFAULT_GRID_MM, DEFAULT_SETTINGS, DEFAULT_WALL_MM } from '@/config/plan.config';
+import { GRIDS } from '@/config/grid.config';
+import { DEFAULT_SETTINGS, DEFAULT_WALL_MM } from '@/config/plan.config';
 import { systemOf } from '@/core/units/scale';
 import type { Settings } from '@/types/settings';
 
@@ -9,10 +10,11 @@ export const settingsSlice = createSlice({
   name: 'settings',
   initialState: DEFAULT_SETTINGS,
   reducers: {
-    /** A grid or a wall thickness that was left at its default follows the units. */
+    /** The grid follows the units, and so does a wall thickness that was left at its default. */
     changed(settings, { payload: change }: PayloadAction<Partial<Settings>>): Settings {
       const [from, to] = [settings.units, change.units ?? settings.units].map(systemOf);
-      const gridMm = settings.gridMm === DEFAULT_GRID_MM[from] ? DEFAULT_GRID_MM[to] : settings.gridMm;
+      const gridMm =
+        GRIDS[to][GRIDS[from].findIndex(({ value }) => value === settings.gridMm)]?.value ?? settings.gridMm;
       const defaultWallMm =
         settings.defaultWallMm === DEFAULT_WALL_MM[from] ? DEFAULT_WALL_MM[to] : settings.defaultWallMm;
       return { ...settings, gridMm, defaultWallMm, ...change };

@@ -1,11 +1,21 @@
 /** Backup, and what the app asks of a file-storage service. */
 
+/** What tells copies of one name apart. */
+export interface BackupSummary {
+  floors: number;
+  /** Net, in square millimetres. */
+  area: number;
+  createdAt: string;
+}
+
 /** A plan's native file, as the service holds it. */
 export interface BackupCopy {
   planId: string;
   name: string;
   remotePath: string;
   uploadedAt: string;
+  /** Copies from version 1.0 have none. */
+  summary?: BackupSummary;
 }
 
 /** `remotePath` and `uploadedAt` are those of the last good copy, whatever the status. */
@@ -23,11 +33,13 @@ export interface BackupRecord {
 export interface BackupStore {
   /** Gets the token that the other calls need, and keeps it across restarts. */
   connect(): Promise<void>;
-  /** Replaces the plan's copy, whole or not at all. `name` is what the Restore list calls it. */
-  upload(planId: string, bytes: Uint8Array, name: string): Promise<BackupCopy>;
+  /** Replaces the plan's copy, whole or not at all. `name` and `summary` are for the Restore list. */
+  upload(planId: string, bytes: Uint8Array, name: string, summary?: BackupSummary): Promise<BackupCopy>;
   download(remotePath: string): Promise<Uint8Array>;
   /** One copy for each plan. */
   list(): Promise<BackupCopy[]>;
+  /** Deletes the plan's copy, if there is one. */
+  remove(planId: string): Promise<void>;
   /** Gives up the token. The copies stay. */
   revoke(): Promise<void>;
 }

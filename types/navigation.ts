@@ -6,7 +6,7 @@ export type TabRoutes = {
   Editor: undefined;
   /** `wanted` is the add-on whose lock sent the user here. */
   Store: { wanted?: ProductId } | undefined;
-  Settings: undefined;
+  Settings: { wanted?: 'backup' } | undefined;
 };
 
 declare global {

@@ -24,7 +24,7 @@ export interface Entitlement {
   transactionId: string;
 }
 
-/** Any call rejects when the store can't be reached. */
+/** Any call rejects when the store can't be reached, or with a PurchaseStorageError. */
 export interface Billing {
   getProducts(): Promise<Product[]>;
   /** A product that is bought or pending already yields that transaction, and no second one. */

@@ -76,6 +76,15 @@ export function backupStoreContract<Store extends BackupStore>({ open, arrange }
     await expectOnly(copy, FIRST);
   });
 
+  test("a summary is listed with its copy, and remove deletes that plan's copy alone", async () => {
+    const { store, copy } = await withCopy();
+    const summary = { floors: 2, area: 12e6, createdAt: copy.uploadedAt };
+    const other = await store.upload('plan-ab', SECOND, 'Flat', summary);
+    await store.remove('plan-a');
+    await expectOnly({ ...other, summary }, SECOND);
+    await expect(store.download(copy.remotePath)).rejects.toThrow();
+  });
+
   test('a path that holds no copy rejects', async () => {
     const { store, copy } = await withCopy();
     await expect(store.download(`${copy.remotePath}-gone`)).rejects.toThrow();

@@ -4,7 +4,7 @@ import { ancestry, emit, expectTotal, field, launch, pass, setWindow, swipe, tap
 import { Buffer } from 'node:buffer';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking, PermissionsAndroid, Platform, StyleSheet } from 'react-native';
+import { Linking, Modal, PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 
 import { fakeDisto } from '../meter/fakeDisto';
 import { blePlx, plugIntoBlePlx } from '../support/blePlx';
@@ -297,4 +297,36 @@ test('a drag repaints only a small surface, labels are placed by matrices, and A
   const { width, height } = screen.getByTestId('plan-overlay').props;
   expect(width).toBeGreaterThan(100);
   expect(width * height).toBeLessThan((760 * 620) / 6);
+});
+
+test('a question is no Modal, over the app or over a sheet, and a prompt keeps clear of the keyboard', async () => {
+  await drawRoom();
+  fireEvent.press(screen.getByTestId('plan-title'));
+  const name = await screen.findByLabelText('Name');
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+  await emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', { endCoordinates: { screenY: 320 } });
+  expect(ancestry(name).map(({ props }) => StyleSheet.flatten(props.style)?.paddingBottom)).toContain(300);
+  await tap('Cancel');
+  expect(field('width').props.disableKeyboardShortcuts).toBe(true);
+
+  plugIntoBlePlx(Object.assign(fakeDisto(), { bluetooth: 'denied' }));
+  for (const label of ['Meter', 'Scan']) await tap(label);
+  await screen.findByLabelText('Open Settings');
+  // Android's Back closes the question first, and leaves the sheet.
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  expect(screen.queryByLabelText('Open Settings')).toBeNull();
+  expect(screen.getByLabelText('Scan')).toBeOnTheScreen();
+});
+
+test('the second half of a double tap reaches no control, but a tap elsewhere or later does', async () => {
+  const root = ancestry(screen.getByLabelText('New')).findLast(({ props }) => props.onStartShouldSetResponderCapture);
+  const isSwallowed = (pageX: number) => {
+    const event = { nativeEvent: { pageX, pageY: 300 } };
+    const swallows = root.props.onStartShouldSetResponderCapture(event);
+    act(() => root.props.onTouchEnd(event));
+    return swallows;
+  };
+  expect([isSwallowed(100), isSwallowed(110), isSwallowed(160)]).toEqual([false, true, false]);
+  await pass(450);
+  expect(isSwallowed(160)).toBe(false);
 });

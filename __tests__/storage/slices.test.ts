@@ -42,14 +42,16 @@ async function save(store, ...ids) {
   return store;
 }
 
-test('switching units moves a default grid and leaves a chosen one', async () => {
+test('switching units takes the grid to the nearest of the other units, and back', async () => {
   const store = await startApp();
   store.dispatch(settingsActions.changed({ units: 'imperial' }));
   expect(store.getState().settings.gridMm).toBe(152.4);
-  store.dispatch(settingsActions.changed({ gridMm: 50 }));
+  store.dispatch(settingsActions.changed({ units: 'metric', gridMm: 500 }));
+  store.dispatch(settingsActions.changed({ units: 'imperial' }));
+  expect(store.getState().settings.gridMm).toBe(304.8);
   store.dispatch(settingsActions.changed({ units: 'metric' }));
   await pass(1000);
-  expect((await restartApp()).getState().settings).toMatchObject({ units: 'metric', gridMm: 50 });
+  expect((await restartApp()).getState().settings).toMatchObject({ units: 'metric', gridMm: 500 });
 });
 
 test('a saved piece is replaced by id, and removing it clears favourites and recents', async () => {

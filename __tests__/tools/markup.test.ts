@@ -81,6 +81,14 @@ test('a freehand stroke keeps its corners and drops the points between', () => {
   expect(context.floor.notes[0].points.map(({ x, y }) => `${x},${y}`)).toEqual(['0,0', '1000,0', '1000,800']);
 });
 
+test('a tap beside handwriting is a dot, and one further off asks for text', () => {
+  const { context, drag, tap } = hands('note');
+  drag([0, 0], [0, 40 * context.mmPerPx]);
+  expect(tap(0, -200 * context.mmPerPx).prompt).toBeDefined();
+  expect(tap(0, -14 * context.mmPerPx).prompt).toBeUndefined();
+  expect(context.floor.notes.map(({ kind }) => kind)).toEqual(['freehand', 'freehand']);
+});
+
 test('text wraps between words, and within one that is too long', () => {
   expect(wrapped('damp patch above\nsill', 10, 70)).toEqual(['damp patch', 'above', 'sill']);
   expect(wrapped('a'.repeat(25), 10, 65)).toEqual(['a'.repeat(10), 'a'.repeat(10), 'a'.repeat(5)]);

@@ -7,8 +7,11 @@ import { Input } from '@/components/ui/Input';
 import { SettingRow } from '@/components/ui/SettingRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
+import { useCanvas } from '@/contexts/CanvasContext';
+import { removeById } from '@/core/plan/changes';
+import { roomMaker } from '@/core/plan/rooms/identity';
 import { COMMON_NAMES, pickedName, pickedUse, ROOM_USES, typedName, USE_NAMES } from '@/core/plan/rooms/uses';
-import type { Room, RoomUse } from '@/types/plan';
+import type { Floor, Room, RoomUse } from '@/types/plan';
 
 const MAX_NAME = 60;
 
@@ -17,6 +20,9 @@ interface RoomNamingProps {
   /** Changes in a row with one `mergeKey` are one undo step. */
   onChange: (part: Partial<Room>, mergeKey?: string) => void;
 }
+
+const numberedName = (room: Room, { id, rooms }: Floor): string =>
+  roomMaker(id, removeById(rooms, [room.id]))(room, room.kind === 'zone' ? 'zone' : 'enclosed').name;
 
 function KindChooser({ room, onChange }: RoomNamingProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -49,6 +55,14 @@ function KindChooser({ room, onChange }: RoomNamingProps): ReactElement {
 }
 
 export function RoomNaming({ room, onChange }: RoomNamingProps): ReactElement {
+  const canvas = useCanvas();
+  // An emptied field stays empty to type in, while the room takes a numbered name.
+  const [emptied, setEmptied] = useState<{ text: string; standIn: string } | null>(null);
+  const handleType = (text: string): void => {
+    const name = text.trim() ? text : numberedName(room, canvas.toolContext().floor);
+    setEmptied(name === text ? null : { text, standIn: name });
+    onChange(typedName(room, name), `name-${room.id}`);
+  };
   return (
     <View style={styles.stack}>
       <ChipRow wrap>
@@ -58,10 +72,12 @@ export function RoomNaming({ room, onChange }: RoomNamingProps): ReactElement {
       </ChipRow>
       <Input
         label="Name"
-        value={room.name}
+        value={emptied?.standIn === room.name ? emptied.text : room.name}
+        placeholder={room.name}
         maxLength={MAX_NAME}
         selectTextOnFocus
-        onChangeText={(name) => onChange(typedName(room, name), `name-${room.id}`)}
+        onChangeText={handleType}
+        onBlur={() => setEmptied(null)}
       />
       <KindChooser room={room} onChange={onChange} />
     </View>

@@ -17,7 +17,7 @@ export function BackupNotice(): ReactElement | null {
     <Notice
       title={isRefused ? 'Backup has stopped' : 'A plan could not be backed up'}
       message={isRefused ? 'Connect it again, and the waiting plans are copied.' : 'Settings says why.'}
-      action={{ label: 'Show', onPress: () => navigation.navigate('Settings') }}
+      action={{ label: 'Show', onPress: () => navigation.navigate('Settings', { wanted: 'backup' }) }}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dateLabel } from '@/components/plan-list/dateLabel';
+import { dateLabel, useToday } from '@/components/plan-list/dateLabel';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
@@ -20,13 +20,14 @@ const STATUSES = {
   done: { label: 'Done', tone: 'good', rank: 2 },
 } as const;
 
-function detailOf({ status, uploadedAt, version }: BackupRecord, modifiedAt: string): string {
+function detailOf({ status, uploadedAt, version }: BackupRecord, modifiedAt: string, today: string): string {
   if (!uploadedAt) return 'No copy yet';
-  return `Last copy: ${dateLabel(uploadedAt)}${status === 'done' && version !== modifiedAt ? ' · changed since' : ''}`;
+  return `Last copy: ${dateLabel(uploadedAt, today)}${status === 'done' && version !== modifiedAt ? ' · changed since' : ''}`;
 }
 
 export function BackupRecords(): ReactElement | null {
   const palette = usePalette();
+  const today = useToday();
   const isFocused = useIsFocused();
   // Settings stays mounted behind the Editor, where it must not redraw with every save.
   const plans = useAppSelector(selectPlanRecords, (a, b) => !isFocused || a === b);
@@ -55,7 +56,7 @@ export function BackupRecords(): ReactElement | null {
               </Text>
             )}
             <Text variant="caption" tone="muted">
-              {detailOf(record, plan.modifiedAt)}
+              {detailOf(record, plan.modifiedAt, today)}
             </Text>
           </View>
           <Text variant="label" tone={tone}>

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { StandInNote } from '@/components/settings/StandInNote';
+import { BroughtIntoView } from '@/components/ui/BroughtIntoView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SettingRow, SwitchRow } from '@/components/ui/SettingRow';
@@ -38,7 +39,8 @@ const WHERE_COPIES_ARE = Platform.select({
   default: `Copies are in the app's “${BACKUP_FOLDER}” folder, and go if the app is removed.`,
 });
 
-export function BackupSettings(): ReactElement {
+/** `request` comes with a user who was sent here to see what is wrong. */
+export function BackupSettings({ request: showing }: { request: object | false }): ReactElement {
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const toast = useToast();
@@ -54,14 +56,16 @@ export function BackupSettings(): ReactElement {
 
   return (
     <SettingsGroup title="Backup">
-      <SettingRow
-        icon={connection === 'connected' ? 'cloud-done-outline' : 'cloud-offline-outline'}
-        iconColor={connection === 'refused' ? palette.danger : palette.accent}
-        label="Account"
-        detail={detail}
-      >
-        {accountButton}
-      </SettingRow>
+      <BroughtIntoView request={connection === 'refused' && showing}>
+        <SettingRow
+          icon={connection === 'connected' ? 'cloud-done-outline' : 'cloud-offline-outline'}
+          iconColor={connection === 'refused' ? palette.danger : palette.accent}
+          label="Account"
+          detail={detail}
+        >
+          {accountButton}
+        </SettingRow>
+      </BroughtIntoView>
       {backupStore instanceof LocalBackupStore && (
         <StandInNote
           divided
@@ -79,7 +83,9 @@ export function BackupSettings(): ReactElement {
       >
         <Button small label="Back up now" disabled={!hasPlans} onPress={() => ask(backUpNow())} />
       </SettingRow>
-      <BackupRecords />
+      <BroughtIntoView request={connection !== 'refused' && showing}>
+        <BackupRecords />
+      </BroughtIntoView>
       <SwitchRow
         divided
         icon="sync-outline"

@@ -59,7 +59,7 @@ export class CanvasController implements CanvasHandle {
       this.isApplying = false;
     };
     this.session = new ToolSession({ tool: () => store.getState().editor.tool, context: this.toolContext, apply });
-    this.fingers = new Fingers(this.viewport, this.session);
+    this.fingers = new Fingers(this.viewport, this.session, () => store.getState().editor.tool === 'note');
   }
 
   toolContext = (): ToolContext => {

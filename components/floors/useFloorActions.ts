@@ -2,7 +2,7 @@
 import { showItemMenu } from '@/components/ui/itemMenu';
 import { useDialogs } from '@/contexts/DialogContext';
 import { useToast } from '@/contexts/ToastContext';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppStore } from '@/hooks/useStore';
 import type { AppThunk } from '@/store';
 import { addFloor, deleteFloor, duplicateFloor, renameFloor } from '@/store/floorThunks';
 import type { Floor } from '@/types/plan';
@@ -16,6 +16,7 @@ interface FloorActions {
 
 export function useFloorActions(): FloorActions {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const dialogs = useDialogs();
   const toast = useToast();
 
@@ -32,6 +33,7 @@ export function useFloorActions(): FloorActions {
         name,
         maxName: MAX_NAME,
         loss: isOnlyFloor ? null : 'Everything on this floor goes with it.',
+        isKept: store.getState().editor.plan?.locked,
         rename: (newName) => run(renameFloor(id, newName)),
         duplicate: () => run(duplicateFloor(id)),
         remove: () => run(deleteFloor(id)),

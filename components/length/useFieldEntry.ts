@@ -4,10 +4,14 @@ import type { TextInput } from 'react-native';
 
 import type { ActiveField } from '@/contexts/activeField';
 import { DockContext, useActiveField } from '@/contexts/ActiveFieldContext';
+import { sameItems } from '@/core/plan/changes';
 import { refused, textAfterKey, type Objection, type Reading, type Verdict } from '@/core/units/entry';
 import { MAX_SIZE_TEXT } from '@/core/units/sizeText';
+import { useAppStore } from '@/hooks/useStore';
 import { selectText, takeFocus, watchRetyping } from '@/services/device/FocusService';
 import { haptics } from '@/services/device/HapticsService';
+import type { RootState } from '@/store';
+import { selectFloor } from '@/store/editorSelectors';
 
 export type EntrySource = 'manual' | 'meter';
 
@@ -46,9 +50,15 @@ interface FieldEntry {
   handleEscape: () => void;
 }
 
+function groundsIn(state: RootState): unknown[] {
+  const floor = selectFloor(state);
+  return [state.settings.units, state.editor.plan?.locked, floor?.walls, floor?.openings, floor?.furniture];
+}
+
 export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | null>): FieldEntry {
   const { label, kind, shown, focusKey, judge, judgeReading, describe, onCommit, onClear, onDone } = rules;
   const tracker = useActiveField();
+  const store = useAppStore();
   const dock = useContext(DockContext);
   const [isFocused, setFocused] = useState(false);
   const [draft, setDraft] = useState<string | null>(null);
@@ -145,6 +155,13 @@ export function useFieldEntry(rules: FieldRules, input: RefObject<TextInput | nu
     if (!objection) return undefined;
     return tracker.holdOpen({ dock, show: () => input.current && takeFocus(input.current) });
   }, [tracker, dock, input, objection]);
+
+  // Unlocking, or moving what was in the way, may have ended the reason for a refusal.
+  useEffect(() => {
+    if (objection?.kind !== 'refused') return undefined;
+    const grounds = groundsIn(store.getState());
+    return store.subscribe(() => sameItems(grounds, groundsIn(store.getState())) || setObjection(null));
+  }, [store, objection]);
 
   return {
     text: draft ?? shown,

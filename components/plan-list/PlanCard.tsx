@@ -5,11 +5,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/interactive/Tappable';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { LIGHT, RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
+import { counted } from '@/core/furniture/catalog/inventory';
 import type { PlanRecord } from '@/types/storage';
 
 import { dateLabel } from './dateLabel';
@@ -18,17 +20,24 @@ import { useThumbnail } from './useThumbnail';
 
 interface PlanCardProps {
   record: PlanRecord;
+  today: string;
   /** It is the plan in the Editor. */
   isOpen: boolean;
   isBusy: boolean;
   actions: PlanActions;
 }
 
-export const PlanCard = memo(function PlanCard({ record, isOpen, isBusy, actions }: PlanCardProps): ReactElement {
+export const PlanCard = memo(function PlanCard({
+  record,
+  today,
+  isOpen,
+  isBusy,
+  actions,
+}: PlanCardProps): ReactElement {
   const palette = usePalette();
   const uri = useThumbnail(record);
-  const { id, name, floorIds, modifiedAt } = record;
-  const floors = floorIds.length === 1 ? '1 floor' : `${floorIds.length} floors`;
+  const { id, name, floorIds, modifiedAt, locked } = record;
+  const floors = counted(floorIds.length, 'floor');
 
   return (
     <Card testID="plan-card" padding={SPACE.sm} selected={isOpen} style={styles.card}>
@@ -40,6 +49,11 @@ export const PlanCard = memo(function PlanCard({ record, isOpen, isBusy, actions
             <Image source={{ uri }} recyclingKey={id} contentFit="contain" accessibilityLabel="" style={styles.image} />
           )}
           {!uri && !isBusy && <IconTile icon="map-outline" color={palette.accent} />}
+          {locked && (
+            <View style={[styles.lock, { backgroundColor: palette.accentTint }]}>
+              <Icon name="lock-closed" color={palette.accentText} size={14} />
+            </View>
+          )}
           {isBusy && (
             <ActivityIndicator
               aria-label="Working"
@@ -54,10 +68,10 @@ export const PlanCard = memo(function PlanCard({ record, isOpen, isBusy, actions
             {name}
           </Text>
           <Text variant="caption" tone="normal" style={styles.detail}>
-            {floors}
+            {locked ? `${floors} · Locked` : floors}
           </Text>
           <Text variant="caption" tone="muted" style={styles.detail}>
-            {dateLabel(modifiedAt)}
+            {dateLabel(modifiedAt, today)}
           </Text>
         </View>
       </Tappable>
@@ -82,6 +96,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
   },
   image: { width: '100%', height: '100%' },
+  lock: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, padding: 6, borderRadius: RADIUS.sm },
   words: { padding: SPACE.sm, paddingBottom: SPACE.xs },
   detail: { marginRight: TOUCH - SPACE.md },
   menu: { position: 'absolute', right: SPACE.xs, bottom: SPACE.sm },

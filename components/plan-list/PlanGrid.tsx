@@ -1,6 +1,6 @@
 /** The plans as cards, in as many columns as fit. */
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useGutter } from '@/components/ui/Screen';
@@ -9,6 +9,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
 import type { PlanRecord } from '@/types/storage';
 
+import { useToday } from './dateLabel';
 import { PlanCard } from './PlanCard';
 import type { PlanActions } from './usePlanActions';
 
@@ -27,15 +28,31 @@ export function PlanGrid({ records, busyId, actions }: PlanGridProps): ReactElem
   const padding = useGutter() - SPACE.sm;
   const cardWidth = LEAST_CARD_WIDTH[useWideLayout() ? 'wide' : 'narrow'] * Math.max(1, fontScale);
   const openId = useAppSelector((state) => state.editor.plan?.id);
+  const today = useToday();
+  const list = useRef<FlashListRef<PlanRecord>>(null);
+  const latestChange = records[0]?.modifiedAt;
+  const shownChange = useRef(latestChange);
+  useEffect(() => {
+    // Deleting the latest plan brings an older one to the top, which is no reason to go there.
+    if (latestChange > shownChange.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownChange.current = latestChange;
+  }, [latestChange]);
   return (
     <FlashList
+      ref={list}
       data={records}
       numColumns={Math.max(1, Math.floor((width - 2 * padding) / cardWidth))}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={KEEP_POSITION}
       contentContainerStyle={{ paddingHorizontal: padding, paddingBottom: SPACE.lg }}
       renderItem={({ item }) => (
-        <PlanCard record={item} isOpen={item.id === openId} isBusy={item.id === busyId} actions={actions} />
+        <PlanCard
+          record={item}
+          today={today}
+          isOpen={item.id === openId}
+          isBusy={item.id === busyId}
+          actions={actions}
+        />
       )}
     />
   );

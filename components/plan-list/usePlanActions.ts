@@ -6,7 +6,7 @@ import { showItemMenu } from '@/components/ui/itemMenu';
 import { useDialogs } from '@/contexts/DialogContext';
 import type { PlanFileError } from '@/core/formats/PlanFileError';
 import { checkPlanFileSize } from '@/core/formats/zipReader';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppStore } from '@/hooks/useStore';
 import { haptics } from '@/services/device/HapticsService';
 import { pickFile, type PickedFile } from '@/services/files/PickerService';
 import { DamagedPlanError } from '@/services/storage/PlanStorageService';
@@ -28,6 +28,11 @@ import { failureWording } from './failureWording';
 /** What `busyId` holds while a picked file is being read. */
 export const PICKED_FILE = 'picked-file';
 
+const lossOf = (isLocked: boolean, hasBackup: boolean): string =>
+  `${isLocked ? 'This plan is locked. ' : ''}Its floors and underlay images are removed from this device. ${
+    hasBackup ? 'Its backup remains, under Restore a plan in Settings.' : "This can't be undone."
+  }`;
+
 export interface PlanActions {
   create: () => void;
   open: (record: PlanRecord) => void;
@@ -39,6 +44,7 @@ export interface PlanActions {
 
 export function usePlanActions(): { actions: PlanActions; busyId: string | null } {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const [busyId, setBusyId] = useState<string | null>(null);
@@ -87,11 +93,11 @@ export function usePlanActions(): { actions: PlanActions; busyId: string | null 
       });
     }
 
-    const showMenu = ({ id, name }: PlanRecord): Promise<void> =>
+    const showMenu = ({ id, name, locked }: PlanRecord): Promise<void> =>
       showItemMenu(dialogs, {
         noun: 'plan',
         name,
-        loss: "Its floors and underlay images are removed from this device. This can't be undone.",
+        loss: lossOf(locked, !!store.getState().backup.records[id]?.remotePath),
         rename: (newName) => attempt(id, "Couldn't rename the plan", () => dispatch(renamePlan(id, newName))),
         duplicate: () => attempt(id, "Couldn't duplicate the plan", () => dispatch(duplicatePlan(id))),
         remove: () => attempt(id, "Couldn't delete the plan", () => dispatch(deletePlan(id))),
@@ -109,7 +115,7 @@ export function usePlanActions(): { actions: PlanActions; busyId: string | null 
       openGiven: (file) => void openFile(file),
       showMenu: (record) => void showMenu(record),
     };
-  }, [dialogs, dispatch, navigation]);
+  }, [dialogs, dispatch, navigation, store]);
 
   return { actions, busyId };
 }

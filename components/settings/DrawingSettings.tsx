@@ -6,8 +6,8 @@ import { LengthField } from '@/components/length/LengthField';
 import { Segmented } from '@/components/ui/Segmented';
 import { SettingRow, SwitchRow } from '@/components/ui/SettingRow';
 import { usePalette } from '@/components/ui/usePalette';
-import { DEFAULT_GRID_MM } from '@/config/plan.config';
-import { systemOf, MM_PER } from '@/core/units/scale';
+import { GRIDS } from '@/config/grid.config';
+import { systemOf } from '@/core/units/scale';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
 import { settingsActions } from '@/store/settingsSlice';
@@ -21,24 +21,6 @@ const UNIT_OPTIONS = [
 ] as const;
 
 const UNIT_DETAILS: Record<UnitSystem, string> = { metric: 'Metres and m²', imperial: 'Feet, inches and ft²' };
-
-const OFF = { value: 0, label: 'Off' };
-const GRID_OPTIONS: Record<UnitSystem, { value: number; label: string }[]> = {
-  metric: [
-    OFF,
-    { value: 10, label: '1 cm' },
-    { value: 50, label: '5 cm' },
-    { value: DEFAULT_GRID_MM.metric, label: '10 cm' },
-    { value: 500, label: '50 cm' },
-  ],
-  imperial: [
-    OFF,
-    { value: MM_PER.in, label: '1 in' },
-    { value: 76.2, label: '3 in' },
-    { value: DEFAULT_GRID_MM.imperial, label: '6 in' },
-    { value: MM_PER.ft, label: '1 ft' },
-  ],
-};
 
 export function DrawingSettings(): ReactElement {
   const { units, snap45, gridMm, defaultWallMm, blueprintTheme } = useSettings();
@@ -77,7 +59,7 @@ export function DrawingSettings(): ReactElement {
         >
           <Segmented
             label="Grid"
-            options={GRID_OPTIONS[systemOf(units)]}
+            options={GRIDS[systemOf(units)]}
             value={gridMm}
             onChange={(value) => change({ gridMm: value })}
             style={styles.choices}

@@ -17,6 +17,9 @@ export const TONE_COLOURS = {
   onFill: 'onFill',
 } as const;
 
+/** Breaking a word of thousands of letters into lines freezes the screen for seconds. */
+const ENDLESS_WORD = /(\S{200})\S+/gu;
+
 type TextTone = keyof typeof TONE_COLOURS;
 
 interface TextProps extends NativeTextProps {
@@ -24,9 +27,13 @@ interface TextProps extends NativeTextProps {
   tone?: TextTone;
 }
 
-export function Text({ variant = 'body', tone = 'strong', style, ...rest }: TextProps): ReactElement {
+export function Text({ variant = 'body', tone = 'strong', style, children, ...rest }: TextProps): ReactElement {
   const color = usePalette()[TONE_COLOURS[tone]];
-  return <NativeText maxFontSizeMultiplier={1.6} {...rest} style={[styles[variant], ink(color), style]} />;
+  return (
+    <NativeText maxFontSizeMultiplier={1.6} {...rest} style={[styles[variant], ink(color), style]}>
+      {typeof children === 'string' ? children.replace(ENDLESS_WORD, '$1…') : children}
+    </NativeText>
+  );
 }
 
 const styles = StyleSheet.create(TYPE);

@@ -14,6 +14,8 @@ interface MenuItem {
   maxName?: number;
   /** What is lost with it. Without this, it can't be deleted. */
   loss: string | null;
+  /** Deleting is going to be refused, so there is nothing to ask first. */
+  isKept?: boolean;
   rename(name: string): Promise<void>;
   duplicate(): Promise<void>;
   remove(): Promise<void>;
@@ -38,7 +40,7 @@ export async function showItemMenu(dialogs: Dialogs, item: MenuItem): Promise<vo
   }
   if (choice === 'delete' && loss) {
     const question = { title: `Delete “${name}”?`, message: loss, confirmLabel: 'Delete', danger: true };
-    if (!(await dialogs.confirm(question))) return;
+    if (!item.isKept && !(await dialogs.confirm(question))) return;
     haptics.warning();
     await item.remove();
   }

@@ -4,6 +4,8 @@ import { readText, writeFile } from '@/services/files/FileService';
 import { OutcomeScript } from '@/services/OutcomeScript';
 import type { Billing, Product, ProductId, PurchaseStatus, Transaction } from '@/types/purchases';
 
+import { PurchaseStorageError } from './PurchaseStorageError';
+
 const PRODUCTS: Product[] = [
   { productId: 'viewer3d', price: '$4.99' },
   { productId: 'wiring', price: '$2.99' },
@@ -18,7 +20,9 @@ async function latest(productId: ProductId): Promise<Transaction | null> {
 
 async function record(productId: ProductId, status: PurchaseStatus, transactionId: string): Promise<Transaction> {
   const transaction = { productId, status, transactionId, date: new Date().toISOString() };
-  await writeFile(pathOf(productId), JSON.stringify(transaction));
+  await writeFile(pathOf(productId), JSON.stringify(transaction)).catch(() => {
+    throw new PurchaseStorageError();
+  });
   return transaction;
 }
 

@@ -9,6 +9,8 @@ import { Contacts, type Contact, type Tip, type Touch } from './contacts';
 
 /** A finger that slips no further than this still taps. */
 const TAP_SLOP_PX = 12;
+/** Handwriting has shorter strokes than that. */
+const WRITING_SLOP_PX = 6;
 
 /** What one finger does, in plan millimetres. */
 interface OneFinger {
@@ -41,6 +43,7 @@ export class Fingers {
   constructor(
     private readonly viewport: Viewport,
     private readonly one: OneFinger,
+    private readonly isWriting: () => boolean,
   ) {
     this.anchorCamera = viewport.camera.get();
   }
@@ -114,7 +117,8 @@ export class Fingers {
   }
 
   private follow(to: Point): void {
-    if (this.phase.kind === 'pressed' && distance(to, this.phase.at) > TAP_SLOP_PX) {
+    const slop = this.isWriting() ? WRITING_SLOP_PX : TAP_SLOP_PX;
+    if (this.phase.kind === 'pressed' && distance(to, this.phase.at) > slop) {
       // From the touch-down point, so that none of the movement is lost.
       if (this.one.begin(this.viewport.toPlan(this.phase.at))) this.phase = { kind: 'dragging' };
       else this.steerFrom([this.phase.at], this.viewport.camera.get());

@@ -12,6 +12,7 @@ import { usePalette } from '@/components/ui/usePalette';
 import { useDialogs } from '@/contexts/DialogContext';
 import { useToast } from '@/contexts/ToastContext';
 import { BASIS_WORDS, totalArea } from '@/core/plan/rooms/totals';
+import { isToScale, NOT_TO_SCALE } from '@/core/plan/tracing';
 import { areaLabel } from '@/core/units/format';
 import { useFloor } from '@/hooks/useFloor';
 import { useSettings } from '@/hooks/useSettings';
@@ -27,10 +28,11 @@ interface PlanTitleProps {
 
 function Headline(): ReactElement {
   const basis = useAppSelector(({ editor }) => editor.plan?.headline ?? 'net');
-  const total = areaLabel(totalArea([useFloor()], basis), useSettings().units);
+  const floor = useFloor();
+  const total = areaLabel(totalArea([floor], basis), useSettings().units);
   return (
     <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-      {total} {BASIS_WORDS[basis].short}
+      {isToScale(floor) ? `${total} ${BASIS_WORDS[basis].short}` : NOT_TO_SCALE}
     </Text>
   );
 }

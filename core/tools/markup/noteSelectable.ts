@@ -22,7 +22,7 @@ function drawnBoxes(context: ToolContext, window: Box): (note: Note) => Box {
   return (note) => markup.get(note)?.box ?? noteBox(note);
 }
 
-function distanceFrom(note: Note, at: Point, box: Box): number {
+export function distanceFrom(note: Note, at: Point, box: Box): number {
   if (note.kind === 'text' && boxHasPoint(box, at)) return 0;
   const corners = boxCorners(box);
   const path = note.kind === 'text' ? [...corners, corners[0]] : note.points;
