@@ -1,6 +1,8 @@
 /** "Does it fit?" in three dimensions. */
 import { drawFloor, floorBounds } from '@/core/drawing/drawFloor';
 import { PAPER } from '@/core/drawing/palette';
+import { readPlanJson, writePlanJson } from '@/core/formats/planJson';
+import { withNewIds } from '@/core/formats/withNewIds';
 import { CATALOG } from '@/core/furniture/catalog/entries';
 import { withPreset } from '@/core/furniture/catalog/usualSizes';
 import { pinchesBesideGaps } from '@/core/furniture/fit/clearance';
@@ -8,6 +10,7 @@ import { clashingIn } from '@/core/furniture/fit/collisions';
 import { undersideOf } from '@/core/furniture/fit/elevation';
 import { warningsOf } from '@/core/furniture/fit/faults';
 import { gapsOf } from '@/core/furniture/fit/gaps';
+import { blankPlan } from '@/core/plan/blank';
 import { placePiece } from '@/core/tools/furniture/addPieces';
 import { furnitureSelectable } from '@/core/tools/furniture/selectable';
 
@@ -237,4 +240,11 @@ test('a sofa doesn’t turn its back to the short side of a bay', () => {
     (x) => dragged(furnished(bay, sofa(2500, 2500)), { x, y: 50 }).furniture[0].rotation,
   );
   expect(turns).toEqual([0, 0, 0, 0]);
+});
+
+test('heights, groups and packed sizes survive a save and a copy', () => {
+  const stored = { elevation: 1500, groupId: 'group', packed: { width: 900, depth: 400, height: 80 } };
+  const floor = furnished(withOpenings({ ...ROOM, ceilingHeight: 2650 }, { ...WINDOW, sill: 300, height: 1900 }), wallUnit(500, 160, stored));
+  const [read] = withNewIds(readPlanJson(writePlanJson({ ...blankPlan('Flat'), floors: [floor] })).plan).floors;
+  expect(read).toMatchObject({ ceilingHeight: 2650, openings: [{ sill: 300, height: 1900 }], furniture: [stored] });
 });

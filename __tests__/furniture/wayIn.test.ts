@@ -12,7 +12,7 @@ const ROOM = room(5000, 5000);
 function wayIn(floor, item) {
   const after = furnished(floor, item);
   const way = wayInOf(after, after.furniture[0]);
-  return way && `${wayInTone(way)}: ${wayInText(after, after.furniture[0], way, 'metric').replace(/Room \d/g, 'Room')}`;
+  return way && `${wayInTone(item, way)}: ${wayInText(after, after.furniture[0], way, 'metric').replace(/Room \d/g, 'Room')}`;
 }
 
 /** A corridor along the top, with a wide opening to the room below it. */
@@ -112,6 +112,11 @@ test('a wardrobe that comes in lying down must be stood up, unless it comes pack
     /^good: Gets in: packed/,
   );
 });
+
+test('a bed that is too large whole is only warned of', () =>
+  expect(wayIn(withOpenings(ROOM, { at: 2500 }), piece('double-bed', { x: 2500, y: 3000, height: 1000 }))).toMatch(
+    /^warning: Won’t get in whole: it is 10.0 cm too large/,
+  ));
 
 test('it says when there is no way to try, and nothing about a rug', () => {
   const item = sofa(2000, 900, 800);

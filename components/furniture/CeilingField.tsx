@@ -7,12 +7,17 @@ import { ceilingOf } from '@/core/plan/heights';
 import { useEdit } from '@/hooks/useEdit';
 import type { Floor } from '@/types/plan';
 
-export function CeilingField({ floor }: { floor: Floor }): ReactElement {
+interface CeilingFieldProps {
+  floor: Floor;
+  label?: string;
+}
+
+export function CeilingField({ floor, label = 'Ceiling height, all rooms' }: CeilingFieldProps): ReactElement {
   const { edit } = useEdit();
   return (
     <LengthField
       rough
-      label="Floor’s ceiling"
+      label={label}
       testID="field-ceiling"
       valueMm={ceilingOf(floor)}
       range={HEIGHT_RANGE.ceiling}

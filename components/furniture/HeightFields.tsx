@@ -37,7 +37,7 @@ export function HeightFields({ floor, piece, onChange }: HeightFieldsProps): Rea
           range={HEIGHT_RANGE.aboveFloor}
           onCommit={(elevation) => onChange(([current]) => ({ ...current, elevation }), { quiet: true })}
         />
-        <CeilingField floor={floor} />
+        <CeilingField floor={floor} label="Ceiling" />
       </FieldRow>
       {piece.elevation !== undefined && (
         <Button

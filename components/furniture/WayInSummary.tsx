@@ -29,7 +29,7 @@ export function WayInSummary({ floor, piece }: WayInSummaryProps): ReactElement 
       accessibilityHint="Shows the whole route"
       onPress={() => canvas.reveal(joinBoxes(boxOf(way.points), pieceBox(piece)))}
     >
-      <Finding testID="way-in" tone={wayInTone(way)} text={text} note={NOT_KNOWN} />
+      <Finding testID="way-in" tone={wayInTone(piece, way)} text={text} note={NOT_KNOWN} />
     </Tappable>
   );
 }

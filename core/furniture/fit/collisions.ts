@@ -12,7 +12,7 @@ import type { Box } from '@/types/geometry';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
 import { carrierOf, standingOf, topOf } from './elevation';
-import { encroachmentsOf } from './encroachments';
+import { openingBlockedBy } from './encroachments';
 import { neighboursOf, struckParts, wallSolidsNear } from './obstacles';
 import { allThresholds, thresholdsNear } from './thresholds';
 
@@ -37,8 +37,8 @@ export function pastCeiling(floor: Floor, piece: FurnitureItem): number {
 export function overlapOf(floor: Floor, piece: FurnitureItem): Collision | null {
   if (wallsStruckBy(floor, piece).length) return 'wall';
   if (neighboursOf(floor, piece, pieceBox(piece)).some((other) => struckParts(floor, piece, other))) return 'piece';
-  const blocked = encroachmentsOf(floor, piece).find(({ isClash }) => isClash);
-  return blocked ? (blocked.opening.kind === 'window' ? 'window' : 'door') : null;
+  const blocked = openingBlockedBy(floor, piece);
+  return blocked ? (blocked.kind === 'window' ? 'window' : 'door') : null;
 }
 
 export const collisionOf = (floor: Floor, piece: FurnitureItem): Collision | null =>
@@ -66,7 +66,7 @@ function changedPlaces(before: Floor, after: Floor): Box[] | null {
     .flatMap((piece) => piecesNear(after.furniture, pieceBox(piece)))
     .filter((near) => carrierOf(before, near) ?? carrierOf(after, near));
   const moved = direct.concat(carried.map(pieceBox));
-  return moved.concat(moved.flatMap((box) => thresholdsNear(after, growBox(box, 200)).map((place) => place.box)));
+  return moved.concat(moved.flatMap((box) => thresholdsNear(after, box).map((place) => place.box)));
 }
 
 let answeredFor: Floor | null = null;

@@ -9,7 +9,6 @@ import { heightsOf } from '@/core/plan/heights';
 import { wallsNear } from '@/core/plan/walls/bodies';
 import type { Floor, FurnitureItem, Opening } from '@/types/plan';
 
-import { overrunOf } from './contacts';
 import { isFlat, needsTop, standingOf } from './elevation';
 import { wallParts } from './obstacles';
 import {
@@ -35,14 +34,15 @@ const REACH_MM = { hung: 100, window: 300 } as const;
 /** A worktop or a headboard may stand this far above a sill. */
 const ABOVE_SILL_MM = 50;
 
-export interface Encroachment {
-  kind: 'swing' | 'across' | 'way' | 'covers';
+export type Encroachment = {
   opening: Opening;
-  /** How far into a swing, or else how much of the opening's width. */
-  mm: number;
   /** Otherwise it is only warned of. */
   isClash: boolean;
-}
+} & (
+  | { kind: 'swing'; swept: Convex[]; swings: Convex[] }
+  /** `mm` is how much of the opening's width. */
+  | { kind: 'across' | 'way' | 'covers'; mm: number }
+);
 
 function opensIntoCupboard(floor: Floor, { wall }: Threshold, { first, second, outward }: Mouth): boolean {
   const middle = midpoint(first, second);
@@ -94,16 +94,18 @@ function encroachmentOn(floor: Floor, piece: FurnitureItem, place: Threshold): E
     return mm > FLUSH_MM ? { kind: 'covers', opening, mm, isClash: false } : null;
   }
   const swept = level.filter((ring) => anyOverlap([ring], swings));
-  if (swept.length) {
-    const mm = Math.max(1, Math.round(-(overrunOf(piece, swept, swings)?.meeting.run ?? 0)));
-    return { kind: 'swing', opening, mm, isClash: true };
-  }
+  if (swept.length) return { kind: 'swing', opening, swept, swings, isClash: true };
   const ways = standsInWays(piece) ? mouths.flatMap((mouth) => inTheWay(floor, piece, place, mouth) ?? []) : [];
   return ways.find(({ isClash }) => isClash) ?? ways[0] ?? null;
 }
 
+const placesNear = (floor: Floor, piece: FurnitureItem): Threshold[] =>
+  isFlat(piece) || standingOf(piece).dressesOpenings ? [] : thresholdsNear(floor, pieceBox(piece));
+
 /** At most one for each opening. The piece need not be on the floor yet. */
 export const encroachmentsOf = (floor: Floor, piece: FurnitureItem): Encroachment[] =>
-  isFlat(piece) || standingOf(piece).dressesOpenings
-    ? []
-    : thresholdsNear(floor, pieceBox(piece)).flatMap((place) => encroachmentOn(floor, piece, place) ?? []);
+  placesNear(floor, piece).flatMap((place) => encroachmentOn(floor, piece, place) ?? []);
+
+/** The first opening that it clashes with. */
+export const openingBlockedBy = (floor: Floor, piece: FurnitureItem): Opening | undefined =>
+  placesNear(floor, piece).find((place) => encroachmentOn(floor, piece, place)?.isClash)?.opening;

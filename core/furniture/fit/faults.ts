@@ -34,17 +34,17 @@ const OPENINGS: Record<Opening['kind'], string> = {
   window: 'a window',
 };
 
-function encroaching({ kind, opening, mm, isClash }: Encroachment): Fault {
-  const what = OPENINGS[opening.kind];
-  return (show) => {
-    if (kind === 'swing') return `stands in a door’s swing by ${show(mm)}`;
-    if (kind === 'way' && !isClash) return `narrows ${what} by ${show(mm)}`;
-    return `${{ across: 'hangs across', way: 'blocks', covers: 'covers' }[kind]} ${show(mm)} of ${what}`;
-  };
-}
-
 /** Parts that barely graze each other have no run to measure. */
 const depthOf = (overrun: Overrun | null): number => Math.max(1, Math.round(-(overrun?.meeting.run ?? 0)));
+
+function encroaching(piece: FurnitureItem, fault: Encroachment): Fault {
+  const what = OPENINGS[fault.opening.kind];
+  return (show) => {
+    if (fault.kind === 'swing') return `stands in a door’s swing by ${show(depthOf(overrunOf(piece, fault.swept, fault.swings)))}`;
+    if (fault.kind === 'way' && !fault.isClash) return `narrows ${what} by ${show(fault.mm)}`;
+    return `${{ across: 'hangs across', way: 'blocks', covers: 'covers' }[fault.kind]} ${show(fault.mm)} of ${what}`;
+  };
+}
 
 function wallClashes(floor: Floor, piece: FurnitureItem): Fault[] {
   const overruns = wallsStruckBy(floor, piece).map((wall) => overrunOf(piece, pieceSolids(piece), [wall]));
@@ -65,7 +65,7 @@ export function clashesOf(floor: Floor, piece: FurnitureItem): Fault[] {
   const ceiling: Fault = (show) => `is ${show(excess)} too tall for the ${show(ceilingOf(floor))} ceiling`;
   return [
     ...wallClashes(floor, piece),
-    ...encroachmentsOf(floor, piece).flatMap((each) => (each.isClash ? encroaching(each) : [])),
+    ...encroachmentsOf(floor, piece).flatMap((each) => (each.isClash ? encroaching(piece, each) : [])),
     ...(excess ? [ceiling] : []),
     ...pieces,
   ];
@@ -114,7 +114,7 @@ function seatFault(piece: FurnitureItem): string | null {
 export function cautionsOf(floor: Floor, piece: FurnitureItem): Fault[] {
   const plain = [supportFault(floor, piece) ?? [], keptClearFaults(floor, piece)].flat();
   return [
-    ...encroachmentsOf(floor, piece).flatMap((each) => (each.isClash ? [] : encroaching(each))),
+    ...encroachmentsOf(floor, piece).flatMap((each) => (each.isClash ? [] : encroaching(piece, each))),
     ...plain.map((text) => () => text),
   ];
 }

@@ -13,7 +13,7 @@ import type { Crossing, DoorSide } from './routes';
 
 /** With this much to spare upright, nobody tips a piece over to gain more. */
 const EASY_MM = 50;
-const OUTSIDE_MM = 700;
+const OUTSIDE_MM = 400;
 
 export interface DoorPass {
   crossing: Crossing;

@@ -3,6 +3,7 @@ import { isMark } from '@/core/furniture/catalog/marks';
 import { isFlat, standingOf } from '@/core/furniture/fit/elevation';
 import { roomOf } from '@/core/furniture/footprint';
 import { memoByIdentity, memoByPair } from '@/core/geometry/memo';
+import { ceilingOf } from '@/core/plan/heights';
 import type { Floor, FurnitureItem, Opening, Room } from '@/types/plan';
 
 import { carriesOf } from './carrying';
@@ -35,28 +36,36 @@ export function isCarriedIn(piece: FurnitureItem): boolean {
   return !isMark(piece) && !isFlat(piece) && !builtIn && !dressesOpenings;
 }
 
+/** The widest route without a snag, or else the widest. */
+function bestRoute(floor: Floor, piece: FurnitureItem, goal: Room, kind: keyof typeof STARTS): Crossing[] | null {
+  const carries = carriesOf(carriedSize(piece));
+  const snagged = new Set<Opening>();
+  const spareOf = memoByIdentity((opening: Opening) => Math.max(...carries.map((each) => spareIn(floor, opening, each))));
+  const scoreOf = (opening: Opening): number => (snagged.has(opening) ? SNAGGED : spareOf(opening));
+  let first: Crossing[] | null = null;
+  while (snagged.size < MOST_ROUTES) {
+    const route = widestRoute(floor, { goal, isStart: STARTS[kind], scoreOf });
+    if (!route || route.some(({ opening }) => snagged.has(opening))) break;
+    const { tightest, snag } = tryRoute(floor, piece, route);
+    first ??= route;
+    if (tightest.spare < 0) break;
+    if (!snag) return route;
+    snagged.add(snag.opening);
+  }
+  return first;
+}
+
+/** The last search, which holds while a piece is dragged about one room. */
+let last: { question: unknown[]; route: Crossing[] | null } = { question: [], route: null };
+
 /** Null where the question doesn't arise: the piece is in no walled room, or is not carried. */
 export const wayInOf = memoByPair((floor: Floor, piece: FurnitureItem): WayIn | null => {
   const goal = isCarriedIn(piece) ? roomOf(floor, piece) : undefined;
   if (goal?.kind !== 'enclosed') return null;
   const kind = startIn(crossingsOf(floor));
   if (!kind) return { kind: 'noOutsideDoor' };
-
-  const carries = carriesOf(carriedSize(piece));
-  const snagged = new Set<Opening>();
-  const spareOf = memoByIdentity((opening: Opening) =>
-    Math.max(...carries.map((each) => spareIn(floor, opening, each))),
-  );
-  const scoreOf = (opening: Opening): number => (snagged.has(opening) ? SNAGGED : spareOf(opening));
-  let first: Trial | null = null;
-  while (snagged.size < MOST_ROUTES) {
-    const route = widestRoute(floor, { goal, isStart: STARTS[kind], scoreOf });
-    if (!route || route.some(({ opening }) => snagged.has(opening))) break;
-    const trial = tryRoute(floor, piece, route);
-    first ??= trial;
-    if (trial.tightest.spare < 0) break;
-    if (!trial.snag) return { kind, ...trial };
-    snagged.add(trial.snag.opening);
-  }
-  return first ? { kind, ...first } : { kind: 'noDoorways', room: goal };
+  const { width, depth, height } = carriedSize(piece);
+  const question = [crossingsOf(floor), goal, ceilingOf(floor), piece.id, width, depth, height];
+  if (question.some((part, i) => part !== last.question[i])) last = { question, route: bestRoute(floor, piece, goal, kind) };
+  return last.route ? { kind, ...tryRoute(floor, piece, last.route) } : { kind: 'noDoorways', room: goal };
 });

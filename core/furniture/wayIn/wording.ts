@@ -3,6 +3,7 @@ import type { ShowLength } from '@/core/furniture/fit/faults';
 import type { Fit } from '@/core/furniture/fit/verdict';
 import { ceilingOf, heightsOf } from '@/core/plan/heights';
 import { lengthLabel } from '@/core/units/format';
+import { DEFINITIONS } from '@/data/catalog';
 import type { Floor, FurnitureItem } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
@@ -10,14 +11,20 @@ import { tippingHeight } from './carrying';
 import { carriedSize, type DoorPass, type Snag, type Trial } from './trial';
 import type { WayIn } from './wayIn';
 
-export const NOT_KNOWN = 'Not known: stairs, door leaves and handles, other furniture, and legs that come off.';
+export const NOT_KNOWN = 'Not known: stairs, and legs that come off';
 
 /** Less than this to spare is lost to a blanket or a knuckle. */
 const SCRAPE_MM = 10;
 
-export function wayInTone(way: WayIn): Fit['tone'] {
+/** These are rarely carried as they stand, so being too large whole is only a warning. */
+const COME_APART = ['bed', 'loftBed', 'sofaBed', 'sectional', 'cornerCabinet', 'cornerDesk', 'benchDesks', 'uTable', 'shower'];
+
+const comesApart = ({ catalogKey, packed }: FurnitureItem): boolean =>
+  !packed && COME_APART.includes(DEFINITIONS.get(catalogKey)?.recipe.family ?? '');
+
+export function wayInTone(piece: FurnitureItem, way: WayIn): Fit['tone'] {
   if (!('tightest' in way)) return 'warning';
-  if (way.tightest.spare < 0) return 'danger';
+  if (way.tightest.spare < 0) return comesApart(piece) ? 'warning' : 'danger';
   return way.snag || way.tightest.spare < SCRAPE_MM ? 'warning' : 'good';
 }
 
@@ -43,8 +50,12 @@ function snagText(floor: Floor, piece: FurnitureItem, { kind, room, mm }: Snag, 
 function trialText(floor: Floor, piece: FurnitureItem, { tightest, snag, upendedIn }: Trial, show: ShowLength): string {
   const door = doorName(floor, tightest, show);
   const subject = piece.packed ? 'packed, it' : 'it';
-  if (tightest.spare < 0)
-    return `Won’t get in: ${subject} is ${show(-tightest.spare)} too large for ${door}, whichever way up`;
+  if (tightest.spare < 0) {
+    const why = `${subject} is ${show(-tightest.spare)} too large for ${door}`;
+    return comesApart(piece)
+      ? `Won’t get in whole: ${why}. Give its packed size below`
+      : `Won’t get in: ${why}, whichever way up`;
+  }
   const passes = `${subject} passes ${door} ${tightest.carry.pose} with ${tightest.spare ? show(tightest.spare) : 'nothing'} to spare`;
   if (snag) return `May not get in: ${passes}, but ${snagText(floor, piece, snag, show)}`;
   return `Gets in: ${passes}${upendedIn ? `, and is stood on end to turn in ${upendedIn.name}` : ''}`;

@@ -43,7 +43,7 @@ function spaceMarks(floor: Floor, piece: FurnitureItem): Mark[] {
 function wayMarks(floor: Floor, piece: FurnitureItem, mmPerPx: number): Mark[] {
   const way = wayInOf(floor, piece);
   if (!way || !('points' in way)) return [];
-  const tone: MarkTone = WAY_TONES[wayInTone(way)];
+  const tone: MarkTone = WAY_TONES[wayInTone(piece, way)];
   const [start, next] = way.points;
   const barbs = [150, -150].map((turn) => advance(start, rotate(directionOf(start, next), turn), ARROW_PX * mmPerPx));
   const trouble = way.tightest.spare < 0 ? way.tightest.at : way.snag?.kind !== 'raising' && way.snag?.at;
