@@ -244,7 +244,10 @@ test('a sofa doesn’t turn its back to the short side of a bay', () => {
 
 test('heights, groups and packed sizes survive a save and a copy', () => {
   const stored = { elevation: 1500, groupId: 'group', packed: { width: 900, depth: 400, height: 80 } };
-  const floor = furnished(withOpenings({ ...ROOM, ceilingHeight: 2650 }, { ...WINDOW, sill: 300, height: 1900 }), wallUnit(500, 160, stored));
+  const floor = furnished(
+    withOpenings({ ...ROOM, ceilingHeight: 2650 }, { ...WINDOW, sill: 300, height: 1900 }),
+    wallUnit(500, 160, stored),
+  );
   const [read] = withNewIds(readPlanJson(writePlanJson({ ...blankPlan('Flat'), floors: [floor] })).plan).floors;
   expect(read).toMatchObject({ ceilingHeight: 2650, openings: [{ sill: 300, height: 1900 }], furniture: [stored] });
 });

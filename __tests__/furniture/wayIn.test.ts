@@ -12,7 +12,9 @@ const ROOM = room(5000, 5000);
 function wayIn(floor, item) {
   const after = furnished(floor, item);
   const way = wayInOf(after, after.furniture[0]);
-  return way && `${wayInTone(item, way)}: ${wayInText(after, after.furniture[0], way, 'metric').replace(/Room \d/g, 'Room')}`;
+  return (
+    way && `${wayInTone(item, way)}: ${wayInText(after, after.furniture[0], way, 'metric').replace(/Room \d/g, 'Room')}`
+  );
 }
 
 /** A corridor along the top, with a wide opening to the room below it. */

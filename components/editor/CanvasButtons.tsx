@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ClashButton } from '@/components/furniture/ClashButton';
+import { ClashButton } from '@/components/furniture/fit/ClashButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';

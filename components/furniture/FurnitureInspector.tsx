@@ -21,9 +21,9 @@ import type { Floor } from '@/types/plan';
 
 import { AlignButtons } from './AlignButtons';
 import { FieldRow } from './FieldRow';
-import { FitSummary } from './FitSummary';
+import { FitSummary } from './fit/FitSummary';
+import { HeightFields } from './fit/HeightFields';
 import { GroupButtons } from './GroupButtons';
-import { HeightFields } from './HeightFields';
 import { OnePieceFields } from './OnePieceFields';
 import { PieceActions } from './PieceActions';
 

@@ -22,8 +22,8 @@ import { useWideLayout } from '@/hooks/useWideLayout';
 import { editorActions } from '@/store/editorSlice';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
-import { FitSummary } from './FitSummary';
-import { GapFields } from './GapFields';
+import { FitSummary } from './fit/FitSummary';
+import { GapFields } from './fit/GapFields';
 import { PieceActions } from './PieceActions';
 import { PartFields, SizeFields, type Reshape } from './ShapeFields';
 

@@ -50,8 +50,7 @@ export function RepeatForm({ pieces, onClose }: RepeatFormProps): ReactElement {
 
   function summary(): string {
     if (filling && isRefusal(filling)) return filling.refusal;
-    if (filling)
-      return `${filling.length} fit in the room: ${total(filling.length)}`;
+    if (filling) return `${filling.length} fit in the room: ${total(filling.length)}`;
     const { width, depth } = gridSize(block, grid);
     return `${total(grid.columns * grid.rows)} · ${lengthLabel(width, units)} × ${lengthLabel(depth, units)} edge to edge`;
   }

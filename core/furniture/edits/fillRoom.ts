@@ -65,5 +65,7 @@ export function cellsFilling(floor: Floor, pieces: readonly FurnitureItem[], gap
     const moved = movedToCell(pieces, steps, cell);
     return keepsAisle(cell) && standsClear(rest, moved, room) && moved.every(isEasy);
   });
-  return cells.length > 1 ? cells : refuse(`${cells.length ? 'Only one' : 'None'} fits in ${room.name} with its free space`);
+  return cells.length > 1
+    ? cells
+    : refuse(`${cells.length ? 'Only one' : 'None'} fits in ${room.name} with its free space`);
 }

@@ -93,7 +93,7 @@ export const freeSpaceOf = memoByPair((floor: Floor, piece: FurnitureItem): Free
   }),
 );
 
-export interface Pinch extends Meeting {
+interface Pinch extends Meeting {
   side: PieceSide;
   mm: number;
   isTight: boolean;

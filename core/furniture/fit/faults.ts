@@ -20,7 +20,7 @@ import { blocksOf, ringsBetween } from './volume';
 
 /** Shows a length in the user's units. */
 export type ShowLength = (mm: number) => string;
-export type Fault = (show: ShowLength) => string;
+type Fault = (show: ShowLength) => string;
 
 /** People squeeze up: a table for six takes eight. */
 const SQUEEZE = 4 / 3;
@@ -40,7 +40,8 @@ const depthOf = (overrun: Overrun | null): number => Math.max(1, Math.round(-(ov
 function encroaching(piece: FurnitureItem, fault: Encroachment): Fault {
   const what = OPENINGS[fault.opening.kind];
   return (show) => {
-    if (fault.kind === 'swing') return `stands in a door’s swing by ${show(depthOf(overrunOf(piece, fault.swept, fault.swings)))}`;
+    if (fault.kind === 'swing')
+      return `stands in a door’s swing by ${show(depthOf(overrunOf(piece, fault.swept, fault.swings)))}`;
     if (fault.kind === 'way' && !fault.isClash) return `narrows ${what} by ${show(fault.mm)}`;
     return `${{ across: 'hangs across', way: 'blocks', covers: 'covers' }[fault.kind]} ${show(fault.mm)} of ${what}`;
   };

@@ -41,7 +41,7 @@ const crossingsByRoom = memoByPair((thresholds: readonly Threshold[], rooms: Roo
 export const crossingsOf = (floor: Floor): Map<Room, Crossing[]> =>
   crossingsByRoom(allThresholds(floor.openings, floor.walls), floor.rooms);
 
-export interface RouteSearch {
+interface RouteSearch {
   goal: Room;
   /** Whether a route can begin with this crossing. */
   isStart: (crossing: Crossing) => boolean;

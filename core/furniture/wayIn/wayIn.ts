@@ -40,7 +40,9 @@ export function isCarriedIn(piece: FurnitureItem): boolean {
 function bestRoute(floor: Floor, piece: FurnitureItem, goal: Room, kind: keyof typeof STARTS): Crossing[] | null {
   const carries = carriesOf(carriedSize(piece));
   const snagged = new Set<Opening>();
-  const spareOf = memoByIdentity((opening: Opening) => Math.max(...carries.map((each) => spareIn(floor, opening, each))));
+  const spareOf = memoByIdentity((opening: Opening) =>
+    Math.max(...carries.map((each) => spareIn(floor, opening, each))),
+  );
   const scoreOf = (opening: Opening): number => (snagged.has(opening) ? SNAGGED : spareOf(opening));
   let first: Crossing[] | null = null;
   while (snagged.size < MOST_ROUTES) {
@@ -66,6 +68,7 @@ export const wayInOf = memoByPair((floor: Floor, piece: FurnitureItem): WayIn | 
   if (!kind) return { kind: 'noOutsideDoor' };
   const { width, depth, height } = carriedSize(piece);
   const question = [crossingsOf(floor), goal, ceilingOf(floor), piece.id, width, depth, height];
-  if (question.some((part, i) => part !== last.question[i])) last = { question, route: bestRoute(floor, piece, goal, kind) };
+  if (question.some((part, i) => part !== last.question[i]))
+    last = { question, route: bestRoute(floor, piece, goal, kind) };
   return last.route ? { kind, ...tryRoute(floor, piece, last.route) } : { kind: 'noDoorways', room: goal };
 });

@@ -17,7 +17,17 @@ export const NOT_KNOWN = 'Not known: stairs, and legs that come off';
 const SCRAPE_MM = 10;
 
 /** These are rarely carried as they stand, so being too large whole is only a warning. */
-const COME_APART = ['bed', 'loftBed', 'sofaBed', 'sectional', 'cornerCabinet', 'cornerDesk', 'benchDesks', 'uTable', 'shower'];
+const COME_APART = [
+  'bed',
+  'loftBed',
+  'sofaBed',
+  'sectional',
+  'cornerCabinet',
+  'cornerDesk',
+  'benchDesks',
+  'uTable',
+  'shower',
+];
 
 const comesApart = ({ catalogKey, packed }: FurnitureItem): boolean =>
   !packed && COME_APART.includes(DEFINITIONS.get(catalogKey)?.recipe.family ?? '');

@@ -1,6 +1,8 @@
 /** How high a piece hangs, the ceiling over it, and the size that it is carried in at. */
 import type { ReactElement } from 'react';
 
+import { CeilingField } from '@/components/furniture/CeilingField';
+import { FieldRow } from '@/components/furniture/FieldRow';
 import { LengthField } from '@/components/length/LengthField';
 import { Button } from '@/components/ui/Button';
 import { SwitchRow } from '@/components/ui/SettingRow';
@@ -10,8 +12,6 @@ import { isCarriedIn } from '@/core/furniture/wayIn/wayIn';
 import type { ChangePieces } from '@/hooks/usePieceEdits';
 import type { Floor, FurnitureItem } from '@/types/plan';
 
-import { CeilingField } from './CeilingField';
-import { FieldRow } from './FieldRow';
 import { PackedFields } from './PackedFields';
 
 interface HeightFieldsProps {

@@ -1,14 +1,13 @@
 /** The gap on each side of a piece. Typing one moves the piece. */
 import type { ReactElement } from 'react';
 
+import { FieldRow } from '@/components/furniture/FieldRow';
 import { LengthField } from '@/components/length/LengthField';
 import { gapsOf, withGap } from '@/core/furniture/fit/gaps';
 import { SIDE_WORDS, type PieceSide } from '@/core/furniture/sides';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import type { ChangePieces } from '@/hooks/usePieceEdits';
 import type { Floor, FurnitureItem } from '@/types/plan';
-
-import { FieldRow } from './FieldRow';
 
 const PAIRS = [
   ['front', 'back'],

@@ -1,12 +1,11 @@
 /** The size of the largest box or part that a piece arrives as. */
 import type { ReactElement } from 'react';
 
+import { FieldRow } from '@/components/furniture/FieldRow';
 import { LengthField } from '@/components/length/LengthField';
 import { PIECE_SIZE } from '@/config/limits.config';
 import type { BoxSize } from '@/core/furniture/wayIn/carrying';
 import type { ChangePieces } from '@/hooks/usePieceEdits';
-
-import { FieldRow } from './FieldRow';
 
 const LABELS = { width: 'Box length', depth: 'Box width', height: 'Box height' } as const;
 
