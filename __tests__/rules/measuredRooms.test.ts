@@ -300,7 +300,11 @@ describe('nothing else changes unseen', () => {
       const [left] = reachesOf(pen.context.floor, pen.context.floor.walls[4], { x: 3050, y: 1000 });
       const told = pen.make({ floor: withReach(pen.context.floor, left, 3400), own: [left.room.id] });
       expect(pen.sizes()['Room 3']).toEqual([isTyped ? 3900 : 3500, 3000]);
-      expect(told).toMatch(isTyped ? /^$/ : /^Room 2 is now 3.50 m × 3.00 m.*Room 3 is now 3.50 m × 3.00 m/);
+      expect(told).toMatch(
+        isTyped
+          ? /^Room 2 is now 3.50 m × 3.00 m, from 3.90 m × 3.00 m.$/
+          : /^Room 2 is now 3.50 m × 3.00 m.*Room 3 is now 3.50 m × 3.00 m/,
+      );
     }
   });
 

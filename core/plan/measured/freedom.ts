@@ -61,6 +61,7 @@ export class Freedom {
   private readonly offsets = new Map<Stretch, Record<Side, Linear>>();
   private readonly slides = new Map<Junction, Linear>();
   private readonly shifts = new Map<Junction, LinearPoint>();
+  private readonly ends: Record<Side | 0, Map<Arm, LinearPoint>> = { 0: new Map(), 1: new Map(), [-1]: new Map() };
   private readonly points = new Map<Point, LinearPoint | null>();
 
   /** `bases` gives the stretches that are turned or thickened before they slide. */
@@ -116,6 +117,8 @@ export class Freedom {
   /** A face's left normal at a point on it, and how far the face moves along that. */
   faceMove({ stretch, side }: StretchFace, point: Point): [Point, Linear] {
     const base = this.baseOf(stretch);
+    if (base === stretch.body && !base.bulge && !base.taper)
+      return [leftOf(stretch.arms.start.direction), this.offsetOf({ stretch, side })];
     const [was, now] = [faceOf(stretch.wall.bulge ? stretch.wall : stretch.body, side), faceOf(base, side)];
     const normal = leftOf(tangentAt(now, point));
     const ahead = this.bases.has(stretch) ? -locate(now, pointAlong(was, locate(was, point).along)).left : 0;
@@ -127,8 +130,17 @@ export class Freedom {
 
   /** How the end of one of an arm's faces moves. With no side, the end of its centre line. */
   endMove(arm: Arm, side?: Side): LinearPoint {
+    const moves = this.ends[side ?? 0];
+    const move = moves.get(arm) ?? this.findEndMove(arm, side);
+    moves.set(arm, move);
+    return move;
+  }
+
+  private findEndMove(arm: Arm, side?: Side): LinearPoint {
     const { junction, stretch, end } = arm;
-    const point = side ? faceOf(stretch.body, side)[end] : stretch.body[end];
+    const point = side
+      ? pointOnFace(stretch.body, end === 'start' ? 0 : curveLength(stretch.body), side)
+      : stretch.body[end];
     const own = side ? this.faceMove({ stretch, side }, point) : this.centreMove(stretch, point);
     const along = tangentAt(stretch.body, point);
     const [shift, slide] = [this.shifts.get(junction), this.slides.get(junction)];

@@ -1,5 +1,5 @@
 /** The one mechanism that moves walls to meet a demand. It looks only as far as the movement reaches. */
-import { WALL_LENGTH, WALL_THICKNESS } from '@/config/limits.config';
+import { TAPE_ERROR_MM, WALL_LENGTH, WALL_THICKNESS } from '@/config/limits.config';
 import { boxHeight, boxHolds, boxOf, boxWidth, growBox, isEmptyBox, joinAll, joinBoxes } from '@/core/geometry/box';
 import { curveLength, distanceTo, locate, partOf, tangentAlong } from '@/core/geometry/curve';
 import { known } from '@/core/geometry/linear';
@@ -18,13 +18,14 @@ import { facingOut } from '@/core/plan/walls/faces';
 import { ENDS, otherEnd, TOUCH_MM } from '@/core/plan/walls/junctions';
 import { endArm, insideOf, networkOf, type Network, type Stretch } from '@/core/plan/walls/network';
 import type { Box, Curve } from '@/types/geometry';
-import type { Floor, Wall } from '@/types/plan';
+import type { Floor, Room, Wall } from '@/types/plan';
 
-import { figureOn, measuredNear } from './figures';
+import { figureOn, HOLDS_MM, measuredNear } from './figures';
 import { solve, type Demand, type Solution } from './solve';
+import { keepsShape } from './wishes';
 
 /** Up to this many walls are quicker to take whole than to look at twice. */
-const FEW_WALLS = 80;
+const FEW_WALLS = 40;
 const STILL_MM = 0.02;
 
 const offsetFace = (wall: Wall, side: Side, by: number): Curve => {
@@ -115,7 +116,7 @@ export const networkNear = (floor: Floor, box: Box): { floor: Floor; network: Ne
   viewOf(floor, windowOn(floor, box));
 
 const windowOn = (floor: Floor, box: Box): Box | null =>
-  floor.walls.length > FEW_WALLS ? widened(floor, growBox(box, WALL_THICKNESS.max)) : null;
+  floor.walls.length > FEW_WALLS ? widened(floor, growBox(box, WALL_THICKNESS.max / 2)) : null;
 
 const networkIn = memoByIdentity((_: Floor) => new Map<string, { floor: Floor; network: Network }>());
 
@@ -131,6 +132,16 @@ function viewOf(before: Floor, window: Box | null): { floor: Floor; network: Net
   return view;
 }
 
+function isBetter(shifted: Solution, traded: Solution, rooms: readonly Room[]): boolean {
+  const [first, second] = [shifted, traded].map(({ freedom, answer }) => ({
+    changed: rooms.filter((room) =>
+      keepsShape(freedom, room).equations.some((each) => Math.abs(answer.valueOf(each)) > HOLDS_MM),
+    ).length,
+    furthest: freedom.unknowns.reduce((most, { value }) => Math.max(most, Math.abs(answer.valueOf(value))), 0),
+  }));
+  return first.changed < second.changed && first.furthest <= 2 * second.furthest + TAPE_ERROR_MM;
+}
+
 export function hold(before: Floor, demand: Demand): WallEdit | Refusal {
   let window = windowOn(before, demand.seed);
   for (;;) {
@@ -141,10 +152,14 @@ export function hold(before: Floor, demand: Demand): WallEdit | Refusal {
     );
     const solution = solve(floor, network, rooms, demand);
     if (!solution) return WALLS_IN_THE_WAY;
+    // Where shifting can't spare every neighbour, it must at least leave fewer changed than trading, and stay near.
+    const traded = solution.isBoxedIn && solve(floor, network, rooms, { ...demand, manner: 'trade' });
+    if (traded && !isBetter(solution, traded, rooms)) return hold(before, { ...demand, manner: 'trade' });
     const reshaping = reshapingOf(floor, solution);
     const moved = joinAll([...reshaping.bodies].flatMap(([stretch, now]) => movedPart(stretch, now)));
     const needed = isEmptyBox(moved) ? moved : widened(floor, moved);
     if (!window || isEmptyBox(needed) || boxHolds(window, needed)) return reshape(floor, reshaping, demand.own);
+    if (traded) return hold(before, { ...demand, manner: 'trade' });
     window = doubled(window, needed);
   }
 }

@@ -3,6 +3,7 @@ import { TAPE_ERROR_MM } from '@/config/limits.config';
 import { joinAll } from '@/core/geometry/box';
 import { curveMiddle } from '@/core/geometry/curve';
 import { Equations, type Linear } from '@/core/geometry/linear';
+import { memoByIdentity } from '@/core/geometry/memo';
 import { distance } from '@/core/geometry/vector';
 import { SIDES, wallBox } from '@/core/plan/walls/bodies';
 import { isLoose, type Junction, type Network, type Stretch } from '@/core/plan/walls/network';
@@ -41,6 +42,8 @@ export interface Solution {
   freedom: Freedom;
   answer: Equations;
   parted: ReadonlySet<Junction>;
+  /** Some neighbour could not keep its size by shifting. */
+  isBoxedIn: boolean;
 }
 
 /** A wall slides at most twenty times as far as the length that it serves changes. */
@@ -50,29 +53,47 @@ const MOST_ROUNDS = 4;
 const THINNEST_MM = 50;
 
 function byDistance<Item extends { at: Point }>(items: Item[], from: Point, sign: 1 | -1): Item[] {
-  const ranks = new Map(items.map((item) => [item, sign * distance(item.at, from)]));
-  return items.sort((a, b) => (ranks.get(a) ?? 0) - (ranks.get(b) ?? 0));
+  return items
+    .map((item) => ({ item, rank: sign * distance(item.at, from) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ item }) => item);
 }
 
 const single = (equations: Linear[], at: Point): Wish[] => equations.map((equation) => ({ equations: [equation], at }));
 
+/** What follows from the network alone, which a drag asks for on every frame. */
+interface Frame {
+  freedom: Freedom;
+  firm: Pick<Wish, 'equations'>[];
+  straight: Wish[];
+  loose: Wish[];
+}
+
+function frameOf(freedom: Freedom, parted: ReadonlySet<Junction>): Frame {
+  const { firm, straight } = tiesOf(freedom, parted);
+  const wedges = freedom.wedges.map((equation) => ({ equations: [equation] }));
+  return {
+    freedom,
+    firm: [...keepsSidesStraight(freedom, parted), ...firm, ...keepsLayers(freedom), ...wedges],
+    straight,
+    loose: keepsLooseWalls(freedom),
+  };
+}
+
+const plainFrameOf = memoByIdentity((network: Network) => frameOf(new Freedom(network, new Map()), new Set()));
+
 /** Null where the demand can't be met. Only `rooms`, which lie wholly in the network, are looked after. */
 export function solve(floor: Floor, network: Network, rooms: readonly Room[], demand: Demand): Solution | null {
   const { focus, manner, anchor = focus } = demand;
-  const freedom = new Freedom(network, demand.bases?.(network) ?? new Map());
+  const bases = demand.bases?.(network) ?? new Map<Stretch, Wall>();
   const parted = demand.parted?.(network) ?? new Set();
+  const frame = bases.size || parted.size ? frameOf(new Freedom(network, bases), parted) : plainFrameOf(network);
+  const { freedom, firm } = frame;
   const farFirst = <Item extends { at: Point }>(items: Item[]): Item[] => byDistance(items, focus, -1);
   const own = rooms.filter((room) => demand.own.includes(room));
   const neighbours = manner === 'shift' ? rooms.filter((room) => !own.includes(room)) : [];
   const inScope = new Set(rooms);
 
-  const ties = tiesOf(freedom, parted);
-  const firm = [
-    ...keepsSidesStraight(freedom, parted),
-    ...ties.firm,
-    ...keepsLayers(freedom),
-    ...freedom.wedges.map((equation) => ({ equations: [equation] })),
-  ];
   const musts = demand.musts(freedom);
   const mostMiss = HOLDS_MM + LEAST_PULL * Math.max(0, ...musts.map(({ constant }) => Math.abs(constant)));
   const figures = manner === 'drag' ? [] : measuredNear(floor.measured, joinAll(network.bodies.map(wallBox)));
@@ -81,7 +102,7 @@ export function solve(floor: Floor, network: Network, rooms: readonly Room[], de
     .reverse()
     .map((each) => readsTrue(freedom, floor, each));
   const shapes = farFirst(neighbours.map((room) => ({ ...keepsShape(freedom, room), room })));
-  const straight = manner === 'drag' ? [] : byDistance(ties.straight, anchor, 1);
+  const straight = manner === 'shift' ? byDistance(frame.straight, anchor, 1) : [];
   const thicknesses = farFirst(
     [...freedom.thickenings].map(([{ body }, more]) => ({ equations: [more], at: curveMiddle(body) })),
   );
@@ -98,7 +119,7 @@ export function solve(floor: Floor, network: Network, rooms: readonly Room[], de
     ),
     ...staying(freedom.unknowns.filter(({ isKink }) => isKink)),
     ...farFirst(staying(freedom.unknowns.filter(({ stretch }) => stretch && !isLoose(stretch)))),
-    ...farFirst(keepsLooseWalls(freedom)),
+    ...farFirst(frame.loose),
     ...keepsJoints(freedom, new Set(manner === 'drag' ? rooms : neighbours)),
     ...farFirst(staying(freedom.unknowns.filter(({ stretch }) => !stretch))),
     ...farFirst(staying(freedom.unknowns)),
@@ -136,20 +157,22 @@ export function solve(floor: Floor, network: Network, rooms: readonly Room[], de
 
   // Then what missed by no more than a tape's error is tried again, with rough partitions taking it up.
   const failed = misses;
+  const solution = { freedom, answer, parted, isBoxedIn: shapes.some((wish) => failed.has(wish)) };
   const isNearMiss = (wish: Wish): boolean => failed.has(wish) && (failed.get(wish) ?? 0) <= TAPE_ERROR_MM;
   const steps = manner === 'drag' ? [] : againstSteps(freedom, answer, own, rooms);
   if (!thicknesses.length || (!steps.length && ![...measured, ...shapes, ...straight].some(isNearMiss)))
-    return { freedom, answer, parted };
+    return solution;
   const eased = new Equations(LEAST_PULL);
   const within = inOrder().filter((wish) => !failed.has(wish) || isNearMiss(wish));
-  const isEased = grant(eased, [], [...within, ...steps, ...thicknesses]) !== null;
+  const left = grant(eased, [], [...within, ...steps, ...thicknesses]);
   const changes = [...freedom.thickenings]
     .map(([{ body }, more]) => ({ body, by: eased.valueOf(more) }))
     .filter(({ by }) => Math.abs(by) > 0.5);
   const isWithinLimits = changes.every(
     ({ body, by }) => Math.abs(by) <= TAPE_ERROR_MM + 0.5 && (by > 0 || body.thickness + by >= THINNEST_MM),
   );
-  return { freedom, answer: isEased && changes.length && isWithinLimits ? eased : answer, parted };
+  if (!left || !changes.length || !isWithinLimits) return solution;
+  return { ...solution, answer: eased, isBoxedIn: shapes.some((wish) => left.has(wish) || !within.includes(wish)) };
 }
 
 /** The walls of the rooms being edited, which move before any other room does. */

@@ -9,7 +9,9 @@ import {
   dot,
   leftOf,
   magnitude,
+  ORIGIN,
   roundPoint,
+  samePoint,
   scale,
   sub,
 } from '@/core/geometry/vector';
@@ -110,10 +112,21 @@ export function sidewaysDrag(selection: Selection, from: Point, context: ToolCon
   const { floor, walls } = isolated(context.floor, selection);
   const wall = lowest(walls, (each) => distanceTo(each, from));
   if (!wall || !isAlongside(wall, from, wall.thickness + TOUCH_PX * mmPerPx)) return null;
-  const moved = (by: Point): Outcome =>
-    magnitude(by)
-      ? onSameFace(selection, moveWalls(floor, walls, by, face?.room ? [face.room] : []), selection.near ?? from)
-      : {};
+  // A snapped drag asks for the same move on most frames.
+  let last = { by: ORIGIN, outcome: {} };
+  const moved = (by: Point): Outcome => {
+    if (!magnitude(by)) return {};
+    if (!samePoint(by, last.by))
+      last = {
+        by,
+        outcome: onSameFace(
+          selection,
+          moveWalls(floor, walls, by, face?.room ? [face.room] : []),
+          selection.near ?? from,
+        ),
+      };
+    return last.outcome;
+  };
   const step = gridStep(context);
   const normal = leftOf(directionOf(wall.start, wall.end));
   if (!walls.every(({ start, end }) => Math.abs(dot(directionOf(start, end), normal)) < 0.01)) {

@@ -15,7 +15,7 @@ import {
   sub,
 } from '@/core/geometry/vector';
 import { mapSome } from '@/core/plan/changes';
-import { placeOf, withWalls, type OpeningPlace } from '@/core/plan/edits/walls/rejoin';
+import { placeOf, rehungOn, type OpeningPlace } from '@/core/plan/edits/walls/rejoin';
 import { bodyOf } from '@/core/plan/edits/walls/relay';
 import { measuredOfZone, sideBetween } from '@/core/plan/measured/figures';
 import { enclosedRoomAt, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/rooms/shape';
@@ -105,11 +105,12 @@ export function carryContents(motion: Motion, walls: Wall[], rooms: Room[]): Flo
     const now = held ? add(point, held.shift) : follow(motion, point);
     return distance(now, point) < 0.75 ? point : roundPoint(now);
   };
-  const hung = withWalls(floor, walls, (opening, wall) => openingPlace(motion, opening, wall));
+  const hung = rehungOn(floor, walls, (opening, wall) => openingPlace(motion, opening, wall));
   return {
-    ...hung,
+    ...floor,
+    walls,
     rooms,
-    openings: mapSome(hung.openings, (opening) => {
+    openings: mapSome(hung, (opening) => {
       const from = opening.measured && carried(opening.measured.from);
       return opening.measured && from && from !== opening.measured.from
         ? { ...opening, measured: { ...opening.measured, from } }

@@ -4,7 +4,7 @@ import { boxAround, growBox } from '@/core/geometry/box';
 import { curveLength, distanceTo, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { distance, dot, sub } from '@/core/geometry/vector';
-import { mapSome, sameValue } from '@/core/plan/changes';
+import { changesBetween, mapSome, sameValue } from '@/core/plan/changes';
 import { otherHinge, otherSide } from '@/core/plan/edits/openings/hanging';
 import { newId } from '@/core/plan/ids';
 import {
@@ -84,14 +84,15 @@ export function rejoined(standing: readonly Wall[], pieces: readonly Wall[]): Wa
   return walls.map((wall) => (keepers.get(wall.id) === wall ? wall : { ...wall, id: newId() }));
 }
 
-/** The new walls in the order of the old, which keeps each unchanged wall at its index. */
-function inOrderOf(old: readonly Wall[], walls: readonly Wall[]): Wall[] {
-  const [was, now] = [wallsById(old), wallsById(walls)];
-  const kept = old.flatMap((wall) => {
-    const same = now.get(wall.id);
-    return !same ? [] : sameValue(same, wall) ? wall : same;
-  });
-  return [...kept, ...walls.filter(({ id }) => !was.has(id))];
+/** All of a floor's walls, with `now` in place of `old`. Each that stays keeps its place in the list. */
+export function inPlaceOf(walls: readonly Wall[], old: readonly Wall[], now: readonly Wall[]): Wall[] {
+  const [was, given, replaced] = [wallsById(old), wallsById(now), new Set(old)];
+  const kept: Wall[] = [];
+  for (const wall of walls) {
+    const same = replaced.has(wall) ? given.get(wall.id) : wall;
+    if (same) kept.push(sameValue(same, wall) ? wall : same);
+  }
+  return kept.concat(now.filter(({ id }) => !was.has(id)));
 }
 
 /** An opening's middle on the plan, and the way that its wall runs there. */
@@ -116,18 +117,22 @@ export function hungAt(opening: Opening, { centre, heading }: OpeningPlace, wall
   return { ...turned, wallId: wall.id, offsetAlongWall: locate(wall, centre).along };
 }
 
-/** The floor with other walls. Openings stay where they are, or go to `moved`. One with no wall there is left for the gate to refuse. */
-export function withWalls(
+/** The floor with other walls. Openings stay where they are. One with no wall there is left for the gate to refuse. */
+export function withWalls(floor: Floor, given: readonly Wall[]): Floor {
+  const walls = inPlaceOf(floor.walls, floor.walls, given);
+  return { ...floor, walls, openings: rehungOn(floor, walls, () => null) };
+}
+
+/** A floor's openings on new walls, each at the place that `moved` gives it, or else where it was. */
+export function rehungOn(
   floor: Floor,
-  given: readonly Wall[],
-  moved?: (opening: Opening, wall: Wall) => OpeningPlace | null,
-): Floor {
-  const walls = inOrderOf(floor.walls, given);
-  const [was, now] = [wallsById(floor.walls), wallsById(walls)];
-  const openings = mapSome(floor.openings, (opening) => {
-    const wall = was.get(opening.wallId);
-    const place = wall && (moved?.(opening, wall) ?? (now.get(wall.id) === wall ? null : placeOf(wall, opening)));
+  walls: readonly Wall[],
+  moved: (opening: Opening, wall: Wall) => OpeningPlace | null,
+): Opening[] {
+  const changed = new Set(floor.openings.length ? changesBetween(floor.walls, walls).removed : []);
+  return mapSome(floor.openings, (opening) => {
+    const wall = wallsById(floor.walls).get(opening.wallId);
+    const place = wall && (moved(opening, wall) ?? (changed.has(wall) ? placeOf(wall, opening) : null));
     return place ? (hungAt(opening, place, walls) ?? opening) : opening;
   });
-  return { ...floor, walls, openings };
 }
