@@ -254,6 +254,12 @@ describe('a measured length', () => {
     expect(looks(taped(4000), 10)).toMatchObject({ '4.00 m': [true, PAPER.text], '3.00 m': [false, PAPER.faintText] });
   });
 
+  test('across a room shows while that room is selected', () => {
+    const floor = withFigure(bare, figureBetween({ x: 0, y: 0 }, { x: 4000, y: 3000 }, 5000, 'diagonal'));
+    const tags = (selection) => marksWith('select', contextOf(floor, { selection })).flatMap(({ text }) => text ?? []);
+    expect([tags(null), tags({ kind: 'room', ids: [floor.rooms[0].id] })]).toEqual([[], ['5.00 m']]);
+  });
+
   test('looks rough once it is overruled, and the tag that says so covers no words', () => {
     const floor = taped(4100);
     expect(looks(floor, 10)['4.00 m']).toEqual([false, PAPER.faintText]);

@@ -7,6 +7,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { SettingRow, SwitchRow } from '@/components/ui/SettingRow';
 import { usePalette } from '@/components/ui/usePalette';
 import { GRIDS } from '@/config/grid.config';
+import { lengthLabel } from '@/core/units/format';
 import { systemOf } from '@/core/units/scale';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -20,10 +21,16 @@ const UNIT_OPTIONS = [
   { value: 'imperial', label: 'Imperial' },
 ] as const;
 
-const UNIT_DETAILS: Record<UnitSystem, string> = { metric: 'Metres and m²', imperial: 'Feet, inches and ft²' };
+const FEET_OPTIONS = [
+  { value: 'imperial', label: 'Feet and inches' },
+  { value: 'decimalFeet', label: 'Decimal feet' },
+] as const;
+const SAMPLE_MM = 3810;
+
+const UNIT_DETAILS: Record<UnitSystem, string> = { metric: 'Metres and m²', imperial: 'Feet and ft²' };
 
 export function DrawingSettings(): ReactElement {
-  const { units, snap45, gridMm, defaultWallMm, blueprintTheme } = useSettings();
+  const { units, feet, snap45, gridMm, defaultWallMm, blueprintTheme } = useSettings();
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const change = (changed: Partial<Settings>): void => void dispatch(settingsActions.changed(changed));
@@ -35,11 +42,22 @@ export function DrawingSettings(): ReactElement {
           <Segmented
             label="Units"
             options={UNIT_OPTIONS}
-            value={units}
-            onChange={(value) => change({ units: value })}
+            value={systemOf(units)}
+            onChange={(value) => change({ units: value === 'metric' ? value : feet })}
             style={styles.choices}
           />
         </SettingRow>
+        {units !== 'metric' && (
+          <SettingRow divided icon="text-outline" label="Feet" detail={`Written as ${lengthLabel(SAMPLE_MM, units)}`}>
+            <Segmented
+              label="Feet"
+              options={FEET_OPTIONS}
+              value={units}
+              onChange={(value) => change({ units: value, feet: value })}
+              style={styles.choices}
+            />
+          </SettingRow>
+        )}
       </SettingsGroup>
       <SettingsGroup title="Drawing">
         <SwitchRow

@@ -16,6 +16,7 @@ import type { Selection } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 
+import { diagonalMarks } from './diagonalMarks';
 import { cornerGrips, tapingMarks } from './taping';
 
 const roomIn = (floor: Floor, { ids }: Selection): Room | undefined => pickById(floor.rooms, ids)[0];
@@ -66,7 +67,8 @@ export const roomSelectable: Selectable = {
       bold: !selection.taping,
       dashed: !isPresent(room),
     }));
-    return [{ kind: 'area', rings, tone }, ...outlines, ...tapingMarks(selection, room, context)];
+    const tapes = selection.taping ? tapingMarks(selection, room, context) : diagonalMarks(room, context);
+    return [{ kind: 'area', rings, tone }, ...outlines, ...tapes];
   },
 
   grips(selection, context) {
