@@ -1,11 +1,10 @@
 /** Rooms typed from a tape, by a finger that misses and wobbles. */
 import { expect, test } from '@playwright/test';
 
-import { expectAreas, newPlan, tapAt } from './support/canvas';
-import { openFurnished, typeInto } from './support/furniture';
+import { expectAreas, newPlan, swipe, tapAt } from './support/canvas';
+import { field, openFurnished, typeInto } from './support/furniture';
 import { storedPlan } from './support/stored';
-import { drag, imperfectFinger, tapButton } from './support/touch';
-import { field, swipe, typeOnKeypad } from '../__tests__/native/tablet';
+import { drag, imperfectFinger, tapButton, typeOnKeypad } from './support/touch';
 import { roomWalls } from '../__tests__/support/planDocuments';
 
 const toast = (page) => page.getByTestId('toast');
