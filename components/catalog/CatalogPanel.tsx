@@ -63,6 +63,8 @@ export function CatalogPanel({ floor: { planId } }: { floor: Floor }): ReactElem
   // Over a phone's keypad there is room for the size fields alone.
   const isCramped = useKeypadOpen() && sizing !== 'off' && !isWide;
   const isSearching = filter.query.trim() !== '';
+  // A phone has no room for the shelves as well as a search, a limit and a row of cards.
+  const hasShelves = isWide || !isSearching || sizing === 'off';
 
   useEffect(() => {
     last = { planId, filter };
@@ -120,12 +122,14 @@ export function CatalogPanel({ floor: { planId } }: { floor: Floor }): ReactElem
       {sizing !== 'off' && (
         <SizeLimit limit={filter} isAsked={sizing === 'asked'} onChange={narrow} onClear={handleSizing} />
       )}
-      <ShelfChips
-        shelf={isSearching ? null : filter.shelf}
-        isSpread={isBrowsing}
-        onSpread={setBrowsing}
-        onChoose={handleShelf}
-      />
+      {hasShelves && (
+        <ShelfChips
+          shelf={isSearching ? null : filter.shelf}
+          isSpread={isBrowsing}
+          onSpread={setBrowsing}
+          onChoose={handleShelf}
+        />
+      )}
       {!isBrowsing && (isSearching ? !listings.length : filter.shelf === 'mine') && (
         <View style={styles.gutter}>
           <Button small tone="tinted" icon="add" label="New piece" onPress={() => setEditedId(NEW_PIECE)} />

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,6 +12,8 @@ import { CATEGORIES } from '@/core/furniture/catalog/entries';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPacks } from '@/store/purchasesSlice';
 import type { ProductId } from '@/types/purchases';
+
+const LEAST_TILE_WIDTH = 112;
 
 interface Shelf {
   key: string;
@@ -59,13 +62,11 @@ export const ShelfChips = memo(function ShelfChips(props: ShelfChipsProps): Reac
   const handleChosenLayout = ({ nativeEvent }: LayoutChangeEvent): void =>
     scroller.current?.scrollTo({ x: nativeEvent.layout.x - 2 * TOUCH, animated: false });
 
+  const [all, ...others] = offered;
+
   return (
-    <View style={[styles.frame, isSpread && styles.spread]}>
-      {isSpread ? (
-        <ScrollView key="spread" keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.row, styles.wrap]}>
-          {offered.map(chipFor)}
-        </ScrollView>
-      ) : (
+    <>
+      <View style={styles.frame}>
         <ScrollView
           ref={scroller}
           horizontal
@@ -73,33 +74,56 @@ export const ShelfChips = memo(function ShelfChips(props: ShelfChipsProps): Reac
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.row}
         >
-          {offered.map((one) =>
-            one.key === shelf && shelf !== 'all' ? (
-              <View key={one.key} onLayout={handleChosenLayout}>
-                {chipFor(one)}
-              </View>
-            ) : (
-              chipFor(one)
-            ),
-          )}
+          {chipFor(all)}
+          {!isSpread &&
+            others.map((one) =>
+              one.key === shelf ? (
+                <View key={one.key} onLayout={handleChosenLayout}>
+                  {chipFor(one)}
+                </View>
+              ) : (
+                chipFor(one)
+              ),
+            )}
+        </ScrollView>
+        <IconButton
+          label="Categories"
+          caption={isSpread ? 'Less' : 'More'}
+          icon={isSpread ? 'chevron-up' : 'chevron-down'}
+          active={isSpread}
+          onPress={() => onSpread(!isSpread)}
+          style={styles.toggle}
+        />
+      </View>
+      {isSpread && (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tiles}>
+          {others.map(({ key, name, icon, unbought }) => (
+            <Button
+              small
+              key={key}
+              label={name}
+              icon={icon}
+              tone={key === shelf ? 'solid' : 'outlined'}
+              onPress={() => handlePress(key, unbought)}
+              style={styles.tile}
+            />
+          ))}
         </ScrollView>
       )}
-      <IconButton
-        label="Categories"
-        caption={isSpread ? 'Less' : 'More'}
-        icon={isSpread ? 'chevron-up' : 'chevron-down'}
-        active={isSpread}
-        onPress={() => onSpread(!isSpread)}
-        style={styles.toggle}
-      />
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row', gap: SPACE.xs, paddingRight: SPACE.sm },
-  spread: { flex: 1 },
   row: { alignItems: 'center', gap: SPACE.sm, paddingLeft: SPACE.lg },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, paddingBottom: SPACE.sm },
-  toggle: { alignSelf: 'flex-start', paddingVertical: 0, gap: 0 },
+  toggle: { paddingVertical: 0, gap: 0 },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
+  tile: { flexGrow: 1, flexBasis: LEAST_TILE_WIDTH, paddingHorizontal: SPACE.xs },
 });

@@ -13,13 +13,16 @@ import { KEEPS_FOCUS, SELECTS_ON_FOCUS } from '@/services/device/FocusService';
 import { useKeptInView } from './FieldScroll';
 import { useFieldEntry, type FieldRules } from './useFieldEntry';
 
+/** The longest length that a field shows, such as 10' 10 5/8". */
+const NARROW_CHARACTERS = 11;
+
 export interface FieldLooks {
   testID?: string;
   placeholder?: string;
   hideLabel?: boolean;
   /** Its value was typed or came from the meter, and holds. */
   isMeasured?: boolean;
-  /** For a field that shares its row with two others. */
+  /** For a field that shares its row with two others. It takes more of the row for long text or a message. */
   narrow?: boolean;
   /** Lets the field before this one pass the focus on. */
   inputRef?: RefObject<TextInput | null>;
@@ -50,6 +53,7 @@ const SteadyField = memo(function SteadyField({
   const entry = useFieldEntry(rules, input);
   const { objection, isFocused } = entry;
   const hasOffers = !!objection?.offers.length;
+  const needsRoom = narrow && (!!objection || entry.text.length > NARROW_CHARACTERS);
   // Over a phone's keypad there is room for the field or for a question and its answers, not for both.
   const frame = useKeptInView(isFocused && !hasOffers);
   const answers = useKeptInView(isFocused && hasOffers);
@@ -59,7 +63,7 @@ const SteadyField = memo(function SteadyField({
       ref={frame}
       collapsable={false}
       onTouchStart={isFocused ? tracker.claimTouch : undefined}
-      style={[styles.field, style]}
+      style={[styles.field, style, needsRoom && styles.widened]}
     >
       <Input
         {...SELECTS_ON_FOCUS}
@@ -113,6 +117,7 @@ const SteadyField = memo(function SteadyField({
 
 const styles = StyleSheet.create({
   field: { minWidth: 0, gap: SPACE.xs },
+  widened: { flex: 2.6 },
   offers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   offer: { flexGrow: 1 },
 });

@@ -21,8 +21,8 @@ export const standMixer: Family<'standMixer'> = (pen) => {
   pen.inked.rect(175, 100, 30, 16, 6).rect(100, 288, 40, 16, 5);
 };
 
-export const blender: Family<'blender'> = (frame) => {
-  const pen = frame.fitted(100, 110);
+export const blender: Family<'blender'> = (pen) => {
+  pen.grid(100, 110);
   pen.body.rect(0, 0, 86, 110, 16);
   pen.raised.rings(43, 43, 36, 29).pill(74, 36, 26, 14);
   pen.inked.star(43, 43, 5, 22, 4);

@@ -35,11 +35,11 @@ export const mediaWall: Family<'mediaWall'> = (pen) => {
 };
 
 export const halfMoonTable: Family<'halfMoonTable'> = (pen) => {
+  flower(pen.part(pen.w * 0.3, pen.d * 0.2, pen.w * 0.4, pen.d * 0.48).fitted(100, 100).lines, 50, 50, 46);
   pen.grid(1000, 500);
   pen.outline(arcCorners(500, 0, 500, 0, 180));
   pen.body.band(500, 0, 0, 500, 0, 180);
   pen.lines.arc(500, 0, 465, 0, 180);
-  flower(pen.lines, 500, 220, 115);
 };
 
 export const ladderShelf: Family<'ladderShelf'> = (pen) => {

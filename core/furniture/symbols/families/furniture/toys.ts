@@ -25,8 +25,7 @@ export const dollsHouse: Family<'dollsHouse'> = (pen) => {
   pen.inked.rect(w * 0.75, d * 0.12, 60, 45);
 };
 
-export const rockingHorse: Family<'rockingHorse'> = (frame) => {
-  const pen = frame.part(0, 0, frame.w, frame.d);
+export const rockingHorse: Family<'rockingHorse'> = (pen) => {
   pen.grid(400, 900);
   pen.beneath.rect(30, 220, 340, 40).rect(30, 600, 340, 40);
   pen.both((side) => {
