@@ -126,4 +126,6 @@ export type DrawnShape = PieceShape & Partial<Pick<FurnitureItem, 'rotation' | '
 export interface SavedPiece extends PieceShape {
   id: string;
   name: string;
+  /** The piece on a plan that it was saved from. */
+  fromId?: string;
 }

@@ -99,6 +99,8 @@ export interface FurnitureItem extends PieceShape, Point {
   groupId?: string;
   /** Its size as it is carried in, where that differs. */
   packed?: Pick<PieceShape, 'width' | 'depth' | 'height'>;
+  /** The piece of My furniture that it was placed from. */
+  savedId?: string;
 }
 
 export interface Measurement {

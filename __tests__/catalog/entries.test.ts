@@ -74,8 +74,11 @@ describe('usual sizes', () => {
 
   test('Reset size goes back to the saved piece, or else to the catalog’s', () => {
     const saved = [{ ...defaultShape(entryOf('sofa')), width: 1990, id: 'mine', name: 'Gran’s' }];
-    const placed = { ...allListings(saved, 'metric')[0].template, width: 2500 };
+    const placed = { ...allListings(saved, 'metric')[0].template, id: 'copy', width: 2500 };
     expect(firstShape(placed, saved, 'metric').width).toBe(1990);
+    expect(firstShape({ ...placed, label: 'Renamed' }, saved, 'metric').width).toBe(1990);
+    const original = { ...placed, id: 'on-plan', label: '', savedId: undefined };
+    expect(firstShape(original, [{ ...saved[0], fromId: 'on-plan' }], 'metric').width).toBe(1990);
     expect(firstShape(placed, [], 'metric').width).toBe(2200);
   });
 

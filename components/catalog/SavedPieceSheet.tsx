@@ -49,7 +49,7 @@ export function SavedPieceSheet({ piece, onClose }: SavedPieceSheetProps): React
 
   const handleSave = (): void => {
     if (!name.trim()) return setNameMissing(true);
-    dispatch(libraryActions.pieceSaved({ ...shape, id: piece?.id ?? newId(), name: name.trim() }));
+    dispatch(libraryActions.pieceSaved({ ...piece, ...shape, id: piece?.id ?? newId(), name: name.trim() }));
     onClose();
   };
 

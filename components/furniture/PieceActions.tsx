@@ -53,7 +53,7 @@ export function PieceActions({ pieces, onChange }: PieceActionsProps): ReactElem
       maxLength: MAX_PIECE_NAME,
     });
     if (!name) return;
-    dispatch(libraryActions.pieceSaved({ ...shapeOf(piece), id: newId(), name }));
+    dispatch(libraryActions.pieceSaved({ ...shapeOf(piece), id: newId(), name, fromId: piece.id }));
     toast.show(`${name} is in My furniture`);
   };
 

@@ -156,6 +156,7 @@ export const furnitureSchema = pieceShapeSchema
     elevation: wholeMm(HEIGHT_RANGE.aboveFloor).optional(),
     groupId: id.optional(),
     packed: z.object({ width: pieceSize, depth: pieceSize, height: pieceSize }).optional(),
+    savedId: id.optional(),
   })
   .transform((piece) => ({
     ...piece,

@@ -49,7 +49,7 @@ function savedListing(piece: SavedPiece): Listing {
     synonyms: entry ? [entry.name, ...entry.synonyms] : [],
     shelf: 'mine',
     sizes: [],
-    template: { ...shapeOf(piece), label: piece.name },
+    template: { ...shapeOf(piece), label: piece.name, savedId: piece.id },
   };
 }
 

@@ -59,10 +59,15 @@ export function usualShape(entry: CatalogEntry, units: Units): PieceShape {
   return inWholeInches(preset ? withPreset(shape, preset) : shape);
 }
 
-/** What Reset size goes back to: the piece of My furniture that it came from, or else the catalog's. */
+/** What Reset size goes back to: the piece of My furniture that it was saved as or came from, or else the catalog's. */
 export function firstShape(piece: FurnitureItem, saved: readonly SavedPiece[], units: Units): PieceShape | undefined {
   const alike = saved.filter(({ catalogKey }) => catalogKey === piece.catalogKey);
+  // Version 1 kept only the name.
+  const own =
+    alike.find(({ fromId }) => fromId === piece.id) ??
+    alike.find(({ id }) => id === piece.savedId) ??
+    alike.find(({ name }) => name === piece.label);
   const entry = entryOf(piece.catalogKey);
-  const shape = alike.find(({ name }) => name === piece.label) ?? (entry && usualShape(entry, units));
+  const shape = own ?? (entry && usualShape(entry, units));
   return shape && { ...shape, mirrored: piece.mirrored };
 }

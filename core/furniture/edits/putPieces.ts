@@ -13,12 +13,14 @@ import { shapeOf } from './sizing';
 /** What the catalog hands over. A catalog piece has no label; one of My furniture has its name. */
 export interface PieceTemplate extends PieceShape {
   label: string;
+  savedId?: string;
 }
 
 export function newPiece(floor: Floor, template: PieceTemplate): FurnitureItem {
   return {
     ...shapeOf(template),
     label: template.label,
+    ...(template.savedId && { savedId: template.savedId }),
     id: newId(),
     floorId: floor.id,
     x: 0,
