@@ -4,14 +4,21 @@ import { readPlanJson, writePlanJson } from '@/core/formats/planJson';
 import { withNewIds } from '@/core/formats/withNewIds';
 import { ORIGIN } from '@/core/geometry/vector';
 import { blankPlan } from '@/core/plan/blank';
-import { keepTracing, scaleTracing } from '@/core/plan/edits/scaleTracing';
+import { keepTracing } from '@/core/plan/edits/scaleTracing';
 import { calibratedUnderlay, newUnderlay, underlayAtScale, withUnderlay } from '@/core/plan/edits/underlay';
+import { setThickness } from '@/core/plan/edits/walls/thickness';
+import { isOverruled } from '@/core/plan/measured/figures';
+import { netArea } from '@/core/plan/rooms/areas';
 import { isToScale, isTraced } from '@/core/plan/tracing';
 import { pixelOnPlan, underlaySpanMm } from '@/core/plan/underlayShape';
+import { matchTracing } from '@/core/tools/underlay/matchTracing';
+import { typedRoomSize } from '@/core/tools/walls/selection';
 
-import { areasOf, floorWithWalls, gated, hands } from '../support/drawn';
+import { areasOf, contextOf, floorWithWalls, gated, hands } from '../support/drawn';
 import { furnished, piece } from '../support/furnished';
 import { roomWalls } from '../support/planDocuments';
+import { planOf } from '../support/surveyPlans';
+import { FLAT } from '../support/surveys';
 
 /** Until it is calibrated, a pixel of it is 10 mm. */
 const PICTURE = { filePath: 'underlays/scan.png', sourceType: 'image', pageIndex: 0, widthPx: 1200, heightPx: 800 };
@@ -20,7 +27,7 @@ const pictured = (floor = floorWithWalls([])) => gated(floor, withUnderlay(floor
 const calibrating = (floor, mmPerPx) =>
   withUnderlay(floor, calibratedUnderlay(floor.underlay, { x: 100, y: 50 }, { x: 1100, y: 50 }, 1000 * mmPerPx));
 const calibrated = (floor, mmPerPx) => gated(floor, calibrating(floor, mmPerPx));
-const scaled = (floor) => gated(floor, scaleTracing(floor));
+const scaled = (floor) => gated(floor, matchTracing(contextOf(floor)).floor);
 const tracedRooms = (floor) => floor.rooms.map(({ id }) => isTraced(floor, id));
 
 function withRoom(floor, from, to) {
@@ -64,6 +71,40 @@ test('a room built onto a waiting tracing goes with it', () => {
   const grown = withRoom(calibrated(TRACED, 20), [2200, -2000], [3200, 1000]);
   expect(tracedRooms(grown)).toEqual([true, true, true]);
   expect(areasOf(scaled(grown))).toEqual([48, 24, 12]);
+});
+
+test('a room whose sizes are typed has its area, and keeps them and its typed wall when the rest is scaled', () => {
+  const typed = (floor, index, dimension, mm) =>
+    gated(floor, typedRoomSize(floor, floor.rooms[index], dimension, mm).floor);
+  const wide = typed(gated(TRACED, setThickness(TRACED, [TRACED.walls[0].id], 240)), 0, 'width', 5000);
+  const sized = typed(wide, 0, 'depth', 3000);
+  expect([wide, sized].map(tracedRooms)).toEqual([
+    [true, true],
+    [false, true],
+  ]);
+  expect([sized, typed(typed(sized, 1, 'width', 2000), 1, 'depth', 3000)].map(isToScale)).toEqual([false, true]);
+
+  const matched = scaled(calibrated(sized, 12));
+  expect(areasOf(matched)[0]).toBe(15);
+  expect(matched.measured.map((figure) => [figure.mm, isOverruled(matched, figure)])).toEqual([
+    [5000, false],
+    [3000, false],
+  ]);
+  expect(matched.walls.find(({ id }) => id === TRACED.walls[0].id).thickness).toBe(240);
+  const xs = matched.rooms[1].polygon.map(({ x }) => x);
+  expect(Math.max(...xs) - Math.min(...xs)).toBe(2400);
+});
+
+test('the surveyed flat keeps its rooms, names and openings through a scaling', () => {
+  const [flat] = planOf(FLAT).floors;
+  for (const mmPerPx of [6.3, 12.29, 21.7]) {
+    const matched = scaled(calibrated({ ...flat, underlay: TRACED.underlay }, mmPerPx));
+    expect(matched.rooms.map(({ name, kind }) => [name, kind])).toEqual(
+      flat.rooms.map(({ name, kind }) => [name, kind]),
+    );
+    expect(matched.openings).toHaveLength(flat.openings.length);
+    expect(netArea(matched) / (mmPerPx / 10) ** 2 / 1e6).toBeCloseTo(68.04, 1);
+  }
 });
 
 test('a corrected calibration counts from the scale that was traced at', () => {

@@ -9,9 +9,10 @@ import type { ChoiceProps } from './choiceProps';
 
 const ALL_CHIP_FROM = 4;
 
-export function FloorChips({ floors, choices, onChange }: ChoiceProps & { floors: Floor[] }): ReactElement {
+export function FloorChips({ floors, choices, onChange }: ChoiceProps & { floors: Floor[] }): ReactElement | null {
   const ids = floors.map(({ id }) => id);
   const omitted = ids.filter((id) => choices.omittedFloorIds.includes(id));
+  if (ids.length === 1 && !omitted.length) return null;
   const chip = (key: string, label: string, isOn: boolean, toggled: () => string[]): ReactElement => (
     <Chip
       key={key}

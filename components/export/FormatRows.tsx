@@ -13,7 +13,7 @@ import { useWideLayout } from '@/hooks/useWideLayout';
 import type { ChoiceProps } from './choiceProps';
 
 const FORMATS = [
-  { format: 'pdf', label: 'PDF', icon: 'document-text-outline', purpose: 'To send or print' },
+  { format: 'pdf', label: 'PDF', icon: 'document-text-outline', purpose: 'To scale' },
   { format: 'jpg', label: 'JPG', icon: 'image-outline', purpose: 'For a listing' },
   { format: 'native', label: 'Native', icon: 'cube-outline', purpose: 'To edit' },
 ] as const;

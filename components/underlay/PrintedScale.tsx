@@ -40,9 +40,9 @@ export function PrintedScale({ underlay, paperMm }: { underlay: Underlay; paperM
       )}
       <View style={styles.row}>
         <Input
-          label="Or its printed scale"
+          label="Or type its printed scale"
           testID="field-scale"
-          placeholder={EXAMPLES[systemOf(units)]}
+          placeholder={`Such as ${EXAMPLES[systemOf(units)]}`}
           value={text}
           maxLength={40}
           autoCapitalize="none"

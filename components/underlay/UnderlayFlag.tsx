@@ -8,9 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { keepTracing, scaleTracing } from '@/core/plan/edits/scaleTracing';
+import { keepTracing } from '@/core/plan/edits/scaleTracing';
 import { LOCKED } from '@/core/plan/gate';
-import { tracedIds } from '@/core/plan/tracing';
+import { isToScale, tracedIds } from '@/core/plan/tracing';
+import { matchTracing } from '@/core/tools/underlay/matchTracing';
 import { useEdit } from '@/hooks/useEdit';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFloor } from '@/store/editorSelectors';
@@ -28,17 +29,17 @@ function selectDoubt(state: RootState): keyof typeof WORDS | null {
     return state.editor.tool === 'underlay' && !state.editor.panel ? null : 'uncalibrated';
   }
   if (!floor || !tracedIds(floor).size) return null;
-  return floor.underlay ? 'outgrown' : 'orphaned';
+  if (floor.underlay) return 'outgrown';
+  return isToScale(floor) ? null : 'orphaned';
 }
 
 export function UnderlayFlag(): ReactElement | null {
   const { card, warning, warningText } = usePalette();
   const canvas = useCanvas();
-  const { apply } = useEdit();
+  const { apply, edit } = useEdit();
   const doubt = useAppSelector(selectDoubt);
   const isLocked = useAppSelector(({ editor }) => editor.plan?.locked);
   if (!doubt) return null;
-  const answer = (edit: typeof scaleTracing): void => void apply({ floor: edit(canvas.toolContext().floor) });
   return (
     <View role="alert" style={[styles.flag, { backgroundColor: card, borderColor: warning }]}>
       <View style={[styles.row, styles.words, doubt === 'outgrown' && styles.question]}>
@@ -56,9 +57,11 @@ export function UnderlayFlag(): ReactElement | null {
             onPress={() => apply(isLocked ? { floor: LOCKED } : { tool: 'underlay' })}
           />
         ) : (
-          <Button small tone="outlined" label="Keep sizes" onPress={() => answer(keepTracing)} />
+          <Button small tone="outlined" label="Keep sizes" onPress={() => edit(keepTracing)} />
         )}
-        {doubt === 'outgrown' && <Button small label="Scale to match" onPress={() => answer(scaleTracing)} />}
+        {doubt === 'outgrown' && (
+          <Button small label="Scale to match" onPress={() => apply(matchTracing(canvas.toolContext()))} />
+        )}
       </View>
     </View>
   );

@@ -4,7 +4,8 @@ import { memoByIdentity } from '@/core/geometry/memo';
 import type { Box } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { roomBox } from './rooms/shape';
+import { isMeasured } from './measured/figures';
+import { isPresent, roomBox, sidesOf } from './rooms/shape';
 import { wallBox, wallsNear } from './walls/bodies';
 
 export const NOT_TO_SCALE = 'Not to scale';
@@ -34,17 +35,32 @@ function grownTracing(floor: Floor, ids: string[]): Set<string> {
   return new Set([...drawnIds(floor).filter((id) => waiting.has(id)), ...[...walls, ...rooms].map(({ id }) => id)]);
 }
 
+/** All that "Scale to match" would move. */
 export const tracedIds = memoByIdentity((floor: Floor): ReadonlySet<string> => {
   if (floor.underlay?.pxPerMm === null) return new Set(idsOverPicture(floor));
   return floor.tracing ? grownTracing(floor, floor.tracing.ids) : NOTHING;
 });
 
-export const isTraced = (floor: Floor, id: string): boolean => tracedIds(floor).has(id);
+/** The tracing, less the rooms whose every side has been typed since, and the walls that stand by those. */
+const doubtfulIds = memoByIdentity((floor: Floor): ReadonlySet<string> => {
+  const traced = tracedIds(floor);
+  if (!traced.size || !floor.measured.length) return traced;
+  const typed = floor.rooms.filter(
+    (room) => traced.has(room.id) && sidesOf(room).every((side) => isMeasured(floor, side, room)),
+  );
+  const known = new Set(
+    typed.flatMap((room) => [room, ...wallsNear(floor.walls, growBox(roomBox(room), TOUCH_MM))]).map(({ id }) => id),
+  );
+  return new Set([...traced].filter((id) => !known.has(id)));
+});
+
+/** Whether an object's size is only that of its tracing. */
+export const isTraced = (floor: Floor, id: string): boolean => doubtfulIds(floor).has(id);
 
 /** Whether the floor's scale and totals may be stated. A picture without a scale needs a true drawing to lend it one. */
 export const isToScale = memoByIdentity((floor: Floor): boolean => {
   const isUncalibrated = floor.underlay?.pxPerMm === null;
   if (!isUncalibrated && !floor.tracing) return true;
-  const sized = [...floor.walls, ...floor.rooms, ...floor.measurements];
+  const sized = [...floor.walls, ...floor.rooms.filter(isPresent), ...floor.measurements];
   return sized.length ? !sized.some(({ id }) => isTraced(floor, id)) : !isUncalibrated;
 });

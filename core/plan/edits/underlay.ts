@@ -3,7 +3,7 @@ import { MAX_COORDINATE } from '@/config/limits.config';
 import { add, distance, ORIGIN, roundPoint, sub, wrapDegrees } from '@/core/geometry/vector';
 import { newId } from '@/core/plan/ids';
 import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
-import { drawnIds, idsOverPicture, isTraced, tracedIds } from '@/core/plan/tracing';
+import { drawnIds, idsOverPicture, tracedIds } from '@/core/plan/tracing';
 import { pixelOnPlan, underlayCorners, underlayMiddle, underlaySpanMm } from '@/core/plan/underlayShape';
 import type { Point } from '@/types/geometry';
 import type { Floor, Tracing, Underlay } from '@/types/plan';
@@ -30,7 +30,7 @@ const pinned = (underlay: Underlay, pixel: Point, at: Point): Underlay =>
 /** It takes the place of the floor's own, or else lies around `centre`. Its scale is unknown either way. */
 export function newUnderlay(floor: Floor, picture: StoredPicture, centre: Point): Underlay {
   const { id: floorId, underlay: old } = floor;
-  const drawnBefore = drawnIds(floor).filter((id) => !isTraced(floor, id));
+  const drawnBefore = drawnIds(floor).filter((id) => !tracedIds(floor).has(id));
   const opacity = old?.opacity || DEFAULT_OPACITY;
   const underlay = {
     ...picture,
@@ -72,7 +72,7 @@ function tracingLeft(floor: Floor, next: Underlay | null): Tracing | null | Refu
   if (!isRescaled && !isLost) return tracing;
   const ids = idsOverPicture(floor);
   if (!tracing || !tracedIds(floor).size) return ids.length ? { ids, middle: underlayMiddle(old), spanMm } : null;
-  const isOneTracing = ids.every((id) => isTraced(floor, id));
+  const isOneTracing = ids.every((id) => tracedIds(floor).has(id));
   return isOneTracing ? { ...tracing, ids } : refuse('First scale your earlier tracing to match, or keep its sizes');
 }
 
