@@ -84,7 +84,7 @@ export function WallShapeFields(props: WallShapeFieldsProps): ReactElement {
             testID="field-span"
             valueMm={spanMm}
             range={WALL_LENGTH}
-            onCommit={(mm) => reshape(setSpan(floor, span, mm, movingEnd))}
+            onCommit={(mm) => reshape(setSpan(floor, span, mm, wall.bulge ? movingEnd : undefined))}
           />
         )}
         <LengthField

@@ -70,7 +70,8 @@ export function OutOfSquareFields({ floor, selection, room }: RoomPartProps): Re
   const focus = useAppSelector(({ editor }) => editor.focus);
   // Four sides alone fix no shape, so they wait here for the diagonal.
   const [waiting, setWaiting] = useState<Partial<QuadSurvey>>({});
-  const isRefused = useRef(false);
+  // The slip may lie in another figure, so a refused one is tried again with the next.
+  const refused = useRef<Partial<QuadSurvey> | null>(null);
   const present = (figure: QuadFigure): number => waiting[figure] ?? quadFigure(floor, room, figure).mm;
   const isSurveyed = quadFigure(floor, room, 'diagonal').isMeasured;
 
@@ -78,17 +79,17 @@ export function OutOfSquareFields({ floor, selection, room }: RoomPartProps): Re
     void apply({ selection: { ...selection, taping: { kind: 'quad', asking } }, focus: asking });
   const askAfter = (figure: QuadFigure): void => {
     const next = QUAD_FIGURES.at(QUAD_FIGURES.indexOf(figure) + 1);
-    if (next && !isRefused.current) ask(next);
+    if (next && !refused.current) ask(next);
   };
   const handleCommit = (figure: QuadFigure, mm: number, source: EntrySource): string | null => {
-    const typed = { ...waiting, [figure]: mm };
+    const typed = { ...waiting, ...refused.current, [figure]: mm };
     const survey = Object.fromEntries(QUAD_FIGURES.map((each) => [each, typed[each] ?? present(each)])) as QuadSurvey;
     const isComplete = typed.diagonal !== undefined || isSurveyed;
     const refusal = isComplete
       ? apply({ floor: surveyQuad(floor, room, survey, units), own: [room.id] }, { quiet: true })
       : null;
-    setWaiting(isComplete && !refusal ? {} : typed);
-    isRefused.current = !!refusal;
+    refused.current = refusal ? typed : null;
+    if (!refusal) setWaiting(isComplete ? {} : typed);
     if (source === 'meter') askAfter(figure);
     return refusal;
   };
