@@ -30,7 +30,6 @@ test('a drag of a measured wall names what it overrules, which stays marked unti
   ]);
   await expect(toast(page)).toContainText(/Room 1: the measured 4.00 m is now [23].\d\d m/);
   await expect(page.getByTestId('plan-canvas').getByText('Measured 4.00 m')).toBeVisible();
-  await page.screenshot({ path: `/tmp/lead/overruled-${page.viewportSize().width}.png` });
   await tapAt(page, [1000, 2000]);
   await tapButton(page, 'Release');
   await expect(page.getByTestId('plan-canvas').getByText('Measured 4.00 m')).toBeHidden();
@@ -44,7 +43,6 @@ test('a side that differs from its measured opposite can keep both @phone', asyn
   await tapButton(page, 'Close');
   await tapAt(page, [1000, 3050]);
   await typeInto(page, 'length', '4.2');
-  await page.screenshot({ path: `/tmp/lead/both-${page.viewportSize().width}.png` });
   await tapButton(page, 'Keep both');
   await expectAreas(page, ['Room 1'], /12.(29|30) m²/);
 });
@@ -59,17 +57,14 @@ test('a room out of square takes four sides and a diagonal, and a second diagona
     { x: width * 0.3, y: height * 0.25 },
     { x: width * 0.6, y: height * 0.45 },
   ]);
-  await page.screenshot({ path: `/tmp/lead/sq0-${width}.png` });
   await tapButton(page, 'Out of square');
   for (const figure of ['3.05', '3.16', '3.19', '3.05']) await typeOnKeypad(page, figure);
-  await page.screenshot({ path: `/tmp/lead/sq1-${width}.png` });
   await typeOnKeypad(page, '7.49');
   await expect(page.getByText(/The diagonal, 7.49 m, is most likely wrong/)).toBeVisible();
   await typeOnKeypad(page, '4.49');
   await expect(page.getByTestId('room-area')).toHaveText('9.68 m²');
   await typeInto(page, 'second-diagonal', '4.40');
   await expect(page.getByTestId('diagonal-check')).toContainText('The figures disagree by');
-  await page.screenshot({ path: `/tmp/lead/sq2-${width}.png` });
 });
 
 test('one stroke makes an L, the keypad walks four of its sides, and two tapped corners take a diagonal @phone', async ({
@@ -92,17 +87,14 @@ test('one stroke makes an L, the keypad walks four of its sides, and two tapped 
     ].map(([right, down]) => ({ x: x + right, y: y + down })),
   );
   await typeOnKeypad(page, '4.10');
-  await page.screenshot({ path: `/tmp/lead/walk-${width}.png` });
   for (const figure of ['1.42', '2.78', '2.78']) await typeOnKeypad(page, figure);
   await expect(page.getByTestId('keypad')).toBeHidden();
   await expect(page.getByTestId('room-area')).toHaveText('24.95 m²');
-  await page.screenshot({ path: `/tmp/lead/walked-${width}.png` });
 
   await tapButton(page, 'Diagonal');
   const [{ polygon }] = (await storedPlan(page)).rooms;
   for (const corner of [polygon[0], polygon[4]]) await tapAt(page, [corner.x, corner.y]);
   await expect(field(page, 'diagonal')).toHaveValue('8.061 m');
-  await page.screenshot({ path: `/tmp/lead/diag-${width}.png` });
   await typeOnKeypad(page, '8.1');
   await expect(page.getByText('Measured 8.10 m diagonal')).toBeAttached();
 });

@@ -140,6 +140,14 @@ describe('walking round a room', () => {
     }
   });
 
+  test.each([5950, 6000, 7000])('a first side of %i, as long as the whole sketch, leaves it an L', (mm) => {
+    const pen = roomMeasurer();
+    [...L, L[0]].forEach((at) => pen.tap(...at));
+    pen.name('L');
+    pen.make(typedSide(pen.context.floor, roomFaces(pen.named('L'))[0], mm, 'metric'));
+    expect(roomFaces(pen.named('L')).map(faceLength)).toEqual([mm, 2000, 2500, 2500, mm + 2500, 4500]);
+  });
+
   test('a diagonal then bends it, and its sides hold', () => {
     const pen = roomMeasurer();
     walk(pen, 0, 1);

@@ -139,7 +139,15 @@ export function solve(floor: Floor, network: Network, rooms: readonly Room[], de
 
   // First with every wall as thick as it is, adding guards until no room is turned inside out or run into.
   const guards: Wish[] = [];
-  const inOrder = (): Wish[] => [...guards, ...measured, ...preferred, ...shapes, ...beyond, ...straight];
+  const inOrder = (): Wish[] => [
+    ...guards.filter(({ yields }) => !yields),
+    ...measured,
+    ...guards.filter(({ yields }) => yields),
+    ...preferred,
+    ...shapes,
+    ...beyond,
+    ...straight,
+  ];
   let answer: Equations;
   let misses: Map<Wish, number> | null;
   for (let round = 1; ; round++) {

@@ -29,7 +29,7 @@ function movedSide(freedom: Freedom, answer: Equations, { start, end }: Curve): 
   return line(moved(start), moved(end));
 }
 
-/** Sides that would be turned inside out keep their lengths instead. */
+/** Sides that would be squeezed out keep their lengths instead. A step between two parallel sides yields to what was measured. */
 export function againstCollapse(freedom: Freedom, answer: Equations, rooms: readonly Room[]): Wish[] {
   return rooms.flatMap((room) => {
     const sides = straightSides(room);
@@ -37,8 +37,10 @@ export function againstCollapse(freedom: Freedom, answer: Equations, rooms: read
       const { start, end } = movedSide(freedom, answer, side);
       const [before, after] = [sides[(i + sides.length - 1) % sides.length], sides[(i + 1) % sides.length]];
       const isStep = dot(tangentAlong(before, 0), tangentAlong(after, 0)) > 0;
-      const least = isStep ? -1 : Math.min(NARROWEST_MM, curveLength(side) / 2);
-      return dot(sub(end, start), tangentAlong(side, 0)) < least ? keepsLength(freedom, side) : [];
+      const least = isStep && curveLength(side) <= NARROWEST_MM ? -1 : Math.min(NARROWEST_MM, curveLength(side) / 2);
+      return dot(sub(end, start), tangentAlong(side, 0)) < least
+        ? { ...keepsLength(freedom, side), yields: isStep }
+        : [];
     });
   });
 }

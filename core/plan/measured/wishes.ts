@@ -18,6 +18,8 @@ export interface Wish {
   equations: Linear[];
   /** Where on the plan it applies. */
   at: Point;
+  /** A guard that counts for less than the measurements. */
+  yields?: boolean;
 }
 
 /** A bay, recess or chimney breast stands no further than this out of its wall, and has no more sides. */
