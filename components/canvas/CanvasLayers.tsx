@@ -1,10 +1,10 @@
 /** The two pictures of the canvas: the still plan, and over it whatever moves. */
 import { useMemo, useSyncExternalStore, type ReactElement } from 'react';
 
+import type { DisplayList } from '@/core/drawing/displayList';
 import { drawFloor } from '@/core/drawing/drawFloor';
 import { drawGrid } from '@/core/drawing/drawGrid';
 import type { PlanPalette } from '@/core/drawing/palette';
-import type { PlanView } from '@/core/drawing/view';
 import { boxHolds } from '@/core/geometry/box';
 import { viewedBox } from '@/core/geometry/camera';
 import { drawMarks, markBoxes } from '@/core/tools/marks';
@@ -14,13 +14,13 @@ import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFloorBelow } from '@/store/editorSelectors';
 import type { Floor } from '@/types/plan';
-import type { Units } from '@/types/settings';
 
 import type { CanvasController } from './canvasController';
 import { croppedSurface } from './croppedSurface';
 import { DrawingSurface } from './DrawingSurface';
 import { useMarksOverWords } from './useMarksOverWords';
 import type { Surface } from './viewport';
+import { windowToDraw } from './windowToDraw';
 
 interface LayerProps {
   controller: CanvasController;
@@ -29,29 +29,27 @@ interface LayerProps {
   palette: PlanPalette;
 }
 
-const viewOf = (surface: Surface, palette: PlanPalette, units: Units): PlanView => ({
-  palette,
-  units,
-  mmPerPx: surface.mmPerPx,
-  window: viewedBox(surface, surface),
-  showsClashes: true,
-});
+const NO_GRID: DisplayList = { shapes: [], labels: [] };
 
 function StillLayer({ controller, floor, surface, palette }: LayerProps): ReactElement {
   const { units, gridMm } = useSettings();
   const lifted = useSyncExternalStore(controller.session.lifted.subscribe, controller.session.lifted.get);
-  const view = useMemo(() => viewOf(surface, palette, units), [palette, surface, units]);
-  const step = floor.underlay ? 0 : gridMm;
-  const grid = useMemo(() => (step ? drawGrid(view, step) : { shapes: [], labels: [] }), [step, view]);
   const below = useAppSelector(selectFloorBelow);
-  const marks = useMarksOverWords(controller, surface.mmPerPx);
-  const lists = useMemo(
-    () => [
-      grid,
-      drawFloor(floor, { ...view, below, marks, includes: lifted.size ? (id) => !lifted.has(id) : undefined }),
-    ],
-    [below, floor, grid, lifted, marks, view],
+  const { mmPerPx } = surface;
+  const marks = useMarksOverWords(controller, mmPerPx);
+  const inView = useMemo(() => viewedBox(surface, surface), [surface]);
+  const window = windowToDraw(below ? [floor, below] : [floor], inView);
+
+  const step = floor.underlay ? 0 : gridMm;
+  const grid = useMemo(
+    () => (step ? drawGrid({ palette, units, mmPerPx, window: inView }, step) : NO_GRID),
+    [inView, mmPerPx, palette, step, units],
   );
+  const plan = useMemo(() => {
+    const includes = lifted.size ? (id: string) => !lifted.has(id) : undefined;
+    return drawFloor(floor, { palette, units, mmPerPx, window, showsClashes: true, below, marks, includes });
+  }, [below, floor, lifted, marks, mmPerPx, palette, units, window]);
+  const lists = [grid, plan];
   return <DrawingSurface surface={surface} lists={lists} isStill testID="plan-picture" />;
 }
 
@@ -70,11 +68,14 @@ function LiveLayer({ controller, floor, surface, palette }: LayerProps): ReactEl
   ];
   const lists = [drawMarks(marks, palette, mmPerPx)];
   if (preview?.ids.size) {
-    const view = viewOf(surface, palette, settings.units);
+    const inView = viewedBox(surface, surface);
     lists.unshift(
       drawFloor(preview.floor, {
-        ...view,
-        window: boxHolds(view.window, preview.reach) ? preview.reach : view.window,
+        palette,
+        units: settings.units,
+        mmPerPx,
+        showsClashes: true,
+        window: boxHolds(inView, preview.reach) ? preview.reach : inView,
         includes: (id) => preview.ids.has(id),
         isOverlay: true,
         marks: markBoxes(marks, mmPerPx),

@@ -45,10 +45,12 @@ export const LabelText = memo(function LabelText({
   align,
 }: Omit<Label, 'at'> & { x: number; y: number; align?: keyof typeof ANCHORS }): ReactElement {
   const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)];
+  const baseline = sizePx * BASELINE_EM;
+  // Each transform is a step of its own in every frame that a browser composes.
+  const place = angle ? { transform: transformOf([cos, sin, -sin, cos, x, y]), y: baseline } : { x, y: y + baseline };
   return (
     <Text
-      transform={transformOf([cos, sin, -sin, cos, x, y])}
-      y={sizePx * BASELINE_EM}
+      {...place}
       fontSize={sizePx}
       fontFamily={bold ? FONT.semibold : FONT.regular}
       fill={color}
@@ -56,6 +58,30 @@ export const LabelText = memo(function LabelText({
     >
       {text}
     </Text>
+  );
+});
+
+interface ListProps {
+  list: DisplayList;
+  mmPerPx: number;
+  isStill: boolean;
+}
+
+/** Placed from the plan's origin, so that a pan changes only the group around them. */
+const ListParts = memo(function ListParts({ list: { shapes, labels }, mmPerPx, isStill }: ListProps): ReactElement {
+  return (
+    <>
+      <G transform={transformOf([1 / mmPerPx, 0, 0, 1 / mmPerPx, 0, 0])}>
+        {shapes.map((shape) => (
+          <ShapePath key={shape.key} shape={shape} mmPerPx={mmPerPx} />
+        ))}
+      </G>
+      {labels
+        .filter((label) => !needsJoining(label))
+        .map(({ at, ...label }, i) => (
+          <LabelText key={isStill ? `${at.x} ${at.y}` : i} x={at.x / mmPerPx} y={at.y / mmPerPx} {...label} />
+        ))}
+    </>
   );
 });
 
@@ -78,18 +104,9 @@ export function DrawingSurface({ surface, lists, isStill = false, testID }: Draw
   return (
     <View style={[styles.surface, OWN_LAYER, { width, height, transform }]}>
       <Svg width={width} height={height} testID={testID}>
-        {lists.map(({ shapes, labels }, order) => (
+        {lists.map((list, order) => (
           <G key={order} transform={transformOf([1, 0, 0, 1, -x / mmPerPx, -y / mmPerPx])}>
-            <G transform={transformOf([1 / mmPerPx, 0, 0, 1 / mmPerPx, 0, 0])}>
-              {shapes.map((shape) => (
-                <ShapePath key={shape.key} shape={shape} mmPerPx={mmPerPx} />
-              ))}
-            </G>
-            {labels
-              .filter((label) => !needsJoining(label))
-              .map(({ at, ...label }, i) => (
-                <LabelText key={isStill ? `${at.x} ${at.y}` : i} x={at.x / mmPerPx} y={at.y / mmPerPx} {...label} />
-              ))}
+            <ListParts list={list} mmPerPx={mmPerPx} isStill={isStill} />
           </G>
         ))}
       </Svg>

@@ -1,26 +1,36 @@
 /** A device repaints the whole bitmap of a surface on any change, so what moves gets one no larger than it needs. */
 import type { DisplayList } from '@/core/drawing/displayList';
 import { textWidthPx } from '@/core/drawing/text';
-import { boxAround, boxOf, growBox, isEmptyBox, joinAll, overlapOf } from '@/core/geometry/box';
+import { boxAround, EMPTY_BOX, growBox, isEmptyBox, joinAll, overlapOf } from '@/core/geometry/box';
 import { planPoint, viewedBox } from '@/core/geometry/camera';
-import type { Box, Point } from '@/types/geometry';
+import type { Box } from '@/types/geometry';
 
 import type { Surface } from './viewport';
 
 /** Edges move in steps, so that most frames of a drag keep the surface's size and place. */
 const STEP_PX = 64;
-const PATH_STEP = /([MLCA])([^MLCAZ]+)/g;
+const NUMBER = /-?[\d.]+(?:e[-+]?\d+)?/g;
+/** An arc's first five numbers, of which the first is its radius. */
+const ARC = /A(\S+)(?: \S+){4}/g;
 
 /** Holds a path of absolute M, L, C, A and Z steps. */
 function pathBox(d: string): Box {
-  const points: Point[] = [];
   let bulge = 0;
-  for (const [, command, text] of d.matchAll(PATH_STEP)) {
-    const values = text.trim().split(/[ ,]+/).map(Number);
-    if (command === 'A') bulge = Math.max(bulge, values[0]);
-    for (let i = command === 'A' ? 5 : 0; i < values.length; i += 2) points.push({ x: values[i], y: values[i + 1] });
+  const places = d.replace(ARC, (_, radius: string) => {
+    bulge = Math.max(bulge, Number(radius));
+    return ' ';
+  });
+  const box = { ...EMPTY_BOX };
+  const numbers = places.match(NUMBER) ?? [];
+  for (let i = 0; i < numbers.length; i += 2) {
+    const x = Number(numbers[i]);
+    const y = Number(numbers[i + 1]);
+    box.minX = Math.min(box.minX, x);
+    box.maxX = Math.max(box.maxX, x);
+    box.minY = Math.min(box.minY, y);
+    box.maxY = Math.max(box.maxY, y);
   }
-  return growBox(boxOf(points), bulge);
+  return growBox(box, bulge);
 }
 
 const listBox = ({ shapes, labels }: DisplayList, mmPerPx: number): Box =>

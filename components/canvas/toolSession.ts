@@ -1,6 +1,7 @@
 /** Runs the active tool for one gesture at a time, and holds its preview, which stays out of the store. */
 import { redrawnBy } from '@/core/drawing/redrawn';
 import { EMPTY_BOX, joinBoxes } from '@/core/geometry/box';
+import { sameValue } from '@/core/plan/changes';
 import { isRefusal } from '@/core/plan/refusal';
 import { liveSelection } from '@/core/plan/selection';
 import { gate } from '@/core/tools/gate';
@@ -37,6 +38,8 @@ interface Running {
   trail: Point[];
   frame: number | null;
   snaps: number;
+  /** What the preview shows, unless it was refused: a refusal follows the finger. */
+  shown?: Outcome;
 }
 
 export class ToolSession {
@@ -92,8 +95,11 @@ export class ToolSession {
     running.frame = null;
     const { drag, context, trail } = running;
     const at = trail[trail.length - 1];
-    const outcome = drag(at, trail);
+    const outcome = drag(at, [...trail]);
+    // Most frames of a careful drag snap to where the last one did.
+    if (sameValue(outcome, running.shown)) return;
     const gated = gate(context.floor, outcome.floor ?? context.floor, context.locked, context.settings.units);
+    running.shown = isRefusal(gated) ? undefined : outcome;
     const floor = isRefusal(gated) ? context.floor : gated;
     const { selection = context.selection, draft = context.draft } = isRefusal(gated) ? context : outcome;
     const marks = [
