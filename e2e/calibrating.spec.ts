@@ -10,6 +10,36 @@ const AN_AREA = /\d m²/;
 
 test.beforeEach(({ page }) => page.goto('/'));
 
+test('a rough tracing states no area or scale until it has been scaled to match @phone', async ({ page }) => {
+  await chooseImport(page, 'plain.jpg');
+  await tapButton(page, 'Later');
+  await tapButton(page, 'Room');
+  await drag(page, [await pixelOnScreen(page, 130, 90), await pixelOnScreen(page, 230, 150)]);
+  await tapButton(page, 'Select');
+  const expectNoArea = async () => {
+    await expect(page.getByTestId('plan-picture').getByText('Not to scale')).toBeVisible();
+    await expect(page.getByText(AN_AREA).filter({ visible: true })).toHaveCount(0);
+    await expect(page.getByTestId('scale-bar')).toBeHidden();
+  };
+  await expectNoArea();
+  const [{ texts }] = await readPdf(await share(page, 'Export'));
+  expect(texts).toContain('Not to scale');
+  expect(texts.filter((text) => /\d (m|cm)|1:\d/.test(text))).toEqual([]);
+  await tap(page, page.getByRole('dialog').getByRole('button', { name: 'Close' }).last());
+
+  await tapButton(page, 'Calibrate');
+  await calibrate(page, await pixelOnScreen(page, 20, 130), await pixelOnScreen(page, 220, 130), '8');
+  await expectNoArea();
+  await tapButton(page, 'Scale to match');
+  // 100 × 60 pixels of 40 mm.
+  const area = page.getByTestId('plan-picture').getByText(AN_AREA);
+  expect(parseFloat(await area.textContent())).toBeCloseTo(9.6, 0);
+  await tapButton(page, 'Undo');
+  await expectNoArea();
+  await tapButton(page, 'Keep sizes');
+  expect(parseFloat(await area.textContent())).toBeCloseTo(15, 0);
+});
+
 test('a printed scale calibrates a PDF, is offered for its next page, and a turned picture gives its width', async ({
   page,
 }) => {
