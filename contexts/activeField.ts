@@ -1,7 +1,5 @@
 /** Tracks the numeric field being typed in, and which keypad serves it. */
-
-/** The keypad outlasts a blur briefly, so the tap that caused it lands before the layout moves. */
-const LINGER_MS = 150;
+import { focusSettlesInMs } from '@/services/device/FocusService';
 
 export interface ActiveField {
   /** The Screen or Sheet that holds the field. */
@@ -57,6 +55,7 @@ export class FieldTracker {
   keypadView = (): KeypadView | null => this.view;
 
   activate(field: ActiveField, reading: string): void {
+    clearTimeout(this.linger);
     this.field = field;
     this.reading = reading;
     this.refresh();
@@ -66,7 +65,8 @@ export class FieldTracker {
     if (this.field !== field) return;
     this.field = null;
     clearTimeout(this.linger);
-    this.linger = setTimeout(() => this.refresh(), LINGER_MS);
+    // The keypad outlasts a blur, so that the layout stays still for the tap that caused it and for the next field.
+    this.linger = setTimeout(() => this.refresh(), focusSettlesInMs());
   }
 
   addKeypad(place: KeypadPlace): () => void {

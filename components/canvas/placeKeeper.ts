@@ -132,7 +132,9 @@ export class PlaceKeeper {
         size,
         REVEAL_MARGIN_PX,
       );
-      camera = isBeside ? { ...from, x: panned.x } : { ...from, y: panned.y };
+      const axis = isBeside ? 'x' : 'y';
+      const shiftPx = Math.round((panned[axis] - from[axis]) / from.mmPerPx);
+      camera = { ...from, [axis]: from[axis] + shiftPx * from.mmPerPx };
       // A side panel with nothing selected is about the whole plan, and a tablet has the room to keep showing it.
       if (isBeside && !key && boxHolds(view, this.bounds)) camera = showing(camera, seen, size);
     }

@@ -39,6 +39,10 @@ interface ChosenView {
 export const framing = (box: Box, size: Size): Camera =>
   fitted(isEmptyBox(box) ? EMPTY_VIEW : box, size, FIT_MARGIN_PX, CLOSEST_FIT_MM_PER_PX);
 
+const isWholePixelPan = (from: Camera, to: Camera): boolean =>
+  from.mmPerPx === to.mmPerPx &&
+  [to.x - from.x, to.y - from.y].every((mm) => Math.abs(mm / to.mmPerPx - Math.round(mm / to.mmPerPx)) < 0.01);
+
 function sightOf(camera: Camera, size: Size): Sight {
   const corner = planPoint(camera, { x: size.width - BUTTONS.width, y: size.height - BUTTONS.height });
   return { view: viewedBox(camera, size), covered: viewedBox({ ...camera, ...corner }, BUTTONS) };
@@ -98,10 +102,13 @@ export class Viewport {
 
   reveal = (box: Box): void => this.show(showing(this.camera.get(), box, this.size));
 
-  /** Moves the camera for the time being. */
+  /** Moves the camera for the time being. A short pan by whole pixels keeps the picture, which stays sharp. */
   show(camera: Camera): void {
     this.camera.set(camera);
-    this.settle();
+    const whole = this.picture.get()?.whole;
+    if (whole && isWholePixelPan(whole, camera) && this.isCovered()) {
+      this.picture.set({ whole, seen: { ...camera, ...this.size } });
+    } else this.settle();
   }
 
   private choose(camera: Camera, framed: Box | null = null): void {

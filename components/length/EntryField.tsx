@@ -54,9 +54,7 @@ const SteadyField = memo(function SteadyField({
   const { objection, isFocused } = entry;
   const hasOffers = !!objection?.offers.length;
   const needsRoom = narrow && (!!objection || entry.text.length > NARROW_CHARACTERS);
-  // Over a phone's keypad there is room for the field or for a question and its answers, not for both.
-  const frame = useKeptInView(isFocused && !hasOffers);
-  const answers = useKeptInView(isFocused && hasOffers);
+  const frame = useKeptInView(isFocused);
 
   return (
     <View
@@ -91,7 +89,7 @@ const SteadyField = memo(function SteadyField({
         onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && entry.handleEscape()}
       />
       {hasOffers && (
-        <View ref={answers} collapsable={false} style={styles.field}>
+        <View style={styles.field}>
           {objection.kind === 'question' && (
             <Text role="alert" variant="caption" tone="warning">
               {objection.message}

@@ -19,6 +19,8 @@ interface IconButtonProps {
   onPress: () => void;
   /** Text under the icon; `true` repeats the label. */
   caption?: string | boolean;
+  /** A smaller caption, for a crowded row. */
+  narrow?: boolean;
   active?: boolean;
   danger?: boolean;
   disabled?: boolean;
@@ -28,7 +30,16 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ label, icon, caption, active, danger, style, ...rest }: IconButtonProps): ReactElement {
+export function IconButton({
+  label,
+  icon,
+  caption,
+  narrow,
+  active,
+  danger,
+  style,
+  ...rest
+}: IconButtonProps): ReactElement {
   const palette = usePalette();
   const restingColor = danger ? palette.dangerText : palette.normal;
   const color = active ? palette.accentText : restingColor;
@@ -43,7 +54,12 @@ export function IconButton({ label, icon, caption, active, danger, style, ...res
     >
       {typeof glyph === 'string' ? <Icon name={glyph} color={color} /> : glyph}
       {!!caption && (
-        <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.2} style={ink(color)}>
+        <Text
+          variant={narrow ? 'micro' : 'tiny'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={narrow ? 1 : 1.2}
+          style={ink(color)}
+        >
           {caption === true ? label : caption}
         </Text>
       )}

@@ -41,7 +41,9 @@ export function SettingRow({
     <View style={styles.lead}>
       {icon && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.words}>
-        <Text variant={icon ? 'subtitle' : 'label'}>{label}</Text>
+        <Text variant={icon ? 'subtitle' : 'label'} numberOfLines={3}>
+          {label}
+        </Text>
         {!!detail && (
           <Text variant="caption" tone="muted">
             {detail}

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useDialogRequest } from '@/contexts/DialogContext';
 import { useLayer } from '@/contexts/LayerContext';
 
-import { DialogHost } from './DialogHost';
-import { ModalFrame, type FrameContent } from './ModalFrame';
-import { ModalWindow } from './ModalWindow';
+import { DialogHost } from './overlays/DialogHost';
+import { ModalFrame, type FrameContent } from './overlays/ModalFrame';
+import { ModalWindow } from './overlays/ModalWindow';
 
 interface SheetProps extends FrameContent {
   visible?: boolean;

@@ -11,8 +11,8 @@ import { LayerProvider } from '@/contexts/LayerContext';
 import { MeterProvider } from '@/contexts/MeterContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 
-import { DialogHost } from './DialogHost';
-import { ToastHost } from './ToastHost';
+import { DialogHost } from './overlays/DialogHost';
+import { ToastHost } from './overlays/ToastHost';
 
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
   const guardedTouches = useGuardedTouches();

@@ -102,4 +102,5 @@ export const TYPE = {
   caption: { fontFamily: FONT.medium, fontSize: 13, lineHeight: 18 },
   overline: { fontFamily: FONT.semibold, fontSize: 12, lineHeight: 16, letterSpacing: 0.5, textTransform: 'uppercase' },
   tiny: { fontFamily: FONT.semibold, fontSize: 11, lineHeight: 14 },
+  micro: { fontFamily: FONT.medium, fontSize: 10, lineHeight: 14, letterSpacing: -0.2 },
 } as const;

@@ -18,3 +18,6 @@ export const watchRetyping =
   (_input: TextInput, _text: string, _onRetyped: () => void): (() => void) =>
   () =>
     undefined;
+
+/** How long after a blur another field may still turn out to have the focus. */
+export const focusSettlesInMs = (): number => 150;

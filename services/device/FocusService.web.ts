@@ -3,8 +3,17 @@ import type { MouseEvent as ReactMouseEvent } from 'react';
 import type { TextInput } from 'react-native';
 
 const TAP_ECHO_MS = 100;
+const CLICK_MS = 150;
 
 const keepFocus = (event: { preventDefault: () => void }): void => event.preventDefault();
+
+let isPressed = false;
+for (const type of ['pointerdown', 'pointerup', 'pointercancel']) {
+  window.addEventListener(type, () => (isPressed = type === 'pointerdown'), true);
+}
+
+/** The focus moves at once, and a tap's click comes with it. Only a button that is still held has a click to come. */
+export const focusSettlesInMs = (): number => (isPressed ? CLICK_MS : 0);
 
 export const hasTouchScreen = (): boolean => navigator.maxTouchPoints > 0;
 

@@ -1,6 +1,6 @@
 /** The tools: a rail beside the canvas, or a row under it. */
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { toolIcon } from '@/components/editor/ToolIcon';
 import { BAR_HEIGHT, useTypingLayout } from '@/components/editor/useTypingLayout';
@@ -23,6 +23,9 @@ const TOOL_BUTTONS = [
   { tool: 'note', label: 'Note' },
 ] as const satisfies { tool: ToolName; label: string }[];
 
+/** Below this width, “Furniture” no longer fits its seventh of the row. */
+const CROWDED_BELOW = 360;
+
 export function Toolbar({ isRail }: { isRail: boolean }): ReactElement | null {
   const { card, border } = usePalette();
   const dispatch = useAppDispatch();
@@ -30,6 +33,8 @@ export function Toolbar({ isRail }: { isRail: boolean }): ReactElement | null {
   const isShort = useShortLayout();
   const isWide = useWideLayout();
   const { hasRoomForTools } = useTypingLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const isCrowded = !isRail && width / Math.min(fontScale, 1.2) < CROWDED_BELOW;
   const givesWay = useKeypadOpen() && !isWide && !hasRoomForTools;
   if (givesWay) return null;
   const ground = { backgroundColor: card, borderColor: border };
@@ -38,6 +43,7 @@ export function Toolbar({ isRail }: { isRail: boolean }): ReactElement | null {
       key={tool}
       label={label}
       caption
+      narrow={isCrowded}
       icon={toolIcon(tool)}
       active={tool === active}
       onPress={() => dispatch(editorActions.toolChosen(tool))}

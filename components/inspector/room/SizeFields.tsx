@@ -104,9 +104,10 @@ export function SurveyButtons({ selection, room }: RoomPartProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   share: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   button: { flexGrow: 1, paddingHorizontal: SPACE.sm },
-  tile: { width: 64, minHeight: TOUCH + 3, justifyContent: 'center', borderRadius: RADIUS.md },
+  // It lines up with the inputs, under their captions.
+  tile: { marginTop: 20, width: 64, minHeight: TOUCH + 3, justifyContent: 'center', borderRadius: RADIUS.md },
   tileText: { textAlign: 'center', lineHeight: 15 },
 });

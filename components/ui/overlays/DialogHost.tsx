@@ -3,18 +3,18 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/interactive/Tappable';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { IconTile } from '@/components/ui/IconTile';
+import { Input } from '@/components/ui/Input';
+import { Text } from '@/components/ui/Text';
+import { SPACE, TOUCH } from '@/components/ui/theme';
+import { usePalette } from '@/components/ui/usePalette';
 import { useDialogRequest, type DialogRequest, type PromptOptions } from '@/contexts/DialogContext';
 import { useLayer, useTopLayers } from '@/contexts/LayerContext';
 
-import { Button } from './Button';
-import { Chip, ChipRow } from './Chip';
 import { DialogWindow } from './DialogWindow';
-import { IconTile } from './IconTile';
-import { Input } from './Input';
 import { ModalFrame } from './ModalFrame';
-import { Text } from './Text';
-import { SPACE, TOUCH } from './theme';
-import { usePalette } from './usePalette';
 
 type Answer = DialogRequest['answer'];
 

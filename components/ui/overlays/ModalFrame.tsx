@@ -7,13 +7,12 @@ import { Appear } from '@/components/interactive/Appear';
 import { touchGuard } from '@/components/interactive/touchGuard';
 import { FieldScroll } from '@/components/length/FieldScroll';
 import { KEYPAD_BESIDE_WIDTH, KeypadDock } from '@/components/length/Keypad';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/components/ui/theme';
+import { usePalette } from '@/components/ui/usePalette';
 import { useActiveField, useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
-
-import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { RADIUS, SPACE } from './theme';
-import { usePalette } from './usePalette';
 
 export interface FrameContent {
   title: string;

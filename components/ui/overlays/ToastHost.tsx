@@ -5,14 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Appear } from '@/components/interactive/Appear';
 import { Tappable } from '@/components/interactive/Tappable';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { DARK, FLOATING_SHADOW, LIGHT, RADIUS, SPACE, TOUCH } from '@/components/ui/theme';
+import { usePalette } from '@/components/ui/usePalette';
 import { useTopLayers } from '@/contexts/LayerContext';
 import { useShownToast, useToast, type ToastAction } from '@/contexts/ToastContext';
 import { KEEPS_FOCUS } from '@/services/device/FocusService';
-
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { DARK, FLOATING_SHADOW, LIGHT, RADIUS, SPACE, TOUCH } from './theme';
-import { usePalette } from './usePalette';
 
 const BELOW_HEADER = 60;
 
@@ -53,7 +52,11 @@ export function ToastHost({ layer }: { layer?: string }): ReactElement | null {
 
   return (
     <View style={[styles.strip, { top: insets.top + BELOW_HEADER }]}>
-      <Appear role="alert" testID="toast" style={[styles.toast, { backgroundColor: palette.strong }]}>
+      <Appear
+        role="alert"
+        testID="toast"
+        style={[styles.toast, toast.actions.length > 1 && styles.wrapping, { backgroundColor: palette.strong }]}
+      >
         <View style={styles.words}>
           <Text variant="label" style={{ color: palette.card }}>
             {toast.message}
@@ -70,14 +73,14 @@ const styles = StyleSheet.create({
   toast: {
     maxWidth: 560,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     borderRadius: RADIUS.md,
     pointerEvents: 'box-none',
     ...FLOATING_SHADOW,
   },
+  wrapping: { flexWrap: 'wrap' },
   words: { flexShrink: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, pointerEvents: 'none' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: 'auto', marginVertical: -SPACE.xs },
+  actions: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', marginLeft: 'auto', marginVertical: -SPACE.xs },
   action: {
     minWidth: TOUCH,
     minHeight: TOUCH,
