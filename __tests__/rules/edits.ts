@@ -1,4 +1,5 @@
 /** Every kind of edit, made through the tools and the Inspector's own calls. Each gives an outcome, or null where it doesn't apply. */
+import { boxOf, growBox } from '@/core/geometry/box';
 import { curveLength, pointAlong } from '@/core/geometry/curve';
 import { add, distance } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
@@ -9,10 +10,10 @@ import { reachesOf, withReach } from '@/core/plan/edits/walls/partitions';
 import { deleteRoom, joinWalls } from '@/core/plan/edits/walls/splitJoin';
 import { setOuterThickness } from '@/core/plan/edits/walls/thickness';
 import { figureBetween } from '@/core/plan/measured/figures';
-import { rectangleSides, sidesOf } from '@/core/plan/rooms/shape';
+import { rectangleSides, roomsNear, sidesOf } from '@/core/plan/rooms/shape';
 import { faceLength, sideOfFace } from '@/core/plan/walls/faces';
 import { ENDS } from '@/core/plan/walls/junctions';
-import { tapWith } from '@/core/tools/registry';
+import { dragWith, tapWith } from '@/core/tools/registry';
 import { SELECTABLES } from '@/core/tools/select/kinds';
 import { bendDrag, cornerDrag, sidewaysDrag } from '@/core/tools/walls/drags';
 import {
@@ -100,6 +101,12 @@ export const EDITS = {
   split: (floor, { selection, near }) => splitSelected(floor, pickById(floor.walls, selection.ids)[0], near),
   join: (floor, { selection }) => ({ floor: joinWalls(floor, pickById(floor.walls, selection.ids)[0]) }),
   opening: (floor, { near }) => tapWith('opening', near, contextOf(floor)),
+  'add room'(floor, { face, context }, roll) {
+    const [from, to] = [pointAlong(face, 0, 100), pointAlong(face, curveLength(face), roll.between(1200, 3000))];
+    const isFree = !roomsNear(floor.rooms, growBox(boxOf([from, to]), -50)).length;
+    const start = add(from, anyWay(roll, 100));
+    return isFree && dragWith('room', start, context)(add(to, anyWay(roll, 100)), [start]);
+  },
   'delete wall': (floor, { selection }, roll) =>
     roll.chance(0.3) && { floor: SELECTABLES.wall.remove(selection, floor) },
   'delete room': (floor, { room }, roll) => roll.chance(0.2) && { floor: deleteRoom(floor, room) },

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { evenlySpaced } from '@/core/geometry/stroke';
 import { add, advance, distance, fromHeading, rotate, roundPoint } from '@/core/geometry/vector';
-import { roomBox } from '@/core/plan/rooms/shape';
+import { rectangleSides, roomBox } from '@/core/plan/rooms/shape';
 import { faceLength } from '@/core/plan/walls/faces';
 import { marksWith } from '@/core/tools/registry';
 import { sideOfWalk } from '@/core/tools/rooms/taping';
@@ -10,6 +10,7 @@ import { lengthLabel } from '@/core/units/format';
 
 import { areasOf, floorWithWalls, hands } from '../support/drawn';
 import { roomWalls, segment } from '../support/planDocuments';
+import { expectSolidWalls } from '../support/solidWalls';
 
 const ZOOMS = [8, 15, 25, 45];
 
@@ -103,12 +104,14 @@ describe('a dragged rectangle', () => {
             .map(turned)
             .map((at) => [at.x, at.y]);
           for (const path of [ends, [...ends].reverse()]) {
-            const { context, drag } = hands('room', { floor: floorWithWalls(walls), mmPerPx });
+            const floor = floorWithWalls(walls);
+            const { context, drag } = hands('room', { floor, mmPerPx });
             expect(drag(...path).focus).toBe('width');
             expect(areasOf(context.floor)).toEqual([12, 9]);
             expect(
               Math.min(...newest(context).polygon.map((corner) => distance(corner, { x: path[0][0], y: path[0][1] }))),
             ).toBeLessThan(20 * mmPerPx + 100);
+            expect(context.floor.walls.slice(0, 4)).toEqual(floor.walls);
           }
         }
       }
@@ -151,14 +154,33 @@ describe('a dragged rectangle', () => {
         segment(4950, -50, 4950, 3050 + step),
       ];
       const floor = floorWithWalls(walls);
-      const { drag } = hands('room', { floor, mmPerPx: 25 });
-      expect(drag([0, 3100 + 25 * slip], [4900, 6000]).floor.rooms.at(-1).polygon[0]).toMatchObject({
-        x: 0,
-        y: 3100 + Math.max(0, step),
-      });
+      const { context, drag } = hands('room', { floor, mmPerPx: 25 });
+      drag([0, 3100 + 25 * slip], [4900, 6000]);
+      expect(newest(context).polygon[0]).toMatchObject({ x: 0, y: 3100 + Math.max(0, step) });
+      expect(context.floor.rooms.slice(0, 2)).toEqual(floor.rooms);
+      expect([context.floor.rooms.length, newest(context).polygon.length]).toEqual([3, 4]);
+      expectSolidWalls(context.floor);
     });
     fc.assert(property, { seed: 4, numRuns: 60 });
   });
+
+  test.each([-300, -140, 30, 140, 300])(
+    'beside a wall that leans by %i mm, it is square and the wall tapers',
+    (lean) => {
+      const floor = floorWithWalls([
+        segment(-50, -50, 4050, -50),
+        segment(4050, -50, 4050 + lean, 3050),
+        segment(4050 + lean, 3050, -50, 3050),
+        segment(-50, 3050, -50, -50),
+      ]);
+      const { context, drag } = hands('room', { floor, mmPerPx: 25 });
+      drag([4100, 0], [7000, 3000]);
+      expect(context.floor.rooms.map(({ polygon }) => polygon.length)).toEqual([4, 4]);
+      expect(rectangleSides(newest(context))).not.toBeNull();
+      expect(areasOf(context.floor)[0]).toBeCloseTo(areasOf(floor)[0], 2);
+      expectSolidWalls(context.floor);
+    },
+  );
 
   test('a curved or corrected diagonal is still a rectangle', () => {
     const paths = [

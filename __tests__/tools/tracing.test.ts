@@ -3,10 +3,12 @@ import fc from 'fast-check';
 import { shoelace } from '@/core/geometry/polygon';
 import { distance, ORIGIN } from '@/core/geometry/vector';
 import { newUnderlay } from '@/core/plan/edits/underlay';
+import { roomBox } from '@/core/plan/rooms/shape';
 import { snappedTaps } from '@/core/tools/rooms/snapOutline';
 import { TOUCH_PX } from '@/core/tools/snap';
 
 import { areasOf, floorWithWalls, hands } from '../support/drawn';
+import { expectSolidWalls } from '../support/solidWalls';
 
 /** A whole house on a tablet's screen. */
 const MM_PER_PX = 25;
@@ -49,8 +51,42 @@ test('a house traced up to 3 px off, either way round, has square walls, its bay
     }
     expect(slantedWalls(context.floor)).toHaveLength(2);
     expect(areasOf(context.floor)).toHaveLength(ROOMS.length);
+    expectSolidWalls(context.floor);
     expect(Math.abs(sum(areasOf(context.floor)) / sum(ROOMS.map(areaOf)) - 1)).toBeLessThan(0.025);
   }
+});
+
+test.each([60, 100, 115, 240, 365, 500])('a printed wall of %i mm fills the gap between traced rooms', (printed) => {
+  const rooms = [
+    [0, 0, 4000, 3000],
+    [4000 + printed, 0, 7000 + printed, 3000],
+    [0, 3000 + printed, 2500, 6000],
+    [2500 + printed, 3000 + printed, 7000 + printed, 6000],
+  ];
+  const property = fc.property(fc.shuffledSubarray(rooms, { minLength: 2 }), fc.boolean(), (order, isTapped) => {
+    const { context, trace } = tracing();
+    for (const [left, top, right, bottom] of order) {
+      const corners = [
+        [left, top],
+        [right, top],
+        [right, bottom],
+        [left, bottom],
+      ];
+      trace(...(isTapped ? corners : [corners[2], corners[0]]));
+    }
+    expect(context.floor.rooms.map((room) => Object.values(roomBox(room)))).toEqual(order);
+    expect(context.floor.rooms.map(({ polygon }) => polygon.length)).toEqual(order.map(() => 4));
+    expectSolidWalls(context.floor);
+  });
+  fc.assert(property, { seed: 9, numRuns: 40 });
+});
+
+test('a shallow cupboard traced between two rooms keeps its floor', () => {
+  const { context, trace } = tracing();
+  trace([0, 0], [4000, 3000]);
+  trace([4100, 0], [4500, 3000]);
+  trace([4600, 0], [7600, 3000]);
+  expect(areasOf(context.floor)).toEqual([12, 9, 1.2]);
 });
 
 test('two traced rooms share a slanted wall', () => {
@@ -66,7 +102,9 @@ test('squaring moves no corner further than a finger can miss two walls', () => 
   const { context, trace } = tracing();
   trace([0, 0], [4000, 0], [5000, 3000], [0, 3000]);
   const property = fc.property(fc.uniqueArray(corner, { minLength: 3, selector: JSON.stringify }), (corners) =>
-    snappedTaps(corners, context).every((moved, i) => distance(moved, corners[i]) <= Math.SQRT2 * (TOUCH_PX * MM_PER_PX + 100)),
+    snappedTaps(corners, context).every(
+      (moved, i) => distance(moved, corners[i]) <= Math.SQRT2 * (TOUCH_PX * MM_PER_PX + 100),
+    ),
   );
   fc.assert(property, { seed: 5, numRuns: 1000 });
 });

@@ -1,13 +1,11 @@
 /** An opening's width and its distances from the corners: one row on a phone, so that all three are above the fold. */
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LengthField } from '@/components/length/LengthField';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
-import { usePalette } from '@/components/ui/usePalette';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { presentDistanceOf, released } from '@/core/plan/edits/openings/measuredPlace';
 import { clearancesOf, typedClearance, typedWidth, withWidth } from '@/core/plan/edits/openings/placeOpening';
@@ -45,27 +43,6 @@ function cornersOf({ start, end }: Wall): { label: string; corner: number }[] {
   ];
 }
 
-interface CaptionedProps {
-  caption: string;
-  isMeasured?: boolean;
-  children: ReactNode;
-}
-
-function Captioned({ caption, isMeasured = false, children }: CaptionedProps): ReactElement {
-  const { accentText } = usePalette();
-  return (
-    <View style={styles.field}>
-      <View aria-hidden style={styles.caption}>
-        {isMeasured && <Icon name="lock-closed" color={accentText} size={11} />}
-        <Text variant="overline" tone={isMeasured ? 'accent' : 'muted'} numberOfLines={1}>
-          {caption}
-        </Text>
-      </View>
-      {children}
-    </View>
-  );
-}
-
 export function OpeningSizeFields({ floor, wall, opening }: OpeningSizeFieldsProps): ReactElement {
   const dispatch = useAppDispatch();
   const { edit } = useEdit();
@@ -83,30 +60,32 @@ export function OpeningSizeFields({ floor, wall, opening }: OpeningSizeFieldsPro
   return (
     <View style={[styles.row, styles.wrapping]}>
       <View style={styles.width}>
-        <Captioned caption="Width">
-          <LengthField
-            hideLabel
-            label={`Width of ${SUBJECTS[opening.kind]}`}
-            testID="field-width"
-            valueMm={opening.width}
-            range={WALL_LENGTH}
-            onCommit={handleWidth}
-          />
-        </Captioned>
+        {/* The field's full name would not fit a third of the row. */}
+        <Text aria-hidden variant="overline" tone="muted">
+          Width
+        </Text>
+        <LengthField
+          hideLabel
+          label={`Width of ${SUBJECTS[opening.kind]}`}
+          testID="field-width"
+          valueMm={opening.width}
+          range={WALL_LENGTH}
+          onCommit={handleWidth}
+        />
       </View>
       <View style={[styles.row, styles.distances]}>
         {cornersOf(wall).map(({ label, corner }) => (
-          <Captioned key={label} caption={label} isMeasured={clearances[corner].isMeasured}>
-            <LengthField
-              rough
-              hideLabel
-              label={label}
-              testID={`field-${label.toLowerCase().replace(' ', '-')}`}
-              valueMm={clearances[corner].length}
-              focusKey={focusKeys[corner]}
-              onCommit={(mm) => edit(() => typedClearance(floor, wall, opening, corner, mm, units), { quiet: true })}
-            />
-          </Captioned>
+          <LengthField
+            key={label}
+            rough
+            isMeasured={clearances[corner].isMeasured}
+            style={styles.share}
+            label={label}
+            testID={`field-${label.toLowerCase().replace(' ', '-')}`}
+            valueMm={clearances[corner].length}
+            focusKey={focusKeys[corner]}
+            onCommit={(mm) => edit(() => typedClearance(floor, wall, opening, corner, mm, units), { quiet: true })}
+          />
         ))}
       </View>
     </View>
@@ -123,7 +102,7 @@ export function MeasuredDistance({ floor, opening }: Omit<OpeningSizeFieldsProps
   const measured = `Measured ${lengthLabel(opening.measured.mm, units)} from the corner`;
   return (
     <View style={[styles.row, styles.note]}>
-      <Text variant="caption" tone={holds ? 'accent' : 'warning'} testID="opening-measured" style={styles.field}>
+      <Text variant="caption" tone={holds ? 'accent' : 'warning'} testID="opening-measured" style={styles.share}>
         {holds
           ? measured
           : `${measured}, now ${lengthLabel(Math.abs(present), units)}. It goes back once its place is free.`}
@@ -143,9 +122,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   wrapping: { flexWrap: 'wrap', rowGap: SPACE.md },
   // A length in feet and inches needs this much. In a side panel the distances then go below the width.
-  width: { flexDirection: 'row', flexGrow: 1, flexBasis: 104 },
+  width: { gap: SPACE.xs, flexGrow: 1, flexBasis: 104 },
   distances: { flexGrow: 2, flexBasis: 216 },
-  field: { flex: 1, minWidth: 0, gap: SPACE.xs },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  share: { flex: 1 },
   note: { alignItems: 'center' },
 });

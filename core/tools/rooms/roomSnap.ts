@@ -1,11 +1,13 @@
 /** Finds the wall face that one side of a new room was drawn on, or lines up with. */
+import { TAPE_ERROR_MM } from '@/config/limits.config';
 import { boxOf, growBox } from '@/core/geometry/box';
-import { locate } from '@/core/geometry/curve';
+import { curveLength, locate } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
-import { clamp, leftOf, sub } from '@/core/geometry/vector';
+import { clamp, leftOf, roundMm, sub } from '@/core/geometry/vector';
+import { THICKEST_TRACED_MM } from '@/core/plan/edits/rooms/tidyJunctions';
 import { enclosedRoomAt, roomsNear } from '@/core/plan/rooms/shape';
 import { pointOnFace, wallsNear } from '@/core/plan/walls/bodies';
-import { roomBeside } from '@/core/plan/walls/junctions';
+import { roomBeside, TOUCH_MM } from '@/core/plan/walls/junctions';
 import { SNAP_PX, TOUCH_PX } from '@/core/tools/snap';
 import type { ToolContext } from '@/core/tools/types';
 import type { Point } from '@/types/geometry';
@@ -17,11 +19,9 @@ export type Axis = 'x' | 'y';
 const GUIDE_RANGE_PX = 300;
 /** Over an underlay the picture decides, so a wall that is not shared pulls less. */
 const TRACING_GUIDE_PX = 3;
-/** Faces that stand no further out of line than tape error puts them are one side. */
-export const IN_LINE_MM = 50;
-/** Traced rooms that are no further apart have one wall between them. */
-export const THICKEST_TRACED_MM = 600;
 const THINNEST_TRACED_MM = 50;
+/** Rooms that were sketched further out of line than this were meant to be. */
+const WIDEST_MISS_MM = 300;
 /** A wall that leans more, as rise over run, is slanted rather than out of square. */
 const OUT_OF_SQUARE = 0.125;
 
@@ -71,15 +71,18 @@ function facing(floor: Floor, wall: Wall, side: LevelSide): Facing | null {
     alongs.map((along) => (pointOnFace(wall, along, face)[axis] - value) * inward);
   const [near, far] = [beyond(hand), beyond(-hand)];
   const gap = -Math.max(...near);
-  if (gap < -side.depth / 2 - wall.thickness || -gap > side.depth - IN_LINE_MM) return null;
+  if (gap < -side.depth / 2 - wall.thickness || -gap > side.depth - TAPE_ERROR_MM) return null;
+  // Rooms are felt for clear of the wall's corners.
+  const margin = Math.min(THICKEST_TRACED_MM, curveLength(wall)) / 2;
+  const middle = clamp((alongs[0] + alongs[1]) / 2, margin, curveLength(wall) - margin);
   return {
     wall,
-    at: value - inward * gap,
+    at: roundMm(value - inward * gap),
     lean: Math.abs(near[0] - near[1]),
     gap,
     miss: Math.max(gap, Math.min(...far)),
     shared,
-    rooms: () => [hand, -hand].map((face) => roomBeside(floor, wall, (alongs[0] + alongs[1]) / 2, face)),
+    rooms: () => [hand, -hand].map((face) => roomBeside(floor, wall, middle, face)),
   };
 }
 
@@ -88,20 +91,28 @@ function facingsNear(floor: Floor, side: LevelSide, reach: number): Facing[] {
   return wallsNear(floor.walls, around).flatMap((wall) => facing(floor, wall, side) ?? []);
 }
 
-/** Whether a side traced here has only the printed wall between it and the room behind. */
-function isAcrossPrintedWall({ wall, gap, rooms }: Facing): boolean {
-  if (wall.isMeasured || !(wall.thickness + gap >= THINNEST_TRACED_MM && wall.thickness + gap <= THICKEST_TRACED_MM))
-    return false;
+/** The widest gap between a new room's wall and a neighbour's that is filled, so that they are one wall. */
+export const widestGap = ({ floor, mmPerPx, settings }: ToolContext): number =>
+  floor.underlay
+    ? Math.max(TAPE_ERROR_MM, THICKEST_TRACED_MM - settings.defaultWallMm)
+    : clamp(SNAP_PX * mmPerPx, TAPE_ERROR_MM, WIDEST_MISS_MM);
+
+function bordersOnlyBehind({ rooms }: Facing): boolean {
   const [before, behind] = rooms();
   return !before && !!behind;
 }
 
+/** Whether a side traced here has only the printed wall between it and the room behind. */
+function isAcrossPrintedWall(each: Facing): boolean {
+  const printed = each.wall.thickness + each.gap;
+  return (
+    !each.wall.isMeasured && printed >= THINNEST_TRACED_MM && printed <= THICKEST_TRACED_MM && bordersOnlyBehind(each)
+  );
+}
+
 /** The value at which a side shares a wall that runs beside it. */
-function sharedAt(
-  side: LevelSide,
-  facings: Facing[],
-  { floor, mmPerPx, settings, options }: ToolContext,
-): number | null {
+function sharedAt(side: LevelSide, facings: Facing[], context: ToolContext): number | null {
+  const { floor, mmPerPx, settings, options } = context;
   const length = Math.abs(side.span[1] - side.span[0]);
   // A side that is begun a little way into a neighbour overlaps its other walls by as much.
   const isBeside = ({ shared, wall }: Facing): boolean =>
@@ -118,19 +129,33 @@ function sharedAt(
     (each) => each.miss + (cutsNeighbour(each) ? reach : 0),
   );
   if (!wall) return null;
-  if (isTraced(wall) && (options.roomWalls || wall.gap > 0)) return side.value;
-  const inLine = facings.filter(
-    ({ shared, wall: { thickness }, at, lean }) => shared > thickness && Math.abs(at - wall.at) <= IN_LINE_MM + lean,
-  );
-  return lowest([wall, ...inLine], ({ at }) => -at * side.inward)?.at ?? null;
+  const isSqueezed = (each: Facing): boolean =>
+    each.shared > 0 &&
+    each.miss <= reach &&
+    each.wall.thickness + each.gap < THINNEST_TRACED_MM &&
+    bordersOnlyBehind(each);
+  if (isTraced(wall) && (options.roomWalls || wall.gap > 0) && !facings.some(isSqueezed))
+    return linedUpAt(side, facings, context, Infinity) ?? roundMm(side.value);
+  const isInLine = (each: Facing): boolean => {
+    const step = Math.abs(each.at - wall.at);
+    if (each.shared <= each.wall.thickness) return false;
+    return (
+      step <= TAPE_ERROR_MM + each.lean ||
+      (step <= widestGap(context) + settings.defaultWallMm && each.miss <= reach && bordersOnlyBehind(each))
+    );
+  };
+  return lowest([wall, ...facings.filter(isInLine)], ({ at }) => -at * side.inward)?.at ?? null;
 }
 
 /** The value at which a side lines up with a wall further along, a wall of the floor below, or a zone. */
 function linedUpAt(side: LevelSide, facings: Facing[], context: ToolContext, most: number): number | null {
   const { floor, below, mmPerPx } = context;
-  const reach = SNAP_PX * mmPerPx;
-  const isNear = ({ gap, miss }: Facing): boolean =>
-    floor.underlay ? Math.abs(gap) <= TRACING_GUIDE_PX * mmPerPx : miss <= reach && Math.abs(gap) <= most;
+  const reach = floor.underlay ? Math.min(TRACING_GUIDE_PX * mmPerPx, TAPE_ERROR_MM) : SNAP_PX * mmPerPx;
+  // A traced wall's thickness is a guess, so only the face of the room next door guides, or one that the side is on anyway.
+  const isTracedGuide = ({ gap, shared, rooms }: Facing): boolean =>
+    Math.abs(gap) <= 2 * TOUCH_MM || (Math.abs(gap) <= reach && shared >= -THICKEST_TRACED_MM && !!rooms()[0]);
+  const isNear = (each: Facing): boolean =>
+    floor.underlay ? isTracedGuide(each) : each.miss <= reach && Math.abs(each.gap) <= most;
   const under = below ? facingsNear(below, side, reach).filter(({ shared }) => shared >= 0) : [];
   const faces = [...facings, ...under]
     .filter(isNear)
@@ -139,7 +164,7 @@ function linedUpAt(side: LevelSide, facings: Facing[], context: ToolContext, mos
   const zoneEdges = roomsNear(floor.rooms, around)
     .flatMap(({ kind, polygon }) => (kind === 'zone' ? polygon : []))
     .map((corner) => ({ at: corner[side.axis], rank: Math.abs(corner[side.axis] - side.value) }))
-    .filter(({ rank }) => rank <= (floor.underlay ? TRACING_GUIDE_PX * mmPerPx : Math.min(reach, most)));
+    .filter(({ rank }) => rank <= Math.min(reach, most));
   return lowest([...faces, ...zoneEdges], ({ rank }) => rank)?.at ?? null;
 }
 

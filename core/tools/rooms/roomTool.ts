@@ -33,7 +33,7 @@ import type { Mark, MarkTone, Outcome, Tool, ToolContext } from '@/core/tools/ty
 import { planLength } from '@/core/units/format';
 import type { Point } from '@/types/geometry';
 
-import { faceAt, otherAxis, type Axis } from './roomSnap';
+import { faceAt, otherAxis, widestGap, type Axis } from './roomSnap';
 import { closingAxis, levelAxis, snappedStroke, snappedTaps } from './snapOutline';
 import { strokeOutline } from './strokeOutline';
 import { walkOf } from './taping';
@@ -43,17 +43,13 @@ const CROOK_PX = 50;
 
 const cornersOf = ({ draft }: ToolContext): Point[] => (draft?.kind === 'polygon' ? draft.corners : []);
 
-function finish(
-  outline: Point[],
-  id: string,
-  focus: 'width' | 'sides',
-  { floor, options, settings }: ToolContext,
-): Outcome {
+function finish(outline: Point[], id: string, focus: 'width' | 'sides', context: ToolContext): Outcome {
+  const { floor, options, settings } = context;
   const drawn = dropStraightCorners(outline, 1);
   const isTangled = crossesItself(drawn);
   if (Math.abs(shoelace(drawn)) < SMALLEST_ROOM_MM ** 2 && !isTangled)
     return { floor: refuse('A room needs a width and a depth') };
-  const added = addRoom(floor, drawn, options.roomWalls ? settings.defaultWallMm : null, id);
+  const added = addRoom(floor, drawn, options.roomWalls ? settings.defaultWallMm : null, id, widestGap(context));
   return {
     floor: added.floor,
     draft: null,

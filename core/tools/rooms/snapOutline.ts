@@ -1,5 +1,5 @@
 /** Snaps a new room's outline side by side, since one corner can't tell which face of a wall is meant. */
-import { WALL_LENGTH } from '@/config/limits.config';
+import { TAPE_ERROR_MM, WALL_LENGTH } from '@/config/limits.config';
 import { growBox } from '@/core/geometry/box';
 import { curveBox, curveLength, line, locate, meetLine, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { crossesItself, dropStraightCorners, edgesOf, shoelace, toVertices } from '@/core/geometry/polygon';
@@ -22,7 +22,7 @@ import { gridStep, roundToStep, SNAP_DEGREES, SNAP_PX, TOUCH_PX } from '@/core/t
 import type { ToolContext } from '@/core/tools/types';
 import type { Curve, Point } from '@/types/geometry';
 
-import { faceAt, IN_LINE_MM, otherAxis, type Axis, type LevelSide } from './roomSnap';
+import { faceAt, otherAxis, type Axis, type LevelSide } from './roomSnap';
 
 /** A side that leans more than this, as rise over run, is meant to. */
 const MOST_LEAN = 0.6;
@@ -69,7 +69,7 @@ function slantedFaceAlong(side: Curve, outline: Outline, { floor, below, mmPerPx
     .flatMap(({ walls }) => wallsNear(walls, growBox(curveBox(side), reach)))
     .filter(
       ({ start, end, bulge }) =>
-        !bulge && Math.min(Math.abs(end.x - start.x), Math.abs(end.y - start.y)) > 2 * IN_LINE_MM,
+        !bulge && Math.min(Math.abs(end.x - start.x), Math.abs(end.y - start.y)) > 2 * TAPE_ERROR_MM,
     )
     .flatMap((wall) => {
       const [from, to] = [locate(wall, side.start), locate(wall, side.end)];

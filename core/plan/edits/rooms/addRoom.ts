@@ -1,78 +1,89 @@
-/** Builds a room from its clear floor: walls go outside it, and a side laid on an existing wall shares that wall. */
-import { WALL_LENGTH } from '@/config/limits.config';
+/** Builds a room from its clear floor: walls go outside it, and become one with the walls that they lie on or beside. */
+import { TAPE_ERROR_MM } from '@/config/limits.config';
 import { DEFAULT_HUE } from '@/config/plan.config';
-import { growBox } from '@/core/geometry/box';
 import { overlapArea } from '@/core/geometry/clip';
-import { curveBox, curveLength, line, locate, partOf, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import {
+  curveLength,
+  curveMiddle,
+  line,
+  locate,
+  nearestOn,
+  partOf,
+  pointAlong,
+  tangentAlong,
+} from '@/core/geometry/curve';
 import { clockwise, crossesItself, dropStraightCorners, edgesOf, toVertices } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
-import { intersectLines } from '@/core/geometry/vector';
+import { advance, clamp, directionOf, distance, intersectLines, roundPoint, sub } from '@/core/geometry/vector';
+import { mergedWalls } from '@/core/plan/edits/walls/merge';
+import { withWalls } from '@/core/plan/edits/walls/rejoin';
 import { newId } from '@/core/plan/ids';
+import { isRefusal, type Refusal } from '@/core/plan/refusal';
 import { roomMaker } from '@/core/plan/rooms/identity';
-import { outlineArea, regionOf, roomBox, roomsNear } from '@/core/plan/rooms/shape';
-import { wallsNear } from '@/core/plan/walls/bodies';
+import { enclosedRoomAt, outlineArea, regionOf, roomBox, roomsNear } from '@/core/plan/rooms/shape';
+import { wallsBehind } from '@/core/plan/walls/faces';
+import { ENDS } from '@/core/plan/walls/junctions';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-/** How far from parallel two lines may drift over the stretch that they share. */
-const PARALLEL_MM = 3;
+import { withTidyJunctions } from './tidyJunctions';
 
-/** The stretch of a line that a straight, parallel wall runs beside, and how far to its left. */
-function runBeside(side: Curve, wall: Wall): { wall: Wall; from: number; to: number; left: number } | null {
-  if (wall.bulge) return null;
-  const [a, b] = [locate(side, wall.start), locate(side, wall.end)].sort((p, q) => p.along - q.along);
-  const [from, to] = [Math.max(0, a.along), Math.min(curveLength(side), b.along)];
-  if (to - from < WALL_LENGTH.min) return null;
-  const slope = (b.left - a.left) / (b.along - a.along);
-  const isParallel = Math.abs(slope) * (to - from) <= PARALLEL_MM && Math.abs(slope) < 0.02;
-  return isParallel ? { wall, from, to, left: a.left + slope * (from - a.along) } : null;
-}
+/** From where to where along a line a wall runs beside it. */
+const stretchBeside = (curve: Curve, wall: Wall): number[] =>
+  ENDS.map((end) => clamp(locate(curve, wall[end]).along, 0, curveLength(curve))).sort((a, b) => a - b);
 
-const runsBeside = (walls: readonly Wall[], side: Curve, reach: number) =>
-  wallsNear(walls, growBox(curveBox(side), reach))
-    .map((wall) => runBeside(side, wall))
-    .filter((run) => run !== null);
-
-/** The centre line and thickness of the wall for one side. */
-function wallLineFor(walls: readonly Wall[], side: Curve, thickness: number): { centre: Curve; thickness: number } {
-  const touching = runsBeside(walls, side, PARALLEL_MM).filter(
-    ({ wall, left }) => Math.abs(left) <= wall.thickness / 2 + PARALLEL_MM,
-  );
-  const shared = lowest(touching, ({ from, to }) => from - to);
-  return {
-    centre: partOf(side, 0, curveLength(side), shared?.left ?? thickness / 2),
-    thickness: shared?.wall.thickness ?? thickness,
+/** A side on a standing wall carries on at that wall's thickness. */
+function thicknessAlong(walls: readonly Wall[], side: Curve, usual: number): number {
+  const sharedLength = (wall: Wall): number => {
+    const [from, to] = stretchBeside(side, wall);
+    return to - from;
   };
+  const outside = wallsBehind(walls, side).filter(
+    (wall) =>
+      !wall.taper && !wall.isSolid && locate(side, curveMiddle(wall)).left > 0 && sharedLength(wall) > wall.thickness,
+  );
+  return lowest(outside, (wall) => -sharedLength(wall))?.thickness ?? usual;
 }
 
-/** The parts of a centre line that no existing wall covers. */
-function uncovered(walls: readonly Wall[], centre: Curve): Curve[] {
-  const length = curveLength(centre);
-  const covers = runsBeside(walls, centre, 1).filter(({ wall, left }) => Math.abs(left) <= wall.thickness / 2);
-  const parts: Curve[] = [];
-  let reached = 0;
-  for (const { from, to } of [...covers.sort((a, b) => a.from - b.from), { from: length, to: length }]) {
-    if (from - reached >= WALL_LENGTH.min) parts.push(line(pointAlong(centre, reached), pointAlong(centre, from)));
-    reached = Math.max(reached, to);
-  }
-  return parts;
-}
-
-function wallsAround(floor: Floor, room: Room, thickness: number): Wall[] {
-  const lines = edgesOf(room.polygon).map((side) => wallLineFor(floor.walls, side, thickness));
+/** A whole wall outside each side, as if the room stood alone. */
+function wallsOutside(floor: Floor, room: Room, usual: number): Wall[] {
+  const lines = edgesOf(room.polygon).map((side) => {
+    const thickness = thicknessAlong(floor.walls, side, usual);
+    return { centre: partOf(side, 0, curveLength(side), thickness / 2), thickness };
+  });
   const corners = lines.map(({ centre }, i) => {
     const before = lines[(i + lines.length - 1) % lines.length].centre;
-    return intersectLines(before.start, tangentAlong(before, 0), centre.start, tangentAlong(centre, 0)) ?? centre.start;
+    const met = intersectLines(before.start, tangentAlong(before, 0), centre.start, tangentAlong(centre, 0));
+    // An odd thickness puts faces on half millimetres, which read upwards. So centre lines round downwards.
+    return roundPoint(sub(met ?? centre.start, { x: 0.01, y: 0.01 }));
   });
-  return lines.flatMap((wallLine, i) =>
-    uncovered(floor.walls, line(corners[i], corners[(i + 1) % corners.length])).map((part) => ({
-      ...part,
-      id: newId(),
-      floorId: floor.id,
-      thickness: wallLine.thickness,
-      hue: DEFAULT_HUE,
-    })),
+  return lines.map(({ thickness }, i) => ({
+    ...line(corners[i], corners[(i + 1) % corners.length]),
+    id: newId(),
+    floorId: floor.id,
+    thickness,
+    hue: DEFAULT_HUE,
+  }));
+}
+
+/** Whether a gap between two walls stays: they only pass each other at a corner, or a shallow cupboard lies between. */
+function standApart(floor: Floor, wall: Wall, other: Wall): boolean {
+  const [from, to] = stretchBeside(wall, other);
+  const onWall = pointAlong(wall, (from + to) / 2);
+  const onOther = nearestOn(other, onWall);
+  const gap = distance(onWall, onOther) - (wall.thickness + other.thickness) / 2;
+  if (gap <= TAPE_ERROR_MM) return false;
+  const between = advance(onWall, directionOf(onWall, onOther), (wall.thickness + gap) / 2);
+  return to - from < wall.thickness + other.thickness || enclosedRoomAt(floor, between) !== null;
+}
+
+/** The floor, which already lists the room, with the room's walls merged into those that stand. */
+function walledIn(floor: Floor, room: Room, thickness: number, gapMm: number): Floor | Refusal {
+  const walls = mergedWalls(floor, floor.walls, wallsOutside(floor, room, thickness), gapMm, (wall, other) =>
+    standApart(floor, wall, other),
   );
+  if (isRefusal(walls)) return walls;
+  return withWalls(floor, withTidyJunctions(floor, walls));
 }
 
 /** A remembered room that was in the same place takes its name back. */
@@ -84,13 +95,17 @@ function roomWaitingAt(floor: Floor, drawn: Room): Room | undefined {
   );
 }
 
-/** Without a thickness, or where the outline crosses itself, the room is a zone and no walls are built. */
+/**
+ * A gap of up to `gapMm` between one of its walls and a neighbour's is filled. Without a thickness, or where the outline
+ * crosses itself, the room is a zone and no walls are built.
+ */
 export function addRoom(
   floor: Floor,
   corners: readonly Point[],
   thickness: number | null,
   id: string,
-): { floor: Floor; room: Room } {
+  gapMm = TAPE_ERROR_MM,
+): { floor: Floor | Refusal; room: Room } {
   const polygon = clockwise(toVertices(dropStraightCorners(corners, 1)));
   const isZone = thickness === null || crossesItself(polygon);
   const drawn = { ...roomMaker(floor.id, floor.rooms)({ polygon, holes: [] }, isZone ? 'zone' : 'enclosed'), id };
@@ -99,5 +114,5 @@ export function addRoom(
   const waiting = roomWaitingAt(floor, drawn);
   const room: Room = waiting ? { ...waiting, polygon, holes: [], kind: 'enclosed' } : drawn;
   const rooms = [...floor.rooms.filter((other) => other !== waiting), room];
-  return { floor: { ...floor, walls: [...floor.walls, ...wallsAround(floor, room, thickness)], rooms }, room };
+  return { floor: walledIn({ ...floor, rooms }, room, thickness, gapMm), room };
 }
