@@ -51,11 +51,11 @@ export function sortFigures(figures: readonly Figure[], old: SizeToReplace): Par
   return has('diameter') ? { ...sorted, depth: sorted.width } : sorted;
 }
 
-export const sizeIn = (sorted: Partial<Record<Dimension, Figure>>, bareUnit: LengthUnit): WholeSize =>
+const sizeIn = (sorted: Partial<Record<Dimension, Figure>>, bareUnit: LengthUnit): WholeSize =>
   Object.fromEntries(Object.entries(sorted).map(([dimension, figure]) => [dimension, figureMm(figure, bareUnit)]));
 
 /** How many times larger or smaller the size is than the old one, on average. */
-export function growthOf(size: WholeSize, old: Required<WholeSize>): number {
+function growthOf(size: WholeSize, old: Required<WholeSize>): number {
   const ratios = DIMENSIONS.flatMap((dimension) => (size[dimension] ? size[dimension] / old[dimension] : []));
   return ratios.reduce((product, ratio) => product * ratio, 1) ** (1 / ratios.length);
 }

@@ -18,7 +18,7 @@ export interface Lengths {
   doubt: number;
 }
 
-export interface SizeGuess {
+interface SizeGuess {
   size: WholeSize;
   /** 0 where it is the piece's own size. */
   doubt: number;

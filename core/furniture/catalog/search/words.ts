@@ -14,7 +14,7 @@ export function plainWords(text: string): string {
     .replace(/[&+]/g, ' and ');
 }
 
-export function singular(word: string): string {
+function singular(word: string): string {
   if (word.length < 4 || !word.endsWith('s') || word.endsWith('ss')) return word;
   if (word.endsWith('lves')) return `${word.slice(0, -3)}f`;
   if (word.endsWith('ies')) return `${word.slice(0, -3)}y`;
