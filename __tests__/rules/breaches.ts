@@ -2,6 +2,7 @@
 import { boxAround, boxCorners, growBox, joinAll } from '@/core/geometry/box';
 import { overlapArea } from '@/core/geometry/clip';
 import { curveLength, locate } from '@/core/geometry/curve';
+import { memoByIdentity } from '@/core/geometry/memo';
 import { distance, dot, fromHeading, sub } from '@/core/geometry/vector';
 import { pickById, sameValue } from '@/core/plan/changes';
 import { enclosedRoomAt, outlineArea, perimeterOf, rectangleSides, regionOf, sidesOf } from '@/core/plan/rooms/shape';
@@ -28,7 +29,7 @@ function roomsOf(floor, opening) {
 }
 
 /** Pairs of straight walls that lie in each other for longer than a joint does. */
-export const twinsOf = ({ walls }) =>
+export const twinsOf = ({ walls }, joint = Math.max) =>
   walls.flatMap((wall, i) =>
     wallsAround(walls, wall).filter((other) => {
       if (walls.indexOf(other) < i || [wall, other].some(({ bulge, isSolid }) => bulge || isSolid)) return false;
@@ -37,7 +38,7 @@ export const twinsOf = ({ walls }) =>
       const isParallel = Math.abs(a.left - b.left) < 0.004 * curveLength(other);
       return (
         isParallel &&
-        shared > Math.max(wall.thickness, other.thickness) &&
+        shared > joint(wall.thickness, other.thickness) &&
         Math.abs(a.left) < (wall.thickness + other.thickness) / 2 - 5
       );
     }),
@@ -95,7 +96,7 @@ export function breachesOf(before, outcome, after, isRedrawing) {
       breaches.push('a piece left its room');
   }
 
-  if (twinsOf(after).length > twinsOf(before).length) breaches.push('a twin appeared');
+  if (twinsOf(after).length > twinsOf(before, Math.min).length) breaches.push('a twin appeared');
   if (!isRedrawing && stubsOf(after).length > stubsOf(before).length) breaches.push('a stub appeared');
   if (!isRedrawing && sliversOf(after) > sliversOf(before)) breaches.push('a sliver appeared');
   return breaches;
@@ -115,7 +116,9 @@ export const stubsOf = ({ walls }) =>
   );
 
 /** Closed gaps that are too narrow to be a shaft. */
-const sliversOf = ({ walls }) =>
-  traceSpaces(walls, growBox(joinAll(walls.map(wallBox)), 3000)).filter(
-    (space) => !space.cut && outlineArea(space) > 2500 && outlineArea(space) / perimeterOf(space) < 20,
-  ).length;
+const sliversOf = memoByIdentity(
+  ({ walls }) =>
+    traceSpaces(walls, growBox(joinAll(walls.map(wallBox)), 3000)).filter(
+      (space) => !space.cut && outlineArea(space) > 2500 && outlineArea(space) / perimeterOf(space) < 20,
+    ).length,
+);

@@ -12,7 +12,7 @@ import type { Units } from '@/types/settings';
 import { changesBetween, sameItems, sameValue } from './changes';
 import { carryFurniture, type Footprint } from './edits/carry/furniture';
 import { fitOpenings } from './edits/openings/fitOpenings';
-import { breachOf } from './guard';
+import { breachOf } from './guard/breaches';
 import { keptFigures } from './measured/upkeep';
 import { isWallEdit, type Proposal } from './proposal';
 import { isRefusal, refuse, type Refusal } from './refusal';

@@ -5,7 +5,7 @@ import { memoByIdentity } from '@/core/geometry/memo';
 import { advance, directionOf, leftOf, midpoint, scale } from '@/core/geometry/vector';
 import { OPENING_NAMES } from '@/core/plan/edits/openings/fitOpenings';
 import { presentDistanceOf } from '@/core/plan/edits/openings/measuredPlace';
-import { consequencesOf } from '@/core/plan/guard';
+import { consequencesOf } from '@/core/plan/guard/consequences';
 import { isOverruled, presentFigure, roomOfFigure } from '@/core/plan/measured/figures';
 import { isWallEdit } from '@/core/plan/proposal';
 import { isRefusal } from '@/core/plan/refusal';

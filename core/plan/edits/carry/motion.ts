@@ -2,14 +2,22 @@
 import { boxHasPoint, growBox, joinAll } from '@/core/geometry/box';
 import { curveLength, curveMiddle, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { bulgeThrough, meetCurves } from '@/core/geometry/meet';
-import { edgesOf } from '@/core/geometry/polygon';
+import { edgesOf, shiftRing } from '@/core/geometry/polygon';
 import { add, directionOf, distance, dot, ORIGIN, roundPoint, sub } from '@/core/geometry/vector';
 import { bodyOf, isCurved, type Reshaping } from '@/core/plan/edits/walls/relay';
 import { enclosedRoomAt, roomBox } from '@/core/plan/rooms/shape';
 import { faceOf, MITRE_REACH, pointOnFace, SIDES, wallBox, type Side } from '@/core/plan/walls/bodies';
 import { crossesAt } from '@/core/plan/walls/corners';
 import { ENDS, nearerEnd, TOUCH_MM } from '@/core/plan/walls/junctions';
-import { carriesOn, isLoose, opposite, stretchFacesAt, type Stretch } from '@/core/plan/walls/network';
+import {
+  carriesOn,
+  facesByRoom,
+  isLoose,
+  opposite,
+  stretchFacesAt,
+  type Stretch,
+  type StretchFace,
+} from '@/core/plan/walls/network';
 import type { Box, Point, Vertex } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
@@ -72,11 +80,25 @@ function movedRing(reshaping: Reshaping, ring: Vertex[]): Vertex[] {
   });
 }
 
+/** How far some stretches have gone, if all have only been carried along together. */
+function commonShift(reshaping: Reshaping, faces: readonly StretchFace[]): Point | null {
+  const moves = faces.flatMap(({ stretch }) => {
+    const [was, now] = versionsOf(reshaping, stretch);
+    const isAlike = Math.abs(was.bulge - now.bulge) < 0.01 && Math.abs(was.thickness - now.thickness) < 0.01;
+    return ENDS.map((end) => (isAlike ? sub(now[end], was[end]) : null));
+  });
+  const [first] = moves;
+  return first && moves.every((move) => move && distance(move, first) < 0.01) ? roundPoint(first) : null;
+}
+
 export function motionOf(floor: Floor, reshaping: Reshaping): Motion {
-  const moved = [...reshaping.bodies.keys()];
+  const [moved, faces] = [[...reshaping.bodies.keys()], facesByRoom(reshaping.network.stretches)];
   const [outlines, shifts] = [new Map<Room, Room>(), new Map<Room, Point>()];
   for (const room of new Set(moved.flatMap(({ rooms }) => SIDES.flatMap((side) => rooms[side] ?? [])))) {
-    const [polygon, ...holes] = [room.polygon, ...room.holes].map((ring) => movedRing(reshaping, ring));
+    const whole = commonShift(reshaping, faces.get(room) ?? []);
+    const [polygon, ...holes] = [room.polygon, ...room.holes].map((ring) =>
+      whole ? shiftRing(ring, whole) : movedRing(reshaping, ring),
+    );
     const shift = sub(polygon[0], room.polygon[0]);
     const isRigid = polygon.every(
       (corner, i) =>

@@ -5,6 +5,7 @@ import { curveLength, curveMiddle, locate, pointAlong, tangentAlong } from '@/co
 import { meetCurves } from '@/core/geometry/meet';
 import { lowest } from '@/core/geometry/spatial';
 import { cross, dot, scale, sub } from '@/core/geometry/vector';
+import { changesBetween } from '@/core/plan/changes';
 import { isRefusal, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
 import {
   armAt,
@@ -170,7 +171,13 @@ export function mergedWalls(
   const successors = made.filter((wall) => !gone.has(wall));
   const touched = new Set(replaced.flatMap((wall) => wallsNear(all, reachOfWall(wall))));
   const walls = all.flatMap((wall) => (touched.has(wall) ? (landed(wall, replaced, successors, gapMm) ?? []) : wall));
-  return rejoined(standing, walls);
+  // An end that has run on to a new centre line may now lie in another wall.
+  const longer = changesBetween(all, walls).added.filter((wall) =>
+    wallsAround(walls, wall).some((other) => isTwinOf(wall, other) && !staysApart(wall, other)),
+  );
+  const rest = walls.filter((wall) => !longer.includes(wall));
+  const again = longer.length && longer.length < fresh.length ? mergedWalls(floor, rest, longer, 0, staysApart) : walls;
+  return isRefusal(again) ? again : rejoined(standing, again);
 }
 
 /** The floor with some of its own walls merged into the others, and the openings of both on the walls that result. */

@@ -9,12 +9,13 @@ import type { Demand } from '@/core/plan/measured/solve';
 import type { Proposal } from '@/core/plan/proposal';
 import { isRefusal, WALLS_IN_THE_WAY } from '@/core/plan/refusal';
 import { SIDES, wallBox, wallPart, wallsById } from '@/core/plan/walls/bodies';
-import { ENDS, hostsOf, otherEnd, withEnd, type End } from '@/core/plan/walls/junctions';
+import { ENDS, otherEnd, wallsAround, withEnd, type End } from '@/core/plan/walls/junctions';
 import {
   carriesOn,
   endArm,
   isLoose,
   networkAround,
+  networkOf,
   type Arm,
   type Junction,
   type Network,
@@ -30,12 +31,24 @@ const roomsBeside = (stretches: readonly Stretch[]): Room[] => [
   ...new Set(stretches.flatMap(({ rooms }) => SIDES.flatMap((side) => rooms[side] ?? []))),
 ];
 
+/** Walls that touch no others go as they are. */
+function carriedOff(floor: Floor, walls: readonly Wall[], by: Point): Proposal {
+  const network = networkOf(floor, walls);
+  const shifted = (wall: Wall): Wall => ({ ...wall, start: add(wall.start, by), end: add(wall.end, by) });
+  const bodies = new Map(
+    network.stretches.map((stretch) => [stretch, shifted(stretch.wall.bulge ? stretch.wall : stretch.body)]),
+  );
+  return reshape(floor, { network, bodies }, []);
+}
+
 /** Where part of a straight wall moves aside at a plain joint, a new wall closes the step. */
 export function moveWalls(floor: Floor, walls: readonly Wall[], by: Point, own: readonly Room[] = []): Proposal {
   if (!magnitude(by)) return floor;
   const ids = new Set(walls.map(({ id }) => id));
   const isMoved = ({ wall }: Stretch): boolean => ids.has(wall.id);
   const seed = joinAll(walls.map(wallBox));
+  if (walls.every((wall) => wallsAround(floor.walls, wall).every(({ id }) => ids.has(id))))
+    return carriedOff(floor, walls, by);
   const endsOf = (freedom: Freedom, direction: (stretch: Stretch) => Point): Linear[] =>
     freedom.network.stretches.filter(isMoved).flatMap((stretch) => {
       const along = direction(stretch);
@@ -50,11 +63,10 @@ export function moveWalls(floor: Floor, walls: readonly Wall[], by: Point, own: 
     isMoved(arms[0].stretch) !== isMoved(arms[1].stretch) &&
     arms.every(({ stretch }) => !stretch.wall.bulge) &&
     carriesOn(arms[0].direction, arms[1].direction);
-  const goesWhole = walls.length > 1 || walls.every(isFreeStanding(floor));
   const demand: Demand = {
     seed,
     musts: (freedom) => [
-      ...(goesWhole ? freeEnds(freedom, isMoved, by) : []),
+      ...(walls.length > 1 ? freeEnds(freedom, isMoved, by) : []),
       ...endsOf(freedom, (stretch) => leftOf(chordOf(stretch))),
     ],
     parted: ({ junctions }) => new Set(junctions.filter(isStep)),
@@ -64,11 +76,6 @@ export function moveWalls(floor: Floor, walls: readonly Wall[], by: Point, own: 
   };
   return hold(floor, demand);
 }
-
-const isFreeStanding =
-  (floor: Floor) =>
-  (wall: Wall): boolean =>
-    ENDS.every((end) => !hostsOf(floor.walls, wall, end).length);
 
 /** Junctions that only moved walls meet at go the whole way with them. */
 const freeEnds = (freedom: Freedom, isMoved: (stretch: Stretch) => boolean, by: Point): Linear[] =>

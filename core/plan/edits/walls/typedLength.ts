@@ -123,7 +123,9 @@ const roomsBehind = (floor: Floor, face: Face): Room[] =>
 export function setSpan(floor: Floor, face: Face, mm: number, movingEnd = defaultMovingEnd(floor, face)): Proposal {
   if (!(mm >= WALL_LENGTH.min && mm <= WALL_LENGTH.max)) return refuse('A wall must be between 10 mm and 100 m long');
   const rest = withoutFigures(floor, figuresOn(floor, face, face.room));
-  return holdFigure(rest, figureBetween(face.start, face.end, mm), (marked, aim) =>
-    stretchFace(marked, face, aim, movingEnd),
-  );
+  const moving = (end: End): Proposal =>
+    holdFigure(rest, figureBetween(face.start, face.end, mm), (marked, aim) => stretchFace(marked, face, aim, end));
+  const first = moving(movingEnd);
+  // The figure matters more than the end that moves.
+  return first === WALLS_IN_THE_WAY ? moving(otherEnd(movingEnd)) : first;
 }

@@ -1,0 +1,160 @@
+/** What an edit that moves walls may never do, found by comparing the floor before and after. */
+import { TAPE_ERROR_MM, WALL_THICKNESS } from '@/config/limits.config';
+import { boxAround, boxHasPoint, growBox, joinAll } from '@/core/geometry/box';
+import { overlapArea } from '@/core/geometry/clip';
+import { curveMiddle, distanceTo, locate } from '@/core/geometry/curve';
+import { meetCurves } from '@/core/geometry/meet';
+import { changesBetween } from '@/core/plan/changes';
+import { noPlaceFor } from '@/core/plan/edits/openings/fitOpenings';
+import type { WallEdit } from '@/core/plan/proposal';
+import { refuse, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
+import { enclosedRoomAt, outlineArea, perimeterOf, regionOf, roomBox, roomsNear } from '@/core/plan/rooms/shape';
+import { traceSpaces, type Space } from '@/core/plan/rooms/spaces';
+import { SIDES, wallBox, wallsById, wallsNear } from '@/core/plan/walls/bodies';
+import {
+  crossingsOf,
+  ENDS,
+  isAlongside,
+  restsOn,
+  roomBeside,
+  standsBeside,
+  TOUCH_MM,
+  wallsAround,
+  type End,
+} from '@/core/plan/walls/junctions';
+import { isLoose } from '@/core/plan/walls/network';
+import type { Point } from '@/types/geometry';
+import type { Floor, Opening, Wall } from '@/types/plan';
+
+import { byId, enclosedAmong, openingsAffected } from './compared';
+
+/** Joints that are tidied as walls move can add or take this much. More means that a wall has run into the room. */
+const AS_MEANT_MM2 = 40_000;
+
+function roomsAt(floor: Floor, opening: Opening): string[] {
+  const wall = wallsById(floor.walls).get(opening.wallId);
+  return wall ? SIDES.flatMap((side) => roomBeside(floor, wall, opening.offsetAlongWall, side)?.id ?? []) : [];
+}
+
+/** The changed walls that pass right through another, once for each time. */
+const crossersAmong = (changed: readonly Wall[], walls: readonly Wall[]): Wall[] =>
+  changed.flatMap((wall) =>
+    wallsAround(walls, wall).flatMap((other) => {
+      const runsPast = (each: Wall, point: Point): boolean =>
+        isAlongside(each, point, -wall.thickness - other.thickness);
+      const points =
+        wall.bulge && other.bulge
+          ? [meetCurves(wall, 0, other, 0, curveMiddle(wall)) ?? []].flat()
+          : crossingsOf(wall, other);
+      return points.filter((point) => runsPast(wall, point) && runsPast(other, point)).map(() => wall);
+    }),
+  );
+
+/** A wall that passes through another, where more do than before. A curved one comes first. */
+function crossesAnew(before: Floor, after: Floor): Wall | undefined {
+  const { added, removed } = changesBetween(before.walls, after.walls);
+  const now = crossersAmong(added, after.walls);
+  const was = now.length ? crossersAmong(removed, before.walls) : [];
+  const curved = (walls: Wall[]): Wall[] => walls.filter(({ bulge }) => bulge);
+  if (curved(now).length > curved(was).length) return curved(now)[0];
+  return now.length > was.length ? now.find(({ bulge }) => !bulge) : undefined;
+}
+
+/** How many ends stand out in the open, among some walls and those that touch them. */
+function freeEndsNear(walls: readonly Wall[], ids: ReadonlySet<string>): number {
+  const isFree = (wall: Wall, end: End): boolean =>
+    !wall.isSolid &&
+    !wallsNear(walls, boxAround(wall[end], wall.thickness)).some(
+      (other) =>
+        other !== wall &&
+        (restsOn(wall, end, other) || distanceTo(other, wall[end]) <= (wall.thickness + other.thickness) / 2),
+    );
+  return [...ids]
+    .flatMap((id) => wallsById(walls).get(id) ?? [])
+    .reduce((count, wall) => count + ENDS.filter((end) => isFree(wall, end)).length, 0);
+}
+
+function leavesStub(before: Floor, after: Floor): boolean {
+  const { added, removed } = changesBetween(before.walls, after.walls);
+  const ids = new Set(
+    [...added, ...removed, ...removed.flatMap((wall) => wallsAround(before.walls, wall))].map(({ id }) => id),
+  );
+  const now = freeEndsNear(after.walls, ids);
+  return now > 0 && now > freeEndsNear(before.walls, ids);
+}
+
+function leavesTwin(before: Floor, after: Floor): boolean {
+  const { added, removed } = changesBetween(before.walls, after.walls);
+  const liesIn = (wall: Wall, other: Wall): boolean =>
+    standsBeside(wall, other) &&
+    Math.abs(locate(wall, curveMiddle(other)).left) < (wall.thickness + other.thickness) / 2 - TOUCH_MM;
+  const pairs = (changed: Wall[], walls: Wall[]): number =>
+    changed.flatMap((wall) =>
+      wallsAround(walls, wall).filter(
+        (other) => liesIn(wall, other) && (wall.id < other.id || !changed.includes(other)),
+      ),
+    ).length;
+  const now = pairs(added, after.walls);
+  return now > 0 && now > pairs(removed, before.walls);
+}
+
+/** Straight walls that come close merge. A curve can't, so it may shut in a crack against another wall. */
+function leavesSliver(before: Floor, after: Floor): boolean {
+  const arcs = changesBetween(before.walls, after.walls).added.filter(({ bulge }) => bulge);
+  const window = growBox(joinAll(arcs.map(wallBox)), WALL_THICKNESS.max);
+  const isSliver = (space: Space): boolean =>
+    !space.cut &&
+    outlineArea(space) > TAPE_ERROR_MM ** 2 &&
+    2 * outlineArea(space) < TAPE_ERROR_MM * perimeterOf(space);
+  const now = arcs.length && traceSpaces(after.walls, window).filter(isSliver).length;
+  return now > 0 && now > traceSpaces(before.walls, window).filter(isSliver).length;
+}
+
+/** Why an edit that moves walls can't be made: it would open, divide or cut into a room, or put something in another. */
+export function breachOf(before: Floor, { floor: meant, motions }: WallEdit, after: Floor): Refusal | null {
+  const { added, removed } = changesBetween(meant.rooms, after.rooms);
+  const now = byId(enclosedAmong(added));
+  const throughWall = crossesAnew(before, after);
+  if (throughWall?.bulge) return refuse('That curve would run through another wall');
+  for (const was of enclosedAmong(removed)) {
+    const room = now.get(was.id);
+    if (!room) return refuse(`That would leave ${was.name} open`);
+    now.delete(was.id);
+    const slack = AS_MEANT_MM2 + perimeterOf(was);
+    if (throughWall && Math.abs(outlineArea(room) - outlineArea(was)) > slack)
+      return refuse(`That would run a wall into ${was.name}`);
+  }
+  for (const fresh of now.values()) {
+    const divided = enclosedAmong(roomsNear(meant.rooms, roomBox(fresh))).find(
+      (room) => overlapArea(regionOf(room), regionOf(fresh)) > outlineArea(fresh) / 2,
+    );
+    if (divided) return refuse(`That would divide ${divided.name}`);
+  }
+
+  if (
+    motions.some(
+      ({ outlines, reshaping }) => outlines.size && [...reshaping.bodies.keys()].some((each) => !isLoose(each)),
+    ) &&
+    leavesStub(before, after)
+  )
+    return refuse('That would leave the end of a wall hanging free');
+
+  const isBent = motions.some(({ reshaping }) => reshaping.corners?.length);
+  if (isBent && leavesSliver(before, after)) return refuse('That would leave a crack between two walls');
+  if (leavesTwin(before, after)) return refuse('That would lay one wall on another');
+
+  for (const [was, opening] of openingsAffected(before, after)) {
+    const rooms = roomsAt(after, opening);
+    if (!roomsAt(before, was).every((id) => rooms.includes(id))) return noPlaceFor(opening);
+  }
+  const reach = joinAll(motions.map((motion) => motion.reach));
+  const pieces = byId(after.furniture);
+  for (const piece of before.furniture.filter((each) => boxHasPoint(reach, each))) {
+    const [room, moved] = [enclosedRoomAt(before, piece), pieces.get(piece.id)];
+    if (room && moved && enclosedRoomAt(after, moved)?.id !== room.id)
+      return refuse(`That leaves no room for the furniture in ${room.name}`);
+  }
+  const hasLostNewest =
+    meant.measured.length > after.measured.length && !after.measured.some(({ mm }) => mm === meant.measured.at(-1)?.mm);
+  return hasLostNewest && !before.measured.some(({ mm }) => mm === meant.measured.at(-1)?.mm) ? WALLS_IN_THE_WAY : null;
+}
