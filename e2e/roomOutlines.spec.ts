@@ -1,7 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { expectAreas, onScreen, swipe, tapAt, type Mm } from './support/canvas';
+import { expectAreas, newPlan, onScreen, swipe, tapAt, type Mm } from './support/canvas';
 import { LOUNGE, openFurnished } from './support/furniture';
+import { calibrate, chooseImport, pixelOnScreen, storedPicture } from './support/importing';
 import { drag, imperfectFinger, pinch, sendTouch, tapButton } from './support/touch';
 
 /** Under the lounge, along its whole bottom wall. */
@@ -28,14 +29,15 @@ async function expectL(page: Page, [top, right, step, stem]: number[]) {
   await expectAreas(page, ['12.00', area.toFixed(2)], `${(12 + area).toFixed(2)} m²`);
 }
 
-test.beforeEach(async ({ page }) => {
+async function besideLounge(page: Page) {
   await openFurnished(page, LOUNGE);
   await tapButton(page, 'Room');
   const top = await onScreen(page, [2000, 0]);
   await pinch(page, await onScreen(page, [2000, 1500]), 200, 80, { x: top.x, y: 220 });
-});
+}
 
 test('one stroke round an L builds what it previewed, on its neighbour’s wall @phone', async ({ page }) => {
+  await besideLounge(page);
   imperfectFinger(page, 3);
   await swipe(page, [...L_SHAPE, [0, 3300]], { hold: true });
   await onScreen(page, [0, 0]);
@@ -47,6 +49,7 @@ test('one stroke round an L builds what it previewed, on its neighbour’s wall 
 });
 
 test('a tapped L closes as previewed @phone', async ({ page }) => {
+  await besideLounge(page);
   imperfectFinger(page, 4);
   for (const corner of L_SHAPE) await tapAt(page, corner);
   await expect.poll(() => previewedMetres(page)).toHaveLength(5);
@@ -56,7 +59,26 @@ test('a tapped L closes as previewed @phone', async ({ page }) => {
 });
 
 test('a room begun 18 px inside its neighbour shares its wall @phone', async ({ page }) => {
+  await besideLounge(page);
   const start = await onScreen(page, [0, 3000]);
   await drag(page, [{ ...start, y: start.y - 18 }, await onScreen(page, [4000, 5600])]);
   await expectAreas(page, ['12.00', '10.00'], '22.00 m²');
+});
+
+test('two rooms traced with a printed 24 cm wall between them are each within 1%', async ({ page }) => {
+  await newPlan(page);
+  await chooseImport(page, 'plain.jpg');
+  await storedPicture(page);
+  // The picture is then 40 mm a pixel.
+  await calibrate(page, await pixelOnScreen(page, 20, 80), await pixelOnScreen(page, 220, 80), '8');
+  await tapButton(page, 'Room');
+  await drag(page, [await pixelOnScreen(page, 20, 40), await pixelOnScreen(page, 120, 115)]);
+  await tapButton(page, 'Fit');
+  await drag(page, [await pixelOnScreen(page, 126, 40), await pixelOnScreen(page, 201, 115)]);
+  await tapButton(page, 'Area');
+  await expect(page.getByTestId('area-row')).toHaveCount(2);
+  const rows = await page.getByTestId('area-row').allInnerTexts();
+  [12, 9].forEach((area, i) =>
+    expect(Math.abs(parseFloat(rows[i].match(/[\d.]+ m²/)![0]) / area - 1)).toBeLessThan(0.01),
+  );
 });
