@@ -1,5 +1,5 @@
 /** What the Editor is doing: the tool in hand and what is selected. None of it is stored. */
-import type { Point } from './geometry';
+import type { Curve, Point } from './geometry';
 import type { Floor, Opening } from './plan';
 
 export type ToolName = 'select' | 'wall' | 'room' | 'opening' | 'furniture' | 'measure' | 'note' | 'underlay';
@@ -53,56 +53,50 @@ export interface ToolOptions {
   openingWidths: OpeningWidths;
 }
 
-/** 1 where the inside lies to the right of travel. */
-export type Hand = 1 | -1;
-
-/** A face's step from corner to corner, and how far it bows. */
-interface FaceSize {
-  span: Point;
-  rise: number;
-}
-
-/** One wall of a chain. */
-export interface ChainLeg {
-  wallId: string;
-  thickness: number;
-  /** A unit vector. */
+/** A wall as it was swiped, and what has been typed for it. */
+export interface WallSwipe {
+  id: string;
+  from: Point;
+  to: Point;
+  /** A unit vector. Towards a corner it can differ from the line between the ends, if it `isAimed`: snapped or typed. */
   direction: Point;
-  /** Where it was drawn to. */
-  end: Point;
-  /** Its inside face, where that was typed or rounded to the grid; otherwise `end` decides. */
-  clear: number | null;
-  typed: boolean;
-  /** What `end` snapped to. A wall or a corner holds it against `clear`. */
-  hold: 'nothing' | 'guide' | 'wall' | 'corner';
-  /** The wall that holds it. */
-  hostId?: string;
+  isAimed: boolean;
+  /** What `to` snapped to. */
+  stop: 'nothing' | 'guide' | 'wall' | 'corner';
+  thickness: number;
   /** Its bulge as a share of its chord. */
   bend: number;
-  /** The rise of its inside face, where that was typed. */
+  /** A rough length is rounded to this, unless the wall keeps the length that was `shown` before it was turned. */
+  step: number;
+  shown?: number;
+  length?: number;
   rise?: number;
-  /** For a wall that stood before the chain: the face that it keeps, by the side that turns out to be the inside. */
-  standing?: {
-    right: FaceSize;
-    left: FaceSize;
-    /** Other walls end on its run, which therefore can't move. */
-    isTied: boolean;
-  };
+  isOutside: boolean;
+  /** The chain's earlier walls that were drawn to a guide or over a picture. They keep their ends, not their lengths. */
+  tracedIds: string[];
 }
 
-/** Walls drawn one after another. They are solved together, since each corner lengthens the wall before it. */
+/** How a swiped wall came out. */
+export interface LaidWall {
+  /** The chord of its measured face. */
+  face: Curve;
+  rise: number | null;
+  direction: Point;
+  end: Point;
+  /** Degrees clockwise from the wall before it. Null for the first of a run. */
+  turn: number | null;
+  /** 1 where the inside is on its left. */
+  inside: 1 | -1;
+}
+
+/** Walls drawn one after another. Their figures are in the floor, so this holds only the wall in hand. */
 export interface ChainDraft {
   kind: 'chain';
-  /** The floor as it was when the chain began. */
-  base: Floor;
-  start: Point;
-  /** The last is the wall in hand. */
-  legs: ChainLeg[];
-  /** The standing walls that lead on from a free end that the last leg has met. */
-  onward: ChainLeg[];
-  closed: boolean;
-  /** The chain before its last length was typed, so that a mistyped length leaves no trace. */
-  asDrawn?: ChainDraft;
+  /** Where the next wall starts. Null once the chain has closed or landed on a wall. */
+  end: Point | null;
+  tracedIds: string[];
+  /** `base` is the floor without that wall. */
+  last?: { base: Floor; swipe: WallSwipe; laid: LaidWall };
 }
 
 export interface PolygonDraft {

@@ -11,7 +11,7 @@ import { lengthOn } from '@/core/plan/measured/figures';
 import { sidesOf } from '@/core/plan/rooms/shape';
 import { faceLength, roomFaces, sideOfFace } from '@/core/plan/walls/faces';
 import { bendDrag } from '@/core/tools/walls/drags';
-import { lastWallOf } from '@/core/tools/walls/wallTool';
+import { lastWallOf } from '@/core/tools/walls/typedWall';
 
 import { areas, faceAt, roomAt, twoRooms, wallAt } from './floors';
 import { contextOf, floorWithWalls, gated, toldOf, tryGate } from '../support/drawn';
@@ -178,9 +178,9 @@ describe('with the Wall tool', () => {
             if (i !== place) return;
             pen.rise(rise);
             expect(lastWallOf(pen.context.draft)).toEqual({
-              clear: length,
+              length,
               rise: expect.closeTo(rise, -0.5),
-              heading: 90 * i,
+              angle: i ? 90 : 0,
             });
           });
           const sides = sidesOf(pen.context.floor.rooms[0]);

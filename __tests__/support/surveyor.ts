@@ -1,15 +1,16 @@
 import fc from 'fast-check';
 
-import { layOutLabels } from '@/core/drawing/labels/layout';
 import { floorBounds } from '@/core/drawing/drawFloor';
+import { layOutLabels } from '@/core/drawing/labels/layout';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, distance, fromHeading } from '@/core/geometry/vector';
-import { faceLength } from '@/core/plan/walls/faces';
+import { isMeasured, lengthOn } from '@/core/plan/measured/figures';
 import { sidesOf } from '@/core/plan/rooms/shape';
-import { typeAngle, typeLength, typeRise } from '@/core/tools/walls/wallTool';
+import { faceLength } from '@/core/plan/walls/faces';
+import { typeAngle, typeLength, typeRise } from '@/core/tools/walls/typedWall';
 
-import { strayEnds } from '../edits/floors';
 import { areasOf, floorWithWalls, hands } from './drawn';
+import { strayEnds } from '../edits/floors';
 
 /** The Wall tool in the hands of someone with a tape. */
 export function surveyor(defaultWallMm = 100, walls = [], more = {}) {
@@ -39,6 +40,14 @@ export function surveyor(defaultWallMm = 100, walls = [], more = {}) {
 
 export const sorted = (numbers) => [...numbers].sort((a, b) => a - b);
 export const sideLengths = (room) => sorted(sidesOf(room).map(faceLength));
+
+/** The first room's sides that show as measured, each as it reads. */
+export const measuredSides = (floor) =>
+  sorted(
+    sidesOf(floor.rooms[0])
+      .filter((side) => isMeasured(floor, side, null))
+      .map((side) => lengthOn(floor, side, null)),
+  );
 
 export const thicknesses = fc.constantFrom(100, 115, 240);
 export const size = fc.integer({ min: 1500, max: 5000 });

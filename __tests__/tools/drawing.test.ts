@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
 import { distance, fromHeading, headingOf, sub } from '@/core/geometry/vector';
+import { lengthOn } from '@/core/plan/measured/figures';
+import { sidesOf } from '@/core/plan/rooms/shape';
 import { faceLength, facesOf } from '@/core/plan/walls/faces';
-import { lastWallOf, typeAngle, typeLength } from '@/core/tools/walls/wallTool';
+import { lastWallOf, typeAngle, typeLength } from '@/core/tools/walls/typedWall';
 
 import { areasOf, floorWithWalls, hands } from '../support/drawn';
 import { segment } from '../support/planDocuments';
@@ -52,16 +54,19 @@ describe('Wall tool', () => {
     }
   });
 
-  test('the last wall takes the difference and says so', () => {
+  test('a closing length that differs from its opposite wins, and both can be kept', () => {
     const pen = hands('wall');
-    const { notice } = walk(pen, [
+    const { notice, offer } = walk(pen, [
       [0, 4000],
       [90, 3000],
       [180, 4000],
       [270, 3100],
     ]);
-    expect(notice).toBe('The last wall closes the room at 3.00 m, 10.0 cm less than typed');
-    expect(areasOf(pen.context.floor)).toEqual([12]);
+    expect(notice).toBe('The opposite side was measured as 3.00 m, and is now 3.10 m too.');
+    expect(areasOf(pen.context.floor)).toEqual([12.4]);
+    pen.apply({ floor: offer.edit(pen.context.floor) });
+    const sides = sidesOf(pen.context.floor.rooms[0]).map((side) => lengthOn(pen.context.floor, side, null));
+    expect(sides.sort()).toEqual([3000, 3100, 4000, 4000]);
   });
 
   test('four sloppy swipes make a square room of round clear sizes, which the last length can still change', () => {
@@ -105,7 +110,7 @@ describe('Wall tool', () => {
         pen.apply(typeAngle(pen.context.draft, degrees, pen.context));
         pen.apply(typeLength(pen.context.draft, length, pen.context));
         const { floor, draft } = pen.context;
-        expect([lastWallOf(draft).clear, Math.round(distance(floor.walls[0].start, floor.walls[0].end))]).toEqual([
+        expect([lastWallOf(draft).length, Math.round(distance(floor.walls[0].start, floor.walls[0].end))]).toEqual([
           length,
           length,
         ]);

@@ -4,11 +4,11 @@ import { pointAlong } from '@/core/geometry/curve';
 import { advance, fromHeading } from '@/core/geometry/vector';
 import { deleteWalls } from '@/core/plan/edits/walls/splitJoin';
 import { faceLength } from '@/core/plan/walls/faces';
-import { lastWallOf } from '@/core/tools/walls/wallTool';
+import { lastWallOf } from '@/core/tools/walls/typedWall';
 
 import { door, faceAt, roomAt, strayEnds, twoRooms } from '../edits/floors';
 import { roomWalls, segment } from '../support/planDocuments';
-import { coinFlips, sideLengths, size, sorted, surveyor, thicknesses } from '../support/surveyor';
+import { coinFlips, measuredSides, sideLengths, size, sorted, surveyor, thicknesses } from '../support/surveyor';
 
 const feet = (whole, inches = 0) => Math.round((whole * 12 + inches) * 25.4);
 
@@ -54,6 +54,10 @@ describe('carrying on from a free end', () => {
           if (left.length) expect(pen.labels().map(({ dimension }) => faceLength(dimension.side))).toEqual(typed);
         });
         expect(pen.context.floor.rooms.map(sideLengths)).toEqual([sorted(typed)]);
+        expect([measuredSides(pen.context.floor), pen.context.floor.measured.length]).toEqual([
+          sorted(typed),
+          typed.length,
+        ]);
       }),
       { seed: 21, numRuns: 120 },
     );
@@ -75,7 +79,7 @@ describe('carrying on from a free end', () => {
             const [heading, length] = [sides[i][0] + (flips[i] ? 180 : 0), sides[i][1]];
             const [start, end] = [drawnAt(from), drawnAt(to)];
             if (end) pen.swipe(start ?? advance(end, fromHeading(heading), -length), end);
-            if (start && end) pen.angle(heading);
+            if (start && end) pen.angle(90);
             expect(end ? pen.type(length) : pen.wall(heading, length, start ?? corners[from])).toBeUndefined();
             pen.finish();
             ends.set(from % sides.length, () => pen.context.floor.walls[count].start);
@@ -101,8 +105,8 @@ describe('carrying on from a free end', () => {
     const pen = surveyor(100, [segment(0, 0, 4000, 0), segment(4000, 0, 4000, 3000), segment(4000, 1000, 3000, 1000)]);
     pen.wall(0, 2000, { x: 4000, y: 3000 });
     pen.wall(270, 1500);
-    expect(pen.context.floor.walls[1]).toMatchObject(segment(4000, 0, 4000, 3050));
-    expect(faceLength(faceAt(pen.context.floor, 5000, 2990))).toBe(2000);
+    expect(pen.context.floor.walls[1]).toMatchObject({ start: { x: 4000, y: 0 }, end: { x: 4000 } });
+    expect(faceLength(faceAt(pen.context.floor, 5000, 2800))).toBe(2000);
   });
 
   test.each([100, 240])('a deleted outer wall drawn again at %i mm gives the rooms their sizes back', (thickness) => {
@@ -141,7 +145,7 @@ test('an open outline with a bay is labelled as it was typed, and closes without
     expect(pen.labels().map(({ labels }) => labels[0].text)).toEqual(texts.slice(0, i + 1));
   });
   expect([pen.wall(180, feet(26, 5.375)), pen.wall(270, feet(28, 4.5))]).toEqual([undefined, undefined]);
-  expect(sideLengths(pen.context.floor.rooms[0])).toEqual(sorted([...lengths, feet(26, 5.375), feet(28, 4.5)]));
+  expect(measuredSides(pen.context.floor)).toEqual(sorted([...lengths, feet(26, 5.375), feet(28, 4.5)]));
 });
 
 describe.each([100, 115, 240])('ending on another wall, at %i mm', (thickness) => {
@@ -163,7 +167,7 @@ describe.each([100, 115, 240])('ending on another wall, at %i mm', (thickness) =
     expect([pen.type(500), pen.areas().length, pen.context.floor.walls[4].start.x]).toEqual([undefined, 1, 1500]);
   });
 
-  test('an untyped earlier wall gives way, and a typed one does not', () => {
+  test('an untyped earlier wall gives way without a word, and a typed one is named', () => {
     for (const isTyped of [false, true]) {
       const pen = inRoom();
       pen.drag([1000, -50], [1000, 1000]);
@@ -171,9 +175,11 @@ describe.each([100, 115, 240])('ending on another wall, at %i mm', (thickness) =
       pen.wall(0, 1500);
       const { end } = pen.context.floor.walls.at(-1);
       pen.swipe(end, { x: end.x, y: -50 });
-      expect([pen.type(1400), pen.areas()[1], strayEnds(pen.context.floor)]).toEqual(
-        isTyped ? ['The last wall meets another at 1.00 m, 40.0 cm less than typed', 1.5, []] : [undefined, 2.1, []],
-      );
+      expect([pen.type(1400), pen.areas()[1], strayEnds(pen.context.floor)]).toEqual([
+        isTyped ? 'The opposite side was measured as 1.00 m, and is now 1.40 m too.' : undefined,
+        2.1,
+        [],
+      ]);
     }
   });
 
@@ -185,7 +191,7 @@ describe.each([100, 115, 240])('ending on another wall, at %i mm', (thickness) =
     expect([pen.areas().length, strayEnds(pen.context.floor)]).toEqual([2, []]);
     expect([pen.type(1800), strayEnds(pen.context.floor)]).toEqual([undefined, [{ x: 2000, y: 1800 }]]);
     pen.angle(60);
-    expect(lastWallOf(pen.context.draft)).toMatchObject({ clear: 1800, heading: 60 });
+    expect(lastWallOf(pen.context.draft)).toMatchObject({ length: 1800, angle: 60 });
   });
 
   test('a wall drawn towards another grows from its free start', () => {

@@ -5,7 +5,6 @@ import { floorBounds } from '@/core/drawing/drawFloor';
 import { boxesTouch, boxHasPoint, boxOf, EMPTY_BOX, growBox, isEmptyBox, joinBoxes } from '@/core/geometry/box';
 import type { Size } from '@/core/geometry/camera';
 import { sub } from '@/core/geometry/vector';
-import { layOutChain } from '@/core/plan/edits/walls/chain';
 import { underlayCorners } from '@/core/plan/underlayShape';
 import { SELECTABLES } from '@/core/tools/select/kinds';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
@@ -166,7 +165,8 @@ export class CanvasController implements CanvasHandle {
       return panel ? { key, box: EMPTY_BOX } : { key, box, near: selection.near };
     }
     if (draft?.kind === 'chain') {
-      return { key: draft.kind, box: growBox(boxOf(layOutChain(draft).corners.slice(-2)), CHAIN_END_PX * mmPerPx) };
+      const ends = [draft.last?.laid.face.start, draft.last?.laid.end ?? draft.end].filter((end) => !!end);
+      return { key: draft.kind, box: growBox(boxOf(ends), CHAIN_END_PX * mmPerPx) };
     }
     if (draft) return { key: draft.kind, box: EMPTY_BOX };
     return floor.underlay?.pxPerMm === null && tool === 'underlay'

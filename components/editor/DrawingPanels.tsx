@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { lastWallOf, typeAngle, typeLength, typeRise } from '@/core/tools/walls/wallTool';
+import { lastWallOf, typeAngle, typeLength, typeRise } from '@/core/tools/walls/typedWall';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -60,6 +60,7 @@ export function WallToolPanel(): ReactElement {
   const canvas = useCanvas();
   const { apply } = useEdit();
   const arc = useAppSelector(({ editor }) => editor.options.arc);
+  const isOutside = useAppSelector(({ editor }) => editor.options.measureOutside);
   const chain = useAppSelector(({ editor: { draft } }) => (draft?.kind === 'chain' ? draft : null));
   const focusKey = useFocusKey('length');
   const riseFocusKey = useFocusKey('rise');
@@ -71,7 +72,7 @@ export function WallToolPanel(): ReactElement {
           <LengthField
             label={last.rise === null ? 'Length' : 'Span'}
             testID="field-length"
-            valueMm={last.clear}
+            valueMm={last.length}
             range={WALL_LENGTH}
             rough
             focusKey={focusKey}
@@ -93,7 +94,7 @@ export function WallToolPanel(): ReactElement {
           <NumberField
             label="Angle"
             testID="field-angle"
-            value={last.heading}
+            value={last.angle}
             suffix="°"
             min={-360}
             max={360}
@@ -102,7 +103,7 @@ export function WallToolPanel(): ReactElement {
           />
         </View>
       ) : (
-        <Hint>Swipe a wall and type its inside length. Swipe on from its end, or tap, for the next.</Hint>
+        <Hint>{`Swipe a wall and type its ${isOutside ? 'outside' : 'inside'} length. Swipe on from its end, or tap, for the next.`}</Hint>
       )}
       <View style={styles.row}>
         <Segmented
@@ -116,6 +117,12 @@ export function WallToolPanel(): ReactElement {
           <Button small tone="tinted" label="Finish" onPress={() => dispatch(editorActions.draftChanged(null))} />
         )}
       </View>
+      <SwitchRow
+        label="Measure outside"
+        detail={isOutside ? 'Lengths are the outside faces' : 'Lengths are clear, inside'}
+        value={isOutside}
+        onChange={(value) => dispatch(editorActions.optionsChanged({ measureOutside: value }))}
+      />
     </View>
   );
 }

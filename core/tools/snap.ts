@@ -137,15 +137,14 @@ function pointOnTargets(at: Point, targets: SnapTargets, context: ToolContext, s
 export const snapPoint = (at: Point, targets: SnapTargets, context: ToolContext, step = gridStep(context)): Snap =>
   orBelow((each) => pointOnTargets(at, each, context, step), targets, context);
 
-/** The direction from one point to another, rounded to 45° within 5°. `square` adds the right angles of a slanted wall. */
-export function snapDirection(from: Point, to: Point, { settings }: ToolContext, square?: Point): Point {
-  const direction = directionOf(from, to);
-  if (!settings.snap45) return direction;
-  const heading = headingOf(direction);
+/** The multiple of 45° within 5° of the line between two points, if any. `square` adds the right angles of a slanted wall. */
+export function squareDirection(from: Point, to: Point, { settings }: ToolContext, square?: Point): Point | null {
+  if (!settings.snap45) return null;
+  const heading = headingOf(sub(to, from));
   const choices = [roundToStep(heading, 45)];
   if (square) choices.push(headingOf(square) + roundToStep(heading - headingOf(square), 90));
   const best = lowest(choices, (choice) => Math.abs(choice - heading), SNAP_DEGREES);
-  return best === null ? direction : fromHeading(best);
+  return best === null ? null : fromHeading(best);
 }
 
 interface RaySnap extends Snap {
@@ -158,7 +157,7 @@ function rayOnTargets(from: Point, to: Point, targets: SnapTargets, context: Too
   const corner = cornerAt(to, targets, reach, isAhead);
   if (corner) return { ...held(corner, 'corner'), direction: directionOf(from, corner) };
 
-  const direction = snapDirection(from, to, context, square);
+  const direction = squareDirection(from, to, context, square) ?? directionOf(from, to);
   const point = advance(from, direction, dot(sub(to, from), direction));
   const landings = targets.edges(point, reach).flatMap((edge) =>
     meetLine(edge, from, direction)

@@ -9,7 +9,7 @@ import { enclosedRoomAt, isPresent, roomBox } from '@/core/plan/rooms/shape';
 import { isToScale, isTraced } from '@/core/plan/tracing';
 import { wallBox } from '@/core/plan/walls/bodies';
 import { facesOf, wallsBehind, type Face } from '@/core/plan/walls/faces';
-import { insideHandOf } from '@/core/plan/walls/looseRuns';
+import { insideSideOf } from '@/core/plan/walls/looseRuns';
 import type { Box, Curve } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
@@ -30,8 +30,8 @@ const boundsRoom = (floor: Floor, wall: Wall): boolean =>
 export function looseFaces(floor: Floor, wall: Wall, mmPerPx: number): Face[] {
   if (wall.isSolid || curveLength(wall) < SHORTEST_WALL_PX * mmPerPx) return [];
   if (isTraced(floor, wall.id) || boundsRoom(floor, wall)) return [];
-  const hand = insideHandOf(floor, wall);
-  return facesOf(floor, wall).filter((face) => !face.room && hand * locate(wall, curveMiddle(face)).left < 0);
+  const side = insideSideOf(floor, wall);
+  return facesOf(floor, wall).filter((face) => !face.room && side * locate(wall, curveMiddle(face)).left > 0);
 }
 
 /** The outside faces of the rooms' walls that reach into a box, each from corner to corner. */

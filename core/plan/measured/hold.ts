@@ -16,6 +16,7 @@ import { roomBox, roomsNear } from '@/core/plan/rooms/shape';
 import { faceOf, SIDES, wallBetween, wallBox, wallsNear, withThickness, type Side } from '@/core/plan/walls/bodies';
 import { facingOut } from '@/core/plan/walls/faces';
 import { ENDS, otherEnd, TOUCH_MM } from '@/core/plan/walls/junctions';
+import { insideSideOf } from '@/core/plan/walls/looseRuns';
 import { endArm, insideOf, networkOf, type Network, type Stretch } from '@/core/plan/walls/network';
 import type { Box, Curve } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
@@ -56,7 +57,7 @@ function movedArc(floor: Floor, { freedom, answer }: Solution, stretches: Stretc
     const [start, end] = ENDS.map((which) => add(wall[which], shifts[0]));
     return magnitude(shifts[0]) < STILL_MM ? wall : { ...wall, start, end };
   }
-  const side = insideOf(stretches) ?? 1;
+  const side = insideOf(stretches) ?? insideSideOf(floor, wall);
   const was = faceBetweenCorners(floor, stretches, side);
   const [start, end] = ENDS.map((which, i) => {
     const move = freedom.pointMove(was[which]);

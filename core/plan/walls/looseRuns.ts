@@ -1,37 +1,45 @@
-/** Runs: walls that stand end to end and enclose nothing yet. The Wall tool takes them up where they were left. */
+/** Runs: walls that stand end to end and enclose nothing yet. A run is a list of walls that are all turned its way. */
 import { boxAround } from '@/core/geometry/box';
-import { curveLength, locate, pointAlong } from '@/core/geometry/curve';
+import { curveLength, locate } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
-import { directionOf, distance, roundPoint, samePoint, sub } from '@/core/geometry/vector';
-import { isPresent, roomsNear } from '@/core/plan/rooms/shape';
-import type { ChainLeg, Hand } from '@/types/editor';
+import { distance, samePoint } from '@/core/geometry/vector';
 import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { wallsById } from './bodies';
-import { faceOnHand, shorterHand, turnedRound, turningHand, wallsThrough } from './insideFaces';
-import { crossingsOf, ENDS, hostsOf, roomBeside, TOUCH_MM, wallsAround, withEnd, type End } from './junctions';
+import { wallsById, wallsEndingAt, wallsNear, type Side } from './bodies';
+import { turnedRound, turningSide } from './insideFaces';
+import { hostsOf, inLineAt, isWithin, nearerEnd, roomBeside, type End } from './junctions';
+import { opposite } from './network';
 
-const boundsRoom = (floor: Floor, wall: Wall): boolean =>
+export const boundsRoom = (floor: Floor, wall: Wall): boolean =>
   [0.2, 0.5, 0.8]
     .map((share) => share * curveLength(wall))
     .some((along) => roomBeside(floor, wall, along, 1) !== roomBeside(floor, wall, along, -1));
 
-/** The only wall at a point besides `before`, if it ends there, turned to lead away. */
-function soleWallFrom({ walls }: Floor, point: Point, before?: Wall): Wall | undefined {
-  const others = wallsThrough(walls, point).filter(({ id }) => id !== before?.id);
-  if (others.length !== 1) return undefined;
-  return [others[0], turnedRound(others[0])].find(({ start }) => samePoint(start, point));
+/** The walls that one end of a wall lies in. The far wall of a short step only touches it. */
+function wallsAt({ walls }: Floor, wall: Wall, end: End): Wall[] {
+  const holding = wallsNear(walls, boxAround(wall[end], 1)).filter(
+    (other) => other.id !== wall.id && isWithin(other, wall[end]),
+  );
+  return holding.length ? holding : hostsOf(walls, wall, end);
 }
 
-/** A wall and those that follow from its end, up to a junction or a room, all turned its way. */
+/** The wall that leads on from a wall's end, where only these two meet. */
+function wallAfter(floor: Floor, wall: Wall): Wall | null {
+  const [other, ...more] = wallsAt(floor, wall, 'end');
+  if (!other || more.length || other.isSolid) return null;
+  const next = nearerEnd(other, wall.end) === 'start' ? other : turnedRound(other);
+  const behind = wallsAt(floor, next, 'start');
+  return behind.length === 1 && behind[0].id === wall.id ? next : null;
+}
+
+/** A wall and those that follow from its end, up to a junction or a room. */
 function runFrom(floor: Floor, first: Wall): Wall[] {
   const run = [first];
   for (;;) {
-    const last = run[run.length - 1];
-    const next = soleWallFrom(floor, last.end, last);
-    if (!next || next.id === first.id || boundsRoom(floor, next)) return run;
+    const next = wallAfter(floor, run[run.length - 1]);
+    if (!next || run.some(({ id }) => id === next.id) || boundsRoom(floor, next)) return run;
     run.push(next);
   }
 }
@@ -40,76 +48,42 @@ export const backwards = (run: readonly Wall[]): Wall[] => run.map(turnedRound).
 
 /** The run that leads away from a free wall end. Empty at any other point. */
 export function runFromFreeEnd(floor: Floor, point: Point): Wall[] {
-  const first = soleWallFrom(floor, point);
-  if (!first) return [];
-  const run = runFrom(floor, first);
-  return hostsOf(floor.walls, first, 'start').every(({ id }) => id === run.at(1)?.id) ? run : [];
+  const [wall, ...more] = wallsEndingAt(floor.walls, point);
+  if (!wall || more.length || wall.isSolid) return [];
+  const run = runFrom(floor, samePoint(wall.start, point) ? wall : turnedRound(wall));
+  return hostsOf(floor.walls, run[0], 'start').every(({ id }) => id === run.at(1)?.id) ? run : [];
 }
 
-const isAsDrawn = ({ walls }: Floor, wall: Wall): boolean =>
+/** Whether a wall of a run is turned as it is stored. */
+export const isAsStored = ({ walls }: Floor, wall: Wall): boolean =>
   samePoint((wallsById(walls).get(wall.id) ?? wall).start, wall.start);
 
-const otherHand = (hand: Hand): Hand => (hand > 0 ? -1 : 1);
+/** The inside of a run that is straight is the side of the corner that it starts or ends in, or else its right. */
+export function straightInside(floor: Floor, run: readonly Wall[]): Side {
+  const ends: [Wall, End][] = [
+    [run[0], 'start'],
+    [run[run.length - 1], 'end'],
+  ];
+  const lefts = ends.flatMap(([wall, end]) =>
+    hostsOf(floor.walls, wall, end)
+      .filter((host) => !inLineAt(host, wall, wall[end]))
+      .flatMap((host) => [host.start, host.end].filter((point) => distance(point, wall[end]) > host.thickness))
+      .map((point) => Math.sign(locate(wall, point).left)),
+  );
+  return lefts.reduce((sum, left) => sum + left, 0) > 0 ? 1 : -1;
+}
 
-const knownHands = memoByIdentity((_: Floor) => new Map<string, Hand>());
+const knownSides = memoByIdentity((_: Floor) => new Map<string, Side>());
 
-/** The side of a wall that was the inside when its run was last drawn on, and that typed lengths went to. */
-export function insideHandOf(floor: Floor, wall: Wall): Hand {
-  const known = knownHands(floor);
+/** The side of a stored wall that was the inside when its run was last drawn on. */
+export function insideSideOf(floor: Floor, wall: Wall): Side {
+  const known = knownSides(floor);
   if (!known.has(wall.id)) {
     const found = runFrom(floor, backwards(runFrom(floor, turnedRound(wall)))[0]);
     const newest = lowest(found, ({ id }) => -floor.walls.indexOf(wallsById(floor.walls).get(id) ?? wall)) ?? wall;
-    const run = isAsDrawn(floor, newest) ? found : backwards(found);
-    const hand = turningHand(run) ?? shorterHand(run, (corner) => wallsThrough(floor.walls, corner));
-    for (const each of run) known.set(each.id, isAsDrawn(floor, each) ? hand : otherHand(hand));
+    const run = isAsStored(floor, newest) ? found : backwards(found);
+    const side = turningSide(run) ?? straightInside(floor, run);
+    for (const each of run) known.set(each.id, isAsStored(floor, each) ? side : opposite(side));
   }
-  const hand = known.get(wall.id) ?? 1;
-  return isAsDrawn(floor, wall) ? hand : otherHand(hand);
-}
-
-/** A deleted wall leaves its neighbours reaching to its centre line. Their measured length ends at the room's corner. */
-function endedAtOldCorner(floor: Floor, wall: Wall, end: End): Wall {
-  if (hostsOf(floor.walls, wall, end).length) return wall;
-  const places = roomsNear(floor.rooms, boxAround(wall[end], 2 * wall.thickness))
-    .filter((room) => !isPresent(room))
-    .flatMap(({ polygon }) => polygon.map((corner) => locate(wall, corner)))
-    .filter(({ left }) => Math.abs(Math.abs(left) - wall.thickness / 2) <= TOUCH_MM)
-    .map(({ along }) => roundPoint(pointAlong(wall, along)));
-  return withEnd(wall, end, lowest(places, (place) => distance(place, wall[end]), wall.thickness - 1) ?? wall[end]);
-}
-
-/** Whether other walls meet a run anywhere but at its two ends. */
-function carriesOthers({ walls }: Floor, run: readonly Wall[]): boolean {
-  const atEnds = [...hostsOf(walls, run[0], 'start'), ...hostsOf(walls, run[run.length - 1], 'end')];
-  const own = new Set([...run, ...atEnds].map(({ id }) => id));
-  return run.some((wall) =>
-    wallsAround(walls, wall).some((other) => !own.has(other.id) && crossingsOf(wall, other).length),
-  );
-}
-
-/** A run as part of a chain, each wall with the length that it shows. */
-export function takeUp(floor: Floor, run: readonly Wall[]): { start: Point; legs: ChainLeg[] } {
-  const isTied = carriesOthers(floor, run);
-  const walls = run.map((wall) => ENDS.reduce((ended, end) => endedAtOldCorner(floor, ended, end), wall));
-  const legs = walls.map((wall, i): ChainLeg => {
-    const [right, left] = ([1, -1] as const).map((hand) => {
-      // A tied run can't shift to bring its lengths to the other side, so each side keeps its own.
-      const face = faceOnHand(wall, isTied ? hand : insideHandOf(floor, run[i]), (corner) =>
-        wallsThrough(floor.walls, corner),
-      );
-      return { span: sub(face.end, face.start), rise: Math.abs(face.bulge) };
-    });
-    return {
-      wallId: wall.id,
-      thickness: wall.thickness,
-      direction: directionOf(wall.start, wall.end),
-      end: wall.end,
-      clear: null,
-      typed: true,
-      hold: 'nothing',
-      bend: wall.bulge / distance(wall.start, wall.end),
-      standing: { right, left, isTied },
-    };
-  });
-  return { start: walls[0].start, legs };
+  return known.get(wall.id) ?? -1;
 }

@@ -14,6 +14,7 @@ import {
   withThickness,
   type Side,
 } from '@/core/plan/walls/bodies';
+import { cornerBeside } from '@/core/plan/walls/insideFaces';
 import { ENDS, tangentAt, TOUCH_MM, type End } from '@/core/plan/walls/junctions';
 import { endArm, faceBeside, type Network, type Stretch } from '@/core/plan/walls/network';
 import type { Curve, Point } from '@/types/geometry';
@@ -42,11 +43,7 @@ export function faceBetweenCorners(floor: Floor, stretches: readonly Stretch[], 
   const own = faceOf(wall, side);
   const [start, end] = ENDS.map((which) => {
     const arm = endArm(stretches, which);
-    const next = faceBeside(arm, side);
-    const crosses = Math.abs(cross(arm.direction, next.arm.direction)) > 0.01;
-    const met = crosses && meetCurves(own, 0, faceOf(next.arm.stretch.body, next.side), 0, own[which]);
-    const reach = 2 * MITRE_REACH * (wall.thickness + next.arm.stretch.wall.thickness);
-    const corner = met && distance(met, own[which]) <= reach ? met : own[which];
+    const corner = cornerBeside(own, arm, side) ?? own[which];
     const typed = measuredNear(floor.measured, boxAround(corner, SAME_CORNER_MM)).flatMap(({ a, b, onZone }) =>
       onZone ? [] : [a, b],
     );

@@ -1,61 +1,158 @@
-/** Lays out a chain of walls so that each one's inside face has its clear length, whichever way the chain turns. */
+/** Adds a wall to the runs that it starts and ends on, and holds all their lengths between the new corners. */
+import { WALL_LENGTH } from '@/config/limits.config';
 import { DEFAULT_HUE } from '@/config/plan.config';
-import { curveLength, meetLine, pointAlong } from '@/core/geometry/curve';
-import { bulgeThrough } from '@/core/geometry/meet';
-import { memoByIdentity } from '@/core/geometry/memo';
+import { line, locate } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import {
   add,
   advance,
+  clamp,
+  directionOf,
   distance,
   dot,
-  intersectLines,
+  fromHeading,
+  headingOf,
+  leftOf,
   magnitude,
-  ORIGIN,
+  rotate,
   roundMm,
   roundPoint,
   scale,
   sub,
+  toDegrees,
+  turnBetween,
 } from '@/core/geometry/vector';
-import { changesBetween, sameValue } from '@/core/plan/changes';
-import { refuse, type Refusal } from '@/core/plan/refusal';
-import { wallsById } from '@/core/plan/walls/bodies';
-import { faceOnHand, shorterHand, turnedRound, turningHand, wallsThrough } from '@/core/plan/walls/insideFaces';
-import { hostsOf, isWithin } from '@/core/plan/walls/junctions';
-import type { ChainDraft, ChainLeg, Hand } from '@/types/editor';
-import type { Curve, Point } from '@/types/geometry';
+import { updateById } from '@/core/plan/changes';
+import { settled } from '@/core/plan/gate';
+import { HOLDS_MM, isOverruled, presentFigure, withFigure, withoutFigures } from '@/core/plan/measured/figures';
+import { isRefusal, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
+import { wallsById, type Side } from '@/core/plan/walls/bodies';
+import { turningSide } from '@/core/plan/walls/insideFaces';
+import { ENDS, isWithin, wallsAround, withEnd, type End } from '@/core/plan/walls/junctions';
+import { backwards, boundsRoom, runFromFreeEnd, straightInside } from '@/core/plan/walls/looseRuns';
+import { opposite } from '@/core/plan/walls/network';
+import type { LaidWall, WallSwipe } from '@/types/editor';
+import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { carryOpenings, carryZones } from './chainCarry';
+import { holdRun, TOO_SMALL, type RunDemand, type Stay } from './chainHold';
+import { cornerOf, figureOf, shownPoint, shownSide, tapesAlong, tapesOf, type Tape } from './chainTapes';
 
-/** Corners decide where faces end, and faces where corners go. Square rooms settle in two passes, arcs in a few more. */
-const PASSES = 6;
-/** An arc whose corners fall on half millimetres never settles, unless its bulge is rounded the other way. */
-const ROUNDINGS = [roundMm, Math.floor, Math.ceil];
-
-interface ChainLayout {
-  /** One for each leg and onward leg, in the chain's direction. */
-  walls: Wall[];
-  /** Their inside faces. */
-  faces: Curve[];
-  /** The start and each leg's end. */
-  corners: Point[];
-  hand: Hand;
+export interface Laid extends LaidWall {
+  floor: Floor;
+  /** The walls of the run that it is now part of. */
+  wallIds: string[];
+  /** How many of their typed figures no longer hold. */
+  losers: number;
 }
 
-type Pass = Omit<ChainLayout, 'corners'>;
+/** The standing walls that lead up to a new wall and on from it, all turned its way. */
+interface Runs {
+  earlier: Wall[];
+  onward: Wall[];
+  /** It closes `earlier` on itself. */
+  isLoop: boolean;
+  /** The side that is measured. */
+  side: Side;
+}
 
-export const isInChain = ({ legs, onward }: ChainDraft, { id }: Wall): boolean =>
-  [legs, onward].some((part) => part.some(({ wallId }) => wallId === id));
+const wallOf = (base: Floor, { id, from, thickness, bend }: WallSwipe, end: Point): Wall => ({
+  id,
+  floorId: base.id,
+  start: from,
+  end: roundPoint(end),
+  bulge: roundMm(bend * distance(from, end)),
+  thickness,
+  hue: DEFAULT_HUE,
+});
 
-/** The other walls that the start of one of the chain's walls touches. */
-export const hostsAtStart = (chain: ChainDraft, wall: Wall): Wall[] =>
-  hostsOf(chain.base.walls, wall, 'start').filter((host) => !isInChain(chain, host));
+const withWall = (floor: Floor, wall: Wall): Floor => ({ ...floor, walls: [...floor.walls, wall] });
 
-export const isPinned = ({ hold }: Pick<ChainLeg, 'hold'>): boolean => hold === 'corner' || hold === 'wall';
+function runsAt(base: Floor, swipe: WallSwipe): Runs {
+  const earlier = backwards(runFromFreeEnd(base, swipe.from));
+  const met = swipe.stop === 'corner' ? runFromFreeEnd(base, swipe.to) : [];
+  const isLoop = met.length > 0 && met[0].id === earlier.at(0)?.id;
+  const onward = isLoop ? [] : met;
+  const path = [...earlier, wallOf(base, swipe, advance(swipe.from, swipe.direction, 1e5)), ...onward];
+  const inside = turningSide(path) ?? straightInside(base, [...earlier, wallOf(base, swipe, swipe.to), ...onward]);
+  return { earlier, onward, isLoop, side: swipe.isOutside ? opposite(inside) : inside };
+}
+
+/** The direction in which a wall that ends on a corner leaves the faces at both its ends the lengths that they show. */
+function directionAcrossGap(base: Floor, swipe: WallSwipe): Point {
+  const { earlier, onward, isLoop, side: measured } = runsAt(base, swipe);
+  const side = isLoop ? shownSide(base, earlier, swipe.isOutside) : measured;
+  const faceEnd = (wall: Wall | undefined, end: End): Point | undefined =>
+    wall && !swipe.tracedIds.includes(wall.id) ? shownPoint(base, cornerOf(base, wall, side, end)) : undefined;
+  const [a, b] = [faceEnd(earlier.at(-1), 'end'), faceEnd((isLoop ? earlier : onward).at(0), 'start')];
+  const gap = sub(b ?? swipe.to, a ?? swipe.from);
+  // From a face to a centre line, the gap also crosses half of the wall.
+  const aside = (side * swipe.thickness * (Number(!!b) - Number(!!a))) / 2;
+  return rotate(
+    directionOf(a ?? swipe.from, b ?? swipe.to),
+    toDegrees(Math.asin(clamp(aside / (magnitude(gap) || 1), -1, 1))),
+  );
+}
+
+/** What the standing runs ask for. Their far ends stay, and so do walls that others end on or that were traced. */
+function standingDemand(base: Floor, swipe: WallSwipe, { earlier, onward, side }: Runs): RunDemand {
+  const run = [...earlier, ...onward];
+  const wallIds = [...run.map(({ id }) => id), swipe.id];
+  const isTraced = (id = ''): boolean => swipe.tracedIds.includes(id);
+  const centre = (wall: Wall, end: End, along: Point): Stay => {
+    const { wallId, end: stored } = cornerOf(base, wall, side, end);
+    return { corner: { wallId, end: stored }, at: wall[end], along };
+  };
+  const anchor = (wall: Wall | undefined, end: End): Stay[] => {
+    if (!wall) return [];
+    const [corner, along] = [cornerOf(base, wall, side, end), directionOf(wall.start, wall.end)];
+    const at = shownPoint(base, corner) ?? wall[end];
+    return [leftOf(along), along].map((way) =>
+      isTraced(wall.id) ? centre(wall, end, way) : { corner, at, along: way },
+    );
+  };
+  const carriesOthers = (wall: Wall): boolean =>
+    wallsAround(base.walls, wall).some(
+      (other) => !wallIds.includes(other.id) && ENDS.some((end) => isWithin(wall, other[end])),
+    );
+  const tapes = [earlier, onward].flatMap((each) => tapesOf(base, each, side, swipe.isOutside));
+  const age = ({ figure }: Tape): number => base.measured.indexOf(figure);
+  return {
+    wallIds,
+    standingIds: run.filter((wall) => boundsRoom(base, wall)).map(({ id }) => id),
+    tapes: tapes
+      .filter(({ rank, corners }) => rank !== 'rough' || !isTraced(corners[0]?.wallId))
+      .sort((a, b) => age(b) - age(a)),
+    anchors: [
+      ...run.filter(carriesOthers).map((wall) => centre(wall, 'start', leftOf(directionOf(wall.start, wall.end)))),
+      ...anchor(earlier.at(0), 'start'),
+      ...anchor(onward.at(-1), 'end'),
+    ],
+    stays: run.filter(({ id }) => isTraced(id)).map((wall) => centre(wall, 'end', directionOf(wall.start, wall.end))),
+  };
+}
+
+/** The floor with a straight wall that ends on a corner or on another wall, and keeps its direction if anything can give. */
+function withJoinedWall(floor: Floor, swipe: WallSwipe, runs: Runs, demand: RunDemand): Floor | Refusal {
+  const { id, from, to, direction } = swipe;
+  const target = runs.isLoop ? runs.earlier[0] : runs.onward.at(0);
+  const corner = target && { ...cornerOf(floor, target, 1, 'start'), side: undefined };
+  const aside = locate(line(from, advance(from, direction, 1)), to).left;
+  if (swipe.bend || Math.abs(aside) < 1) return settled(floor, withWall(floor, wallOf(floor, swipe, to)));
+
+  // It is lined up while it stops halfway. Joined at once it would be askew, and holding lengths turns no wall.
+  const half = wallOf(floor, swipe, advance(from, direction, distance(from, to) / 2));
+  const lined = holdRun(settled(floor, withWall(floor, half)), {
+    ...demand,
+    aim: { wallId: id, direction, at: to, corner },
+  });
+  if (isRefusal(lined)) return lined;
+  const end = (corner && wallsById(lined.walls).get(corner.wallId)?.[corner.end]) ?? to;
+  return settled(lined, { ...lined, walls: updateById(lined.walls, [id], (wall) => withEnd(wall, 'end', end)) });
+}
 
 /** The step in whole millimetres that keeps a length best. Mirrored steps come out alike, so a bay returns to its line. */
-export function wholeStep(direction: Point, length: number): Point {
+function wholeStep(direction: Point, length: number): Point {
   const exact = scale({ x: Math.abs(direction.x), y: Math.abs(direction.y) }, length);
   const nearby = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => add(roundPoint(exact), { x, y })));
   const miss = (step: Point): number =>
@@ -64,156 +161,99 @@ export function wholeStep(direction: Point, length: number): Point {
   return { x: direction.x < 0 ? -x : x, y: direction.y < 0 ? -y : y };
 }
 
-/** What is set of a leg's inside face. */
-function wantedFace({ standing, clear, direction, rise }: ChainLeg, hand: Hand): { span?: Point; rise?: number } {
-  if (standing) return hand > 0 ? standing.right : standing.left;
-  return { span: clear === null ? undefined : wholeStep(direction, clear), rise };
-}
-
-/** The wall that a leg was drawn to, as it stands now. */
-export const hostOf = ({ base }: ChainDraft, { hostId }: ChainLeg, placed: readonly Wall[]): Wall | undefined =>
-  hostId ? (wallsById(placed).get(hostId) ?? wallsById(base.walls).get(hostId)) : undefined;
-
-/** Whether the walls beyond the last leg hang on nothing else, so that they can follow its end. */
-function canFollow(chain: ChainDraft, placed: readonly Wall[]): boolean {
-  const { onward, base, start } = chain;
-  const last = placed.at(-1);
-  if (!last || !onward.length || onward.some(({ standing }) => standing?.isTied)) return false;
-  const stood = onward.flatMap(({ wallId }) => wallsById(base.walls).get(wallId) ?? []);
-  const far = stood[stood.length - 1];
-  const inwards = dot(sub(far.end, far.start), sub(last.end, last.start)) > 0 ? turnedRound(far) : far;
-  return !hostsAtStart(chain, inwards).length && !stood.some((wall) => isWithin(wall, start));
-}
-
-/** What its corners take off a wall's inside face. Rounding must not tilt a wall that runs along an axis. */
-function lossOf({ direction, bend }: ChainLeg, wall: Wall, face: Curve): Point {
-  const loss = sub(sub(wall.end, wall.start), sub(face.end, face.start));
-  const isOnAxis = !bend && Math.abs(direction.x * direction.y) < 1e-6;
-  return isOnAxis ? roundPoint(scale(direction, dot(loss, direction))) : loss;
-}
-
-/** The corners that give each face its length, if corners take as much off the faces as in the pass before. */
-function cornersOf(chain: ChainDraft, { walls, faces, hand }: Pass): Point[] {
-  const legs = [...chain.legs, ...chain.onward];
-  const last = chain.legs.length - 1;
-  const spans = legs.map((leg) => wantedFace(leg, hand).span);
-  const losses = legs.map((leg, i) => (walls[i] ? lossOf(leg, walls[i], faces[i]) : ORIGIN));
-
-  // Closing makes a corner of the free start. It gives way backwards, so that the rest stays where it was drawn.
-  const givesWay = chain.closed && spans[0] && walls[0] && !hostsAtStart(chain, walls[0]).length;
-  const corners = [
-    givesWay ? add(chain.start, sub(faceOnHand(walls[0], hand, () => []).start, faces[0].start)) : chain.start,
-  ];
-  // So does the free end of the walls beyond.
-  const joint = spans.reduce<Point>(
-    (point, span, i) => (span && i > last ? sub(point, add(span, losses[i])) : point),
-    legs[legs.length - 1].end,
-  );
-
-  legs.forEach((leg, i) => {
-    const [from, span, before] = [add(corners[i], losses[i]), spans[i], legs[i - 1]];
-    if (leg.hold !== 'corner' || (span && canFollow(chain, walls))) {
-      const host = hostOf(chain, leg, walls);
-      const landing = host && lowest(meetLine(host, from, leg.direction), (point) => distance(point, leg.end));
-      const level = advance(from, leg.direction, dot(sub(leg.end, from), leg.direction));
-      corners.push(roundPoint(landing ?? (span ? add(from, span) : level)));
-      return;
-    }
-    const end = chain.closed ? corners[0] : joint;
-    corners.push(end);
-    // A wall tied to a corner keeps its direction if the wall before it has a length to spare.
-    if (!before || before.typed || Math.abs(dot(before.direction, leg.direction)) >= 0.97) return;
-    const behind = add(corners[i - 1], losses[i - 1]);
-    const met = intersectLines(behind, before.direction, sub(end, losses[i]), leg.direction);
-    if (met && dot(sub(met, corners[i - 1]), before.direction) > 0) corners[i] = roundPoint(met);
-  });
-  return corners;
-}
-
-/** The bulge that gives a wall's inside face its rise, if that face ends as it did in the pass before. */
-function bulgeForRise(
-  { start, end, thickness }: Wall,
-  index: number,
-  rise: number,
-  { walls, faces, hand }: Pass,
-): number {
-  const face = {
-    start: add(start, sub(faces[index].start, walls[index].start)),
-    end: add(end, sub(faces[index].end, walls[index].end)),
-    bulge: rise,
-  };
-  return bulgeThrough(start, pointAlong(face, curveLength(face) / 2, (hand * thickness) / 2), end);
-}
-
-function wallsOf(chain: ChainDraft, before: Pass, round = roundMm): Wall[] {
-  const corners = cornersOf(chain, before);
-  return [...chain.legs, ...chain.onward].map((leg, i) => {
-    const { wallId: id, thickness, bend } = leg;
-    const [start, end, was] = [corners[i], corners[i + 1], before.walls.at(i)];
-    const wall = {
-      id,
-      floorId: chain.base.id,
-      start,
-      end,
-      bulge: bend * distance(start, end),
-      thickness,
-      hue: DEFAULT_HUE,
-    };
-    const { rise } = wantedFace(leg, before.hand);
-    const bulge = was && rise ? bulgeForRise(wall, i, Math.sign(bend) * rise, before) : wall.bulge;
-    return { ...wall, bulge: round(bulge) };
-  });
-}
-
-export const layOutChain = memoByIdentity((chain: ChainDraft): ChainLayout => {
-  if (!chain.legs.length) return { walls: [], faces: [], corners: [chain.start], hand: 1 };
-  let walls = wallsOf(chain, { walls: [], faces: [], hand: 1 });
-  const wallsAt = (corner: Point): Wall[] => [
-    ...wallsThrough(chain.base.walls, corner).filter((wall) => !isInChain(chain, wall)),
-    ...wallsThrough(walls, corner),
-  ];
-  const path = [...chain.legs, ...chain.onward].map(({ direction, bend }) => ({
-    start: ORIGIN,
-    end: direction,
-    bulge: bend,
-  }));
-  const hand = turningHand(path) ?? shorterHand(walls, wallsAt);
-  for (let pass = 1; ; pass++) {
-    const faces = walls.map((wall) => faceOnHand(wall, hand, wallsAt));
-    const round = ROUNDINGS.at(Math.floor(pass / PASSES));
-    const next = round ? wallsOf(chain, { walls, faces, hand }, round) : walls;
-    if (sameValue(next, walls) || runsBackwards(chain, walls)) {
-      const ends = walls.slice(0, chain.legs.length).map(({ end }) => end);
-      return { walls, faces, corners: [walls[0].start, ...ends], hand };
-    }
-    walls = next;
-  }
-});
-
-/** A face between two outside corners can't be shorter than those corners make it. */
-function runsBackwards({ legs, onward }: ChainDraft, walls: readonly Wall[]): boolean {
-  return [...legs, ...onward].some(
-    (leg, i) => !isPinned(leg) && dot(sub(walls[i].end, walls[i].start), leg.direction) <= 0,
-  );
-}
-
-/** The floor with the chain built. Walls that stood before keep their direction, hue and openings. */
-export function withChain(floor: Floor, chain: ChainDraft): Floor | Refusal {
-  const placed = layOutChain(chain).walls;
-  if (runsBackwards(chain, placed)) return refuse('That step is too small for walls this thick');
-  const stood = chain.base.walls.map((wall) => {
-    const now = wallsById(placed).get(wall.id);
-    if (!now) return wall;
-    const isTurned = dot(sub(now.end, now.start), sub(wall.end, wall.start)) < 0;
-    return { ...(isTurned ? turnedRound(now) : now), hue: wall.hue };
-  });
-  const walls = [...stood, ...placed.filter(({ id }) => !wallsById(chain.base.walls).has(id))];
-  const { added, removed } = changesBetween(floor.walls, walls);
-  const changes = new Map(removed.map((wall) => [wall, wallsById(added).get(wall.id) ?? wall]));
+/** The floor with a wall whose end is free, and whose measured face is about as long as it should be. */
+function withFreeWall(floor: Floor, swipe: WallSwipe, side: Side): { floor: Floor; mm: number } | Refusal {
+  const reach = Math.max(distance(swipe.from, swipe.to), swipe.length ?? 0);
+  const drawn = wallOf(floor, swipe, advance(swipe.from, swipe.direction, reach));
+  const [{ figure }] = tapesAlong(withWall(floor, drawn), drawn, side);
+  const shown = dot(sub(figure.b, figure.a), swipe.direction);
+  const stepped =
+    swipe.step && swipe.stop === 'nothing' ? Math.max(1, Math.round(shown / swipe.step)) * swipe.step : shown;
+  const mm = swipe.length ?? swipe.shown ?? stepped;
+  const length = distance(drawn.start, drawn.end) + mm - shown;
+  if (length < WALL_LENGTH.min) return TOO_SMALL;
   return {
-    ...floor,
-    walls,
-    openings: carryOpenings(floor.openings, changes),
-    rooms: carryZones(floor.rooms, floor.walls, changes),
+    floor: settled(floor, withWall(floor, wallOf(floor, swipe, add(swipe.from, wholeStep(swipe.direction, length))))),
+    mm,
   };
+}
+
+function layAsAimed(base: Floor, swipe: WallSwipe): Laid | Refusal {
+  const runs = runsAt(base, swipe);
+  const standing = standingDemand(base, swipe, runs);
+  const bare = withoutFigures(
+    base,
+    standing.tapes.map(({ figure }) => figure),
+  );
+  const isFree = swipe.stop === 'nothing' || swipe.stop === 'guide';
+  const free = isFree ? withFreeWall(bare, swipe, runs.side) : null;
+  if (free && isRefusal(free)) return free;
+  const drawn = free?.floor ?? withJoinedWall(bare, swipe, runs, standing);
+  if (isRefusal(drawn)) return drawn;
+  const wall = wallsById(drawn.walls).get(swipe.id);
+  if (!wall) return WALLS_IN_THE_WAY;
+
+  const [span, bow] = tapesAlong(drawn, wall, runs.side);
+  const heading = headingOf(swipe.direction);
+  const tape = (like: Tape, mm: number, rank: Tape['rank']): Tape => ({
+    ...like,
+    figure: { ...like.figure, mm: roundMm(mm), heading: isFree || wall.bulge ? heading : like.figure.heading },
+    rank,
+  });
+  const typed = [
+    ...(bow && swipe.rise ? [tape(bow, swipe.rise, 'measured')] : []),
+    ...(swipe.length ? [tape(span, swipe.length, 'measured')] : []),
+  ];
+  const rough = free && !swipe.length && swipe.stop === 'nothing' ? [tape(span, free.mm, 'rough')] : [];
+  const stay = (end: End, along: Point): Stay => ({ corner: { wallId: wall.id, end }, at: wall[end], along });
+  const tapes = [...typed, ...standing.tapes, ...rough];
+  const stays = [
+    ...standing.stays,
+    stay('end', swipe.direction),
+    ...[leftOf(swipe.direction), swipe.direction].map((along) => stay('start', along)),
+  ];
+  const held = holdRun(drawn, {
+    ...standing,
+    tapes,
+    stays: isFree && runs.earlier.length === 0 ? stays.slice(-2) : stays,
+  });
+  if (isRefusal(held)) return held;
+
+  const stored = tapes.filter(({ rank }) => rank !== 'rough').reverse();
+  const figures = stored.map((each) => figureOf(held, each));
+  const { a, b } = figureOf(held, span);
+  const isAsAimed = Math.abs(dot(sub(b, a), leftOf(swipe.direction))) <= HOLDS_MM;
+  const direction = isAsAimed ? swipe.direction : directionOf(a, b);
+  const [before] = runs.earlier
+    .slice(-1)
+    .flatMap((each) => tapesAlong(base, each, shownSide(base, runs.earlier, swipe.isOutside)));
+  return {
+    floor: figures.reduce(withFigure, held),
+    wallIds: [...standing.wallIds],
+    losers: figures.filter((figure, i) => stored[i].rank === 'measured' && isOverruled(held, figure)).length,
+    face: line(a, b),
+    rise: bow ? presentFigure(held, figureOf(held, bow)) : null,
+    end: (wallsById(held.walls).get(swipe.id) ?? wall).end,
+    direction,
+    turn: before ? toDegrees(turnBetween(fromHeading(before.figure.heading), direction)) : null,
+    inside: swipe.isOutside ? opposite(runs.side) : runs.side,
+  };
+}
+
+/**
+ * `base` with one more wall, and its typed figures stored as the newest. A wall to a corner keeps the direction that
+ * it was aimed in, unless a slant lets more of the typed figures hold.
+ */
+export function layWall(base: Floor, swipe: WallSwipe): Laid | Refusal {
+  if (swipe.stop !== 'corner') return layAsAimed(base, swipe);
+  const slant = directionAcrossGap(base, swipe);
+  // Whole millimetres move a sharp corner by several, so the slant is also tried a millimetre to either side.
+  const slants = [0, 1, -1].map((mm) => rotate(slant, toDegrees(mm / distance(swipe.from, swipe.to))));
+  const tries: (Laid | Refusal)[] = [];
+  for (const direction of swipe.isAimed ? [swipe.direction, ...slants] : slants) {
+    const laid = layAsAimed(base, { ...swipe, direction });
+    if (!isRefusal(laid) && !laid.losers) return laid;
+    tries.push(laid);
+  }
+  return lowest(tries, (laid) => (isRefusal(laid) ? Infinity : laid.losers)) ?? tries[0];
 }
