@@ -35,6 +35,8 @@ test.each([
   ['banquet table round', 'banquet-round'],
   ['butcher’s', 'butcher-block'],
   ['cafe', 'bistro-table'],
+  ['banquet 10', 'banquet-round/10 seats'],
+  ['2 bar stools', 'bar-stool'],
   ['4x4', 'suv'],
   ['3 seater', 'sofa/Three-seat'],
   ['140x200', 'double-bed/EU 140 frame'],

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/length/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
@@ -40,9 +40,15 @@ export function SendBar({ outcome, canPrint }: SendBarProps): ReactElement {
       </View>
       <View style={styles.row}>
         {canPrint && (
-          <Button {...shared} label="Print" icon="print-outline" tone="tinted" onPress={() => draft && print(draft)} />
+          <SubmitButton
+            {...shared}
+            label="Print"
+            icon="print-outline"
+            tone="tinted"
+            onPress={() => draft && print(draft)}
+          />
         )}
-        <Button {...shared} label="Share" icon="share-outline" onPress={() => draft && share(draft)} />
+        <SubmitButton {...shared} label="Share" icon="share-outline" onPress={() => draft && share(draft)} />
       </View>
     </View>
   );

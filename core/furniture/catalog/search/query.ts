@@ -83,10 +83,13 @@ export function readQuery(text: string): Query {
   const sizes = NO_SIZE.reduce((left, pattern) => left.replace(pattern, ' '), uncounted);
   const { figures, rest } = findSize(sizes.replace(LITRES, '$1 $2').replace(RANGE, ''));
   const [first] = figures;
-  const isQuantity = figures.length === 1 && !first.unit && !/[.,]/.test(first.text) && +first.text < LEAST_BARE_SIZE;
+  const isCount = figures.length === 1 && !first.unit && !/[.,]/.test(first.text) && +first.text < LEAST_BARE_SIZE;
+  // "banquet 10" seats ten, while "2 bar stools" are just two.
+  if (isCount && +first.text > 1 && /[a-z] +\d+$/.test(sizes.trim()) && !/ of \d+$/.test(plain))
+    counts.seats ??= +first.text;
   return {
     clauses: clausesOf(BED_SIZE_ALONE.test(rest) ? `${rest} bed` : rest),
     counts,
-    figures: isQuantity ? [] : figures,
+    figures: isCount ? [] : figures,
   };
 }
