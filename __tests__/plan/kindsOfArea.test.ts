@@ -116,6 +116,19 @@ describe('a room beside a 4 × 3 m living room', () => {
     ]);
   });
 
+  test('leaves the house a shaft in its corner, a chimney breast inside it, and no pillar in the garden', () => {
+    const solid = (...place) => ({ ...segment(...place), isSolid: true });
+    const shaft = [segment(-50, 600, 600, 600), segment(600, 600, 600, -50)];
+    const floor = floorWithWalls(
+      [...pair.walls, ...shaft, solid(1500, 2700, 2900, 2700, 600), solid(1000, -400, 1000, -1400, 1000)].map(
+        (wall, i) => ({ ...wall, id: `${i}` }),
+      ),
+    );
+    const garage = floor.rooms.findIndex((room) => outlineArea(room) === 7.5e6);
+    const [net, inside, outside] = figures(changed(floor, garage, { use: 'garage' }));
+    expect([inside - net, outside]).toEqual([expect.closeTo(0.84, 2), 13.44]);
+  });
+
   test('gives a living zone inside it to the living area', () => {
     const floor = withZone(changed(pair, 1, { use: 'garage' }), 'Study', 5000, 0, 1000, 2000);
     expect([figures(floor), figures(floor, 'garage')]).toEqual([

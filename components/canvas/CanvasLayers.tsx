@@ -35,6 +35,7 @@ function StillLayer({ controller, floor, surface, palette }: LayerProps): ReactE
   const { units, gridMm } = useSettings();
   const lifted = useSyncExternalStore(controller.session.lifted.subscribe, controller.session.lifted.get);
   const below = useAppSelector(selectFloorBelow);
+  const outside = useAppSelector(({ editor }) => editor.options.measureOutside);
   const { mmPerPx } = surface;
   const marks = useMarksOverWords(controller, mmPerPx);
   const inView = useMemo(() => viewedBox(surface, surface), [surface]);
@@ -47,8 +48,8 @@ function StillLayer({ controller, floor, surface, palette }: LayerProps): ReactE
   );
   const plan = useMemo(() => {
     const includes = lifted.size ? (id: string) => !lifted.has(id) : undefined;
-    return drawFloor(floor, { palette, units, mmPerPx, window, showsClashes: true, below, marks, includes });
-  }, [below, floor, lifted, marks, mmPerPx, palette, units, window]);
+    return drawFloor(floor, { palette, units, mmPerPx, window, showsClashes: true, below, outside, marks, includes });
+  }, [below, floor, lifted, marks, mmPerPx, outside, palette, units, window]);
   const lists = [grid, plan];
   return <DrawingSurface surface={surface} lists={lists} isStill testID="plan-picture" />;
 }

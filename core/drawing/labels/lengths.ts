@@ -44,7 +44,7 @@ function stretchesAt(shapes: readonly Seen[], depth: number, half: number): Gap[
 
 const totalOf = (gaps: Gap[]): number => gaps.reduce((sum, [from, to]) => sum + to - from, 0);
 
-export interface Length extends Annotation {
+interface Length extends Annotation {
   /** In shares of the line that are hidden or broken. Standing off the wall costs a little too. */
   cost: number;
 }

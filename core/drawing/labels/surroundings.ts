@@ -56,12 +56,13 @@ export const openGround = ({ units, mmPerPx, isPrint }: LabelStyle, figure = '')
 export const bareRoom = (floor: Floor, room: Room, style: LabelStyle): Surroundings =>
   openGround(style, figureOf(floor, room, style));
 
-export function surroundingsIn(floor: Floor, box: Box, ground: Surroundings): Surroundings {
+export function surroundingsOf(floor: Floor, room: Room, style: LabelStyle): Surroundings {
+  const box = roomBox(room);
   const inner = growBox(box, -1);
   const near = piecesNear(floor.furniture, inner);
   const notes = notesNear(floor.notes, box);
   return {
-    ...ground,
+    ...bareRoom(floor, room, style),
     pieces: near.filter((piece) => !isBackdrop(piece)),
     swings: swingsNear(floor, inner),
     backdrops: near.filter(isBackdrop).map(pieceBox),
@@ -69,9 +70,6 @@ export function surroundingsIn(floor: Floor, box: Box, ground: Surroundings): Su
       ...measurementsNear(floor.measurements, box).map(({ a, b }) => [a, b]),
       ...notes.filter(({ kind }) => kind === 'freehand').map(({ points }) => points),
     ],
-    claimed: notes.filter(({ kind }) => kind === 'text').map((note) => ownCard(note, ground.mmPerPx).box),
+    claimed: notes.filter(({ kind }) => kind === 'text').map((note) => ownCard(note, style.mmPerPx).box),
   };
 }
-
-export const surroundingsOf = (floor: Floor, room: Room, style: LabelStyle): Surroundings =>
-  surroundingsIn(floor, roomBox(room), bareRoom(floor, room, style));

@@ -57,7 +57,7 @@ function formsOf(names: string[][], under: TitleLine[], largestPx: number, small
   );
 }
 
-export interface TitleWords {
+interface TitleWords {
   name: string;
   /** The lines that state a rectangle's size. */
   size: TitleLine[];

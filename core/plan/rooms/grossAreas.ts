@@ -12,6 +12,7 @@ import {
 } from '@/core/geometry/clip';
 import { curveLength } from '@/core/geometry/curve';
 import { memoByPair } from '@/core/geometry/memo';
+import { shoelace } from '@/core/geometry/polygon';
 import { solidNear, wallBand, wallBody, wallBox, wallsNear } from '@/core/plan/walls/bodies';
 import type { Room, RoomUse, Wall } from '@/types/plan';
 
@@ -70,7 +71,13 @@ export function footprintOf(floor: Shell, uses: readonly RoomUse[]): Record<keyo
   const stub = thickest / 2 + 2;
   const cores = inflate(built, -stub - WELD_MM);
   // A void or a pillar that is no part of these rooms can have a core of its own.
-  const ownCores = others.length || cores.length > 1 ? intersect(cores, grown) : cores;
+  const ownCores =
+    cores.length > 1
+      ? intersect(
+          cores,
+          cores.filter((ring) => shoelace(ring) > 0 && overlapArea([ring], inside) > 0),
+        )
+      : cores;
   return { inside, outside: unite([...intersect(inflate(ownCores, stub), built), ...inside]) };
 }
 
