@@ -96,7 +96,11 @@ export class CanvasController implements CanvasHandle {
     return wasDragging;
   }
 
-  fit = (): void => this.frame(contentBounds(this.toolContext().floor));
+  /** An empty floor is fitted to the one below. */
+  fit = (): void => {
+    const { floor, below = floor } = this.toolContext();
+    this.frame(contentBounds(isEmptyBox(contentBounds(floor)) ? below : floor));
+  };
 
   resize(size: Size): void {
     if (!size.width || !size.height) return;
