@@ -13,7 +13,8 @@ const LAYERS = [
   ['services'],
   ['core/formats', 'core/tools'],
   ['core/drawing'],
-  ['core/plan', 'core/furniture'],
+  ['core/furniture'],
+  ['core/plan'],
   ['core/geometry', 'core/units'],
   ['data', 'config', 'types'],
 ];

@@ -1,6 +1,9 @@
 /** The stored plan. Values are immutable: an edit makes new objects, so identity means "unchanged". */
 import type { Curve, Point, Vertex } from './geometry';
 
+/** What a wall is the front of, with its room on its right. A `return` is a side of a bay or recess. */
+export type WallFeature = 'bay' | 'recess' | 'return' | 'projection' | 'cut' | 'pillar';
+
 /** Stored on its centre line. */
 export interface Wall extends Curve {
   id: string;
@@ -13,6 +16,7 @@ export interface Wall extends Curve {
   isMeasured?: boolean;
   /** A chimney breast, pillar or boxed-in corner. It never merges with the walls that it stands against. */
   isSolid?: boolean;
+  feature?: WallFeature;
   hue: number;
 }
 

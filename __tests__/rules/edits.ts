@@ -26,6 +26,7 @@ import {
   wallUnder,
 } from '@/core/tools/walls/selection';
 
+import { FEATURE_EDITS } from './featureEdits';
 import { contextOf } from '../support/drawn';
 
 const closedRooms = ({ rooms }) => rooms.filter(({ kind }) => kind === 'enclosed');
@@ -48,9 +49,10 @@ const slip = (roll, most) => roll.pick([-1, 1]) * roll.between(5, most);
 const anyWay = (roll, most) => ({ x: slip(roll, most), y: slip(roll, most) });
 
 /** Edits by which the user asks for rooms to be divided, joined, opened or removed. */
-export const REDRAWING = ['delete wall', 'delete room', 'swipe', 'add room'];
+export const REDRAWING = ['remove feature', 'delete wall', 'delete room', 'swipe', 'add room'];
 
 export const EDITS = {
+  ...FEATURE_EDITS,
   'small length': (floor, { face, selection }, roll) =>
     typedLength(floor, selection, faceLength(face) + slip(roll, 100), 'metric'),
   length: (floor, { face, selection }, roll) =>

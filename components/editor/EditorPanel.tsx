@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useActiveField } from '@/contexts/ActiveFieldContext';
 import { pieceName } from '@/core/furniture/catalog/inventory';
 import { pickById } from '@/core/plan/changes';
+import { featureName } from '@/core/tools/features/featureTools';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
 import { useFloor } from '@/hooks/useFloor';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -43,7 +44,7 @@ export function EditorPanel(): ReactElement | null {
   const inspector = selection && INSPECTORS[selection.kind];
   if (selection && inspector) {
     const [piece] = selection.kind === 'furniture' ? pickById(floor.furniture, selection.ids) : [];
-    const name = piece ? pieceName(piece) : inspector.title;
+    const name = piece ? pieceName(piece) : (featureName(floor, selection) ?? inspector.title);
     const actions = (
       <>
         {/* A touch elsewhere would commit half-typed text first, and leave that as a step for Undo to return to. */}

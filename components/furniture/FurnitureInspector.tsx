@@ -2,6 +2,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MakeSolid } from '@/components/inspector/features/FeatureInspector';
 import { inspectorStyles } from '@/components/inspector/inspectorParts';
 import { NumberField } from '@/components/length/NumberField';
 import { Button } from '@/components/ui/Button';
@@ -49,6 +50,7 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
       {pieces.length === 1 ? (
         <Fragment key={pieces[0].id}>
           <OnePieceFields floor={floor} piece={pieces[0]} onChange={change} />
+          <MakeSolid floor={floor} piece={pieces[0]} />
           {!isMark(pieces[0]) && <HeightFields floor={floor} piece={pieces[0]} onChange={change} />}
           <GroupButtons floor={floor} pieces={pieces} />
         </Fragment>

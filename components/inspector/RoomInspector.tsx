@@ -14,6 +14,7 @@ import { isFourSided } from '@/core/plan/edits/rooms/outOfSquare';
 import { measuredOfRoom } from '@/core/plan/measured/figures';
 import { roomArea } from '@/core/plan/rooms/areas';
 import { isPresent, perimeterOf, rectangleSides } from '@/core/plan/rooms/shape';
+import { shellOf } from '@/core/plan/rooms/shell';
 import { isTraced, NOT_TO_SCALE } from '@/core/plan/tracing';
 import { areaLabel, lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
@@ -83,7 +84,7 @@ export function RoomInspector({ floor, selection }: InspectorProps): ReactElemen
       <Figures floor={floor} room={room} />
       <RoomNaming room={room} onChange={change} />
       <CeilingField floor={floor} />
-      {rectangleSides(room) && isPresent(room) && !selection.taping && (
+      {rectangleSides(shellOf(floor, room)) && isPresent(room) && !selection.taping && (
         <View style={inspectorStyles.row}>
           <SurveyButtons floor={floor} selection={selection} room={room} />
         </View>

@@ -13,8 +13,12 @@ import { curveMiddle } from '@/core/geometry/curve';
 import { pickById, updateById } from '@/core/plan/changes';
 import { joinWalls, nextToJoin } from '@/core/plan/edits/walls/splitJoin';
 import { setOuterThickness } from '@/core/plan/edits/walls/thickness';
-import { figuresOn, isMeasured, lengthOn } from '@/core/plan/measured/figures';
+import { setSpan } from '@/core/plan/edits/walls/typedLength';
+import { figuresOn, HOLDS_MM, isMeasured, lengthOn } from '@/core/plan/measured/figures';
+import { wholeWallOf } from '@/core/plan/rooms/shell';
+import { faceLength, type Face } from '@/core/plan/walls/faces';
 import { insideOf, stretchesAlong } from '@/core/plan/walls/network';
+import { selectedFeature, selectedPillar } from '@/core/tools/features/featureTools';
 import {
   isolated,
   onSameFace,
@@ -29,12 +33,41 @@ import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useSettings } from '@/hooks/useSettings';
 import { useTypeToFocus } from '@/hooks/useTypeToFocus';
 
+import { FeatureButtons, FeatureInspector, PillarInspector } from './features/FeatureInspector';
 import { inspectorStyles, type InspectorProps } from './inspectorParts';
 import { MeasuredList, MeasuredRow } from './MeasuredList';
 import { PartitionFields } from './PartitionFields';
 import { WallShapeFields } from './WallShapeFields';
 
-export function WallInspector({ floor, selection }: InspectorProps): ReactElement | null {
+export function WallInspector({ floor, selection }: InspectorProps): ReactElement {
+  const [feature, pillar] = [selectedFeature(floor, selection), selectedPillar(floor, selection)];
+  if (feature) return <FeatureInspector floor={floor} feature={feature} />;
+  return pillar ? (
+    <PillarInspector floor={floor} wall={pillar} />
+  ) : (
+    <PlainWallInspector floor={floor} selection={selection} />
+  );
+}
+
+/** The length of a wall across the bays, recesses and projections in it. */
+function WholeWallField({ floor, selection, face }: InspectorProps & { face: Face }): ReactElement | null {
+  const { apply } = useEdit();
+  const { room } = face;
+  const whole = room && !face.bulge ? wholeWallOf(floor, room, face) : null;
+  if (!room || !whole || faceLength(whole) <= faceLength(face) + HOLDS_MM) return null;
+  return (
+    <LengthField
+      label="Whole wall"
+      testID="field-whole-wall"
+      valueMm={lengthOn(floor, whole, room)}
+      isMeasured={isMeasured(floor, whole, room)}
+      range={WALL_LENGTH}
+      onCommit={(mm) => apply(onSameFace(selection, setSpan(floor, { ...whole, room }, mm)), { quiet: true })}
+    />
+  );
+}
+
+function PlainWallInspector({ floor, selection }: InspectorProps): ReactElement | null {
   const { edit, apply } = useEdit();
   const { units } = useSettings();
   const lengthFocusKey = useFocusKey('length');
@@ -83,6 +116,8 @@ export function WallInspector({ floor, selection }: InspectorProps): ReactElemen
           onCommit={(mm) => apply(typedThickness(floor, selection, mm), { quiet: true })}
         />
       </FieldRow>
+      {face?.room && !face.bulge && <FeatureButtons floor={floor} selection={selection} />}
+      {face && <WholeWallField floor={floor} selection={selection} face={face} />}
       {walls.length === 1 && <PartitionFields floor={floor} selection={selection} wall={stored[0]} />}
       {isOuter && thickness !== null && (
         <ChipRow wrap>

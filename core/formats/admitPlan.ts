@@ -3,8 +3,9 @@ import { MAX_COORDINATE, MAX_OBJECTS } from '@/config/limits.config';
 import { FILE_LIMITS } from '@/config/storage.config';
 import { roundMm } from '@/core/geometry/vector';
 import { blankFloor } from '@/core/plan/blank';
-import { limitRefusal, objectCount, wholeMillimetres, withFreshRooms } from '@/core/plan/gate';
+import { limitRefusal, objectCount } from '@/core/plan/gate';
 import { isPresent } from '@/core/plan/rooms/shape';
+import { wholeMillimetres, withFreshRooms } from '@/core/plan/settle';
 import type { Point } from '@/types/geometry';
 import type { Floor, Plan } from '@/types/plan';
 

@@ -101,6 +101,7 @@ export const wallSchema = z.object({
   taper: number.optional(),
   isMeasured: z.boolean().optional(),
   isSolid: z.boolean().optional(),
+  feature: z.enum(['bay', 'recess', 'return', 'projection', 'cut', 'pillar']).optional(),
   hue,
 });
 

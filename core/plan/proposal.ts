@@ -2,8 +2,8 @@
 import type { Floor } from '@/types/plan';
 
 import type { Motion } from './edits/carry/motion';
-import { settled } from './gate';
 import { isRefusal, type Refusal } from './refusal';
+import { settled } from './settle';
 
 /** An edit that moves walls. It may neither open nor divide a room. */
 export interface WallEdit {

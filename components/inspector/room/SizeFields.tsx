@@ -13,6 +13,7 @@ import { WALL_LENGTH } from '@/config/limits.config';
 import { isFourSided } from '@/core/plan/edits/rooms/outOfSquare';
 import { isMeasured, lengthOn } from '@/core/plan/measured/figures';
 import { isInvalid, isPresent, rectangleSides } from '@/core/plan/rooms/shape';
+import { shellOf } from '@/core/plan/rooms/shell';
 import { walkOf } from '@/core/tools/rooms/taping';
 import { typedRoomSize } from '@/core/tools/walls/selection';
 import { useEdit } from '@/hooks/useEdit';
@@ -27,7 +28,7 @@ export function SizeFields({ floor, selection, room }: RoomPartProps): ReactElem
   // A room that was just sketched has only a guess for its size.
   const isSketch = useAppSelector(({ editor }) => editor.tool === 'room') || focusKeys.width + focusKeys.depth > 0;
   if (!isPresent(room) || isInvalid(room)) return null;
-  const sides = rectangleSides(room);
+  const sides = rectangleSides(shellOf(floor, room));
 
   const field = (side: Curve, dimension: 'width' | 'depth', label: string, onDone?: () => void): ReactElement => (
     <LengthField
@@ -46,6 +47,7 @@ export function SizeFields({ floor, selection, room }: RoomPartProps): ReactElem
   const outOfSquare = isFourSided(room) && (
     <ToolTile
       label="Out of square"
+      isBesideFields={!!sides}
       onPress={() => apply({ selection: { ...selection, taping: { kind: 'quad', asking: 'top' } }, focus: 'top' })}
     />
   );
@@ -67,10 +69,22 @@ export function SizeFields({ floor, selection, room }: RoomPartProps): ReactElem
 }
 
 /** Small enough to stand beside the two fields, where it shows above the keypad. */
-function ToolTile({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+function ToolTile({
+  label,
+  onPress,
+  isBesideFields,
+}: {
+  label: string;
+  onPress: () => void;
+  isBesideFields: boolean;
+}): ReactElement {
   const { accentTint } = usePalette();
   return (
-    <Tappable aria-label={label} onPress={onPress} style={[styles.tile, { backgroundColor: accentTint }]}>
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, isBesideFields && styles.belowCaptions, { backgroundColor: accentTint }]}
+    >
       <Text variant="caption" tone="accent" maxFontSizeMultiplier={1.2} style={styles.tileText}>
         {label}
       </Text>
@@ -109,5 +123,6 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1, paddingHorizontal: SPACE.sm },
   // It lines up with the inputs, under their captions.
   tile: { marginTop: 20, width: 64, minHeight: TOUCH + 3, justifyContent: 'center', borderRadius: RADIUS.md },
+  belowCaptions: { marginTop: 21 },
   tileText: { textAlign: 'center', lineHeight: 15 },
 });

@@ -6,6 +6,7 @@ import { memoByIdentity } from '@/core/geometry/memo';
 import { spatialSearch } from '@/core/geometry/spatial';
 import { cross, distance, dot, fromHeading, headingOf, roundMm, roundPoint, sub } from '@/core/geometry/vector';
 import { isPresent, roomBox, roomsNear, sidesOf } from '@/core/plan/rooms/shape';
+import { shellOf } from '@/core/plan/rooms/shell';
 import { pointOnFace } from '@/core/plan/walls/bodies';
 import { facesThrough } from '@/core/plan/walls/corners';
 import { faceLength, roomFaces, type Face } from '@/core/plan/walls/faces';
@@ -82,12 +83,12 @@ function spansAlike(measured: Measured, side: Curve, room: Room): boolean {
 /** The figures that stand for a side of a room or zone, or for a face of a loose wall: its own first. For an arc, `length` is its span. */
 export function figuresOn(floor: Floor, side: Curve, room: Room | null, kind: Measured['kind'] = 'length'): Measured[] {
   if (!floor.measured.length) return [];
-  const near = measuredNear(floor.measured, room ? roomBox(room) : curveBox(side)).filter(
+  const near = measuredNear(floor.measured, room ? roomBox(shellOf(floor, room)) : curveBox(side)).filter(
     (measured) => measured.kind === kind && !!measured.onZone === (room?.kind === 'zone'),
   );
   const own = near.filter((measured) => isOnItsOwnSide(measured, side));
   return room && kind === 'length'
-    ? [...own, ...near.filter((each) => !own.includes(each) && spansAlike(each, side, room))]
+    ? [...own, ...near.filter((each) => !own.includes(each) && spansAlike(each, side, shellOf(floor, room)))]
     : own;
 }
 
@@ -106,8 +107,21 @@ export function lengthOn(floor: Floor, side: Curve, room: Room | null): number {
 }
 
 /** The two arcs of a round room share both corners, so a curve's figure also runs the way that its face does. */
-export const isOnItsOwnSide = ({ a, b, kind }: Measured, side: Curve): boolean =>
-  joins(side, a, b) && (kind === 'length' || kind === 'diagonal' || distance(a, side.start) < distance(a, side.end));
+export function isOnItsOwnSide({ a, b, kind, heading }: Measured, side: Curve): boolean {
+  if (!joins(side, a, b)) return false;
+  // The depth of a bay runs between the corners of its slanted side, but not along it.
+  if (kind === 'length') return Math.abs(cross(fromHeading(heading), sub(b, a))) <= 2 * SAME_PLACE_MM;
+  return kind === 'diagonal' || distance(a, side.start) < distance(a, side.end);
+}
+
+/** Whether two figures were taken between the same places, in the same way. */
+export const isSameFigure = (first: Measured, second: Measured): boolean =>
+  first.kind === second.kind &&
+  !!first.onZone === !!second.onZone &&
+  (first.kind === 'length'
+    ? joins(line(second.a, second.b), first.a, first.b) &&
+      Math.abs(cross(fromHeading(first.heading), fromHeading(second.heading))) < 0.05
+    : isOnItsOwnSide(first, line(second.a, second.b)));
 
 export const measuredOfZone = (floor: Floor, zone: Room): Measured[] =>
   measuredNear(floor.measured, roomBox(zone)).filter(
@@ -121,7 +135,10 @@ export const measuredOfRoom = (floor: Floor, room: Room): Measured[] =>
     ? measuredOfZone(floor, room)
     : measuredNear(floor.measured, roomBox(room)).filter(
         ({ a, b, onZone }) =>
-          !onZone && [a, b].some((point) => sidesOf(room).some((side) => distanceTo(side, point) <= SAME_PLACE_MM)),
+          !onZone &&
+          [a, b].some((point) =>
+            [room, shellOf(floor, room)].flatMap(sidesOf).some((side) => distanceTo(side, point) <= SAME_PLACE_MM),
+          ),
       );
 
 export const roomOfFigure = (floor: Floor, measured: Measured): Room | undefined =>
@@ -136,7 +153,5 @@ export const withoutFigures = (floor: Floor, figures: readonly (Measured | undef
 
 /** The floor with a figure as its newest, in place of any of that kind between the same two places. */
 export function withFigure(floor: Floor, figure: Measured): Floor {
-  const isSame = (each: Measured): boolean =>
-    each.kind === figure.kind && !!each.onZone === !!figure.onZone && isOnItsOwnSide(each, line(figure.a, figure.b));
-  return { ...floor, measured: [...floor.measured.filter((each) => !isSame(each)), figure] };
+  return { ...floor, measured: [...floor.measured.filter((each) => !isSameFigure(each, figure)), figure] };
 }

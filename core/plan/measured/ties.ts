@@ -4,8 +4,9 @@ import { blend, minus, projected } from '@/core/geometry/linear';
 import { cross, dot, leftOf } from '@/core/geometry/vector';
 import { sidesOf } from '@/core/plan/rooms/shape';
 import { faceOf, pointOnFace, SIDES } from '@/core/plan/walls/bodies';
+import { crossesAt, facesThrough } from '@/core/plan/walls/corners';
 import { sideOfFace } from '@/core/plan/walls/faces';
-import { ENDS, standsBeside, wallsAround } from '@/core/plan/walls/junctions';
+import { ENDS, isAlongside, standsBeside, wallsAround } from '@/core/plan/walls/junctions';
 import {
   carriesOn,
   faceBeside,
@@ -18,6 +19,7 @@ import {
   type StretchFace,
 } from '@/core/plan/walls/network';
 import type { Point } from '@/types/geometry';
+import type { Wall } from '@/types/plan';
 
 import { Freedom } from './freedom';
 import type { Wish } from './wishes';
@@ -50,7 +52,7 @@ function tieAcross(freedom: Freedom, arm: Arm, next: Arm, ties: Ties): void {
   const sides = pairs.filter(({ isOneSide, isFlush }) => isOneSide && isFlush);
   const flush = pairs.filter(({ isFlush }) => isFlush && !isRethickened);
   const mustHold =
-    arm.junction.arms.length === 2 ||
+    arm.junction.arms.every((other) => other === arm || other === next || isLoose(other.stretch)) ||
     pairs.some(({ isOneSide }) => isOneSide) ||
     [arm, next].some(({ stretch }) => isLoose(stretch));
   const holding = sides.length
@@ -81,7 +83,7 @@ export function tiesOf(freedom: Freedom, parted: ReadonlySet<Junction>): Ties {
       const next = straight
         .slice(i + 1)
         .find((other) => carriesOn(direction, other.direction) && dot(direction, other.direction) < 0);
-      if (next && !shift) tieAcross(freedom, arm, next, ties);
+      if (next && !shift && !stretch.wall.isSolid && !next.stretch.wall.isSolid) tieAcross(freedom, arm, next, ties);
     });
   }
   return ties;
@@ -105,14 +107,25 @@ export function keepsSidesStraight(freedom: Freedom, parted: ReadonlySet<Junctio
   });
 }
 
+/** Whether a solid lies with one side against a wall, as a boxed-in corner does. */
+const isBoxedInBy = (solid: Wall, wall: Wall): boolean =>
+  !!solid.isSolid &&
+  !wall.bulge &&
+  SIDES.some((side) => {
+    const tip = faceOf(solid, side).end;
+    return (
+      facesThrough([wall], tip).length > 0 && isAlongside(wall, tip, 0) && !crossesAt(wall, tangentAlong(solid, 0), tip)
+    );
+  });
+
 /** Walls that stand back to back, as the layers of one wall do, move together. */
 export function keepsLayers(freedom: Freedom): Wish[] {
   const { stretches, bodies, stretchWith } = freedom.network;
   return stretches.flatMap((stretch) => {
     const { body, rooms } = stretch;
-    if (body.bulge || (rooms[1] && rooms[-1])) return [];
+    if (body.bulge || (rooms[1] && rooms[-1] && !body.isSolid)) return [];
     return wallsAround(bodies, body).flatMap((other) => {
-      const layer = standsBeside(body, other) && stretchWith.get(other);
+      const layer = (standsBeside(body, other) || isBoxedInBy(body, other)) && stretchWith.get(other);
       if (!layer) return [];
       const [side, theirs] = [sideOfFace(body, other), sideOfFace(other, body)];
       return movesAlike(

@@ -1,11 +1,11 @@
 /** What a floor would like to keep when its walls move, as equations on their freedom. */
 import { boxCentre } from '@/core/geometry/box';
-import { curveLength, curveMiddle, locate, tangentAlong } from '@/core/geometry/curve';
+import { curveMiddle, tangentAlong } from '@/core/geometry/curve';
 import { between, minus, plus, projected, type Linear, type LinearPoint } from '@/core/geometry/linear';
 import { directionOf, dot, fromHeading, leftOf, midpoint, scale, sub } from '@/core/geometry/vector';
-import { roomBox, sidesOf } from '@/core/plan/rooms/shape';
+import { roomBox } from '@/core/plan/rooms/shape';
+import { excursionAfter, outerSides } from '@/core/plan/rooms/shell';
 import { SIDES } from '@/core/plan/walls/bodies';
-import { ENDS } from '@/core/plan/walls/junctions';
 import { carriesOn, isLoose } from '@/core/plan/walls/network';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Measured, Room } from '@/types/plan';
@@ -21,10 +21,6 @@ export interface Wish {
   /** A guard that counts for less than the measurements. */
   yields?: boolean;
 }
-
-/** A bay, recess or chimney breast stands no further than this out of its wall, and has no more sides. */
-const FEATURE = { depth: 1200, sides: 5 };
-const FLUSH_MM = 2;
 
 const alike = (a: LinearPoint, b: LinearPoint): Linear[] => [minus(a.x, b.x), minus(a.y, b.y)];
 
@@ -56,15 +52,10 @@ export function keepsShape(freedom: Freedom, room: Room): Wish {
 
 /** The sides of a bay, recess or chimney breast keep their lengths, and the wall on both sides of it stays in line. */
 export function keepsFeatures(freedom: Freedom, room: Room): Wish[] {
-  const sides = sidesOf(room).slice(0, room.polygon.length);
+  const sides = outerSides(room);
   return sides.flatMap((side, i) => {
-    const following = [...sides.slice(i + 1), ...sides.slice(0, i)].slice(0, FEATURE.sides + 1);
-    const isInLine = (other: Curve): boolean =>
-      !other.bulge &&
-      ENDS.every((end) => Math.abs(locate(side, other[end]).left) <= FLUSH_MM) &&
-      locate(side, other.start).along > curveLength(side);
-    const feature = following.slice(0, Math.max(0, side.bulge ? 0 : following.findIndex(isInLine)));
-    if (!feature.length || feature.some(({ end }) => Math.abs(locate(side, end).left) > FEATURE.depth)) return [];
+    const feature = excursionAfter(sides, i);
+    if (!feature.length) return [];
     const slide = freedom.pointMove(side.end);
     const inLine = growthOf(freedom, side.end, feature[feature.length - 1].end, leftOf(tangentAlong(side, 0)));
     return [

@@ -10,15 +10,16 @@ import {
   isEmptyBox,
   joinAll,
 } from '@/core/geometry/box';
+import { curveLength } from '@/core/geometry/curve';
 import { edgesOf } from '@/core/geometry/polygon';
 import { midpoint } from '@/core/geometry/vector';
-import { MITRE_REACH, wallBox, wallsNear } from '@/core/plan/walls/bodies';
+import { MITRE_REACH, pointOnFace, wallBox, wallsNear } from '@/core/plan/walls/bodies';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
 import { hasDoorway } from './doorways';
-import { matchRooms, roomMaker } from './identity';
-import { enclosedRoomAt, roomBox, roomHolds, roomsNear } from './shape';
+import { matchRooms, MIN_ROOM_MM2, roomMaker } from './identity';
+import { enclosedRoomAt, outlineArea, roomBox, roomHolds, roomsNear, type Outlined } from './shape';
 import { traceSpaces, type Space } from './spaces';
 
 const WINDOW_MARGIN_MM = 50;
@@ -55,6 +56,17 @@ function enclosedSpaces(walls: readonly Wall[], dirty: Box, known: Box): Space[]
   }
 }
 
+/** A smaller hole is a void, unless it has a doorway or a stored room claims it. So is the dead space behind a cut corner. */
+const isRoom = (floor: Floor, space: Outlined): boolean =>
+  (outlineArea(space) >= MIN_ROOM_MM2 &&
+    !wallsNear(floor.walls, roomBox(space)).some(
+      (wall) =>
+        wall.feature === 'cut' &&
+        space.polygon.length <= 4 &&
+        roomHolds(space, pointOnFace(wall, curveLength(wall) / 2, 1, 5)),
+    )) ||
+  hasDoorway(floor, space);
+
 /** Finds the rooms again wherever they touch a box, and leaves the others as they are. */
 export function refreshRooms(floor: Floor, dirty: Box): Floor {
   if (isEmptyBox(dirty)) return floor;
@@ -66,7 +78,7 @@ export function refreshRooms(floor: Floor, dirty: Box): Floor {
   for (const room of floor.rooms) {
     if ((room.kind === 'open' || room.kind === 'merged') && boxesTouch(roomBox(room), reach)) awake.add(room);
   }
-  const rooms = matchRooms(floor.id, floor.rooms, [...awake], spaces, (space) => hasDoorway(floor, space));
+  const rooms = matchRooms(floor.id, floor.rooms, [...awake], spaces, (space) => isRoom(floor, space));
   return rooms === floor.rooms ? floor : { ...floor, rooms };
 }
 

@@ -76,7 +76,7 @@ export function matchRooms(
   all: Room[],
   stale: Room[],
   spaces: Outlined[],
-  hasDoorway: (space: Outlined) => boolean,
+  isRoom: (space: Outlined) => boolean,
 ): Room[] {
   const claims = stale.map((room) => ({ room, overlaps: overlapsOf(room, spaces), area: outlineArea(room) }));
   const waiting = claims.filter(({ room }) => room.kind !== 'enclosed');
@@ -117,8 +117,6 @@ export function matchRooms(
     if (matched !== null) rooms.push(matched ?? room);
   }
   const makeRoom = roomMaker(floorId, rooms);
-  for (const space of spaces)
-    if (!taken.has(space) && (outlineArea(space) >= MIN_ROOM_MM2 || hasDoorway(space)))
-      rooms.push(makeRoom(space, 'enclosed'));
+  for (const space of spaces) if (!taken.has(space) && isRoom(space)) rooms.push(makeRoom(space, 'enclosed'));
   return sameItems(rooms, all) ? all : rooms;
 }

@@ -51,6 +51,11 @@ export function cornerFaces(walls: readonly Wall[], point: Point): WallFace[] {
     isAlongside(wall, point, ON_FACE_MM) || boxesTouch(growBox(wallBox(wall), TOUCH_MM), wallBox(first.wall));
   const second = others.find(({ wall }) => crossesAt(wall, tangentAt(first.wall, point), point) && touchesFirst(wall));
   if (second) return [first, second];
+  // The square end of a wall makes a corner too.
+  const ending = [first, ...others].find(
+    ({ wall }) => !isAlongside(wall, point, -ON_FACE_MM) && isAlongside(wall, point, ON_FACE_MM),
+  );
+  if (ending?.wall.isSolid) return [ending];
   return isAlongside(first.wall, point, first.wall.thickness) ? [first] : [];
 }
 

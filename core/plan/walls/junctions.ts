@@ -121,3 +121,9 @@ export function standsBeside(wall: Wall, other: Wall): boolean {
     Math.abs(a.left + b.left) / 2 <= reach
   );
 }
+
+/** The room that a chimney breast or pillar stands in. */
+export const roomOfSolid = (floor: Floor, wall: Wall): Room | null =>
+  enclosedRoomAt(floor, pointAlong(wall, curveLength(wall) + 2 * TOUCH_MM)) ??
+  roomBeside(floor, wall, curveLength(wall) - TOUCH_MM, 1) ??
+  roomBeside(floor, wall, curveLength(wall) - TOUCH_MM, -1);

@@ -1,5 +1,6 @@
 /** The one network of joins: walls are cut into stretches, which meet at junctions. */
 import { WALL_THICKNESS } from '@/config/limits.config';
+import { boxAround } from '@/core/geometry/box';
 import { curveLength, locate, tangentAlong } from '@/core/geometry/curve';
 import { memoByPair } from '@/core/geometry/memo';
 import { cross, dot, headingOf } from '@/core/geometry/vector';
@@ -7,10 +8,10 @@ import { reachOf } from '@/core/plan/rooms/findRooms';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { armAt, faceOf, SIDES, wallPart, wallsNear, type Side } from './bodies';
+import { armAt, faceOf, pointOnFace, SIDES, wallPart, wallsNear, type Side } from './bodies';
 import { cornerFaces } from './corners';
 import { cutsOf, rootOf, type Cut } from './cuts';
-import { ENDS, roomBeside, TOUCH_MM, type End } from './junctions';
+import { ENDS, isWithin, roomBeside, roomOfSolid, TOUCH_MM, type End } from './junctions';
 
 /** The part of a stored wall from one junction to the next. */
 export interface Stretch {
@@ -71,10 +72,17 @@ export function faceBeside(arm: Arm, side: Side): { arm: Arm; side: Side } {
   return { arm: next, side: isAnticlockwise === (next.end === 'end') ? 1 : -1 };
 }
 
-function roomAlong(floor: Floor, body: Wall, side: Side): Room | null {
+/** A face that a chimney breast covers still belongs to that room. */
+function roomAlong(floor: Floor, wall: Wall, body: Wall, side: Side): Room | null {
+  if (wall.isSolid) return roomOfSolid(floor, wall);
   const length = curveLength(body);
   const probe = (share: number): Room | null => roomBeside(floor, body, share * length, side);
-  return probe(0.5) ?? probe(0.1) ?? probe(0.9);
+  const covered = (share: number): Room | null => {
+    const point = pointOnFace(body, share * length, side, 2 * TOUCH_MM);
+    const solid = wallsNear(floor.walls, boxAround(point, 0)).find((each) => each.isSolid && isWithin(each, point));
+    return solid ? roomOfSolid(floor, solid) : null;
+  };
+  return probe(0.5) ?? probe(0.1) ?? probe(0.9) ?? covered(0.1) ?? covered(0.9);
 }
 
 /** A short stretch can lie wholly behind the wall that meets it. It faces the room that its neighbours face. */
@@ -95,7 +103,7 @@ function cutUp(floor: Floor, wall: Wall, cuts: Cut[], junctionAt: (cut: Cut) => 
   return cuts.slice(1).map((to, i) => {
     const from = cuts[i];
     const body = from.along === 0 && to.along === length ? wall : wallPart(wall, from.along, to.along);
-    const rooms = { 1: roomAlong(floor, body, 1), [-1]: roomAlong(floor, body, -1) };
+    const rooms = { 1: roomAlong(floor, wall, body, 1), [-1]: roomAlong(floor, wall, body, -1) };
     const stretch = { wall, body, rooms, arms: {} } as Stretch;
     ENDS.forEach((end, which) => {
       const junction = junctionAt(which ? to : from);

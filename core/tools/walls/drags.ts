@@ -42,7 +42,7 @@ import { isolated, lengthTag, onSameFace, wallChoice } from './selection';
 
 const GUIDE_PX = 8;
 const GUIDE_RANGE_PX = 600;
-const NO_TARGETS: SnapTargets = { corners: () => [], edges: () => [] };
+export const NO_TARGETS: SnapTargets = { corners: () => [], edges: () => [] };
 
 /** Nothing snaps a drag back to where it began. */
 const unlessBack = (snapped: number, free: number): number => (Math.abs(snapped) < 1 ? free : snapped);

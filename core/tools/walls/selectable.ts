@@ -1,7 +1,10 @@
 /** How walls answer to selecting. */
-import { boxHasPoint, growBox, joinAll } from '@/core/geometry/box';
+import { boxHasPoint, boxOf, growBox, joinAll } from '@/core/geometry/box';
 import { curveBox, curveLength, distanceTo, flatten, pointAlong, tangentAlong } from '@/core/geometry/curve';
-import { distance, headingOf, scale } from '@/core/geometry/vector';
+import { distance, dot, headingOf, scale, sub } from '@/core/geometry/vector';
+import { removeFeature, slideFeature } from '@/core/plan/edits/features/editing';
+import { cornersOf } from '@/core/plan/edits/features/feature';
+import { pillarWalls } from '@/core/plan/edits/features/pillars';
 import { moveWalls } from '@/core/plan/edits/walls/moveWalls';
 import { deleteWalls } from '@/core/plan/edits/walls/splitJoin';
 import { lengthOn, measuredNear, measuredOfRoom } from '@/core/plan/measured/figures';
@@ -9,13 +12,20 @@ import { roomsNear } from '@/core/plan/rooms/shape';
 import { wallBody, wallBox, wallsNear } from '@/core/plan/walls/bodies';
 import { sideOfFace, type Face } from '@/core/plan/walls/faces';
 import { ENDS, TOUCH_MM, type End } from '@/core/plan/walls/junctions';
+import {
+  featureDrag,
+  featureMarks,
+  movedPillar,
+  selectedFeature,
+  selectedPillar,
+} from '@/core/tools/features/featureTools';
 import { markFrame } from '@/core/tools/marks';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
 import type { Wall } from '@/types/plan';
 
-import { bendDrag, cornerDrag, sidewaysDrag } from './drags';
+import { bendDrag, cornerDrag, NO_TARGETS, sidewaysDrag, snapCorner } from './drags';
 import { isolated, lengthTag, wallChoice, wallUnder } from './selection';
 
 /** On a shorter wall, handles would leave nothing to drag it by. They come back on zooming in. */
@@ -84,7 +94,11 @@ export const wallSelectable: Selectable = {
       .filter(({ start, end }) => boxHasPoint(box, start) && boxHasPoint(box, end))
       .map(({ id }) => id),
 
-  marks(selection, { floor }) {
+  marks(selection, context) {
+    const { floor } = context;
+    const [feature, pillar] = [selectedFeature(floor, selection), selectedPillar(floor, selection)];
+    if (feature) return featureMarks(feature, context);
+    if (pillar) return [{ kind: 'area', rings: pillarWalls(floor, pillar).map(wallBody), tone: 'accent' }];
     const { walls, face } = wallChoice(floor, selection);
     const bodies = walls.flatMap((wall): Mark[] => [
       { kind: 'area', rings: [wallBody(wall)], tone: 'accent' },
@@ -94,6 +108,7 @@ export const wallSelectable: Selectable = {
   },
 
   grips(selection, context) {
+    if (selectedFeature(context.floor, selection) || selectedPillar(context.floor, selection)) return [];
     const { walls, face, movingEnd } = wallChoice(context.floor, selection);
     return [
       ...(face ? faceGrips(selection, face, movingEnd, context) : []),
@@ -101,7 +116,13 @@ export const wallSelectable: Selectable = {
     ];
   },
 
-  drag: sidewaysDrag,
+  drag(selection, from, context) {
+    const { floor } = context;
+    const [feature, pillar] = [selectedFeature(floor, selection), selectedPillar(floor, selection)];
+    if (feature) return featureDrag(feature, from, context);
+    if (!pillar) return sidewaysDrag(selection, from, context);
+    return (to) => ({ floor: movedPillar(floor, pillar, sub(snapCorner(from, to, NO_TARGETS, context).point, from)) });
+  },
 
   /** A stray swipe must not undo what a tape said. */
   isHeld: (selection, floor) =>
@@ -114,12 +135,25 @@ export const wallSelectable: Selectable = {
     ),
 
   nudge(selection, by, whole) {
+    const [feature, pillar] = [selectedFeature(whole, selection), selectedPillar(whole, selection)];
+    if (feature)
+      return feature.kind === 'cut'
+        ? whole
+        : slideFeature(whole, feature, feature.sizes.offset + dot(by, feature.along)).floor;
+    if (pillar) return movedPillar(whole, pillar, by);
     const { floor, walls } = isolated(whole, selection);
     const room = wallChoice(whole, selection).face?.room;
     return moveWalls(floor, walls, by, room ? [room] : []);
   },
 
   remove(selection, whole) {
+    const [feature, pillar] = [selectedFeature(whole, selection), selectedPillar(whole, selection)];
+    if (feature) return removeFeature(whole, feature);
+    if (pillar)
+      return deleteWalls(
+        whole,
+        pillarWalls(whole, pillar).map(({ id }) => id),
+      );
     const { floor, walls } = isolated(whole, selection);
     return deleteWalls(
       floor,
@@ -128,6 +162,8 @@ export const wallSelectable: Selectable = {
   },
 
   bounds(selection, floor) {
+    const feature = selectedFeature(floor, selection);
+    if (feature) return boxOf([feature.origin, ...cornersOf(feature)]);
     const { walls, face } = wallChoice(floor, selection);
     return face ? curveBox(face) : joinAll(walls.map(wallBox));
   },

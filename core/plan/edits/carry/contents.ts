@@ -1,6 +1,6 @@
 /** The one step that takes outlines, openings, zones, measurements and notes along with reshaped walls. */
 import { boxAround, boxCentre, boxesTouch, boxHasPoint } from '@/core/geometry/box';
-import { curveLength, distanceTo, locate, tangentAlong } from '@/core/geometry/curve';
+import { curveLength, distanceTo, line, locate, tangentAlong } from '@/core/geometry/curve';
 import { shiftRing } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
 import {
@@ -17,7 +17,7 @@ import {
 import { mapSome } from '@/core/plan/changes';
 import { placeOf, rehungOn, type OpeningPlace } from '@/core/plan/edits/walls/rejoin';
 import { bodyOf } from '@/core/plan/edits/walls/relay';
-import { measuredOfZone, sideBetween } from '@/core/plan/measured/figures';
+import { isOnItsOwnSide, measuredOfZone, sideBetween } from '@/core/plan/measured/figures';
 import { enclosedRoomAt, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/rooms/shape';
 import { faceOf, pointOnFace, SIDES } from '@/core/plan/walls/bodies';
 import { crossesAt } from '@/core/plan/walls/corners';
@@ -90,7 +90,9 @@ function movedMeasured(motion: Motion, measured: Measured): Measured {
     const face = faceOf(bodyOf(motion.reshaping, stretch), side);
     return !crossesAt(stretch.body, heading, measured.a) && Math.abs(locate(face, b).left) <= TOUCH_MM;
   });
-  const isStraight = turned || measured.kind !== 'length' || !!sideBetween(motion.floor, measured.a, measured.b);
+  const isDirect = isOnItsOwnSide(measured, line(measured.a, measured.b));
+  const isStraight =
+    isDirect && (turned || measured.kind !== 'length' || !!sideBetween(motion.floor, measured.a, measured.b));
   return { ...measured, a, b, heading: isStraight ? headingOf(sub(b, a)) : measured.heading };
 }
 

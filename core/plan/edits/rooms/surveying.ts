@@ -31,7 +31,8 @@ import { hold } from '@/core/plan/measured/hold';
 import { fitOutline, type Survey, type Tie } from '@/core/plan/measured/outlineFit';
 import type { Proposal } from '@/core/plan/proposal';
 import { refuse } from '@/core/plan/refusal';
-import { rectangleSides, roomBox, sidesOf } from '@/core/plan/rooms/shape';
+import { rectangleSides, roomBox } from '@/core/plan/rooms/shape';
+import { outerSides } from '@/core/plan/rooms/shell';
 import { armAt, faceOf, SIDES, wallBetween } from '@/core/plan/walls/bodies';
 import { exactCorner } from '@/core/plan/walls/corners';
 import { wallsBehind, type Face } from '@/core/plan/walls/faces';
@@ -54,8 +55,6 @@ const NO_SUCH_ROOM = refuse('No room has those figures. Check them against the t
 
 const cornerIndex = ({ polygon }: Room, point: Point): number =>
   polygon.findIndex((corner) => distance(corner, point) <= TOUCH_MM + 1);
-
-const outerSides = (room: Room): Curve[] => sidesOf(room).slice(0, room.polygon.length);
 
 /** The room's figures that still hold and run from corner to corner, newest first. */
 function tiesOf(floor: Floor, room: Room): Tie[] {

@@ -23,9 +23,9 @@ import {
   turnBetween,
 } from '@/core/geometry/vector';
 import { updateById } from '@/core/plan/changes';
-import { settled } from '@/core/plan/gate';
 import { HOLDS_MM, isOverruled, presentFigure, withFigure, withoutFigures } from '@/core/plan/measured/figures';
 import { isRefusal, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
+import { settled } from '@/core/plan/settle';
 import { wallsById, type Side } from '@/core/plan/walls/bodies';
 import { turningSide } from '@/core/plan/walls/insideFaces';
 import { ENDS, isWithin, wallsAround, withEnd, type End } from '@/core/plan/walls/junctions';

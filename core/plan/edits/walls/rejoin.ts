@@ -26,7 +26,7 @@ const SAME_LINE_MM = 0.75;
 
 /** Both pieces as one wall, where the second carries straight on from the first and nobody split them. */
 function asOne(first: Wall, second: Wall): Wall | null {
-  if (first.bulge || second.bulge || first.isSolid || second.isSolid) return null;
+  if (first.bulge || second.bulge || first.isSolid || second.isSolid || first.feature !== second.feature) return null;
   const isScrap = [first, second].some((piece) => curveLength(piece) < 2 * piece.thickness);
   if (first.id !== second.id && !isScrap) return null;
   const [long, short] = curveLength(first) >= curveLength(second) ? [first, second] : [second, first];

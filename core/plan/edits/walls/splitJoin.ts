@@ -66,7 +66,7 @@ export function splitWall(floor: Floor, wall: Wall, near: Point): Floor | Refusa
 function joined(wall: Wall, other: Wall, joint: Point): Wall | null {
   const far = other[otherEnd(nearerEnd(other, joint))];
   const [start, end] = nearerEnd(wall, joint) === 'end' ? [wall.start, far] : [far, wall.end];
-  if ([wall, other].some(({ taper, isSolid }) => taper || isSolid)) return null;
+  if ([wall, other].some(({ taper, isSolid }) => taper || isSolid) || wall.feature !== other.feature) return null;
   if (other.thickness !== wall.thickness || !wall.bulge !== !other.bulge || distance(start, end) < wall.thickness)
     return null;
   const half = (curveLength(wall) + curveLength(other)) / 2;
