@@ -26,7 +26,7 @@ export interface ExportDraft {
 }
 
 /** What an export takes from outside the plan. */
-export interface Occasion {
+interface Occasion {
   units: Units;
   /** As it is to be printed. */
   date: string;
