@@ -24,7 +24,10 @@ export function drawnPoints(canvas: HTMLCanvasElement): Point[] {
   const depthOf = (tone: number): number => (ground < MID_TONE ? tone - ground : ground - tone) - GRAIN;
   let sum = 0;
   // The root keeps a few solid patches from outweighing all the fine lines.
-  const running = Array.from(greens, (tone, cell) => (sum += isOnRim(cell) ? 0 : Math.sqrt(Math.max(0, depthOf(tone)))));
+  const running = Array.from(
+    greens,
+    (tone, cell) => (sum += isOnRim(cell) ? 0 : Math.sqrt(Math.max(0, depthOf(tone)))),
+  );
   return Array.from({ length: sum ? POINTS : 0 }, (_, i) => {
     // Even steps would fall in one column of a regular drawing.
     const cell = running.findIndex((total) => total > ((i + ((i * 0.618) % 1)) * sum) / POINTS);
