@@ -86,6 +86,7 @@ test('Repeat says how many fit a room before it fills it @phone', async ({ page 
   await tapButton(page, 'Repeat');
   await tapButton(page, 'Fill the room');
   await expect(page.getByTestId('repeat-summary')).toHaveText('12 fit in the room: 12 pieces · 96 seats');
+  await expect(button(page, 'Enter')).toBeHidden();
   await tapButton(page, 'Add copies');
   await expect(page.getByTestId('fit-summary')).toHaveText(/None runs into anything$/);
   await expect(page.getByText('96 seats')).toBeVisible();

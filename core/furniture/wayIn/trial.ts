@@ -121,29 +121,41 @@ function snagOnWalk(floor: Floor, walk: Walk, { opening, into }: Crossing, carri
   return bend ? { kind: 'bend', room: into.room, at: bend.at, mm: Math.min(...bend.widths), opening } : null;
 }
 
-export function tryRoute(floor: Floor, piece: FurnitureItem, route: readonly Crossing[]): Trial {
+/** Tries all but the last few steps, and returns the trial for wherever in its room the piece is to stand. */
+export function tryRoute(floor: Floor, piece: FurnitureItem, route: readonly Crossing[]): (spot: Point) => Trial {
   const carries = carriesOf(carriedSize(piece));
   const thinnest = Math.min(...carries.map(({ across }) => across));
   const passages = route.map((_, index) => passageOf(floor, route, index, carries));
-  const walks = route.map(({ into }, i) =>
-    walkAcross(into.room, stopAt(into), route[i + 1] ? stopAt(route[i + 1].from) : piece, thinnest),
+  const walkFrom = ({ into }: Crossing, to: Point): Walk => walkAcross(into.room, stopAt(into), to, thinnest);
+  const walks = route.slice(1).map(({ from }, i) => walkFrom(route[i], stopAt(from)));
+  const [snag] = passages.flatMap(
+    (passage, i) => passage.snag ?? (walks[i] && snagOnWalk(floor, walks[i], route[i], carries)) ?? [],
   );
-  const snags = route.flatMap(
-    (crossing, i) => passages[i].snag ?? snagOnWalk(floor, walks[i], crossing, carries) ?? [],
-  );
-
-  // A packed piece is put together where it stands.
-  const { opening, into } = route[route.length - 1];
-  const comesLying = !piece.packed && route.some((each) => piece.height > heightsOf(floor, each.opening).head);
-  if (comesLying && tippingHeight(piece.height, piece.width, piece.depth) > ceilingOf(floor))
-    snags.push({ kind: 'raising', room: into.room, at: piece, mm: ceilingOf(floor), opening });
-
   const mostSpare = ({ crossing }: Passage): number =>
     Math.max(...carries.map((carry) => spareIn(floor, crossing.opening, carry)));
-  return {
-    points: [stopAt(route[0].from), ...walks.flatMap(({ points }) => points)],
-    tightest: lowest(passages, (passage) => mostSpare(passage) + passage.spare / 1e6) ?? passages[0],
-    snag: snags[0] ?? null,
-    upendedIn: passages.find(({ upendedIn }) => upendedIn)?.upendedIn ?? null,
+  // Of two doors that are as tight at best, the one that leaves less in the way up that is used.
+  const tightest = lowest(passages, (passage) => mostSpare(passage) + passage.spare / 1e6) ?? passages[0];
+  const upendedIn = passages.find((passage) => passage.upendedIn)?.upendedIn ?? null;
+
+  // A packed piece is put together where it stands.
+  const last = route[route.length - 1];
+  const comesLying = !piece.packed && route.some(({ opening }) => piece.height > heightsOf(floor, opening).head);
+  const staysLying = comesLying && tippingHeight(piece.height, piece.width, piece.depth) > ceilingOf(floor);
+
+  return (spot) => {
+    const walk = walkFrom(last, spot);
+    const raising: Snag = {
+      kind: 'raising',
+      room: last.into.room,
+      at: spot,
+      mm: ceilingOf(floor),
+      opening: last.opening,
+    };
+    return {
+      points: [stopAt(route[0].from), ...[...walks, walk].flatMap(({ points }) => points)],
+      tightest,
+      snag: snag ?? snagOnWalk(floor, walk, last, carries) ?? (staysLying ? raising : null),
+      upendedIn,
+    };
   };
 }

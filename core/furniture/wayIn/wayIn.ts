@@ -36,29 +36,32 @@ export function isCarriedIn(piece: FurnitureItem): boolean {
   return !isMark(piece) && !isFlat(piece) && !builtIn && !dressesOpenings;
 }
 
+type Attempt = ReturnType<typeof tryRoute>;
+
 /** The widest route without a snag, or else the widest. */
-function bestRoute(floor: Floor, piece: FurnitureItem, goal: Room, kind: keyof typeof STARTS): Crossing[] | null {
+function bestRoute(floor: Floor, piece: FurnitureItem, goal: Room, kind: keyof typeof STARTS): Attempt | null {
   const carries = carriesOf(carriedSize(piece));
   const snagged = new Set<Opening>();
   const spareOf = memoByIdentity((opening: Opening) =>
     Math.max(...carries.map((each) => spareIn(floor, opening, each))),
   );
   const scoreOf = (opening: Opening): number => (snagged.has(opening) ? SNAGGED : spareOf(opening));
-  let first: Crossing[] | null = null;
+  let first: Attempt | null = null;
   while (snagged.size < MOST_ROUTES) {
     const route = widestRoute(floor, { goal, isStart: STARTS[kind], scoreOf });
     if (!route || route.some(({ opening }) => snagged.has(opening))) break;
-    const { tightest, snag } = tryRoute(floor, piece, route);
-    first ??= route;
+    const attempt = tryRoute(floor, piece, route);
+    const { tightest, snag } = attempt(piece);
+    first ??= attempt;
     if (tightest.spare < 0) break;
-    if (!snag) return route;
+    if (!snag) return attempt;
     snagged.add(snag.opening);
   }
   return first;
 }
 
 /** The last search, which holds while a piece is dragged about one room. */
-let last: { question: unknown[]; route: Crossing[] | null } = { question: [], route: null };
+let last: { question: unknown[]; attempt: Attempt | null } = { question: [], attempt: null };
 
 /** Null where the question doesn't arise: the piece is in no walled room, or is not carried. */
 export const wayInOf = memoByPair((floor: Floor, piece: FurnitureItem): WayIn | null => {
@@ -67,8 +70,8 @@ export const wayInOf = memoByPair((floor: Floor, piece: FurnitureItem): WayIn | 
   const kind = startIn(crossingsOf(floor));
   if (!kind) return { kind: 'noOutsideDoor' };
   const { width, depth, height } = carriedSize(piece);
-  const question = [crossingsOf(floor), goal, ceilingOf(floor), piece.id, width, depth, height];
+  const question = [crossingsOf(floor), goal, ceilingOf(floor), piece.id, piece.packed, width, depth, height];
   if (question.some((part, i) => part !== last.question[i]))
-    last = { question, route: bestRoute(floor, piece, goal, kind) };
-  return last.route ? { kind, ...tryRoute(floor, piece, last.route) } : { kind: 'noDoorways', room: goal };
+    last = { question, attempt: bestRoute(floor, piece, goal, kind) };
+  return last.attempt ? { kind, ...last.attempt(piece) } : { kind: 'noDoorways', room: goal };
 });
