@@ -114,3 +114,32 @@ test('a palm on the canvas, before or during a swipe, leaves the swipe to draw',
   }
   await expect(button(page, 'Redo')).toBeEnabled();
 });
+
+test('while a stylus draws, the hand neither pans the canvas nor presses a button', async ({ page }) => {
+  await newPlan(page);
+  const session = await page.context().newCDPSession(page);
+  const pen = async (type, at) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      ...at,
+      pointerType: 'pen',
+      button: 'left',
+      buttons: 1,
+      clickCount: 1,
+    });
+  const [from, half, to] = [
+    await onScreen(page, [-2000, -1500]),
+    await onScreen(page, [0, 0]),
+    await onScreen(page, [2000, 1500]),
+  ];
+  const measure = await middleOf(button(page, 'Measure'));
+  await pen('mousePressed', from);
+  await pen('mouseMoved', half);
+  await tap(page, measure);
+  await drag(page, [to, { x: to.x + 100, y: to.y + 100 }], { hold: true });
+  await pen('mouseMoved', to);
+  await pen('mouseReleased', to);
+  await sendTouch(page, 'touchEnd');
+  await expectNet(page, '12.00');
+  await expect(button(page, 'Measure')).toHaveAttribute('aria-pressed', 'false');
+});

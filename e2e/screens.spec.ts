@@ -49,6 +49,7 @@ test.describe('on a phone', () => {
     await openFurnished(page, roomWalls(3400, 4200));
     const [corner, fitted] = [await onScreen(page, [0, 0]), await pxPerMetre(page)];
     await tapButton(page, 'Furniture');
+    for (const stop of ['Show more', 'Show less']) await tapButton(page, stop);
     expect(await pxPerMetre(page)).toBeCloseTo(fitted);
     await tapButton(page, 'Sofa');
     await expect(field(page, 'width')).toBeVisible();

@@ -75,7 +75,9 @@ export class PlaceKeeper {
       return viewport.show(this.fittedTo(camera, old, wasWhole));
     }
     const { chosen } = viewport;
-    if (chosen.framed) viewport.chosen = { ...chosen, camera: framing(chosen.framed, size), size };
+    const hasMoreRoom = size.width >= chosen.size.width && size.height >= chosen.size.height;
+    if (chosen.framed && (isTurned || hasMoreRoom))
+      viewport.chosen = { ...chosen, camera: framing(chosen.framed, size), size };
     else if (isTurned) viewport.chosen = { ...chosen, camera: recentred(chosen.camera, chosen.size, size), size };
     viewport.show(this.fittedTo(viewport.chosen.camera, viewport.chosen.size, wasWhole));
   }

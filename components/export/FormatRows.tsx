@@ -52,9 +52,10 @@ export function FormatRows({ choices, onChange }: ChoiceProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', gap: SPACE.sm },
+  list: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   card: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 106,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

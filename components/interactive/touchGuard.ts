@@ -8,6 +8,9 @@ import type { Point } from '@/types/geometry';
 /** How soon after the screen has answered a tap, and how near it, a touch counts as its second half. */
 export const DOUBLE_TAP = { ms: 400, px: 24 } as const;
 
+/** A stylus that has not been heard of for this long no longer holds the controls off, in case its lift was lost. */
+const PEN_SILENCE_MS = 2000;
+
 /** A view that takes quick taps in a row, as long as it stays under the finger. */
 export interface Repeater {
   getBoundingClientRect(): { x: number; y: number; width: number; height: number };
@@ -31,6 +34,7 @@ class TouchGuard {
   readonly guarded = new Signal<Point | null>(null);
   private down: Touch | null = null;
   private lastTap: Touch | null = null;
+  private penHeardAt = -Infinity;
   private expiry: ReturnType<typeof setTimeout> | undefined;
 
   /** Whether a tap on this view has only just ended. */
@@ -41,9 +45,14 @@ class TouchGuard {
   /** Call as any touch begins. True where it must do nothing. */
   rejects(at: Point): boolean {
     const spot = this.guarded.get();
-    const isStray = !!spot && isClose(spot, at);
+    const isStray = (!!spot && isClose(spot, at)) || Date.now() - this.penHeardAt < PEN_SILENCE_MS;
     this.down = isStray ? null : { at, repeater: null };
     return isStray;
+  }
+
+  /** While a stylus is on the canvas, a touch on a control is the hand that holds it. */
+  notePen(isDown: boolean): void {
+    this.penHeardAt = isDown ? Date.now() : -Infinity;
   }
 
   /** The touch that has just begun is on a view that takes quick taps in a row. */

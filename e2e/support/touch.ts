@@ -7,7 +7,7 @@ export interface Point {
 }
 
 /** A finger's id is its place in the list, unless it has one. `radius` is half its breadth. */
-export interface Finger extends Point {
+interface Finger extends Point {
   id?: number;
   radius?: number;
 }

@@ -45,6 +45,10 @@ export class Contacts {
     return [...this.byId.values()].filter((contact) => contact.role === role);
   }
 
+  get hasPen(): boolean {
+    return this.withRole('active').some(({ isPen }) => isPen);
+  }
+
   /** Sorts a new contact and those already down. While one draws, a latecomer rests. */
   add(touch: Touch, tip: Tip, isDrawing: boolean): Contact {
     const landedAt = Date.now();

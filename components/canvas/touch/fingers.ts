@@ -62,10 +62,12 @@ export class Fingers {
       if (this.contacts.withRole('active').length > 1) this.steerOn();
       else this.phase = { kind: 'pressed', at: touch, isEcho: this.isEcho(touch) };
     }
+    touchGuard.notePen(this.contacts.hasPen);
   }
 
   move(touches: Touch[]): void {
     for (const touch of touches) if (this.contacts.move(touch)?.role === 'active') this.follow(touch);
+    touchGuard.notePen(this.contacts.hasPen);
     // A device sends every touch on its own, several to a frame.
     if (this.phase.kind === 'steering' || this.contacts.withRole('resting').length) {
       this.frame ??= requestAnimationFrame(this.flush);
@@ -78,6 +80,7 @@ export class Fingers {
     if (this.phase.kind === 'dragging' && this.contacts.isInterrupted()) this.abandon();
     const lifted = touches.find((touch) => this.contacts.move(touch)?.role === 'active');
     for (const { id } of touches) this.contacts.remove(id);
+    touchGuard.notePen(this.contacts.hasPen);
     if (!lifted) return;
     // Once two fingers have been down, the last one only pans.
     if (this.contacts.withRole('active').length) return this.steerOn();
@@ -97,6 +100,7 @@ export class Fingers {
   /** Drops the gesture under way, though the fingers stay down. */
   abandon(): void {
     this.contacts.ignoreAll();
+    touchGuard.notePen(false);
     if (!this.isBusy) return;
     this.phase = { kind: 'idle' };
     this.one.cancel();
