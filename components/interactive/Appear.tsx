@@ -1,11 +1,12 @@
 /** Fades its content in when mounted, unless the system asks for reduced motion. */
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+/** Declared, not driven frame by frame, so that it costs the JavaScript thread nothing in a browser either. */
+const FADING = { animationName: { from: { opacity: 0 } }, animationDuration: 300 };
 
 export function Appear({ style, ...rest }: ViewProps): ReactElement {
-  const opacity = useSharedValue(0);
-  const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withTiming(1, { duration: 300 })), [opacity]);
-  return <Animated.View {...rest} style={[style, fading]} />;
+  const isStill = useReducedMotion();
+  return <Animated.View {...rest} style={[style, !isStill && FADING]} />;
 }
