@@ -93,6 +93,9 @@ test('a side panel leaves no empty canvas beside a flat that it cuts off, and th
   await placeFromCatalog(page, 'Sofa');
   await tapButton(page, 'Close');
   await expect.poll(() => onScreen(page, [0, 0])).toEqual(corner);
+  await tapButton(page, 'Add floor');
+  await expect(page.getByTestId('editor-panel')).toBeVisible();
+  await expectInSight(page, [0, 0], [11000, 8000]);
 
   await tap(page, page.getByTestId('plan-title'));
   await page.getByRole('textbox', { name: 'Name' }).fill('Elm Street');

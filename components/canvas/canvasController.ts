@@ -27,8 +27,11 @@ const CHAIN_END_PX = 24;
 /** A phone's keyboard leaves less than this for a while, and fitting the plan to that would make it a speck. */
 const SLIVER_PX = 120;
 
-const contentBounds = (floor: Floor): Box =>
-  joinBoxes(floorBounds(floor), boxOf(floor.underlay ? underlayCorners(floor.underlay) : []));
+/** An empty floor is about to be drawn over the one below. */
+function contentBounds({ floor, below }: Pick<ToolContext, 'floor' | 'below'>): Box {
+  const own = joinBoxes(floorBounds(floor), boxOf(floor.underlay ? underlayCorners(floor.underlay) : []));
+  return isEmptyBox(own) && below ? contentBounds({ floor: below }) : own;
+}
 
 export class CanvasController implements CanvasHandle {
   readonly viewport = new Viewport();
@@ -51,7 +54,7 @@ export class CanvasController implements CanvasHandle {
     onOutcome: (outcome: Outcome) => void,
   ) {
     this.floor = openFloor(selectFloor(store.getState()));
-    this.place = new PlaceKeeper(this.viewport, contentBounds(this.floor));
+    this.place = new PlaceKeeper(this.viewport, contentBounds({ floor: this.floor }));
     const apply = (outcome: Outcome): void => {
       this.isApplying = true;
       onOutcome(outcome);
@@ -96,11 +99,7 @@ export class CanvasController implements CanvasHandle {
     return wasDragging;
   }
 
-  /** An empty floor is fitted to the one below. */
-  fit = (): void => {
-    const { floor, below = floor } = this.toolContext();
-    this.frame(contentBounds(isEmptyBox(contentBounds(floor)) ? below : floor));
-  };
+  fit = (): void => this.frame(contentBounds(this.toolContext()));
 
   resize(size: Size): void {
     if (!size.width || !size.height) return;
@@ -119,7 +118,7 @@ export class CanvasController implements CanvasHandle {
     this.floor = floor;
     const isNewFloor = floor.id !== before.id;
     const isReady = !!this.viewport.picture.get();
-    const bounds = contentBounds(floor);
+    const bounds = contentBounds(context);
     this.place.follow({
       subject: this.subjectIn(context),
       bounds,
