@@ -1,7 +1,7 @@
 /** The five rules of editing, checked from the outlines and walls alone. */
 import { boxAround, boxCorners, growBox, joinAll } from '@/core/geometry/box';
 import { overlapArea } from '@/core/geometry/clip';
-import { curveLength, locate } from '@/core/geometry/curve';
+import { curveLength, distanceTo, locate } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { distance, dot, fromHeading, sub } from '@/core/geometry/vector';
 import { pickById, sameValue } from '@/core/plan/changes';
@@ -115,10 +115,18 @@ export const stubsOf = ({ walls }) =>
     ),
   );
 
-/** Closed gaps that are too narrow to be a shaft. */
+const isBehindCut = (walls, { polygon }) =>
+  polygon.length === 3 &&
+  walls.some((wall) => wall.feature === 'cut' && polygon.some((corner) => distanceTo(wall, corner) <= wall.thickness));
+
+/** Closed gaps that are too narrow to be a shaft. The triangle behind a cut corner is meant, however small. */
 const sliversOf = memoByIdentity(
   ({ walls }) =>
     traceSpaces(walls, growBox(joinAll(walls.map(wallBox)), 3000)).filter(
-      (space) => !space.cut && outlineArea(space) > 2500 && outlineArea(space) / perimeterOf(space) < 20,
+      (space) =>
+        !space.cut &&
+        outlineArea(space) > 2500 &&
+        outlineArea(space) / perimeterOf(space) < 20 &&
+        !isBehindCut(walls, space),
     ).length,
 );

@@ -8,7 +8,7 @@ import type { Floor } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import { changesBetween, sameValue } from './changes';
-import { carryFurniture, type Footprint } from './edits/carry/furniture';
+import { carryFurniture, withFurnitureInRooms, type Footprint } from './edits/carry/furniture';
 import { fitOpenings } from './edits/openings/fitOpenings';
 import { breachOf } from './guard/breaches';
 import { keptFigures } from './measured/upkeep';
@@ -110,5 +110,7 @@ export function passGate(before: Floor, proposal: Proposal, { locked, units, foo
   const fitted = limitRefusal(before, proposed, units) ?? fitOpenings(before, proposed);
   if (isRefusal(fitted)) return fitted;
   const after = keptFigures(before, withFreshRooms(before, fitted));
-  return (isWallEdit(proposal) && breachOf(before, proposal, after)) || after;
+  if (!isWallEdit(proposal)) return after;
+  const furnished = withFurnitureInRooms(before, after, footprint);
+  return breachOf(before, proposal, furnished) ?? furnished;
 }

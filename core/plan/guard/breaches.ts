@@ -1,14 +1,15 @@
 /** What an edit that moves walls may never do, found by comparing the floor before and after. */
 import { TAPE_ERROR_MM, WALL_THICKNESS } from '@/config/limits.config';
-import { boxAround, boxHasPoint, growBox, joinAll } from '@/core/geometry/box';
+import { boxAround, growBox, joinAll } from '@/core/geometry/box';
 import { overlapArea } from '@/core/geometry/clip';
 import { curveMiddle, distanceTo, locate } from '@/core/geometry/curve';
 import { meetCurves } from '@/core/geometry/meet';
 import { changesBetween } from '@/core/plan/changes';
+import { strandedPieces } from '@/core/plan/edits/carry/furniture';
 import { noPlaceFor } from '@/core/plan/edits/openings/fitOpenings';
 import type { WallEdit } from '@/core/plan/proposal';
 import { refuse, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
-import { enclosedRoomAt, outlineArea, perimeterOf, regionOf, roomBox, roomsNear } from '@/core/plan/rooms/shape';
+import { outlineArea, perimeterOf, regionOf, roomBox, roomsNear } from '@/core/plan/rooms/shape';
 import { traceSpaces, type Space } from '@/core/plan/rooms/spaces';
 import { SIDES, wallBox, wallsById, wallsNear } from '@/core/plan/walls/bodies';
 import {
@@ -131,12 +132,10 @@ export function breachOf(before: Floor, { floor: meant, motions }: WallEdit, aft
     if (divided) return refuse(`That would divide ${divided.name}`);
   }
 
-  if (
-    motions.some(
-      ({ outlines, reshaping }) => outlines.size && [...reshaping.bodies.keys()].some((each) => !isLoose(each)),
-    ) &&
-    leavesStub(before, after)
-  )
+  const movesOnlyLooseWalls =
+    motions.length &&
+    motions.every(({ outlines, reshaping }) => !outlines.size || [...reshaping.bodies.keys()].every(isLoose));
+  if (!movesOnlyLooseWalls && leavesStub(before, after))
     return refuse('That would leave the end of a wall hanging free');
 
   const isBent = motions.some(({ reshaping }) => reshaping.corners?.length);
@@ -147,13 +146,8 @@ export function breachOf(before: Floor, { floor: meant, motions }: WallEdit, aft
     const rooms = roomsAt(after, opening);
     if (!roomsAt(before, was).every((id) => rooms.includes(id))) return noPlaceFor(opening);
   }
-  const reach = joinAll(motions.map((motion) => motion.reach));
-  const pieces = byId(after.furniture);
-  for (const piece of before.furniture.filter((each) => boxHasPoint(reach, each))) {
-    const [room, moved] = [enclosedRoomAt(before, piece), pieces.get(piece.id)];
-    if (room && moved && enclosedRoomAt(after, moved)?.id !== room.id)
-      return refuse(`That leaves no room for the furniture in ${room.name}`);
-  }
+  const stranded = strandedPieces(before, after).at(0);
+  if (stranded) return refuse(`That leaves no room for the furniture in ${stranded.room.name}`);
   const hasLostNewest =
     meant.measured.length > after.measured.length && !after.measured.some(({ mm }) => mm === meant.measured.at(-1)?.mm);
   return hasLostNewest && !before.measured.some(({ mm }) => mm === meant.measured.at(-1)?.mm) ? WALLS_IN_THE_WAY : null;

@@ -1,15 +1,29 @@
 /** Furniture goes with a room that shifts, and with a wall that it stands against or that would run through it. */
 import { PIECE_SIZE } from '@/config/limits.config';
-import { boxAround, boxesTouch, boxHasPoint, boxOf, growBox } from '@/core/geometry/box';
-import { curveLength, locate } from '@/core/geometry/curve';
-import { add, advance, dot, leftOf, magnitude, ORIGIN, scale } from '@/core/geometry/vector';
-import { mapSome } from '@/core/plan/changes';
-import { enclosedRoomAt, roomHolds } from '@/core/plan/rooms/shape';
+import { boxAround, boxesTouch, boxHasPoint, boxOf, growBox, joinAll } from '@/core/geometry/box';
+import { curveLength, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { edgesOf } from '@/core/geometry/polygon';
+import { lowest } from '@/core/geometry/spatial';
+import {
+  add,
+  advance,
+  clamp,
+  distance,
+  dot,
+  leftOf,
+  magnitude,
+  ORIGIN,
+  roundPoint,
+  scale,
+  sub,
+} from '@/core/geometry/vector';
+import { changesBetween, mapSome, pickById } from '@/core/plan/changes';
+import { enclosedRoomAt, roomBox, roomHolds } from '@/core/plan/rooms/shape';
 import { faceOf, type Side } from '@/core/plan/walls/bodies';
 import { tangentAt, TOUCH_MM } from '@/core/plan/walls/junctions';
 import { facesByRoom, type StretchFace } from '@/core/plan/walls/network';
 import type { Point } from '@/types/geometry';
-import type { FurnitureItem, Room, Wall } from '@/types/plan';
+import type { Floor, FurnitureItem, Room, Wall } from '@/types/plan';
 
 import { zoneShiftAt } from './contents';
 import { versionsOf, type Motion } from './motion';
@@ -84,4 +98,38 @@ export function carryFurniture(motion: Motion, furniture: FurnitureItem[], footp
     const shift = shifts.get(piece);
     return shift && magnitude(shift) >= 0.5 ? { ...piece, ...add(piece, shift) } : piece;
   });
+}
+
+/** The pieces in rooms that an edit reshaped, whose middles it has left outside them. */
+export function strandedPieces(before: Floor, after: Floor): { piece: FurnitureItem; room: Room }[] {
+  const { added, removed } = changesBetween(before.rooms, after.rooms);
+  const reach = joinAll(removed.map(roomBox));
+  const ids = before.furniture.filter((piece) => boxHasPoint(reach, piece)).map(({ id }) => id);
+  const were = new Map(pickById(before.furniture, ids).map((piece) => [piece.id, enclosedRoomAt(before, piece)?.id]));
+  const rooms = new Map(added.map((room) => [room.id, room]));
+  return pickById(after.furniture, ids).flatMap((piece) => {
+    const room = rooms.get(were.get(piece.id) ?? '');
+    return room && enclosedRoomAt(after, piece) !== room ? { piece, room } : [];
+  });
+}
+
+/** A piece that a new wall was built over steps back into its room, against the nearest side with space for it. */
+export function withFurnitureInRooms(before: Floor, after: Floor, footprint: Footprint): Floor {
+  const places = new Map(
+    strandedPieces(before, after).map(({ piece, room }) => {
+      const options = edgesOf(room.polygon).map((side) => {
+        const along = clamp(locate(side, piece).along, 0, curveLength(side));
+        const inward = scale(leftOf(tangentAlong(side, along)), -1);
+        const behind = Math.min(...footprint(piece).map((corner) => dot(sub(corner, piece), inward)));
+        return roundPoint(advance(pointAlong(side, along), inward, -behind));
+      });
+      const inside = options.filter((point) => roomHolds(room, point));
+      return [piece, lowest(inside, (point) => distance(point, piece))];
+    }),
+  );
+  if (!places.size) return after;
+  return {
+    ...after,
+    furniture: mapSome(after.furniture, (piece) => (places.get(piece) ? { ...piece, ...places.get(piece) } : piece)),
+  };
 }

@@ -5,7 +5,7 @@ import { edgesOf, toVertices } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
 import { add, advance, clamp, cross, directionOf, distance, midpoint, roundMm, sub } from '@/core/geometry/vector';
 import { pickById, updateById } from '@/core/plan/changes';
-import { apart, gapsLess, OPENING_NAMES } from '@/core/plan/edits/openings/fitOpenings';
+import { apart, gapsLess, OPENING_NAMES, type Gap } from '@/core/plan/edits/openings/fitOpenings';
 import { mergeWalls } from '@/core/plan/edits/walls/merge';
 import { cutWall, deleteWalls, gapOf, joinWalls } from '@/core/plan/edits/walls/splitJoin';
 import { newId } from '@/core/plan/ids';
@@ -55,33 +55,33 @@ function buildProjection(floor: Floor, feature: Feature, ids: string[]): Floor |
   return { ...floor, walls: [...floor.walls, roundWall(wallBetween(like, left, right))] };
 }
 
-/** The stretches of the room's own walls that lie behind a path, between two places on their centre lines. */
-function withoutWallBehind(
-  floor: Floor,
-  face: Curve,
-  from: Point,
-  to: Point,
-  mayGo: (stretch: Stretch) => boolean,
-): Floor | Refusal {
-  const cuts = wallsBehind(floor.walls, face).flatMap((wall) => {
+interface WallGap {
+  wall: Wall;
+  gap: Gap;
+}
+
+/** What lies behind a face, between two places on the centre lines of its walls. */
+const gapsBehind = (floor: Floor, face: Curve, from: Point, to: Point): WallGap[] =>
+  wallsBehind(floor.walls, face).flatMap((wall) => {
     const [start, end] = [from, to]
       .map((point) => clamp(locate(wall, point).along, 0, curveLength(wall)))
       .sort((a, b) => a - b);
-    const needed = stretchesAlong(floor, wall)
-      .filter((stretch) => !mayGo(stretch))
-      .map(gapOf);
-    return wall.isSolid ? [] : [{ wall, taken: gapsLess([[start, end]], needed) }];
+    return wall.isSolid || end - start < 1 ? [] : { wall, gap: [start, end] };
   });
-  for (const { wall, taken } of cuts) {
+
+function servesOthers(floor: Floor, { wall, gap }: WallGap, room: Room): boolean {
+  const isShared = ({ rooms }: Stretch): boolean => SIDES.some((side) => (rooms[side]?.id ?? room.id) !== room.id);
+  return stretchesAlong(floor, wall).some((stretch) => isShared(stretch) && apart(gap, gapOf(stretch)) < TOUCH_MM);
+}
+
+function withoutStretches(floor: Floor, gaps: WallGap[]): Floor | Refusal {
+  for (const { wall, gap } of gaps) {
     const opening = openingsByWall(floor.openings)
       .get(wall.id)
-      ?.find((each) => taken.some((gap) => apart(gap, jambsOf(each)) < 0));
+      ?.find((each) => apart(gap, jambsOf(each)) < 0);
     if (opening) return refuse(`The ${OPENING_NAMES[opening.kind]} is in the way. Move it first`);
   }
-  return cuts.reduce(
-    (rest, { wall, taken }) => (taken.length ? cutWall(rest, wall, gapsLess([[0, curveLength(wall)]], taken)) : rest),
-    floor,
-  );
+  return gaps.reduce((rest, { wall, gap }) => cutWall(rest, wall, gapsLess([[0, curveLength(wall)]], [gap])), floor);
 }
 
 /** The room's outline with a path in place of what lay between the path's ends. */
@@ -117,7 +117,9 @@ function buildWalls(floor: Floor, feature: Feature, ids: string[]): Floor | Refu
   const [before, after] = hosts;
   if (!polygon || !before || !after) return WALLS_IN_THE_WAY;
 
-  const thickness = roundMm(2 * halfAt(before, locate(before, first).along));
+  const widths = [2 * halfAt(before, locate(before, first).along), 2 * halfAt(after, locate(after, last).along)];
+  // A cut that is thicker than a wall it ends on would stand out of that wall.
+  const thickness = roundMm(kind === 'cut' ? Math.min(...widths) : widths[0]);
   const sides = edgesOf(path).slice(0, -1);
   const lines = sides.map((side, i): Wall => {
     const isFront = 2 * i === sides.length - 1;
@@ -140,12 +142,10 @@ function buildWalls(floor: Floor, feature: Feature, ids: string[]): Floor | Refu
 
   const ends =
     kind === 'cut' ? [joints[0], meeting(before, after, origin), joints[1]] : [joints[0], joints[joints.length - 1]];
-  const mayGo = ({ rooms }: Stretch): boolean =>
-    kind !== 'cut' || SIDES.every((side) => (rooms[side]?.id ?? room.id) === room.id);
-  const opened = faces.reduce<Floor | Refusal>(
-    (rest, face, i) => (isRefusal(rest) ? rest : withoutWallBehind(rest, face, ends[i], ends[i + 1], mayGo)),
-    floor,
-  );
+  const gaps = faces.flatMap((face, i) => gapsBehind(floor, face, ends[i], ends[i + 1]));
+  // The corner behind a cut stays where another room needs it.
+  const isNeeded = kind === 'cut' && gaps.some((gap) => servesOthers(floor, gap, room));
+  const opened = withoutStretches(floor, isNeeded ? [] : gaps);
   if (isRefusal(opened)) return opened;
   const rooms = updateById(opened.rooms, [room.id], (each) => ({ ...each, polygon }));
   return mergeWalls({ ...opened, rooms, walls: [...opened.walls, ...fresh] }, fresh);

@@ -15,8 +15,9 @@ import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
 import { outerSides, wholeWallOf } from '@/core/plan/rooms/shell';
 import { settled } from '@/core/plan/settle';
 import { wallsNear } from '@/core/plan/walls/bodies';
+import { crossesAt } from '@/core/plan/walls/corners';
 import { wallsBehind, type Face } from '@/core/plan/walls/faces';
-import { nearerEnd, TOUCH_MM } from '@/core/plan/walls/junctions';
+import { ENDS, nearerEnd, restsOn, TOUCH_MM, wallsAround } from '@/core/plan/walls/junctions';
 import { jambsOf, openingsByWall } from '@/core/plan/walls/openingShape';
 import { lengthFieldText, lengthLabel } from '@/core/units/format';
 import type { Curve, Point } from '@/types/geometry';
@@ -64,8 +65,13 @@ function laid(
   return { floor: asEdit(marked, feature), front: tagged ? { id: tagged.id, near } : null };
 }
 
-/** The stretches of a face that no opening takes up, as distances along a frame. */
-function freeGaps(floor: Floor, face: Curve, { origin, along }: Pick<Feature, 'origin' | 'along'>): Gap[] {
+/** The stretches of a face with no opening, as distances along a frame. What breaks through also avoids the walls beyond. */
+function freeGaps(
+  floor: Floor,
+  face: Curve,
+  { origin, along }: Pick<Feature, 'origin' | 'along'>,
+  breaksThrough = false,
+): Gap[] {
   const gapBetween = (points: Point[], margin: number): Gap => {
     const [from, to] = spanAlong(
       points.map((point) => sub(point, origin)),
@@ -81,7 +87,14 @@ function freeGaps(floor: Floor, face: Curve, { origin, along }: Pick<Feature, 'o
       ),
     ),
   );
-  return gapsLess([gapBetween([face.start, face.end], 0)], taken);
+  const meetings = wallsBehind(floor.walls, face).flatMap((wall) =>
+    wallsAround(floor.walls, wall).flatMap((other) =>
+      ENDS.filter((end) => breaksThrough && crossesAt(other, along, other[end]) && restsOn(other, end, wall)).map(
+        (end) => gapBetween([other[end]], other.thickness / 2),
+      ),
+    ),
+  );
+  return gapsLess([gapBetween([face.start, face.end], 0)], [...taken, ...meetings]);
 }
 
 function cutAt(floor: Floor, room: Room, face: Curve, near: Point): Feature | Refusal {
@@ -128,7 +141,7 @@ export function addFeature(floor: Floor, face: Face, near: Point, kind: Feature[
   const frame = frameOn(whole, kind);
   const at = dot(sub(near, frame.origin), frame.along);
   const gap = lowest(
-    freeGaps(floor, face, frame).filter(([from, to]) => to - from >= 4 * LEAST_MM),
+    freeGaps(floor, face, frame, kind !== 'projection').filter(([from, to]) => to - from >= 4 * LEAST_MM),
     (each) => apart(each, [at, at]),
   );
   if (!gap) return { floor: refuse('This wall has no free stretch for it'), front: null };
