@@ -18,7 +18,7 @@ import { titleBlock, titleBlockHeight } from './titleBlock';
 
 /** At 800 px wide, a picture's type is a little larger than it is on the canvas. Millimetres, as if on paper. */
 const PICTURE = { width: 172, highest: 230, lowest: 30 } as const;
-const WIDEST_TABLE = 190;
+const WIDEST_TABLE = 140;
 const LOWEST_SHEET = 35;
 
 interface Composed {
