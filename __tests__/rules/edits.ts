@@ -27,6 +27,7 @@ import {
 } from '@/core/tools/walls/selection';
 
 import { FEATURE_EDITS } from './featureEdits';
+import { swipe } from './swipes';
 import { contextOf } from '../support/drawn';
 
 const closedRooms = ({ rooms }) => rooms.filter(({ kind }) => kind === 'enclosed');
@@ -109,6 +110,7 @@ export const EDITS = {
     const start = add(from, anyWay(roll, 100));
     return isFree && dragWith('room', start, context)(add(to, anyWay(roll, 100)), [start]);
   },
+  swipe,
   'delete wall': (floor, { selection }, roll) =>
     roll.chance(0.3) && { floor: SELECTABLES.wall.remove(selection, floor) },
   'delete room': (floor, { room }, roll) => roll.chance(0.2) && { floor: deleteRoom(floor, room) },

@@ -54,6 +54,14 @@ function KindChooser({ room, onChange }: RoomNamingProps): ReactElement {
   );
 }
 
+export const NameChips = ({ room, onChange }: RoomNamingProps): ReactElement => (
+  <ChipRow wrap>
+    {COMMON_NAMES.map((name) => (
+      <Chip key={name} label={name} selected={name === room.name} onPress={() => onChange(pickedName(name))} />
+    ))}
+  </ChipRow>
+);
+
 export function RoomNaming({ room, onChange }: RoomNamingProps): ReactElement {
   const canvas = useCanvas();
   // An emptied field stays empty to type in, while the room takes a numbered name.
@@ -65,11 +73,7 @@ export function RoomNaming({ room, onChange }: RoomNamingProps): ReactElement {
   };
   return (
     <View style={styles.stack}>
-      <ChipRow wrap>
-        {COMMON_NAMES.map((name) => (
-          <Chip key={name} label={name} selected={name === room.name} onPress={() => onChange(pickedName(name))} />
-        ))}
-      </ChipRow>
+      <NameChips room={room} onChange={onChange} />
       <Input
         label="Name"
         value={emptied?.standIn === room.name ? emptied.text : room.name}

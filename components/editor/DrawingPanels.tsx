@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NameChips } from '@/components/area/RoomNaming';
 import { StartFromBelow } from '@/components/area/StartFromBelow';
 import { LengthField } from '@/components/length/LengthField';
 import { NumberField } from '@/components/length/NumberField';
@@ -12,11 +13,13 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { lastWallOf, typeAngle, typeLength, typeRise } from '@/core/tools/walls/typedWall';
+import { updateById } from '@/core/plan/changes';
+import { lastWallOf, roomClosedBy, typeAngle, typeLength, typeRise } from '@/core/tools/walls/typedWall';
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { editorActions } from '@/store/editorSlice';
+import type { Floor, Room } from '@/types/plan';
 
 const WALL_SHAPES = [
   { value: false, label: 'Straight' },
@@ -55,18 +58,22 @@ export function RoomToolPanel(): ReactElement {
   );
 }
 
-export function WallToolPanel(): ReactElement {
+export function WallToolPanel({ floor }: { floor: Floor }): ReactElement {
   const dispatch = useAppDispatch();
   const canvas = useCanvas();
-  const { apply } = useEdit();
+  const { apply, edit } = useEdit();
   const arc = useAppSelector(({ editor }) => editor.options.arc);
   const isOutside = useAppSelector(({ editor }) => editor.options.measureOutside);
   const chain = useAppSelector(({ editor: { draft } }) => (draft?.kind === 'chain' ? draft : null));
   const focusKey = useFocusKey('length');
   const riseFocusKey = useFocusKey('rise');
   const last = chain && lastWallOf(chain);
+  const closed = chain && roomClosedBy(chain, floor);
+  const handleName = (id: string, part: Partial<Room>): void =>
+    void edit((now) => ({ ...now, rooms: updateById(now.rooms, [id], (room) => ({ ...room, ...part })) }));
   return (
     <View style={styles.stack}>
+      {!chain && <StartFromBelow />}
       {chain && last ? (
         <View style={[styles.row, styles.wrapping]}>
           <LengthField
@@ -123,6 +130,7 @@ export function WallToolPanel(): ReactElement {
         value={isOutside}
         onChange={(value) => dispatch(editorActions.optionsChanged({ measureOutside: value }))}
       />
+      {closed && <NameChips room={closed} onChange={(part) => handleName(closed.id, part)} />}
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function layOutLabels(
     const sides = [
       ...(view.overall ? overallSides(floor, view.mmPerPx) : []),
       ...(view.outside && !view.isOverlay ? outsideFaces(floor, growBox(view.window, reach)) : []),
-      ...(isCrowd ? [] : walls.flatMap((wall) => looseFaces(floor, wall, view.mmPerPx))),
+      ...(isCrowd ? [] : walls.flatMap((wall) => looseFaces(floor, wall, view))),
     ];
     for (const side of sides) {
       const length = wallLength(

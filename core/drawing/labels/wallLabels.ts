@@ -3,6 +3,7 @@ import { DIMENSION_INSET_PX, type Annotation } from '@/core/drawing/annotations'
 import { OVERALL_MARGIN_PX, type LabelStyle } from '@/core/drawing/view';
 import { boxesTouch, isEmptyBox, joinAll } from '@/core/geometry/box';
 import { curveBox, curveLength, curveMiddle, line, locate } from '@/core/geometry/curve';
+import { figureOn } from '@/core/plan/measured/figures';
 import { stepsOff } from '@/core/plan/rooms/doorways';
 import { outdoorSides } from '@/core/plan/rooms/perimeter';
 import { enclosedRoomAt, isPresent, roomBox } from '@/core/plan/rooms/shape';
@@ -26,12 +27,14 @@ export const wallLength = (floor: Floor, side: Curve, style: LabelStyle, taken: 
 const boundsRoom = (floor: Floor, wall: Wall): boolean =>
   [0.5, 0.2, 0.8].some((share) => stepsOff(wall, curveLength(wall) * share).some((at) => enclosedRoomAt(floor, at)));
 
-/** The faces of a wall that bounds no room, on the side that typed lengths go to. That is the same for a whole run of walls. */
-export function looseFaces(floor: Floor, wall: Wall, mmPerPx: number): Face[] {
+/** The faces of a wall that bounds no room, on the side where a length was typed or would go. */
+export function looseFaces(floor: Floor, wall: Wall, { mmPerPx, outside }: LabelStyle): Face[] {
   if (wall.isSolid || curveLength(wall) < SHORTEST_WALL_PX * mmPerPx) return [];
   if (isTraced(floor, wall.id) || boundsRoom(floor, wall)) return [];
-  const side = insideSideOf(floor, wall);
-  return facesOf(floor, wall).filter((face) => !face.room && side * locate(wall, curveMiddle(face)).left > 0);
+  const faces = facesOf(floor, wall).filter((face) => !face.room);
+  const typed = faces.filter((face) => figureOn(floor, face, null));
+  const side = outside ? -insideSideOf(floor, wall) : insideSideOf(floor, wall);
+  return typed.length ? typed : faces.filter((face) => side * locate(wall, curveMiddle(face)).left > 0);
 }
 
 /** The outside faces of the rooms' walls that reach into a box, each from corner to corner. */

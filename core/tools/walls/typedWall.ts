@@ -12,7 +12,7 @@ import { roomBeside } from '@/core/plan/walls/junctions';
 import type { Outcome, ToolContext } from '@/core/tools/types';
 import { lengthLabel } from '@/core/units/format';
 import type { ChainDraft, WallSwipe } from '@/types/editor';
-import type { Floor } from '@/types/plan';
+import type { Floor, Room } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import { typedSide } from './selection';
@@ -40,6 +40,16 @@ export function lastWallOf({ last }: ChainDraft): LastWall | null {
     rise: laid.rise === null ? null : reads(swipe.rise, laid.rise),
     angle: (Math.round(degrees * 10) / 10) % 360,
   };
+}
+
+/** The room that the last wall has closed, so that it can be named at once. A partition makes two, and names neither. */
+export function roomClosedBy({ last }: ChainDraft, floor: Floor): Room | null {
+  const [wall] = last ? pickById(floor.walls, [last.swipe.id]) : [];
+  if (!last || !wall) return null;
+  const [inside, outside] = [1, -1].map((way) =>
+    roomBeside(floor, wall, curveLength(wall) / 2, way * last.laid.inside),
+  );
+  return inside !== outside && (!outside || last.laid.turn !== null) ? inside : null;
 }
 
 /** The outcome of a laid wall. The chain is over once it is `joined` to another wall. */
@@ -83,12 +93,15 @@ function typedOnClosedRoom(base: Floor, swipe: WallSwipe, closed: Laid, length: 
   return { ...typed, ...built(base, swipe, { ...closed, floor, face }, true) };
 }
 
-/** Lays a swipe with its typed figures. Where standing rooms hold both its ends, it takes the difference and says so. */
-function layTyped(base: Floor, swipe: WallSwipe, units: Units): Outcome {
-  const { length, ...untyped } = swipe;
+/**
+ * Lays a swipe with its typed figures. Where standing rooms hold both its ends, it takes the difference and says so.
+ * The draft keeps `swipe` as it was drawn, though it is laid as `now`.
+ */
+function layTyped(base: Floor, swipe: WallSwipe, units: Units, now = swipe): Outcome {
+  const { length, ...untyped } = now;
   const drawn = layWall(base, { ...untyped, rise: undefined });
-  if (!length || isRefusal(drawn)) return outcomeOf(base, swipe, layWall(base, swipe));
-  const tied = isJoined(swipe) ? swipe : reaching(base, swipe, drawn, length);
+  if (!length || isRefusal(drawn)) return outcomeOf(base, swipe, layWall(base, now), isJoined(now));
+  const tied = isJoined(now) ? now : reaching(base, now, drawn, length);
   const typed = layWall(base, tied);
   if (!isJoined(tied) || (!isRefusal(typed) && !typed.losers)) return outcomeOf(base, swipe, typed, isJoined(tied));
 
@@ -98,7 +111,7 @@ function layTyped(base: Floor, swipe: WallSwipe, units: Units): Outcome {
     return typedOnClosedRoom(base, swipe, rough, length, units) ?? built(base, swipe, typed, true);
   const more = lengthOf(rough) - length;
   // A single wall that is typed well short of the far side is a stub.
-  if (rough.turn === null && more > CLOSING_MM) return outcomeOf(base, swipe, layWall(base, letGo(swipe)), false);
+  if (isJoined(now) && rough.turn === null && more > CLOSING_MM) return layTyped(base, swipe, units, letGo(swipe));
   const [shown, off] = [lengthOf(rough), Math.abs(more)].map((mm) => lengthLabel(mm, units));
   return {
     ...built(base, swipe, rough, true),

@@ -6,7 +6,7 @@ import { advance, clamp, directionOf, distance, dot, leftOf, roundPoint, scale, 
 import { layWall } from '@/core/plan/edits/walls/chain';
 import { openParts } from '@/core/plan/edits/walls/chainEnds';
 import { newId } from '@/core/plan/ids';
-import { isRefusal, refuse } from '@/core/plan/refusal';
+import { isRefusal } from '@/core/plan/refusal';
 import { wallsNear } from '@/core/plan/walls/bodies';
 import { turningSide } from '@/core/plan/walls/insideFaces';
 import { tangentAt } from '@/core/plan/walls/junctions';
@@ -33,8 +33,6 @@ import { built, lastWallOf } from './typedWall';
 const CONTINUE_PX = 30;
 const DEFAULT_BEND = 0.25;
 const LEAST_BEND_PX = 10;
-
-const ALREADY_BUILT = refuse('There is a wall here already');
 
 type OpenChain = ChainDraft & { end: Point };
 
@@ -133,7 +131,10 @@ function extend(
 ): Outcome {
   const { swipe: whole, marks } = swipeOf(chain, touched, to, trail, context);
   const parts = openParts(context.floor, { ...whole, id: '' }, 2 * SNAP_PX * context.mmPerPx);
-  let [base, outcome]: [Floor, Outcome] = [context.floor, { floor: ALREADY_BUILT }];
+  let [base, outcome]: [Floor, Outcome] = [
+    context.floor,
+    { draft: beginChain(to, context), notice: 'There is a wall here already' },
+  ];
   for (const [i, part] of parts.entries()) {
     const swipe = { ...part, id: (ids[i] ??= newId()) };
     const laid = layWall(base, swipe);

@@ -22,7 +22,7 @@ import {
   toDegrees,
   turnBetween,
 } from '@/core/geometry/vector';
-import { updateById } from '@/core/plan/changes';
+import { pickById, updateById } from '@/core/plan/changes';
 import { HOLDS_MM, isOverruled, presentFigure, withFigure, withoutFigures } from '@/core/plan/measured/figures';
 import { isRefusal, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
 import { settled } from '@/core/plan/settle';
@@ -37,6 +37,7 @@ import type { Floor, Wall } from '@/types/plan';
 
 import { holdRun, TOO_SMALL, type RunDemand, type Stay } from './chainHold';
 import { cornerOf, figureOf, shownPoint, shownSide, tapesAlong, tapesOf, type Tape } from './chainTapes';
+import { mergeWalls } from './merge';
 
 export interface Laid extends LaidWall {
   floor: Floor;
@@ -218,6 +219,8 @@ function layAsAimed(base: Floor, swipe: WallSwipe): Laid | Refusal {
     stays: isFree && runs.earlier.length === 0 ? stays.slice(-2) : stays,
   });
   if (isRefusal(held)) return held;
+  const merged = mergeWalls(held, pickById(held.walls, [swipe.id]), 0);
+  if (isRefusal(merged)) return merged;
 
   const stored = tapes.filter(({ rank }) => rank !== 'rough').reverse();
   const figures = stored.map((each) => figureOf(held, each));
@@ -228,7 +231,7 @@ function layAsAimed(base: Floor, swipe: WallSwipe): Laid | Refusal {
     .slice(-1)
     .flatMap((each) => tapesAlong(base, each, shownSide(base, runs.earlier, swipe.isOutside)));
   return {
-    floor: figures.reduce(withFigure, held),
+    floor: figures.reduce(withFigure, settled(held, merged)),
     wallIds: [...standing.wallIds],
     losers: figures.filter((figure, i) => stored[i].rank === 'measured' && isOverruled(held, figure)).length,
     face: line(a, b),

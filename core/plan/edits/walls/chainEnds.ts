@@ -6,7 +6,7 @@ import { lowest } from '@/core/geometry/spatial';
 import { advance, directionOf, distance, dot, sub } from '@/core/geometry/vector';
 import { wallsById, wallsNear } from '@/core/plan/walls/bodies';
 import { turnedRound } from '@/core/plan/walls/insideFaces';
-import { ENDS, hostsOf, inLineAt, isAlongside, nearerEnd } from '@/core/plan/walls/junctions';
+import { ENDS, hostsOf, inLineAt, isAlongside, nearerEnd, TOUCH_MM } from '@/core/plan/walls/junctions';
 import { backwards, runFromFreeEnd } from '@/core/plan/walls/looseRuns';
 import { carriesOn } from '@/core/plan/walls/network';
 import type { WallSwipe } from '@/types/editor';
@@ -79,7 +79,7 @@ export function reaching(base: Floor, swipe: WallSwipe, drawn: Laid, length: num
       meetLine(host, start, direction).filter(
         (met) =>
           isAlongside(host, met, 1) &&
-          ahead(met) > ahead(drawn.end) &&
+          ahead(met) > Math.max(0, Math.min(ahead(drawn.end), ahead(end) - host.thickness / 2 - TOUCH_MM)) + 1 &&
           ahead(met) - host.thickness / 2 <= ahead(end) + CLOSING_MM,
       ),
     );
@@ -91,7 +91,9 @@ export function reaching(base: Floor, swipe: WallSwipe, drawn: Laid, length: num
       const [point, stood] = [wall[which], wallsById(base.walls).get(wall.id)?.[which]];
       if (!stood || ahead(point) <= Math.min(ahead(drawn.end), ahead(end)) / 2) return [];
       const isInTheWay =
-        inLineAt(wall, path, point) && nearerEnd(wall, start) === which && distanceTo(path, point) < thickness;
+        inLineAt(wall, path, point) &&
+        nearerEnd(wall, start) === which &&
+        distanceTo(path, point) < (thickness + wall.thickness) / 2;
       const takesWall = runFromFreeEnd(base, stood).length > 0 || (startsOnWall && !landing);
       return isInTheWay || (takesWall && distance(point, path.end) <= reach) ? [{ point, stood }] : [];
     }),
