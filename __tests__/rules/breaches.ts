@@ -87,8 +87,10 @@ export function breachesOf(before, outcome, after, isRedrawing) {
 
   for (const opening of isRedrawing ? [] : before.openings) {
     const [same] = pickById(after.openings, [opening.id]);
-    if (!same || !roomsOf(before, opening).every((id) => roomsOf(after, same).includes(id)))
-      breaches.push('an opening left its room');
+    // Rooms that are pulled apart can't both keep a door. The one that it opens into does.
+    const keepers = roomsOf(before, opening);
+    if (outcome.floor.laid && keepers.length > 1) keepers.splice(opening.side === 'left' ? 1 : 0, 1);
+    if (!same || !keepers.every((id) => roomsOf(after, same).includes(id))) breaches.push('an opening left its room');
   }
   for (const piece of isRedrawing ? [] : before.furniture) {
     const room = enclosedRoomAt(before, piece);

@@ -95,10 +95,11 @@ export class ToolSession {
     running.frame = null;
     const { drag, context, trail } = running;
     const at = trail[trail.length - 1];
-    const outcome = drag(at, [...trail]);
+    const outcome = drag(at, [...trail], true);
     // Most frames of a careful drag snap to where the last one did.
     if (sameValue(outcome, running.shown)) return;
-    const gated = gate(context.floor, outcome.floor ?? context.floor, context.locked, context.settings.units);
+    const gated =
+      outcome.hovering ?? gate(context.floor, outcome.floor ?? context.floor, context.locked, context.settings.units);
     running.shown = isRefusal(gated) ? undefined : outcome;
     const floor = isRefusal(gated) ? context.floor : gated;
     const { selection = context.selection, draft = context.draft } = isRefusal(gated) ? context : outcome;

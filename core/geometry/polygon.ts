@@ -31,13 +31,13 @@ export function ringArea(ring: readonly Vertex[]): number {
   return area;
 }
 
-export function clockwise(ring: Vertex[]): Vertex[] {
-  if (ringArea(ring) >= 0) return ring;
-  return edgesOf(ring)
+export const reversedRing = (ring: readonly Vertex[]): Vertex[] =>
+  edgesOf(ring)
     .map(reversed)
     .reverse()
     .map(({ start, bulge }) => ({ ...start, bulge }));
-}
+
+export const clockwise = (ring: Vertex[]): Vertex[] => (ringArea(ring) >= 0 ? ring : reversedRing(ring));
 
 export const flattenRing = memoByIdentity((ring: readonly Vertex[]): readonly Point[] =>
   ring.some(({ bulge }) => bulge) ? edgesOf(ring).flatMap((edge) => flatten(edge).slice(0, -1)) : ring,

@@ -12,7 +12,7 @@ import { carryFurniture, withFurnitureInRooms, type Footprint } from './edits/ca
 import { fitOpenings } from './edits/openings/fitOpenings';
 import { breachOf } from './guard/breaches';
 import { keptFigures } from './measured/upkeep';
-import { isWallEdit, type Proposal } from './proposal';
+import { isWallEdit, type Proposal, type WallEdit } from './proposal';
 import { isRefusal, refuse, type Refusal } from './refusal';
 import { wholeMillimetres, withFreshRooms } from './settle';
 import { armAt } from './walls/bodies';
@@ -102,14 +102,16 @@ export const layoutDiffers = (a: Floor, b: Floor): boolean =>
 /** The floor that a proposed edit leads to. It is `before` itself where the edit changes nothing. */
 export function passGate(before: Floor, proposal: Proposal, { locked, units, footprint }: GateRules): Floor | Refusal {
   if (isRefusal(proposal)) return locked ? LOCKED : proposal;
-  const { floor, motions } = isWallEdit(proposal) ? proposal : { floor: proposal, motions: [] };
+  const { floor, motions, laid }: Omit<WallEdit, 'own'> = isWallEdit(proposal)
+    ? proposal
+    : { floor: proposal, motions: [] };
   const furniture = motions.reduce((pieces, motion) => carryFurniture(motion, pieces, footprint), floor.furniture);
   const proposed = wholeMillimetres(before, { ...floor, furniture });
   if (!layoutDiffers(before, proposed) && sameValue(before, proposed)) return before;
   if (locked && layoutDiffers(before, proposed)) return LOCKED;
   const fitted = limitRefusal(before, proposed, units) ?? fitOpenings(before, proposed);
   if (isRefusal(fitted)) return fitted;
-  const after = keptFigures(before, withFreshRooms(before, fitted));
+  const after = keptFigures(laid ? { ...before, rooms: laid.rooms } : before, withFreshRooms(before, fitted));
   if (!isWallEdit(proposal)) return after;
   const furnished = withFurnitureInRooms(before, after, footprint);
   return breachOf(before, proposal, furnished) ?? furnished;

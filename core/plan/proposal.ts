@@ -12,6 +12,8 @@ export interface WallEdit {
   motions: Motion[];
   /** The ids of the rooms that the user is resizing, whose change of size is no news. */
   own: string[];
+  /** Where rooms were picked up: the floor with them in their new places, before any walls merged. Contents are judged from there. */
+  laid?: Floor;
 }
 
 /** A plain floor is an edit that adds, removes or changes things where they stand. */

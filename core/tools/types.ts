@@ -52,6 +52,8 @@ export interface Outcome {
   selection?: Selection | null;
   draft?: Draft | null;
   tool?: ToolName;
+  /** Shown as it is while the finger moves, in place of a `floor` that costs too much to make on every frame. */
+  hovering?: Floor;
   /** Shown during a drag only. */
   marks?: Mark[];
   /** The name of the panel's field that should be ready for typing. */
@@ -67,8 +69,8 @@ export interface Outcome {
   };
 }
 
-/** Computed from the floor at touch-down. `trail` is the finger's path so far. */
-export type Drag = (to: Point, trail: readonly Point[]) => Outcome;
+/** Computed from the floor at touch-down. `trail` is the finger's path so far, and `isMoving` holds until its release. */
+export type Drag = (to: Point, trail: readonly Point[], isMoving?: boolean) => Outcome;
 
 export interface Tool {
   tap(at: Point, context: ToolContext): Outcome;

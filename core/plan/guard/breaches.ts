@@ -112,7 +112,11 @@ function leavesSliver(before: Floor, after: Floor): boolean {
 }
 
 /** Why an edit that moves walls can't be made: it would open, divide or cut into a room, or put something in another. */
-export function breachOf(before: Floor, { floor: meant, motions }: WallEdit, after: Floor): Refusal | null {
+export function breachOf(
+  before: Floor,
+  { floor: meant, motions, laid = before }: WallEdit,
+  after: Floor,
+): Refusal | null {
   const { added, removed } = changesBetween(meant.rooms, after.rooms);
   const now = byId(enclosedAmong(added));
   const throughWall = crossesAnew(before, after);
@@ -142,9 +146,9 @@ export function breachOf(before: Floor, { floor: meant, motions }: WallEdit, aft
   if (isBent && leavesSliver(before, after)) return refuse('That would leave a crack between two walls');
   if (leavesTwin(before, after)) return refuse('That would lay one wall on another');
 
-  for (const [was, opening] of openingsAffected(before, after)) {
+  for (const [was, opening] of openingsAffected(laid, after)) {
     const rooms = roomsAt(after, opening);
-    if (!roomsAt(before, was).every((id) => rooms.includes(id))) return noPlaceFor(opening);
+    if (!roomsAt(laid, was).every((id) => rooms.includes(id))) return noPlaceFor(opening);
   }
   const stranded = strandedPieces(before, after).at(0);
   if (stranded) return refuse(`That leaves no room for the furniture in ${stranded.room.name}`);

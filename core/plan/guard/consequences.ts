@@ -137,8 +137,8 @@ export function consequencesOf(
       .filter(({ was, now: room }) => was.kind === 'enclosed' && room.kind === 'open')
       .map(({ now: room }) => room),
     enclosed: edit ? enclosedAmong(added).filter(({ id }) => !old.has(id) && !own.includes(id)) : [],
-    slid: openingsAffected(before, after)
-      .map(([was, opening]) => ({ opening, mm: slideOf(before, was, after, opening) }))
+    slid: openingsAffected(edit?.laid ?? before, after)
+      .map(([was, opening]) => ({ opening, mm: slideOf(edit?.laid ?? before, was, after, opening) }))
       .filter(({ mm }) => mm > 0),
     thickened: edit ? thickenedBy(edit) : [],
   };

@@ -1,4 +1,4 @@
-/** How rooms and zones answer to selecting. A room follows its walls; only a zone is reshaped directly. */
+/** How rooms and zones answer to selecting. Both can be picked up; only a zone is reshaped directly. */
 import { boxAround, joinAll } from '@/core/geometry/box';
 import { curveLength, curveMiddle } from '@/core/geometry/curve';
 import { edgesOf } from '@/core/geometry/polygon';
@@ -7,7 +7,6 @@ import { add, distance, sub } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
 import { reshapeZone } from '@/core/plan/edits/rooms/zones';
 import { deleteRoom } from '@/core/plan/edits/walls/splitJoin';
-import { refuse } from '@/core/plan/refusal';
 import { isPresent, regionOf, roomBox, roomHolds, roomsNear } from '@/core/plan/rooms/shape';
 import { faceTargets, TOUCH_PX, withCorners } from '@/core/tools/snap';
 import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
@@ -17,6 +16,7 @@ import type { Point } from '@/types/geometry';
 import type { Floor, Room } from '@/types/plan';
 
 import { diagonalMarks } from './diagonalMarks';
+import { roomsDrag, shiftRooms } from './moving';
 import { cornerGrips, tapingMarks } from './taping';
 
 const roomIn = (floor: Floor, { ids }: Selection): Room | undefined => pickById(floor.rooms, ids)[0];
@@ -80,8 +80,8 @@ export const roomSelectable: Selectable = {
   drag(selection, from, context) {
     const { floor } = context;
     const zone = roomIn(floor, selection);
-    // An unselected zone pans like any other floor.
-    if (zone?.kind !== 'zone' || !context.selection?.ids.includes(zone.id)) return null;
+    if (!zone || !isPresent(zone)) return null;
+    if (zone.kind !== 'zone' || selection.ids.length > 1) return roomsDrag(selection.ids, from, context);
     const corner = lowest(zone.polygon, (vertex) => distance(vertex, from)) ?? from;
     return (to) => {
       const { point, marks } = snapCorner(corner, add(corner, sub(to, from)), faceTargets(floor, zone.id), context);
@@ -91,9 +91,9 @@ export const roomSelectable: Selectable = {
 
   nudge(selection, by, floor) {
     const room = roomIn(floor, selection);
-    return room?.kind === 'zone'
+    return room?.kind === 'zone' && selection.ids.length === 1
       ? shiftZone(floor, room, by)
-      : refuse('A room follows its walls. Select a wall to move it');
+      : shiftRooms(floor, selection.ids, by);
   },
 
   remove(selection, floor) {

@@ -142,6 +142,6 @@ export const selectTool: Tool = {
     if (isFrozen(selection, context)) return refuseDrag;
     if (!isSelected && SELECTABLES[selection.kind].isHeld?.(selection, context.floor)) return null;
     const drag = SELECTABLES[selection.kind].drag(selection, from, { ...context, selection });
-    return drag && ((to, trail) => ({ selection, ...drag(to, trail) }));
+    return drag && ((...gesture) => ({ selection, ...drag(...gesture) }));
   },
 };
