@@ -2,7 +2,7 @@
 export { G, Path, Text } from 'react-native-svg';
 
 /** `[a, b, c, d, e, f]`, as in SVG. */
-export type Matrix = [number, number, number, number, number, number];
+type Matrix = [number, number, number, number, number, number];
 
 /** The library takes numbers as they are, and would parse a string 500 times more slowly. */
 export const transformOf = (matrix: Matrix): Matrix => matrix;
