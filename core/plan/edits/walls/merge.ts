@@ -41,6 +41,8 @@ import { rejoined, withWalls } from './rejoin';
 const MOST_SINE = 0.14;
 const PARALLEL_SINE = 0.004;
 const PROBES = [0.5, 0.25, 0.75];
+/** Bounds the work: slanted walls that overlap can go on cutting pieces off each other. */
+const MOST_PIECES_EACH = 200;
 
 interface Fusion {
   whole: Wall;
@@ -147,6 +149,7 @@ export function mergedWalls(
   const queue = [...fresh];
   for (const wall of queue) {
     if (gone.has(wall)) continue;
+    if (made.length > MOST_PIECES_EACH * (fresh.length + 1)) return WALLS_IN_THE_WAY;
     const box = reachOfWall(wall);
     const near = [
       ...wallsNear(standing, box),
