@@ -63,7 +63,7 @@ export const hostsOf = (walls: readonly Wall[], wall: Wall, end: End): Wall[] =>
   );
 
 /** Where the endless lines or circles of two curves meet, nearest to a point. One of them must be straight. */
-export function meetingNear(curve: Curve, host: Curve, near: Point, leftOfHost = 0): Point | null {
+function meetingNear(curve: Curve, host: Curve, near: Point, leftOfHost = 0): Point | null {
   if (curve.bulge && host.bulge) return null;
   const points = curve.bulge
     ? meetLine(curve, pointAlong(host, 0, leftOfHost), tangentAlong(host, 0))

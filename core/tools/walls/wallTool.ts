@@ -3,7 +3,7 @@ import { boxAround } from '@/core/geometry/box';
 import { bulgeTowards, curveMiddle, distanceTo } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, clamp, directionOf, distance, dot, leftOf, roundPoint, scale, sub } from '@/core/geometry/vector';
-import { layWall } from '@/core/plan/edits/walls/chain';
+import { laySwipe } from '@/core/plan/edits/walls/chainDrag';
 import { openParts } from '@/core/plan/edits/walls/chainEnds';
 import { newId } from '@/core/plan/ids';
 import { isRefusal } from '@/core/plan/refusal';
@@ -137,7 +137,7 @@ function extend(
   ];
   for (const [i, part] of parts.entries()) {
     const swipe = { ...part, id: (ids[i] ??= newId()) };
-    const laid = layWall(base, swipe);
+    const laid = laySwipe(base, swipe);
     if (isRefusal(laid)) return { floor: laid };
     const made = built(base, swipe, laid);
     outcome = { ...made, marks: [...marks, ...figuresTag(made.draft, swipe, to, context)], focus: 'length' };

@@ -153,7 +153,7 @@ function withJoinedWall(floor: Floor, swipe: WallSwipe, runs: Runs, demand: RunD
 }
 
 /** The step in whole millimetres that keeps a length best. Mirrored steps come out alike, so a bay returns to its line. */
-function wholeStep(direction: Point, length: number): Point {
+export function wholeStep(direction: Point, length: number): Point {
   const exact = scale({ x: Math.abs(direction.x), y: Math.abs(direction.y) }, length);
   const nearby = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => add(roundPoint(exact), { x, y })));
   const miss = (step: Point): number =>
@@ -162,15 +162,17 @@ function wholeStep(direction: Point, length: number): Point {
   return { x: direction.x < 0 ? -x : x, y: direction.y < 0 ? -y : y };
 }
 
+/** The length of an untyped wall whose face was swiped `mm` long. */
+export const roughLength = ({ shown, step, stop }: WallSwipe, mm: number): number =>
+  shown ?? (step && stop === 'nothing' ? Math.max(1, Math.round(mm / step)) * step : mm);
+
 /** The floor with a wall whose end is free, and whose measured face is about as long as it should be. */
 function withFreeWall(floor: Floor, swipe: WallSwipe, side: Side): { floor: Floor; mm: number } | Refusal {
   const reach = Math.max(distance(swipe.from, swipe.to), swipe.length ?? 0);
   const drawn = wallOf(floor, swipe, advance(swipe.from, swipe.direction, reach));
   const [{ figure }] = tapesAlong(withWall(floor, drawn), drawn, side);
   const shown = dot(sub(figure.b, figure.a), swipe.direction);
-  const stepped =
-    swipe.step && swipe.stop === 'nothing' ? Math.max(1, Math.round(shown / swipe.step)) * swipe.step : shown;
-  const mm = swipe.length ?? swipe.shown ?? stepped;
+  const mm = swipe.length ?? roughLength(swipe, shown);
   const length = distance(drawn.start, drawn.end) + mm - shown;
   if (length < WALL_LENGTH.min) return TOO_SMALL;
   return {
