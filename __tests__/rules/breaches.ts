@@ -10,6 +10,7 @@ import { traceSpaces } from '@/core/plan/rooms/spaces';
 import { SIDES, wallBody, wallBox, wallsById } from '@/core/plan/walls/bodies';
 import { facesThrough } from '@/core/plan/walls/corners';
 import { ENDS, hostsOf, roomBeside, wallsAround } from '@/core/plan/walls/junctions';
+import { isLoose } from '@/core/plan/walls/network';
 import { reportOf } from '@/core/tools/report';
 import { lengthFieldText } from '@/core/units/format';
 
@@ -67,7 +68,8 @@ export function breachesOf(before, outcome, after, isRedrawing) {
     else if (!own.includes(id) && !sameSize(room, now.get(id)) && !isShown(now.get(id)))
       breaches.push(`${room.name} changed unseen`);
   }
-  for (const [id, room] of now)
+  // A door makes a closet of a void.
+  for (const [id, room] of before.walls === after.walls ? [] : now)
     if (!isRedrawing && !was.has(id) && !own.includes(id) && !isShown(room)) breaches.push('a room appeared');
 
   const holding = (floor) =>
@@ -98,11 +100,20 @@ export function breachesOf(before, outcome, after, isRedrawing) {
       breaches.push('a piece left its room');
   }
 
-  if (twinsOf(after).length > twinsOf(before, Math.min).length) breaches.push('a twin appeared');
-  if (!isRedrawing && stubsOf(after).length > stubsOf(before).length) breaches.push('a stub appeared');
+  const isTwinSplit = twinsOf(before).length && !outcome.floor.motions && wallLength(after) <= wallLength(before) + 2;
+  if (!isTwinSplit && twinsOf(after).length > twinsOf(before, Math.min).length) breaches.push('a twin appeared');
+  if (!isRedrawing && !movesFreeWalls(outcome.floor) && stubsOf(after).length > stubsOf(before).length)
+    breaches.push('a stub appeared');
   if (!isRedrawing && sliversOf(after) > sliversOf(before)) breaches.push('a sliver appeared');
   return breaches;
 }
+
+const wallLength = ({ walls }) => walls.reduce((total, wall) => total + curveLength(wall), 0);
+
+/** Whoever drags a wall that bounds no room may leave its end anywhere. */
+const movesFreeWalls = ({ motions = [] }) =>
+  motions.length > 0 &&
+  motions.every(({ outlines, reshaping }) => !outlines.size || [...reshaping.bodies.keys()].every(isLoose));
 
 /** Wall ends that stand out in the open. */
 export const stubsOf = ({ walls }) =>

@@ -1,8 +1,8 @@
 /** What an edit that moves walls may never do, found by comparing the floor before and after. */
 import { TAPE_ERROR_MM, WALL_THICKNESS } from '@/config/limits.config';
-import { boxAround, growBox, joinAll } from '@/core/geometry/box';
+import { boxAround, boxCorners, boxOf, growBox, joinAll } from '@/core/geometry/box';
 import { overlapArea } from '@/core/geometry/clip';
-import { curveMiddle, distanceTo, locate } from '@/core/geometry/curve';
+import { curveMiddle, locate } from '@/core/geometry/curve';
 import { meetCurves } from '@/core/geometry/meet';
 import { changesBetween } from '@/core/plan/changes';
 import { strandedPieces } from '@/core/plan/edits/carry/furniture';
@@ -11,12 +11,12 @@ import type { WallEdit } from '@/core/plan/proposal';
 import { refuse, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
 import { outlineArea, perimeterOf, regionOf, roomBox, roomsNear } from '@/core/plan/rooms/shape';
 import { traceSpaces, type Space } from '@/core/plan/rooms/spaces';
-import { SIDES, wallBox, wallsById, wallsNear } from '@/core/plan/walls/bodies';
+import { SIDES, wallBody, wallBox, wallsById, wallsNear } from '@/core/plan/walls/bodies';
 import {
   crossingsOf,
   ENDS,
+  hostsOf,
   isAlongside,
-  restsOn,
   roomBeside,
   standsBeside,
   TOUCH_MM,
@@ -63,13 +63,12 @@ function crossesAnew(before: Floor, after: Floor): Wall | undefined {
 
 /** How many ends stand out in the open, among some walls and those that touch them. */
 function freeEndsNear(walls: readonly Wall[], ids: ReadonlySet<string>): number {
+  const reaches = (wall: Wall, end: End, other: Wall): boolean =>
+    overlapArea([boxCorners(boxAround(wall[end], wall.thickness / 2))], [wallBody(other)]) > 0;
   const isFree = (wall: Wall, end: End): boolean =>
     !wall.isSolid &&
-    !wallsNear(walls, boxAround(wall[end], wall.thickness)).some(
-      (other) =>
-        other !== wall &&
-        (restsOn(wall, end, other) || distanceTo(other, wall[end]) <= (wall.thickness + other.thickness) / 2),
-    );
+    !hostsOf(walls, wall, end).length &&
+    !wallsAround(walls, wall).some((other) => reaches(wall, end, other));
   return [...ids]
     .flatMap((id) => wallsById(walls).get(id) ?? [])
     .reduce((count, wall) => count + ENDS.filter((end) => isFree(wall, end)).length, 0);
@@ -99,16 +98,21 @@ function leavesTwin(before: Floor, after: Floor): boolean {
   return now > 0 && now > pairs(removed, before.walls);
 }
 
-/** Straight walls that come close merge. A curve can't, so it may shut in a crack against another wall. */
+const isSkew = ({ bulge, start, end }: Wall): boolean => bulge !== 0 || (start.x !== end.x && start.y !== end.y);
+
+/** Parallel walls that come close merge. A curved or slanted one can't, so it may shut in a crack against another. */
 function leavesSliver(before: Floor, after: Floor): boolean {
-  const arcs = changesBetween(before.walls, after.walls).added.filter(({ bulge }) => bulge);
-  const window = growBox(joinAll(arcs.map(wallBox)), WALL_THICKNESS.max);
-  const isSliver = (space: Space): boolean =>
-    !space.cut &&
-    outlineArea(space) > TAPE_ERROR_MM ** 2 &&
-    2 * outlineArea(space) < TAPE_ERROR_MM * perimeterOf(space);
-  const now = arcs.length && traceSpaces(after.walls, window).filter(isSliver).length;
-  return now > 0 && now > traceSpaces(before.walls, window).filter(isSliver).length;
+  const skew = changesBetween(before.walls, after.walls).added.filter(isSkew);
+  const window = growBox(joinAll(skew.map(wallBox)), WALL_THICKNESS.max);
+  const slivers = ({ walls }: Floor): number => {
+    const isBehindCut = ({ polygon }: Space): boolean =>
+      polygon.length === 3 && wallsNear(walls, boxOf(polygon)).some(({ feature }) => feature === 'cut');
+    const isSliver = (space: Space): boolean =>
+      outlineArea(space) > TAPE_ERROR_MM ** 2 && 2 * outlineArea(space) < TAPE_ERROR_MM * perimeterOf(space);
+    return traceSpaces(walls, window).filter((space) => !space.cut && isSliver(space) && !isBehindCut(space)).length;
+  };
+  const now = skew.length && slivers(after);
+  return now > 0 && now > slivers(before);
 }
 
 /** Why an edit that moves walls can't be made: it would open, divide or cut into a room, or put something in another. */
@@ -142,8 +146,7 @@ export function breachOf(
   if (!movesOnlyLooseWalls && leavesStub(before, after))
     return refuse('That would leave the end of a wall hanging free');
 
-  const isBent = motions.some(({ reshaping }) => reshaping.corners?.length);
-  if (isBent && leavesSliver(before, after)) return refuse('That would leave a crack between two walls');
+  if (leavesSliver(before, after)) return refuse('That would leave a crack between two walls');
   if (leavesTwin(before, after)) return refuse('That would lay one wall on another');
 
   for (const [was, opening] of openingsAffected(laid, after)) {

@@ -136,7 +136,9 @@ export function consequencesOf(
     opened: pairs
       .filter(({ was, now: room }) => was.kind === 'enclosed' && room.kind === 'open')
       .map(({ now: room }) => room),
-    enclosed: edit ? enclosedAmong(added).filter(({ id }) => !old.has(id) && !own.includes(id)) : [],
+    enclosed: edit
+      ? enclosedAmong(added).filter(({ id }) => old.get(id)?.kind !== 'enclosed' && !own.includes(id))
+      : [],
     slid: openingsAffected(edit?.laid ?? before, after)
       .map(([was, opening]) => ({ opening, mm: slideOf(edit?.laid ?? before, was, after, opening) }))
       .filter(({ mm }) => mm > 0),
