@@ -21,7 +21,7 @@ import { byId, enclosedAmong, openingsAffected } from './compared';
 const SAME_AREA_MM2 = 5000;
 
 /** What an edit did besides what was asked. */
-export interface Consequences {
+interface Consequences {
   /** Figures that held before, or stood at another length, and don't hold now. */
   overruled: Measured[];
   /** Figures whose faces are gone, as they were. */

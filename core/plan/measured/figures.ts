@@ -42,7 +42,7 @@ export const sideBetween = (floor: Floor, a: Point, b: Point): Face | undefined 
     .find((side) => joins(side, a, b));
 
 /** The curved face that runs from one point to another with the open floor on its right, across any walls that end on it. */
-export function arcBetween({ walls }: Floor, a: Point, b: Point): Curve | null {
+function arcBetween({ walls }: Floor, a: Point, b: Point): Curve | null {
   const far = facesThrough(walls, b);
   const face = facesThrough(walls, a).find(
     ({ wall, side }) =>

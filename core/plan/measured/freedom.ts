@@ -44,7 +44,7 @@ const isRoughPartition = (stretch: Stretch): boolean =>
   isPartition(stretch) && !stretch.wall.isMeasured && !stretch.wall.bulge;
 
 /** Straight walls that run in two directions at most. They may slide past each other. */
-export function isSquareJunction({ arms }: Junction): boolean {
+function isSquareJunction({ arms }: Junction): boolean {
   const crossing = arms.filter(({ direction }) => !carriesOn(direction, arms[0].direction));
   return (
     arms.every(({ stretch }) => !stretch.wall.bulge) &&

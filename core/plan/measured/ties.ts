@@ -28,7 +28,7 @@ const FLUSH_MM = 2;
 /** Whole-millimetre ends leave the parts of a slanted wall this far from parallel. */
 const PARALLEL_SINE = 0.001;
 
-export interface Ties {
+interface Ties {
   /** Without these a room's side would break, or walls would come apart. */
   firm: Wish[];
   /** Walls that carry straight on past a junction, where they could part. */

@@ -10,7 +10,7 @@ import type { Wall } from '@/types/plan';
 import { faceOf, halfAt, MITRE_REACH, wallBox, wallsNear, type Side } from './bodies';
 import { ENDS, isAlongside, tangentAt, TOUCH_MM } from './junctions';
 
-export interface WallFace {
+interface WallFace {
   wall: Wall;
   side: Side;
 }

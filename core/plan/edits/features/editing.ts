@@ -255,7 +255,7 @@ export function slideFeature(floor: Floor, feature: Feature, offset: number): Fe
   return rebuilt(floor, feature, { ...feature, sizes }, typedFigures(floor, feature));
 }
 
-export type BayShape = 'angled' | 'square' | 'curved';
+type BayShape = 'angled' | 'square' | 'curved';
 
 export const bayShapeOf = ({ isCurved, sizes }: Feature): BayShape =>
   isCurved ? 'curved' : sizes.front >= sizes.width ? 'square' : 'angled';

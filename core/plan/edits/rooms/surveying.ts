@@ -120,7 +120,7 @@ function turnedStretches({ stretches }: Network, room: Room, corners: readonly P
 }
 
 /** Gives a room or zone other corners. Its neighbours keep their sizes, and the walls between take up any slant. */
-export function takeOutline(floor: Floor, room: Room, corners: readonly Point[], anchor: number): Proposal {
+function takeOutline(floor: Floor, room: Room, corners: readonly Point[], anchor: number): Proposal {
   if (room.kind === 'zone') return reshapeZone(floor, room, (_, i) => corners[i]);
   const { polygon } = room;
   const exact = polygon.map((corner) => exactCorner(floor.walls, corner));

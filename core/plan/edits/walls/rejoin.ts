@@ -107,7 +107,7 @@ export const placeOf = (wall: Wall, { offsetAlongWall }: Opening): OpeningPlace 
 });
 
 /** An opening on whichever wall now runs through its place, opening the same way. Null where none does. */
-export function hungAt(opening: Opening, { centre, heading }: OpeningPlace, walls: readonly Wall[]): Opening | null {
+function hungAt(opening: Opening, { centre, heading }: OpeningPlace, walls: readonly Wall[]): Opening | null {
   const inLine = wallsNear(walls, boxAround(centre, opening.width)).filter(
     (wall) => !wall.isSolid && Math.abs(dot(tangentAt(wall, centre), heading)) > 0.9,
   );

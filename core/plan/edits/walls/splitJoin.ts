@@ -116,7 +116,7 @@ export function isolate(floor: Floor, wall: Wall, [from, to]: Gap): Floor {
 export const gapOf = ({ wall, body }: Stretch): Gap => [locate(wall, body.start).along, locate(wall, body.end).along];
 
 /** Removes stretches, and leaves the rest of their walls. */
-export const deleteStretches = (floor: Floor, stretches: readonly Stretch[]): Floor =>
+const deleteStretches = (floor: Floor, stretches: readonly Stretch[]): Floor =>
   [...new Set(stretches.map(({ wall }) => wall))].reduce((rest, wall) => {
     const taken = stretches.filter((stretch) => stretch.wall === wall).map(gapOf);
     return cutWall(rest, wall, gapsLess([[0, curveLength(wall)]], taken));
