@@ -2,8 +2,8 @@
 import { curveLength, line } from '@/core/geometry/curve';
 import { dot, fromHeading, headingOf, rotate, roundMm, samePoint, sub } from '@/core/geometry/vector';
 import { pickById } from '@/core/plan/changes';
-import { layWall, type Laid } from '@/core/plan/edits/walls/chain';
-import { CLOSING_MM, reaching } from '@/core/plan/edits/walls/chainEnds';
+import { CLOSING_MM, reaching } from '@/core/plan/edits/walls/chain/ends';
+import { layWall, type Laid } from '@/core/plan/edits/walls/chain/layWall';
 import { HOLDS_MM, sideBetween } from '@/core/plan/measured/figures';
 import { isWallEdit } from '@/core/plan/proposal';
 import { isRefusal, type Refusal } from '@/core/plan/refusal';

@@ -9,7 +9,7 @@ import { restsOn, wallsAround } from '@/core/plan/walls/junctions';
 import type { WallSwipe } from '@/types/editor';
 import type { Floor } from '@/types/plan';
 
-import { layWall, roughLength, wholeStep, type Laid } from './chain';
+import { layWall, roughLength, wholeStep, type Laid } from './layWall';
 
 /** In thicknesses: long enough to reach past a corner. */
 const STUB_LENGTH = 4;

@@ -13,7 +13,7 @@ import type { WallSwipe } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import type { Laid } from './chain';
+import type { Laid } from './layWall';
 
 /** A typed wall that leaves no more of a gap than this was meant to close it. */
 export const CLOSING_MM = 200;

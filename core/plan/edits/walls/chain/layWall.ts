@@ -23,6 +23,7 @@ import {
   turnBetween,
 } from '@/core/geometry/vector';
 import { pickById, updateById } from '@/core/plan/changes';
+import { mergeWalls } from '@/core/plan/edits/walls/merge';
 import { HOLDS_MM, isOverruled, presentFigure, withFigure, withoutFigures } from '@/core/plan/measured/figures';
 import { isRefusal, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
 import { settled } from '@/core/plan/settle';
@@ -35,9 +36,8 @@ import type { LaidWall, WallSwipe } from '@/types/editor';
 import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-import { holdRun, TOO_SMALL, type RunDemand, type Stay } from './chainHold';
-import { cornerOf, figureOf, shownPoint, shownSide, tapesAlong, tapesOf, type Tape } from './chainTapes';
-import { mergeWalls } from './merge';
+import { holdRun, TOO_SMALL, type RunDemand, type Stay } from './holdRun';
+import { cornerOf, figureOf, shownPoint, shownSide, tapesAlong, tapesOf, type Tape } from './tapes';
 
 export interface Laid extends LaidWall {
   floor: Floor;

@@ -4,6 +4,7 @@ import { minus, plus, projected, type Linear } from '@/core/geometry/linear';
 import { lowest } from '@/core/geometry/spatial';
 import { cross, directionOf, dot, fromHeading, leftOf, scale, sub } from '@/core/geometry/vector';
 import { pickById, sameItems } from '@/core/plan/changes';
+import { bendFace, keptSide, wholeFace } from '@/core/plan/edits/walls/curving';
 import { presentFigure } from '@/core/plan/measured/figures';
 import { Freedom } from '@/core/plan/measured/freedom';
 import { hold } from '@/core/plan/measured/hold';
@@ -18,8 +19,7 @@ import { endArm } from '@/core/plan/walls/network';
 import type { Point } from '@/types/geometry';
 import type { Floor, Measured, Wall } from '@/types/plan';
 
-import { figureOf, pointOf, type Corner, type Tape } from './chainTapes';
-import { bendFace, keptSide, wholeFace } from './curving';
+import { figureOf, pointOf, type Corner, type Tape } from './tapes';
 
 /** Square walls are right after one pass. Slants and arcs are rounded to whole millimetres, and may take more. */
 const PASSES = 6;
