@@ -15,7 +15,8 @@ import {
   sub,
 } from '@/core/geometry/vector';
 import { mapSome } from '@/core/plan/changes';
-import { placeOf, rehungOn, type OpeningPlace } from '@/core/plan/edits/walls/rejoin';
+import { placeOf, type OpeningPlace } from '@/core/plan/edits/openings/hanging';
+import { rehungOn } from '@/core/plan/edits/walls/rejoin';
 import { bodyOf } from '@/core/plan/edits/walls/relay';
 import { isOnItsOwnSide, measuredOfZone, sideBetween } from '@/core/plan/measured/figures';
 import { enclosedRoomAt, roomBox, roomHolds, roomsNear, sidesOf } from '@/core/plan/rooms/shape';

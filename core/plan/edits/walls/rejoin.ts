@@ -1,11 +1,11 @@
 /** Makes stored walls of the pieces that an edit leaves, and hangs the openings on them. */
 import { WALL_LENGTH } from '@/config/limits.config';
 import { boxAround, growBox } from '@/core/geometry/box';
-import { curveLength, distanceTo, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import { curveLength, distanceTo, locate } from '@/core/geometry/curve';
 import { lowest } from '@/core/geometry/spatial';
 import { distance, dot, sub } from '@/core/geometry/vector';
 import { changesBetween, mapSome, sameValue } from '@/core/plan/changes';
-import { otherHinge, otherSide } from '@/core/plan/edits/openings/hanging';
+import { hungOn, placeOf, type OpeningPlace } from '@/core/plan/edits/openings/hanging';
 import { newId } from '@/core/plan/ids';
 import {
   armAt,
@@ -19,7 +19,6 @@ import {
   wallsNear,
 } from '@/core/plan/walls/bodies';
 import { ENDS, endsAt, hostsOf, inLineAt, nearerEnd, tangentAt } from '@/core/plan/walls/junctions';
-import type { Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
 const SAME_LINE_MM = 0.75;
@@ -95,26 +94,13 @@ export function inPlaceOf(walls: readonly Wall[], old: readonly Wall[], now: rea
   return kept.concat(now.filter(({ id }) => !was.has(id)));
 }
 
-/** An opening's middle on the plan, and the way that its wall runs there. */
-export interface OpeningPlace {
-  centre: Point;
-  heading: Point;
-}
-
-export const placeOf = (wall: Wall, { offsetAlongWall }: Opening): OpeningPlace => ({
-  centre: pointAlong(wall, offsetAlongWall),
-  heading: tangentAlong(wall, offsetAlongWall),
-});
-
 /** An opening on whichever wall now runs through its place, opening the same way. Null where none does. */
 function hungAt(opening: Opening, { centre, heading }: OpeningPlace, walls: readonly Wall[]): Opening | null {
   const inLine = wallsNear(walls, boxAround(centre, opening.width)).filter(
     (wall) => !wall.isSolid && Math.abs(dot(tangentAt(wall, centre), heading)) > 0.9,
   );
   const wall = lowest(inLine, (each) => distanceTo(each, centre) - each.thickness / 2, opening.width / 2);
-  if (!wall) return null;
-  const turned = dot(tangentAt(wall, centre), heading) < 0 ? otherSide(otherHinge(opening)) : opening;
-  return { ...turned, wallId: wall.id, offsetAlongWall: locate(wall, centre).along };
+  return wall && hungOn(opening, wall, { centre, heading });
 }
 
 /** The floor with other walls. Openings stay where they are. One with no wall there is left for the gate to refuse. */
