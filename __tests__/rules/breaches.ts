@@ -9,7 +9,7 @@ import { enclosedRoomAt, outlineArea, perimeterOf, rectangleSides, regionOf, sid
 import { traceSpaces } from '@/core/plan/rooms/spaces';
 import { SIDES, wallBody, wallBox, wallsById } from '@/core/plan/walls/bodies';
 import { facesThrough } from '@/core/plan/walls/corners';
-import { ENDS, hostsOf, roomBeside, wallsAround } from '@/core/plan/walls/junctions';
+import { ENDS, hostsOf, roomBeside, TOUCH_MM, wallsAround } from '@/core/plan/walls/junctions';
 import { isLoose } from '@/core/plan/walls/network';
 import { reportOf } from '@/core/tools/report';
 import { lengthFieldText } from '@/core/units/format';
@@ -123,7 +123,8 @@ export const stubsOf = ({ walls }) =>
         !wall.isSolid &&
         !hostsOf(walls, wall, end).length &&
         !wallsAround(walls, wall).some(
-          (other) => overlapArea([boxCorners(boxAround(wall[end], wall.thickness / 2 + 3))], [wallBody(other)]) > 0,
+          (other) =>
+            overlapArea([boxCorners(boxAround(wall[end], wall.thickness / 2 + TOUCH_MM))], [wallBody(other)]) > 0,
         ),
     ),
   );

@@ -64,7 +64,7 @@ function crossesAnew(before: Floor, after: Floor): Wall | undefined {
 /** How many ends stand out in the open, among some walls and those that touch them. */
 function freeEndsNear(walls: readonly Wall[], ids: ReadonlySet<string>): number {
   const reaches = (wall: Wall, end: End, other: Wall): boolean =>
-    overlapArea([boxCorners(boxAround(wall[end], wall.thickness / 2))], [wallBody(other)]) > 0;
+    overlapArea([boxCorners(boxAround(wall[end], wall.thickness / 2 + TOUCH_MM))], [wallBody(other)]) > 0;
   const isFree = (wall: Wall, end: End): boolean =>
     !wall.isSolid &&
     !hostsOf(walls, wall, end).length &&
