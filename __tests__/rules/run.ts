@@ -19,7 +19,9 @@ export function runEdits(count, firstSeed, floorFor, kinds = Object.keys(EDITS),
       done += 1;
       const after = tryGate(floor, outcome);
       tally[kind][after.refusal ? 'refused' : 'made'] += 1;
-      const found = after.refusal ? [] : breachesOf(floor, outcome, after, REDRAWING.includes(kind));
+      // Dragging the corner of walls that bound no room is drawing them anew.
+      const isRedrawing = REDRAWING.includes(kind) || (kind === 'corner drag' && !outcome.floor.motions);
+      const found = after.refusal ? [] : breachesOf(floor, outcome, after, isRedrawing);
       breaches.push(...found.map((breach) => `seed ${seed}, step ${step}, ${kind}: ${breach}`));
       onEdit({ seed, step, kind, place, floor, outcome, after, found });
       if (!after.refusal) floor = after;
