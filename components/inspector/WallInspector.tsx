@@ -18,7 +18,7 @@ import { figuresOn, HOLDS_MM, isMeasured, lengthOn } from '@/core/plan/measured/
 import { wholeWallOf } from '@/core/plan/rooms/shell';
 import { faceLength, type Face } from '@/core/plan/walls/faces';
 import { insideOf, stretchesAlong } from '@/core/plan/walls/network';
-import { selectedFeature, selectedPillar } from '@/core/tools/features/featureTools';
+import { faceForFeature, selectedFeature, selectedPillar } from '@/core/tools/features/featureTools';
 import {
   isolated,
   onSameFace,
@@ -116,7 +116,7 @@ function PlainWallInspector({ floor, selection }: InspectorProps): ReactElement 
           onCommit={(mm) => apply(typedThickness(floor, selection, mm), { quiet: true })}
         />
       </FieldRow>
-      {face?.room && !face.bulge && <FeatureButtons floor={floor} selection={selection} />}
+      {faceForFeature(floor, selection) && <FeatureButtons floor={floor} selection={selection} />}
       {face && <WholeWallField floor={floor} selection={selection} face={face} />}
       {walls.length === 1 && <PartitionFields floor={floor} selection={selection} wall={stored[0]} />}
       {isOuter && thickness !== null && (

@@ -14,7 +14,7 @@ import { HOLDS_MM, isOverruled, measuredNear } from './figures';
 import { Freedom } from './freedom';
 import { keepsLayers, keepsSidesStraight, tiesOf } from './ties';
 import { againstCollapse, againstCollision, againstSteps } from './trouble';
-import { keepsFeatures, keepsJoints, keepsLooseWalls, keepsShape, readsTrue, type Wish } from './wishes';
+import { keepsAnnexes, keepsFeatures, keepsJoints, keepsLooseWalls, keepsShape, readsTrue, type Wish } from './wishes';
 
 /** What an edit asks of the walls. */
 export interface Demand {
@@ -114,6 +114,7 @@ export function solve(floor: Floor, network: Network, rooms: readonly Room[], de
   const features = rooms.filter(({ polygon }) => polygon.length > 4).flatMap((room) => keepsFeatures(freedom, room));
   const rest = [
     ...features,
+    ...keepsAnnexes(freedom, neighbours),
     ...farFirst(
       staying(freedom.unknowns.filter(({ stretch }) => stretch && !isLoose(stretch) && !givesFirst(stretch, demand))),
     ),

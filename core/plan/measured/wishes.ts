@@ -6,7 +6,7 @@ import { directionOf, dot, fromHeading, leftOf, midpoint, scale, sub } from '@/c
 import { roomBox } from '@/core/plan/rooms/shape';
 import { excursionAfter, outerSides } from '@/core/plan/rooms/shell';
 import { SIDES } from '@/core/plan/walls/bodies';
-import { carriesOn, isLoose } from '@/core/plan/walls/network';
+import { carriesOn, facesByRoom, isLoose, isPartition, opposite } from '@/core/plan/walls/network';
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Measured, Room } from '@/types/plan';
 
@@ -48,6 +48,19 @@ export function readsTrue(freedom: Freedom, floor: Floor, measured: Measured): W
 export function keepsShape(freedom: Freedom, room: Room): Wish {
   const [first, ...others] = [room.polygon, ...room.holes].flat().flatMap((corner) => freedom.pointMove(corner) ?? []);
   return { equations: others.flatMap((move) => alike(move, first)), at: boxCentre(roomBox(room)) };
+}
+
+/** A room that is built onto only one other goes along with it, rather than sliding down their partition. */
+export function keepsAnnexes(freedom: Freedom, rooms: readonly Room[]): Wish[] {
+  const faces = facesByRoom(freedom.network.stretches.filter(isPartition));
+  return rooms.flatMap((room) => {
+    const shared = faces.get(room) ?? [];
+    const [host, ...others] = new Set(shared.map(({ stretch, side }) => stretch.rooms[opposite(side)]));
+    if (!host || others.length || !rooms.includes(host)) return [];
+    const [own, hosts] = [room, host].map(({ polygon }) => freedom.pointMove(polygon[0]));
+    const along = tangentAlong(shared[0].stretch.body, 0);
+    return own && hosts ? [{ equations: [projected(between(hosts, own), along)], at: room.polygon[0] }] : [];
+  });
 }
 
 /** The sides of a bay, recess or chimney breast keep their lengths, and the wall on both sides of it stays in line. */

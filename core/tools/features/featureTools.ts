@@ -1,5 +1,6 @@
 /** How a selected bay, recess, projection, cut corner or pillar answers to the hand. */
-import { curveMiddle, flatten, line } from '@/core/geometry/curve';
+import { curveMiddle, distanceTo, flatten, line } from '@/core/geometry/curve';
+import { lowest } from '@/core/geometry/spatial';
 import { add, dot, sub } from '@/core/geometry/vector';
 import { pickById, removeById } from '@/core/plan/changes';
 import { addFeature, slideFeature, type FeatureEdit } from '@/core/plan/edits/features/editing';
@@ -12,6 +13,7 @@ import {
 } from '@/core/plan/edits/features/feature';
 import { pillarOf, pillarWalls, withPillar } from '@/core/plan/edits/features/pillars';
 import { wallBody } from '@/core/plan/walls/bodies';
+import { facesOf, type Face } from '@/core/plan/walls/faces';
 import { gridStep, roundToStep } from '@/core/tools/snap';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import { lengthTag, wallChoice } from '@/core/tools/walls/selection';
@@ -41,8 +43,18 @@ export function sizesAsked(feature: Feature): FeatureSize[] {
     : ['offset', 'width', 'depth'];
 }
 
-export function addedFeature(floor: Floor, selection: Selection, kind: Feature['kind']): Outcome {
+/** The room's face that a feature would go on. A finger on a thin outer wall lands outside it as often as inside. */
+export function faceForFeature(floor: Floor, selection: Selection): Face | null {
   const { face } = wallChoice(floor, selection);
+  if (!face || face.bulge) return null;
+  const inside = pickById(floor.walls, selection.ids).flatMap((wall) =>
+    facesOf(floor, wall).filter(({ room }) => room),
+  );
+  return face.room ? face : lowest(inside, (each) => distanceTo(each, selection.near ?? curveMiddle(face)));
+}
+
+export function addedFeature(floor: Floor, selection: Selection, kind: Feature['kind']): Outcome {
+  const face = faceForFeature(floor, selection);
   if (!face) return {};
   const outcome = featureOutcome(addFeature(floor, face, selection.near ?? curveMiddle(face), kind));
   return { ...outcome, focus: kind === 'cut' ? 'width' : 'offset' };

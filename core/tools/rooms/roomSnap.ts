@@ -157,8 +157,9 @@ function linedUpAt(side: LevelSide, facings: Facing[], context: ToolContext, mos
   const isNear = (each: Facing): boolean =>
     floor.underlay ? isTracedGuide(each) : each.miss <= reach && Math.abs(each.gap) <= most;
   const under = below ? facingsNear(below, side, reach).filter(({ shared }) => shared >= 0) : [];
+  // A chimney breast or a pillar is no line of the building.
   const faces = [...facings, ...under]
-    .filter(isNear)
+    .filter((each) => !each.wall.isSolid && isNear(each))
     .map(({ at, miss, shared }) => ({ at, rank: miss - shared / 100 }));
   const around = growBox(boxOf(side.span.map((along) => pointOn(side, along))), GUIDE_RANGE_PX * mmPerPx);
   const zoneEdges = roomsNear(floor.rooms, around)
