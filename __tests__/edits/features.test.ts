@@ -1,8 +1,8 @@
 /** Bays, recesses, projections, cut corners and pillars, typed as they are measured from inside. */
 import { line, reversed } from '@/core/geometry/curve';
-import { advance } from '@/core/geometry/vector';
+import { advance, midpoint } from '@/core/geometry/vector';
 import { bayShapeOf, setBayShape, setFeatureSize, slideFeature } from '@/core/plan/edits/features/editing';
-import { featureOf, runsClockwise } from '@/core/plan/edits/features/feature';
+import { cornersOf, featureOf, runsClockwise } from '@/core/plan/edits/features/feature';
 import { shownSize } from '@/core/plan/edits/features/featureFigures';
 import { placeOf } from '@/core/plan/edits/walls/rejoin';
 import { setOuterThickness } from '@/core/plan/edits/walls/thickness';
@@ -10,9 +10,11 @@ import { setSpan } from '@/core/plan/edits/walls/typedLength';
 import { isOverruled } from '@/core/plan/measured/figures';
 import { roomArea } from '@/core/plan/rooms/areas';
 import { wallsById } from '@/core/plan/walls/bodies';
+import { faceLength } from '@/core/plan/walls/faces';
 import { addedFeature, featureOutcome, madeSolid, selectedFeature } from '@/core/tools/features/featureTools';
 import { tapWith } from '@/core/tools/registry';
 import { SELECTABLES } from '@/core/tools/select/kinds';
+import { wallChoice } from '@/core/tools/walls/selection';
 
 import { stubsOf, twinsOf } from '../rules/breaches';
 import { roomMeasurer } from '../support/roomMeasurer';
@@ -184,4 +186,36 @@ test.each([
   expect([pen.area(), pen.context.floor.furniture]).toEqual([expect.closeTo(20 - area, 2.5), []]);
   pen.size('Room', 'width', 5500);
   expect(pen.area()).toBeCloseTo(22 - area, 2.5);
+});
+
+test.each(Object.entries(FACES))(
+  'a door across a recess in the %s wall makes a wardrobe, and loses only its front',
+  (_, at) => {
+    for (const [width, depth] of [
+      [1500, 600],
+      [700, 400],
+    ]) {
+      const pen = inRoom();
+      pen.add('recess', at, { offset: 400, width, depth });
+      const [first, , , last] = cornersOf(pen.feature());
+      const outcome = tapWith('opening', midpoint(first, last), pen.context);
+      expect(pen.make(outcome)).toBe('');
+      const { floor } = pen.context;
+      expect(pen.sizes().Room).toEqual([WIDTH, DEPTH]);
+      expect(roomArea(floor, pen.named('Wardrobe'))).toBe(width * (depth - 20));
+      expect([floor.openings.map((door) => door.width), pen.overruled(), stubsOf(floor)]).toEqual([
+        [width - 100],
+        [],
+        [],
+      ]);
+    }
+  },
+);
+
+test('a finger that lands just outside an outer wall selects its room’s face, and one further out can still add a bay', () => {
+  const pen = inRoom();
+  const tapped = (px) => tapWith('select', { x: 1500, y: -100 - px * pen.context.mmPerPx }, pen.context).selection;
+  expect([8, 18].map((px) => faceLength(wallChoice(pen.context.floor, tapped(px)).face))).toEqual([WIDTH, WIDTH + 200]);
+  pen.make(addedFeature(pen.context.floor, tapped(18), 'bay'));
+  expect(pen.feature().kind).toBe('bay');
 });

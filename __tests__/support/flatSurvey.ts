@@ -138,6 +138,20 @@ export async function drawRoom(hand: Hand, name: string, guess: () => number, ap
   await hand.press(name);
 }
 
+/** Measures a room well clear of the others, then picks it up and brings it to them. */
+export async function drawApart(hand: Hand, name: string, guess: () => number) {
+  await drawRoom(hand, name, guess, [1500, 1200]);
+  const { outline } = NOTES[name];
+  const middle = [0, 1].map((axis) => (outline[0][axis] + outline[2][axis]) / 2);
+  const path = [(await placesBy(hand, name))(middle), (await placesBy(hand, TOUCHES[name][0]))(middle)];
+  await hand.press('Select');
+  await hand.see(path);
+  await hand.tap(path[0]);
+  await hand.see(path);
+  await hand.swipe(path);
+  await hand.press('Room');
+}
+
 function centred(name: string) {
   const { outline } = NOTES[name];
   const [first, last] = [outline[0], outline.at(-2)];

@@ -49,8 +49,8 @@ export function FurnitureInspector({ floor, selection: { ids } }: FurnitureInspe
     <View style={inspectorStyles.fields}>
       {pieces.length === 1 ? (
         <Fragment key={pieces[0].id}>
-          <OnePieceFields floor={floor} piece={pieces[0]} onChange={change} />
           <MakeSolid floor={floor} piece={pieces[0]} />
+          <OnePieceFields floor={floor} piece={pieces[0]} onChange={change} />
           {!isMark(pieces[0]) && <HeightFields floor={floor} piece={pieces[0]} onChange={change} />}
           <GroupButtons floor={floor} pieces={pieces} />
         </Fragment>

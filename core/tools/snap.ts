@@ -22,6 +22,8 @@ import type { Mark, ToolContext } from './types';
 export const SNAP_PX = 12;
 /** How far a finger may miss what it means to touch. */
 export const TOUCH_PX = 22;
+/** A finger lands up to this far from where it was aimed. */
+export const MISS_PX = 10;
 const GUIDE_PX = 8;
 /** Guides come from corners about a screen away, no further. */
 const GUIDE_RANGE_PX = 900;

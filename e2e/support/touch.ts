@@ -51,7 +51,7 @@ const waitUntilSeen = (page: Page, at: Point) =>
       await new Promise(requestAnimationFrame);
   }, at);
 
-const countAction = (page: Page) => actions.set(page, (actions.get(page) ?? 0) + 1);
+export const countAction = (page: Page) => actions.set(page, (actions.get(page) ?? 0) + 1);
 
 /** Starts counting, and returns a function that tells how many actions there have been since. */
 export function actionCounter(page: Page) {

@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { onScreen, swipe, tapAt, type Mm } from './canvas';
 import { typeInto } from './furniture';
 import { storedPlan } from './stored';
-import { pinch, tap, tapButton, typeOnKeypad } from './touch';
+import { button, countAction, pinch, tap, typeOnKeypad } from './touch';
 import type { Hand } from '../../__tests__/support/flatSurvey';
 
 /** A finger may miss by this much, and must still land on the canvas. */
@@ -45,6 +45,19 @@ async function see(page: Page, places: Mm[], rooms: () => Promise<Mm[]>) {
   await pinch(page, from, FINGER_GAP_PX, FINGER_GAP_PX * zoom, to);
 }
 
+/** Playwright would scroll a sheet to a button unasked. A person must drag it there, which is an action. */
+async function press(page: Page, label: string) {
+  const target = button(page, label).or(page.getByRole('switch', { name: label }));
+  const isUnderFold = await target.evaluate(
+    (element) =>
+      new Promise((resolve) =>
+        new IntersectionObserver(([{ intersectionRatio }]) => resolve(intersectionRatio < 0.5)).observe(element),
+      ),
+  );
+  if (isUnderFold) countAction(page);
+  await tap(page, target);
+}
+
 export function touchingHand(page: Page): Hand {
   let drawn = null;
   const rooms = async () => (drawn ??= (await storedPlan(page)).rooms);
@@ -60,9 +73,7 @@ export function touchingHand(page: Page): Hand {
       see(page, places, async () => (await rooms()).flatMap(({ polygon }) => polygon.map(({ x, y }) => [x, y]))),
     swipe: changing((path) => swipe(page, path)),
     tap: (at) => tapAt(page, at),
-    press: changing((label) =>
-      label === 'Build walls' ? tap(page, page.getByRole('switch', { name: label })) : tapButton(page, label),
-    ),
+    press: changing((label) => press(page, label)),
     type: changing((figure, field) => (field ? typeInto(page, field, figure) : typeOnKeypad(page, figure))),
   };
 }

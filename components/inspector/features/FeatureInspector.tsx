@@ -15,19 +15,22 @@ import { PIECE_SIZE, WALL_THICKNESS } from '@/config/limits.config';
 import { bayShapeOf, setBayShape, setFeatureSize } from '@/core/plan/edits/features/editing';
 import type { Feature, FeatureSize } from '@/core/plan/edits/features/feature';
 import { shownSize, typedSizes } from '@/core/plan/edits/features/featureFigures';
-import { pillarOf, pillarWalls, withPillar } from '@/core/plan/edits/features/pillars';
+import { pillarOf, pillarWalls } from '@/core/plan/edits/features/pillars';
 import {
   addedFeature,
   canBeSolid,
+  doorAcross,
   FEATURE_NAMES,
   featureOutcome,
   madeSolid,
+  pillarOutcome,
   sizesAsked,
 } from '@/core/tools/features/featureTools';
 import { useEdit } from '@/hooks/useEdit';
 import { useRequestFocus } from '@/hooks/useFocusRequest';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppSelector } from '@/hooks/useStore';
+import { useWideLayout } from '@/hooks/useWideLayout';
 import type { Floor, FurnitureItem, Wall } from '@/types/plan';
 
 const BAY_SHAPES = [
@@ -48,6 +51,7 @@ function labelOf({ kind, along }: Feature, size: FeatureSize): string {
 
 export function FeatureButtons({ floor, selection }: InspectorProps): ReactElement {
   const { apply } = useEdit();
+  const isWide = useWideLayout();
   return (
     <View style={styles.buttons}>
       {(['bay', 'recess', 'projection', 'cut'] as const).map((kind) => (
@@ -57,7 +61,7 @@ export function FeatureButtons({ floor, selection }: InspectorProps): ReactEleme
           tone="tinted"
           label={FEATURE_NAMES[kind]}
           onPress={() => apply(addedFeature(floor, selection, kind))}
-          style={styles.button}
+          style={[styles.button, isWide && styles.half]}
         />
       ))}
     </View>
@@ -71,6 +75,8 @@ export function FeatureInspector({ floor, feature }: { floor: Floor; feature: Fe
   const focus = useAppSelector(({ editor }) => editor.focus);
   const asked = sizesAsked(feature);
   const sizes: FeatureSize[] = feature.kind === 'cut' ? [...asked, 'front'] : asked;
+  // Over a phone's keypad only one row shows.
+  const isOneRow = !useWideLayout() && asked.length === 3;
 
   // While a feature is first measured, each figure leads on to the next that is still rough.
   const askAfter = (size: FeatureSize): void => {
@@ -99,7 +105,7 @@ export function FeatureInspector({ floor, feature }: { floor: Floor; feature: Fe
               focusKey={focus.field === size && focus.count}
               onCommit={(typed, source) => handleCommit(size, typed, source)}
               onDone={() => askAfter(size)}
-              style={styles.field}
+              style={isOneRow ? styles.third : styles.half}
             />
           );
         })}
@@ -110,6 +116,14 @@ export function FeatureInspector({ floor, feature }: { floor: Floor; feature: Fe
           options={BAY_SHAPES}
           value={bayShapeOf(feature)}
           onChange={(shape) => apply(featureOutcome(setBayShape(floor, feature, shape)))}
+        />
+      )}
+      {feature.kind === 'recess' && (
+        <Button
+          small
+          tone="tinted"
+          label="Add a door across it"
+          onPress={() => apply(doorAcross(floor, feature, 'sliding'))}
         />
       )}
       <Text variant="caption" tone="muted">
@@ -132,7 +146,7 @@ export function PillarInspector({ floor, wall }: { floor: Floor; wall: Wall }): 
       valueMm={pillar[size]}
       range={{ min: 2 * WALL_THICKNESS.min, max: PIECE_SIZE.max }}
       onCommit={(mm) =>
-        apply({ floor: withPillar(floor, { ...pillar, [size]: mm }, pillarWalls(floor, wall)).floor }, { quiet: true })
+        apply(pillarOutcome(floor, { ...pillar, [size]: mm }, pillarWalls(floor, wall)), { quiet: true })
       }
     />
   );
@@ -154,12 +168,12 @@ export function MakeSolid({ floor, piece }: { floor: Floor; piece: FurnitureItem
   const { apply } = useEdit();
   if (!canBeSolid(piece)) return null;
   return (
-    <>
-      <Button small tone="tinted" icon="square" label="Make solid" onPress={() => apply(madeSolid(floor, piece))} />
-      <Text variant="caption" tone="muted">
+    <View style={styles.offer}>
+      <Text variant="caption" tone="muted" style={styles.reason}>
         As a symbol it takes no area from the room.
       </Text>
-    </>
+      <Button small tone="tinted" label="Make solid" onPress={() => apply(madeSolid(floor, piece))} />
+    </View>
   );
 }
 
@@ -167,5 +181,8 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   button: { flexGrow: 1, paddingHorizontal: SPACE.sm },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  field: { flexGrow: 1, flexBasis: '40%' },
+  offer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  reason: { flex: 1 },
+  half: { flexGrow: 1, flexBasis: '40%' },
+  third: { flexGrow: 1, flexBasis: '25%' },
 });

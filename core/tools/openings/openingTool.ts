@@ -1,8 +1,11 @@
 /** The Opening tool: a tap on a wall places the chosen kind, and an opening that is there can be dragged along. */
+import { distanceTo } from '@/core/geometry/curve';
+import { recessOpeningAt } from '@/core/plan/edits/features/wardrobe';
 import { OPENING_NAMES } from '@/core/plan/edits/openings/fitOpenings';
 import { newOpening, widthFor } from '@/core/plan/edits/openings/placeOpening';
 import { hungOn, runThrough } from '@/core/plan/edits/openings/wallRun';
 import { isRefusal, refuse } from '@/core/plan/refusal';
+import { doorAcross } from '@/core/tools/features/featureTools';
 import { gripAt, gripsOf } from '@/core/tools/select/selectTool';
 import { TOUCH_PX } from '@/core/tools/snap';
 import type { Outcome, Tool, ToolContext } from '@/core/tools/types';
@@ -50,6 +53,10 @@ export const openingTool: Tool = {
     if (tag?.tap) return tag.tap();
     const selection = openingUnder(at, context);
     if (selection) return { selection };
+    const { floor, options, mmPerPx } = context;
+    const reach = wall ? distanceTo(wall, at) - wall.thickness / 2 : TOUCH_PX * mmPerPx;
+    const recess = options.opening.kind === 'door' ? recessOpeningAt(floor, at, reach) : null;
+    if (recess) return doorAcross(floor, recess, options.opening.leaf);
     if (wall) return placeOn(wall, at, context);
     return context.selection ? { selection: null } : { floor: refuse('Tap a wall to place it') };
   },

@@ -8,7 +8,7 @@ import { distance } from '@/core/geometry/vector';
 import { wallsBehind } from '@/core/plan/walls/faces';
 import { labelStyleOf, markBoxes } from '@/core/tools/marks';
 import { overruledMarks } from '@/core/tools/report';
-import { TOUCH_PX } from '@/core/tools/snap';
+import { MISS_PX, TOUCH_PX } from '@/core/tools/snap';
 import type { Grip, ToolContext } from '@/core/tools/types';
 import { wallUnder } from '@/core/tools/walls/selection';
 import type { Selection } from '@/types/editor';
@@ -16,7 +16,6 @@ import type { Box, Curve, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
 const LENGTH_SLACK_PX = 5;
-const MISS_PX = 10;
 
 /** The wall behind a side, selected so that a typed length is that side's. Null for a zone's side that has none. */
 function sideSelection({ walls }: Floor, side: Curve, at: Point): Selection | null {

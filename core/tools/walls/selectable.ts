@@ -1,6 +1,15 @@
 /** How walls answer to selecting. */
 import { boxHasPoint, boxOf, growBox, joinAll } from '@/core/geometry/box';
-import { curveBox, curveLength, distanceTo, flatten, pointAlong, tangentAlong } from '@/core/geometry/curve';
+import {
+  curveBox,
+  curveLength,
+  distanceTo,
+  flatten,
+  locate,
+  nearestOn,
+  pointAlong,
+  tangentAlong,
+} from '@/core/geometry/curve';
 import { distance, dot, headingOf, scale, sub } from '@/core/geometry/vector';
 import { removeFeature, slideFeature } from '@/core/plan/edits/features/editing';
 import { cornersOf } from '@/core/plan/edits/features/feature';
@@ -11,19 +20,21 @@ import { lengthOn, measuredNear, measuredOfRoom } from '@/core/plan/measured/fig
 import { roomsNear } from '@/core/plan/rooms/shape';
 import { wallBody, wallBox, wallsNear } from '@/core/plan/walls/bodies';
 import { sideOfFace, type Face } from '@/core/plan/walls/faces';
-import { ENDS, TOUCH_MM, type End } from '@/core/plan/walls/junctions';
+import { ENDS, roomBeside, TOUCH_MM, type End } from '@/core/plan/walls/junctions';
 import {
   featureDrag,
+  featureGrips,
   featureMarks,
   movedPillar,
   selectedFeature,
   selectedPillar,
 } from '@/core/tools/features/featureTools';
 import { markFrame } from '@/core/tools/marks';
-import { TOUCH_PX } from '@/core/tools/snap';
+import { MISS_PX, TOUCH_PX } from '@/core/tools/snap';
 import type { Grip, Mark, Selectable, ToolContext } from '@/core/tools/types';
 import type { Selection } from '@/types/editor';
-import type { Wall } from '@/types/plan';
+import type { Point } from '@/types/geometry';
+import type { Floor, Wall } from '@/types/plan';
 
 import { bendDrag, cornerDrag, NO_TARGETS, sidewaysDrag, snapCorner } from './drags';
 import { isolated, lengthTag, wallChoice, wallUnder } from './selection';
@@ -78,15 +89,20 @@ function shapeGrips(selection: Selection, wall: Wall, face: Face | null, context
   ];
 }
 
+/** On a phone an outer wall is a few pixels thick. A finger that lands just outside it still means its room's face. */
+function isOutsideRoom(floor: Floor, wall: Wall, at: Point): boolean {
+  const { along, left } = locate(wall, at);
+  const [own, other] = [1, -1].map((way) => roomBeside(floor, wall, along, way * Math.sign(left)));
+  return !own && !!other;
+}
+
 export const wallSelectable: Selectable = {
-  hit(at, { floor, mmPerPx }) {
+  hit(at, { floor, mmPerPx, options }) {
     const wall = wallUnder(floor, at, TOUCH_PX * mmPerPx);
-    return (
-      wall && {
-        selection: { kind: 'wall', ids: [wall.id], near: at },
-        distance: Math.max(0, distanceTo(wall, at) - wall.thickness / 2),
-      }
-    );
+    if (!wall) return null;
+    const off = Math.max(0, distanceTo(wall, at) - wall.thickness / 2);
+    const isMiss = off > 0 && off <= MISS_PX * mmPerPx && !options.measureOutside && isOutsideRoom(floor, wall, at);
+    return { selection: { kind: 'wall', ids: [wall.id], near: isMiss ? nearestOn(wall, at) : at }, distance: off };
   },
 
   within: (box, floor) =>
@@ -108,7 +124,9 @@ export const wallSelectable: Selectable = {
   },
 
   grips(selection, context) {
-    if (selectedFeature(context.floor, selection) || selectedPillar(context.floor, selection)) return [];
+    const feature = selectedFeature(context.floor, selection);
+    if (feature) return featureGrips(feature, context);
+    if (selectedPillar(context.floor, selection)) return [];
     const { walls, face, movingEnd } = wallChoice(context.floor, selection);
     return [
       ...(face ? faceGrips(selection, face, movingEnd, context) : []),
