@@ -198,7 +198,7 @@ test.each(Object.entries(FACES))(
       const pen = inRoom();
       pen.add('recess', at, { offset: 400, width, depth });
       const [first, , , last] = cornersOf(pen.feature());
-      const outcome = tapWith('opening', midpoint(first, last), pen.context);
+      const outcome = tapWith('opening', midpoint(first, last), { ...pen.context, selection: null });
       expect(pen.make(outcome)).toBe('');
       const { floor } = pen.context;
       expect(pen.sizes().Room).toEqual([WIDTH, DEPTH]);

@@ -1,5 +1,5 @@
 /** The hand of a survey, by touch. It pans and zooms only when it must, and that counts too. */
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { onScreen, swipe, tapAt, type Mm } from './canvas';
 import { typeInto } from './furniture';

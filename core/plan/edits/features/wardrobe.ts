@@ -40,7 +40,10 @@ export function withDoorAcross(
 ): { floor: Floor; door: Opening } | Refusal {
   const [first, left, right, last] = cornersOf(recess);
   const inset = (point: Point, mm: number): Point => roundPoint(advance(point, recess.out, mm));
-  const [start, end] = [first, last].map((corner) => inset(corner, FRONT_MM / 2));
+  // It ends on the centre lines of the recess's sides.
+  const [start, end] = [first, last].map((corner, i) =>
+    inset(advance(corner, recess.along, (i - 0.5) * recess.walls[0].thickness), FRONT_MM / 2),
+  );
   const front: Wall = {
     id: newId(),
     floorId: floor.id,
