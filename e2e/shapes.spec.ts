@@ -43,7 +43,7 @@ test('a bay is added, typed, retyped, slid and removed, and a recess takes a doo
   await tapButton(page, 'Recess');
   for (const figure of ['0.40', '1.50', '0.60']) await typeOnKeypad(page, figure);
   await tapButton(page, 'Add a door across it');
-  await expect(field(page, 'width')).toHaveValue('1.40 m');
+  await expect(field(page, 'width')).toHaveValue('1.50 m');
 
   await tapButton(page, 'Lock');
   await tapAt(page, [-50, 2000]);

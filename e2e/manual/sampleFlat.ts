@@ -90,7 +90,7 @@ export const SAMPLE_FLAT: FloorSource = {
     piece('washing-machine', 7450, 5400, 600, 600, 90),
     piece('kitchen-run', 9350, 7550, 3000, 600, 180),
     piece('fridge', 8175, 5900, 600, 650, 270),
-    piece('bistro-table', -900, 5400, 700, 700, 90),
+    piece('bistro-table', -1300, 5500, 700, 700, 90),
   ],
   measurements: [{ a: { x: -150, y: 8600 }, b: { x: 11150, y: 8600 } }],
 };

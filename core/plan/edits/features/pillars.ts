@@ -18,7 +18,7 @@ import { wallsEndingAt } from '@/core/plan/walls/bodies';
 import type { Point } from '@/types/geometry';
 import type { Floor, Wall } from '@/types/plan';
 
-interface Pillar {
+export interface Pillar {
   centre: Point;
   rotation: number;
   width: number;
