@@ -4,7 +4,7 @@ import { advance, midpoint } from '@/core/geometry/vector';
 import { bayShapeOf, setBayShape, setFeatureSize, slideFeature } from '@/core/plan/edits/features/editing';
 import { cornersOf, featureOf, runsClockwise } from '@/core/plan/edits/features/feature';
 import { shownSize } from '@/core/plan/edits/features/featureFigures';
-import { placeOf } from '@/core/plan/edits/walls/rejoin';
+import { placeOf } from '@/core/plan/edits/openings/hanging';
 import { setOuterThickness } from '@/core/plan/edits/walls/thickness';
 import { setSpan } from '@/core/plan/edits/walls/typedLength';
 import { isOverruled } from '@/core/plan/measured/figures';
