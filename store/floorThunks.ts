@@ -1,16 +1,24 @@
-/** Adds, renames, copies and deletes floors, each as one undo step. Each returns the message of its refusal, or null. */
+/** Adds, renames, copies, turns and deletes floors, each as one undo step. Each returns the message of its refusal, or null. */
 import { FILE_LIMITS } from '@/config/storage.config';
+import { floorBounds } from '@/core/drawing/drawFloor';
 import { withNewIds } from '@/core/formats/withNewIds';
+import { boxCentre, isEmptyBox, joinAll } from '@/core/geometry/box';
+import { ORIGIN } from '@/core/geometry/vector';
 import { blankFloor } from '@/core/plan/blank';
-import { removeById, updateById } from '@/core/plan/changes';
+import { pickById, removeById, sameItems, updateById } from '@/core/plan/changes';
+import type { Reorientation } from '@/core/plan/edits/carry/transform';
+import { reorientFloor } from '@/core/plan/edits/turnFloor';
 import { LOCKED } from '@/core/plan/gate';
+import { isRefusal } from '@/core/plan/refusal';
+import { roomBox } from '@/core/plan/rooms/shape';
+import { gate } from '@/core/tools/gate';
 import { copyUnderlay } from '@/services/storage/PlanStorageService';
 import type { Floor, Plan } from '@/types/plan';
 
+import type { AppThunk } from './';
 import { distinctName } from './distinctName';
 import { editorActions } from './editorSlice';
 import { commitFloors } from './editThunks';
-import type { AppThunk } from './index';
 
 type FloorThunk = AppThunk<string | null>;
 
@@ -73,3 +81,28 @@ export const duplicateFloor =
 
 export const deleteFloor = (id: string): FloorThunk =>
   changeFloors((plan) => [removeById(plan.floors, [id]), Math.max(0, placeOf(plan, id) - 1)]);
+
+/** Turns or mirrors floors about their common middle, so that they stay above one another. */
+export const reorientFloors =
+  (ids: readonly string[], how: Reorientation): FloorThunk =>
+  (dispatch, getState) => {
+    const { editor, settings } = getState();
+    if (!editor.plan) return null;
+    const { floors, locked } = editor.plan;
+    if (locked) return LOCKED.refusal;
+    const chosen = pickById(floors, ids);
+    const walled = joinAll(chosen.flatMap(({ rooms }) => rooms.map(roomBox)));
+    const box = isEmptyBox(walled) ? joinAll(chosen.map(floorBounds)) : walled;
+    const middle = isEmptyBox(box) ? ORIGIN : boxCentre(box);
+    const after: Floor[] = [];
+    for (const floor of floors) {
+      const turned = chosen.includes(floor)
+        ? gate(floor, reorientFloor(floor, how, middle), locked, settings.units)
+        : floor;
+      if (isRefusal(turned)) return turned.refusal;
+      after.push(turned);
+    }
+    return sameItems(after, floors)
+      ? null
+      : dispatch(commitFloors(after, ids.includes(editor.floorId) ? editor.floorId : ids[0]));
+  };

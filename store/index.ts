@@ -2,6 +2,7 @@
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { BACKUP_SHAPE, backupSlice } from './backupSlice';
+import { clipboardSlice } from './clipboardSlice';
 import { editorSlice } from './editorSlice';
 import { librarySlice } from './librarySlice';
 import { PAPER_SHAPE, paperSlice } from './paperSlice';
@@ -16,6 +17,7 @@ import { LIBRARY_SHAPE, PLANS_SHAPE, SETTINGS_SHAPE } from './storedShapes';
 function rootReducer(persisted: ReturnType<typeof persistence>) {
   return combineReducers({
     editor: editorSlice.reducer,
+    clipboard: clipboardSlice.reducer,
     saving: savingSlice.reducer,
     settings: persisted(settingsSlice, SETTINGS_SHAPE),
     plans: persisted(plansSlice, PLANS_SHAPE),

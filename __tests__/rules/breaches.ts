@@ -5,6 +5,7 @@ import { curveLength, distanceTo, locate } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { distance, dot, fromHeading, sub } from '@/core/geometry/vector';
 import { pickById, sameValue } from '@/core/plan/changes';
+import { isGap, withoutGaps } from '@/core/plan/edits/rooms/moving/gaps';
 import { enclosedRoomAt, outlineArea, perimeterOf, rectangleSides, regionOf, sidesOf } from '@/core/plan/rooms/shape';
 import { traceSpaces } from '@/core/plan/rooms/spaces';
 import { SIDES, wallBody, wallBox, wallsById } from '@/core/plan/walls/bodies';
@@ -62,7 +63,7 @@ export function breachesOf(before, outcome, after, isRedrawing) {
   const breaches = [];
 
   for (const [id, room] of was) {
-    if (isRedrawing) continue;
+    if (isRedrawing || (outcome.floor.laid && isGap(room))) continue;
     if (!now.has(id)) breaches.push(`${room.name} is gone`);
     else if (now.get(id).name !== room.name) breaches.push(`${room.name} is renamed`);
     else if (!own.includes(id) && !sameSize(room, now.get(id)) && !isShown(now.get(id)))
@@ -89,8 +90,9 @@ export function breachesOf(before, outcome, after, isRedrawing) {
 
   for (const opening of isRedrawing ? [] : before.openings) {
     const [same] = pickById(after.openings, [opening.id]);
+    if (!same && outcome.notice?.includes('now share one')) continue;
     // Rooms that are pulled apart can't both keep a door. The one that it opens into does.
-    const keepers = roomsOf(before, opening);
+    const keepers = roomsOf(outcome.floor.laid ? withoutGaps(before) : before, opening);
     if (outcome.floor.laid && keepers.length > 1) keepers.splice(opening.side === 'left' ? 1 : 0, 1);
     if (!same || !keepers.every((id) => roomsOf(after, same).includes(id))) breaches.push('an opening left its room');
   }
@@ -102,7 +104,11 @@ export function breachesOf(before, outcome, after, isRedrawing) {
 
   const isTwinSplit = twinsOf(before).length && !outcome.floor.motions && wallLength(after) <= wallLength(before) + 2;
   if (!isTwinSplit && twinsOf(after).length > twinsOf(before, Math.min).length) breaches.push('a twin appeared');
-  if (!isRedrawing && !movesFreeWalls(outcome.floor) && stubsOf(after).length > stubsOf(before).length)
+  if (
+    !isRedrawing &&
+    !movesFreeWalls(outcome.floor) &&
+    stubsOf(after).length > stubsOf(outcome.floor.laid ?? before).length
+  )
     breaches.push('a stub appeared');
   if (!isRedrawing && sliversOf(after) > sliversOf(before)) breaches.push('a sliver appeared');
   return breaches;

@@ -27,6 +27,7 @@ import {
 } from '@/core/tools/walls/selection';
 
 import { FEATURE_EDITS } from './featureEdits';
+import { MOVING_EDITS } from './movingEdits';
 import { swipe } from './swipes';
 import { contextOf } from '../support/drawn';
 
@@ -54,6 +55,7 @@ export const REDRAWING = ['remove feature', 'delete wall', 'delete room', 'swipe
 
 export const EDITS = {
   ...FEATURE_EDITS,
+  ...MOVING_EDITS,
   'small length': (floor, { face, selection }, roll) =>
     typedLength(floor, selection, faceLength(face) + slip(roll, 100), 'metric'),
   length: (floor, { face, selection }, roll) =>

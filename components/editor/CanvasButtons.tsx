@@ -6,6 +6,7 @@ import { ClashButton } from '@/components/furniture/fit/ClashButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
+import { useRoomCommands } from '@/hooks/useRoomCommands';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { editorActions } from '@/store/editorSlice';
 
@@ -16,10 +17,13 @@ export function CanvasButtons({ onFit }: { onFit: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const isSelecting = useAppSelector(({ editor }) => editor.tool === 'select');
   const selectMany = useAppSelector(({ editor }) => editor.options.selectMany);
+  const hasCopy = useAppSelector(({ clipboard }) => clipboard.rooms !== null);
+  const { paste } = useRoomCommands();
   return (
     <>
       <ClashButton />
       <View style={[styles.group, { backgroundColor: card, borderColor: border }]}>
+        {hasCopy && <IconButton label="Paste" caption icon="clipboard-outline" onPress={paste} />}
         {isSelecting && (
           <IconButton
             label="Select several"

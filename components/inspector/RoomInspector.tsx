@@ -26,6 +26,7 @@ import { MeasuredList } from './MeasuredList';
 import { OutOfSquareFields } from './room/OutOfSquareFields';
 import { SizeFields, SurveyButtons } from './room/SizeFields';
 import { DiagonalField, SideField } from './room/TapingFields';
+import { RoomActions } from './RoomActions';
 
 function Sizes(props: RoomPartProps): ReactElement | null {
   const { taping } = props.selection;
@@ -66,11 +67,26 @@ function Figures({ floor, room }: Omit<RoomPartProps, 'selection'>): ReactElemen
   );
 }
 
+function SeveralRooms({ floor, selection }: InspectorProps): ReactElement {
+  const { units } = useSettings();
+  const area = pickById(floor.rooms, selection.ids).reduce((sum, room) => sum + (roomArea(floor, room) ?? 0), 0);
+  const isRough = selection.ids.some((id) => isTraced(floor, id));
+  return (
+    <View style={inspectorStyles.fields}>
+      <RoomActions />
+      <Text variant="caption" tone="muted">
+        {`${isRough ? NOT_TO_SCALE : `${areaLabel(area, units)} together`}. Drag any of them to move them all.`}
+      </Text>
+    </View>
+  );
+}
+
 export function RoomInspector({ floor, selection }: InspectorProps): ReactElement | null {
   const { ids } = selection;
   const { edit } = useEdit();
   const [room] = pickById(floor.rooms, ids);
   if (!room) return null;
+  if (ids.length > 1) return <SeveralRooms floor={floor} selection={selection} />;
 
   const zones = floor.rooms.filter(({ kind }) => kind === 'zone');
   const change = (part: Partial<Room>, mergeKey?: string): void =>
@@ -83,6 +99,7 @@ export function RoomInspector({ floor, selection }: InspectorProps): ReactElemen
       <Sizes floor={floor} selection={selection} room={room} />
       <Figures floor={floor} room={room} />
       <RoomNaming room={room} onChange={change} />
+      {isPresent(room) && !selection.taping && <RoomActions />}
       <CeilingField floor={floor} />
       {rectangleSides(shellOf(floor, room)) && isPresent(room) && !selection.taping && (
         <View style={inspectorStyles.row}>

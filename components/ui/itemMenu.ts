@@ -1,4 +1,6 @@
 /** The menu of a plan or a floor, with its questions. */
+import type Ionicons from '@expo/vector-icons/Ionicons';
+
 import type { Dialogs } from '@/contexts/DialogContext';
 import { haptics } from '@/services/device/HapticsService';
 
@@ -16,6 +18,8 @@ interface MenuItem {
   loss: string | null;
   /** Deleting is going to be refused, so there is nothing to ask first. */
   isKept?: boolean;
+  /** Further choices, shown before Delete. */
+  more?: readonly { label: string; icon: keyof typeof Ionicons.glyphMap; run(): Promise<void> }[];
   rename(name: string): Promise<void>;
   duplicate(): Promise<void>;
   remove(): Promise<void>;
@@ -31,8 +35,16 @@ export async function askNewName(
 }
 
 export async function showItemMenu(dialogs: Dialogs, item: MenuItem): Promise<void> {
-  const { name, loss } = item;
-  const choice = await dialogs.choose({ title: name, options: MENU.filter(({ value }) => value !== 'delete' || loss) });
+  const { name, loss, more = [] } = item;
+  const [rename, duplicate, remove] = MENU;
+  const options = [
+    rename,
+    duplicate,
+    ...more.map((each) => ({ ...each, value: each.label })),
+    ...(loss ? [remove] : []),
+  ];
+  const choice = await dialogs.choose({ title: name, options });
+  await more.find(({ label }) => label === choice)?.run();
   if (choice === 'duplicate') await item.duplicate();
   if (choice === 'rename') {
     const newName = await askNewName(dialogs, item);

@@ -33,6 +33,13 @@ export const growBox = (box: Box, by: number): Box => ({
   maxY: box.maxY + by,
 });
 
+export const shiftBox = (box: Box, { x, y }: Point): Box => ({
+  minX: box.minX + x,
+  minY: box.minY + y,
+  maxX: box.maxX + x,
+  maxY: box.maxY + y,
+});
+
 export const boxAround = ({ x, y }: Point, reach: number): Box =>
   growBox({ minX: x, minY: y, maxX: x, maxY: y }, reach);
 

@@ -143,8 +143,7 @@ export function breachOf(
   const movesOnlyLooseWalls =
     motions.length &&
     motions.every(({ outlines, reshaping }) => !outlines.size || [...reshaping.bodies.keys()].every(isLoose));
-  if (!movesOnlyLooseWalls && leavesStub(before, after))
-    return refuse('That would leave the end of a wall hanging free');
+  if (!movesOnlyLooseWalls && leavesStub(laid, after)) return refuse('That would leave the end of a wall hanging free');
 
   if (leavesSliver(before, after)) return refuse('That would leave a crack between two walls');
   if (leavesTwin(before, after)) return refuse('That would lay one wall on another');

@@ -1,5 +1,4 @@
 /** The one way in for new pieces: from the catalog, My furniture, Duplicate and Repeat. */
-
 import { ADD_ONS } from '@/config/addOns.config';
 import { missingPack } from '@/core/furniture/catalog/entries';
 import { numbered } from '@/core/furniture/catalog/marks';
@@ -27,14 +26,19 @@ import type { FurnitureItem } from '@/types/plan';
 import { pullOf, restMarks } from './drags';
 import { selectionOf } from './picking';
 
+export function packRefusal(pieces: readonly FurnitureItem[], packs: ToolContext['packs']): Refusal | null {
+  const [unbought] = pieces.flatMap((piece) => missingPack(piece, packs) ?? []);
+  return unbought ? refuse(`Buy ${ADD_ONS[unbought].name} in the Store to add its symbols`) : null;
+}
+
 /** Adds the pieces and selects them, along with `alongside`. */
 function piecesAdded(
   { floor, packs }: ToolContext,
   pieces: FurnitureItem[],
   alongside: readonly FurnitureItem[] = [],
 ): Outcome {
-  const [unbought] = pieces.flatMap((piece) => missingPack(piece, packs) ?? []);
-  if (unbought) return { floor: refuse(`Buy ${ADD_ONS[unbought].name} in the Store to add its symbols`) };
+  const unbought = packRefusal(pieces, packs);
+  if (unbought) return { floor: unbought };
   return {
     floor: withPiecesAdded(floor, numbered(floor, pieces)),
     tool: 'select',

@@ -1,37 +1,50 @@
-/** Picking rooms up: dragging and nudging them. */
+/** Picking rooms up: dragging, turning and mirroring them. */
+import { boxCentre, joinAll } from '@/core/geometry/box';
 import { clamp, ORIGIN, roundPoint, samePoint, sub } from '@/core/geometry/vector';
-import { shiftBy, transformed } from '@/core/plan/edits/carry/transform';
-import { berthNear } from '@/core/plan/edits/rooms/moving/dock';
-import { liftRooms, type Lift } from '@/core/plan/edits/rooms/moving/lift';
+import { reorientAbout, transformed, type Reorientation } from '@/core/plan/edits/carry/transform';
+import { berthNear, LEAST_PULL_MM } from '@/core/plan/edits/rooms/moving/dock';
+import { putDownNear } from '@/core/plan/edits/rooms/moving/findPlace';
+import { liftRooms, shifted } from '@/core/plan/edits/rooms/moving/lift';
 import { clashOf, putDown, together } from '@/core/plan/edits/rooms/moving/putDown';
-import type { Proposal } from '@/core/plan/proposal';
-import { regionOf } from '@/core/plan/rooms/shape';
+import type { WallEdit } from '@/core/plan/proposal';
+import { isRefusal, type Refusal } from '@/core/plan/refusal';
+import { regionOf, roomBox } from '@/core/plan/rooms/shape';
 import { gridStep, roundToStep, TOUCH_PX } from '@/core/tools/snap';
-import type { Drag, Mark, ToolContext } from '@/core/tools/types';
+import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import type { Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
-/** Close up, a room still snaps across its own wall. Far out, it doesn't jump a corridor. */
-const PULL_MM = { min: 160, max: 600 };
+/** Zoomed far out, a room doesn't jump a corridor. */
+const STRONGEST_PULL_MM = 600;
 const FINGER_CLEARANCE_PX = 44;
 
-const shifted = (lift: Lift, by: Point): Lift => ({ ...lift, held: transformed(lift.held, shiftBy(by)) });
+/** What the user is told of rooms that were put down, besides what the gate finds. */
+export function laidOutcome(edit: WallEdit | Refusal, isAside = false): Outcome {
+  const hasDoubles = !isRefusal(edit) && edit.floor.openings.length < (edit.laid?.openings.length ?? 0);
+  const aside = isAside ? 'It no longer fits there, so it is set aside. Drag it into place.' : undefined;
+  return { floor: edit, notice: hasDoubles ? 'Both rooms had an opening there, and now share one.' : aside };
+}
 
-export const shiftRooms = (floor: Floor, ids: readonly string[], by: Point): Proposal =>
-  putDown(floor, shifted(liftRooms(floor, ids), by));
+/** About their middle. Rooms that then no longer fit between their neighbours go to the nearest free place. */
+export function reorientRooms(floor: Floor, ids: readonly string[], how: Reorientation): Outcome {
+  const { rest, held } = liftRooms(floor, ids);
+  const middle = boxCentre(joinAll(held.rooms.map(roomBox)));
+  const { edit, isAside } = putDownNear(floor, { rest, held: transformed(held, reorientAbout(how, middle)) });
+  return laidOutcome(edit, isAside);
+}
 
 /** While the finger moves, the rooms only hover. Their walls merge with the others once, on release. */
 export function roomsDrag(ids: readonly string[], from: Point, context: ToolContext): Drag {
   const { floor, mmPerPx } = context;
   const lift = liftRooms(floor, ids);
-  const reach = clamp(TOUCH_PX * mmPerPx, PULL_MM.min, PULL_MM.max);
+  const reach = clamp(TOUCH_PX * mmPerPx, LEAST_PULL_MM, STRONGEST_PULL_MM);
   const step = gridStep(context);
   const onGrid = ({ x, y }: Point): Point => roundPoint({ x: roundToStep(x, step), y: roundToStep(y, step) });
   return (to, _, isMoving) => {
     const { shift, touches } = berthNear(lift, sub(to, from), reach, onGrid);
     if (samePoint(shift, ORIGIN)) return { floor };
     const moved = shifted(lift, shift);
-    if (!isMoving) return { floor: putDown(floor, moved) };
+    if (!isMoving) return laidOutcome(putDown(floor, moved));
     const clash = clashOf(moved);
     const marks: Mark[] = clash
       ? [

@@ -1,9 +1,10 @@
 /** The Select tool: finds what a finger means, and hands the gesture to that kind of object. */
 import { boxCorners, boxOf } from '@/core/geometry/box';
 import { lowest } from '@/core/geometry/spatial';
+import { pickById } from '@/core/plan/changes';
 import { LOCKED } from '@/core/plan/gate';
 import { claimSpace } from '@/core/plan/rooms/findRooms';
-import { outlineArea } from '@/core/plan/rooms/shape';
+import { isPresent, outlineArea, roomHolds } from '@/core/plan/rooms/shape';
 import { isOnAnother, nextBeneath, selectedIn } from '@/core/tools/furniture/picking';
 import { markFrame } from '@/core/tools/marks';
 import { TOUCH_PX } from '@/core/tools/snap';
@@ -112,6 +113,15 @@ function dragBox(from: Point, { floor, selection }: ToolContext): Drag {
   };
 }
 
+/** A drag inside a selected room takes the room, unless it begins right on something else. */
+function heldRoomAt(at: Point, hit: Hit | null, { floor, selection, mmPerPx }: ToolContext): Hit | null {
+  const isOnObject = hit && hit.selection.kind !== 'room' && hit.distance <= (GRAB_PX / 2) * mmPerPx;
+  if (selection?.kind !== 'room' || isOnObject) return null;
+  return pickById(floor.rooms, selection.ids).some((room) => isPresent(room) && roomHolds(room, at))
+    ? { selection, distance: 0 }
+    : null;
+}
+
 const refuseDrag: Drag = () => ({ floor: LOCKED });
 
 export const selectTool: Tool = {
@@ -133,7 +143,8 @@ export const selectTool: Tool = {
 
   drag(from, context) {
     const { selection: current, options, mmPerPx } = context;
-    const hit = hitAt(from, context);
+    const nearest = hitAt(from, context);
+    const hit = heldRoomAt(from, nearest, context) ?? nearest;
     const isSelected = hit && current?.kind === hit.selection.kind && current.ids.includes(hit.selection.ids[0]);
     const isGrabbed = hit && hit.selection.kind !== 'room' && hit.distance <= GRAB_PX * mmPerPx;
     if (options.selectMany && !isSelected) return context.locked ? refuseDrag : dragBox(from, context);

@@ -1,5 +1,5 @@
 /** Where lifted rooms come to rest: a wall's thickness from the rooms that they face, and in line with those beside them. */
-import { growBox } from '@/core/geometry/box';
+import { growBox, shiftBox } from '@/core/geometry/box';
 import { curveLength, locate, pointAlong, tangentAlong } from '@/core/geometry/curve';
 import { memoByPair } from '@/core/geometry/memo';
 import { lowest } from '@/core/geometry/spatial';
@@ -13,6 +13,8 @@ import type { Floor, Room, Wall } from '@/types/plan';
 
 import type { Lift } from './lift';
 
+/** Rooms nearer than this would lay their walls on each other, so they always snap. */
+export const LEAST_PULL_MM = 160;
 const IN_LINE_SINE = 0.004;
 const SHORTEST_SIDE_MM = 200;
 /** Sides further apart than this, end to end, don't line each other up. */
@@ -28,7 +30,7 @@ interface Pull {
   at: Point;
 }
 
-export interface Berth {
+interface Berth {
   shift: Point;
   /** Where it has snapped. */
   touches: Point[];
@@ -67,8 +69,7 @@ function pullOn(side: Curve, standing: Curve, walls: Wall[], reach: number): Pul
 
 function pullsAt({ rest, held }: Lift, shift: Point, reach: number): Pull[] {
   return held.rooms.flatMap((room) => {
-    const { minX, minY, maxX, maxY } = roomBox(room);
-    const box = { minX: minX + shift.x, minY: minY + shift.y, maxX: maxX + shift.x, maxY: maxY + shift.y };
+    const box = shiftBox(roomBox(room), shift);
     const near = roomsNear(rest.rooms, growBox(box, reach + IN_LINE_RANGE_MM / 2)).flatMap((each) =>
       straightSides(rest, each),
     );

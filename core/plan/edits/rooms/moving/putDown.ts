@@ -1,6 +1,6 @@
 /** Lays lifted rooms on a floor. Walls that lie on or beside each other become one, and no room changes size. */
 import { overlapArea } from '@/core/geometry/clip';
-import { changesBetween } from '@/core/plan/changes';
+import { changesBetween, pickById, removeById, sameValue } from '@/core/plan/changes';
 import { withTidyJunctions } from '@/core/plan/edits/rooms/tidyJunctions';
 import { mergeWalls } from '@/core/plan/edits/walls/merge';
 import { withWalls } from '@/core/plan/edits/walls/rejoin';
@@ -9,8 +9,10 @@ import type { WallEdit } from '@/core/plan/proposal';
 import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
 import { outlineArea, perimeterOf, regionOf, roomBox, roomsNear } from '@/core/plan/rooms/shape';
 import { wholeMillimetres, withFreshRooms } from '@/core/plan/settle';
-import type { Floor, Room } from '@/types/plan';
+import { openingsByWall } from '@/core/plan/walls/openingShape';
+import type { Floor, Opening, Room } from '@/types/plan';
 
+import { asGap, isGap } from './gaps';
 import type { Lift } from './lift';
 
 /** Rooms that overlap by less only touch. */
@@ -41,6 +43,23 @@ export function clashOf({ rest, held }: Lift): Refusal | null {
   return null;
 }
 
+/** A doorway that was drawn in both rooms is one doorway. A measured place wins, and then the one that stood there. */
+function withoutDoubles(floor: Floor, held: readonly Opening[]): Floor {
+  const ids = new Set(held.map(({ id }) => id));
+  const doubles = pickById(floor.openings, [...ids]).flatMap((opening) => {
+    const twin = openingsByWall(floor.openings)
+      .get(opening.wallId)
+      ?.find(
+        ({ id, kind, width, offsetAlongWall }) =>
+          !ids.has(id) &&
+          kind === opening.kind &&
+          Math.abs(offsetAlongWall - opening.offsetAlongWall) <= Math.min(width, opening.width) / 2,
+      );
+    return twin ? (opening.measured && !twin.measured ? twin : opening).id : [];
+  });
+  return doubles.length ? { ...floor, openings: removeById(floor.openings, doubles) } : floor;
+}
+
 /** The edit that takes `before` to the rooms lying where they are held. */
 export function putDown(before: Floor, lift: Lift): WallEdit | Refusal {
   const clash = clashOf(lift);
@@ -48,7 +67,7 @@ export function putDown(before: Floor, lift: Lift): WallEdit | Refusal {
   const laid = together(lift);
   const merged = lift.held.walls.length ? mergeWalls(laid, lift.held.walls) : laid;
   if (isRefusal(merged)) return merged;
-  const floor = withWalls(merged, withTidyJunctions(laid, merged.walls));
+  const floor = withoutDoubles(withWalls(merged, withTidyJunctions(laid, merged.walls)), lift.held.openings);
 
   const { added, removed } = changesBetween(floor.rooms, withFreshRooms(before, wholeMillimetres(before, floor)).rooms);
   const found = byId(enclosedAmong(added));
@@ -57,5 +76,11 @@ export function putDown(before: Floor, lift: Lift): WallEdit | Refusal {
     return !now || Math.abs(outlineArea(now) - outlineArea(room)) > perimeterOf(room);
   });
   if (harmed) return refuse(`That would run a wall into ${harmed.name}`);
-  return { floor, motions: [], own: lift.held.rooms.map(({ id }) => id), laid };
+
+  const known = byId(floor.rooms);
+  const gaps = [...found.values()]
+    .filter(({ id }) => !known.has(id))
+    .map((room) => before.rooms.find((old) => isGap(old) && sameValue(old.polygon, room.polygon)) ?? asGap(room));
+  const own = lift.held.rooms.map(({ id }) => id);
+  return { floor: { ...floor, rooms: [...floor.rooms, ...gaps] }, motions: [], own, laid };
 }
