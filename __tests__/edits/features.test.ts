@@ -215,3 +215,14 @@ test('a finger that lands just outside an outer wall selects its room’s face, 
   pen.make(addedFeature(pen.context.floor, tapped(18), 'bay'));
   expect(pen.feature().kind).toBe('bay');
 });
+
+test.each(CASES)('a %s of %j can be measured from the far corner', (kind, { offset, ...sizes }, area) => {
+  for (const at of Object.values(FACES)) {
+    const pen = inRoom();
+    const typed = { remainder: offset, ...sizes };
+    expect(pen.add(kind, at, typed)).toBe('');
+    const shown = Object.keys(typed).map((size) => [size, shownSize(pen.context.floor, pen.feature(), size).mm]);
+    expect([Object.fromEntries(shown), pen.area(), pen.overruled()]).toEqual([typed, expect.closeTo(20 + area, 3), []]);
+    expect([pen.type({ offset: 200 }), pen.feature().sizes.offset, pen.overruled()]).toEqual(['', 200, []]);
+  }
+});

@@ -40,9 +40,11 @@ const BAY_SHAPES = [
 ] as const;
 
 function labelOf({ kind, along }: Feature, size: FeatureSize): string {
-  if (kind === 'cut') return { offset: '', width: 'Setback across', depth: 'Setback down', front: 'Or its face' }[size];
+  if (kind === 'cut') return size === 'front' ? 'Or its face' : size === 'width' ? 'Setback across' : 'Setback down';
+  const isLevel = Math.abs(along.x) >= Math.abs(along.y);
   return {
-    offset: Math.abs(along.x) >= Math.abs(along.y) ? 'From left' : 'From top',
+    offset: isLevel ? 'From left' : 'From top',
+    remainder: isLevel ? 'From right' : 'From bottom',
     width: 'Width',
     depth: 'Depth',
     front: 'Front',
@@ -74,14 +76,16 @@ export function FeatureInspector({ floor, feature }: { floor: Floor; feature: Fe
   const requestFocus = useRequestFocus();
   const focus = useAppSelector(({ editor }) => editor.focus);
   const asked = sizesAsked(feature);
-  const sizes: FeatureSize[] = feature.kind === 'cut' ? [...asked, 'front'] : asked;
-  // Over a phone's keypad only one row shows.
-  const isOneRow = !useWideLayout() && asked.length === 3;
+  const sizes: FeatureSize[] =
+    feature.kind === 'cut' ? [...asked, 'front'] : ['offset', 'remainder', ...asked.slice(1)];
+  // On a phone a bay's three sizes share the second row, above the fold.
+  const inThirds = useWideLayout() || asked.length < 4 ? [] : asked.slice(1);
 
   // While a feature is first measured, each figure leads on to the next that is still rough.
   const askAfter = (size: FeatureSize): void => {
-    const next = asked.slice(asked.indexOf(size) + 1).find((each) => !shownSize(floor, feature, each).isMeasured);
-    if (next && asked.includes(size)) requestFocus(next);
+    const step = asked.indexOf(size === 'remainder' ? 'offset' : size);
+    const next = asked.slice(step + 1).find((each) => !shownSize(floor, feature, each).isMeasured);
+    if (next && step >= 0) requestFocus(next);
   };
   const handleCommit = (size: FeatureSize, mm: number, source: EntrySource): string | null => {
     const refusal = apply(featureOutcome(setFeatureSize(floor, feature, size, mm, units)), { quiet: true });
@@ -105,7 +109,7 @@ export function FeatureInspector({ floor, feature }: { floor: Floor; feature: Fe
               focusKey={focus.field === size && focus.count}
               onCommit={(typed, source) => handleCommit(size, typed, source)}
               onDone={() => askAfter(size)}
-              style={isOneRow ? styles.third : styles.half}
+              style={inThirds.includes(size) ? styles.third : styles.half}
             />
           );
         })}

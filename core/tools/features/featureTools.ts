@@ -10,6 +10,7 @@ import {
   cornersOf,
   featureOf,
   runsClockwise,
+  sizeOf,
   type Feature,
   type FeatureSize,
 } from '@/core/plan/edits/features/feature';
@@ -86,7 +87,7 @@ function tapesOf(feature: Feature, mmPerPx: number): [FeatureSize, Curve][] {
           ['width', kind === 'projection' ? tape(corners[1], corners[2]) : tape(first, last)],
           ['depth', kind === 'projection' ? tape(corners[2], last) : tape(foot, advance(foot, out, sizes.depth))],
         ];
-  return tapes.filter(([size]) => sizes[size] > (size === 'offset' ? 0 : SHORTEST_TAGGED_PX * mmPerPx));
+  return tapes.filter(([size]) => sizeOf(feature, size) > (size === 'offset' ? 0 : SHORTEST_TAGGED_PX * mmPerPx));
 }
 
 export function featureMarks(feature: Feature, { mmPerPx }: ToolContext): Mark[] {

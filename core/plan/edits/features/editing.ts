@@ -25,7 +25,7 @@ import type { Floor, Opening, Room } from '@/types/plan';
 import type { Units } from '@/types/settings';
 
 import { built, removed } from './building';
-import { cornersOf, frameOn, type Feature, type FeatureSize, type FeatureSizes } from './feature';
+import { cornersOf, frameOn, sizeOf, type Feature, type FeatureSize, type FeatureSizes } from './feature';
 import { typedSizes, withEndsOnWalls, withTypedSizes } from './featureFigures';
 
 const USUAL: Record<Feature['kind'], Pick<FeatureSizes, 'width' | 'depth'>> = {
@@ -168,13 +168,17 @@ function resized(
     const rate = size === 'front' ? mm / sizes.front : 1;
     return { ...sizes, width: sizes.width * rate, depth: sizes.depth * rate, [size]: mm };
   }
-  const typed: FeatureSizes = { ...sizes, [size]: mm };
+  const typed = { ...sizes, remainder: reach - sizes.offset - sizes.width, [size]: mm };
   let { offset, width, depth, front } = typed;
   const isSquare = kind !== 'bay' || isCurved || (sizes.front === sizes.width && size !== 'front');
-  if (size === 'offset' && !isTyped('width'))
-    width = Math.min(width, Math.max(LEAST_MM, Math.floor((reach - offset) / 2)));
+  if ((size === 'offset' || size === 'remainder') && !isTyped('width'))
+    width = Math.min(width, Math.max(LEAST_MM, Math.floor((reach - mm) / 2)));
   if (size === 'front' && front > width) width = front;
-  if (size !== 'offset') offset = Math.max(0, Math.min(offset, reach - width));
+  // One that stands in the far corner, or was measured from it, grows away from that corner.
+  const isFromFarCorner = isTyped('remainder') || (typed.remainder <= HOLDS_MM && offset > 0);
+  if (size === 'remainder') offset = reach - width - mm;
+  else if (size !== 'offset')
+    offset = Math.max(0, isFromFarCorner ? reach - width - typed.remainder : Math.min(offset, reach - width));
   if (size !== 'front')
     front = isSquare ? width : isTyped('front') ? Math.min(front, width) : roundMm((sizes.front * width) / sizes.width);
   if (isCurved && size !== 'depth') depth = Math.min(depth, Math.floor(width / 2));
@@ -185,7 +189,7 @@ function misfit({ kind, sizes, reach, isCurved }: Feature, units: Units): Refusa
   const { offset, width, depth, front } = sizes;
   if (Math.min(width, depth, kind === 'cut' ? Infinity : front) < LEAST_MM)
     return refuse(`It must be at least ${lengthLabel(LEAST_MM, units)} each way`);
-  if (offset + width > reach + 1)
+  if (offset < 0 || offset + width > reach + 1)
     return refuse(`That runs past the corner: the wall is ${lengthFieldText(reach, units)} long`);
   return isCurved && depth > width / 2 ? refuse('A curved bay is at most half as deep as it is wide') : null;
 }
@@ -235,14 +239,21 @@ export function setFeatureSize(
   const typed = typedFigures(floor, feature);
   // Figures that hold are built as typed, so that rounding on a slant doesn't add up.
   const held = Object.fromEntries(
-    [...typed].filter(([each, figure]) => Math.abs(feature.sizes[each] - figure) <= HOLDS_MM),
+    [...typed].filter(([each, figure]) => Math.abs(sizeOf(feature, each) - figure) <= HOLDS_MM),
   );
   const sizes = resized({ ...feature, sizes: { ...feature.sizes, ...held } }, size, roundMm(mm), (each) =>
     typed.has(each),
   );
-  // A cut corner is given by its face or by its setbacks.
+  // A cut corner is given by its face or by its setbacks, and any other feature's place from one corner or the other.
+  const isPlace = size === 'offset' || size === 'remainder';
   const replaced: FeatureSize[] =
-    feature.kind !== 'cut' ? [size] : size === 'front' ? ['front', 'width', 'depth'] : [size, 'front'];
+    feature.kind !== 'cut'
+      ? isPlace
+        ? ['offset', 'remainder']
+        : [size]
+      : size === 'front'
+        ? ['front', 'width', 'depth']
+        : [size, 'front'];
   for (const each of replaced) typed.delete(each);
   const refusal = misfit({ ...feature, sizes }, units);
   if (refusal) return { floor: refusal, front: null };

@@ -25,13 +25,14 @@ import { ENDS, roomBeside, roomOfSolid, TOUCH_MM, wallsAround } from '@/core/pla
 import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall, WallFeature } from '@/types/plan';
 
-export type FeatureSize = 'offset' | 'width' | 'depth' | 'front';
+/** `remainder` is the distance from the wall's other corner, the right or bottom one. It follows from the others. */
+export type FeatureSize = 'offset' | 'remainder' | 'width' | 'depth' | 'front';
 
 /**
  * `offset` runs from the wall's left or top corner, and `front` is the width of the far face. A cut corner has its two
  * setbacks as `width` and `depth`, and its own face as `front`.
  */
-export type FeatureSizes = Record<FeatureSize, number>;
+export type FeatureSizes = Record<Exclude<FeatureSize, 'remainder'>, number>;
 
 export interface Feature {
   kind: Exclude<WallFeature, 'return' | 'pillar'>;
@@ -48,6 +49,9 @@ export interface Feature {
   /** Those that stand for it now. */
   walls: Wall[];
 }
+
+export const sizeOf = ({ sizes, reach }: Feature, size: FeatureSize): number =>
+  size === 'remainder' ? Math.max(0, reach - sizes.offset - sizes.width) : sizes[size];
 
 const placeIn = ({ origin, along, out }: Feature, forward: number, outward: number): Point =>
   advance(advance(origin, along, forward), out, outward);

@@ -2,7 +2,7 @@
 import { WALL_LENGTH } from '@/config/limits.config';
 import { boxAround, boxHasPoint, boxOf, growBox } from '@/core/geometry/box';
 import { lowest } from '@/core/geometry/spatial';
-import { distance, dot, fromHeading, headingOf, roundPoint, scale, sub } from '@/core/geometry/vector';
+import { advance, distance, dot, fromHeading, headingOf, roundPoint, scale, sub } from '@/core/geometry/vector';
 import { mapSome } from '@/core/plan/changes';
 import { figureBetween, isOverruled, isSameFigure, measuredNear, withFigure } from '@/core/plan/measured/figures';
 import { stopsTape } from '@/core/plan/walls/corners';
@@ -10,9 +10,9 @@ import { TOUCH_MM } from '@/core/plan/walls/junctions';
 import type { Point } from '@/types/geometry';
 import type { Floor, Measured } from '@/types/plan';
 
-import { cornersOf, runsClockwise, type Feature, type FeatureSize } from './feature';
+import { cornersOf, runsClockwise, sizeOf, type Feature, type FeatureSize } from './feature';
 
-const SIZES: readonly FeatureSize[] = ['offset', 'width', 'depth', 'front'];
+const SIZES: readonly FeatureSize[] = ['offset', 'remainder', 'width', 'depth', 'front'];
 
 /** The measurement that would stand for one size. An offset of nothing needs none: the walls touch, and move together. */
 function figureFor(feature: Feature, size: FeatureSize, mm: number): Measured | null {
@@ -25,11 +25,13 @@ function figureFor(feature: Feature, size: FeatureSize, mm: number): Measured | 
   if (feature.kind === 'cut') {
     const isSquare = Math.abs(dot(feature.along, feature.out)) < 0.002;
     if (size === 'front') return figureBetween(first, last, mm);
-    return size === 'offset' || !isSquare
+    return size === 'offset' || size === 'remainder' || !isSquare
       ? null
       : towards(first, last, size === 'width' ? scale(feature.along, -1) : feature.out);
   }
   if (size === 'offset') return feature.sizes.offset || mm ? towards(feature.origin, first, feature.along) : null;
+  if (size === 'remainder')
+    return mm ? towards(last, advance(feature.origin, feature.along, feature.reach), feature.along) : null;
   if (feature.isCurved) {
     const [a, b] = runsClockwise(feature) ? [first, last] : [last, first];
     return size === 'front' ? null : figureBetween(a, b, mm, size === 'depth' ? 'rise' : 'length');
@@ -45,7 +47,7 @@ function figureFor(feature: Feature, size: FeatureSize, mm: number): Measured | 
 export function typedSizes(floor: Floor, feature: Feature): Map<FeatureSize, Measured> {
   return new Map(
     SIZES.flatMap((size) => {
-      const wanted = figureFor(feature, size, feature.sizes[size]);
+      const wanted = figureFor(feature, size, sizeOf(feature, size));
       const stored =
         wanted &&
         measuredNear(floor.measured, boxAround(wanted.a, TOUCH_MM)).find((each) => isSameFigure(each, wanted));
@@ -59,7 +61,7 @@ export function shownSize(floor: Floor, feature: Feature, size: FeatureSize): { 
   const typed = typedSizes(floor, feature).get(size);
   return typed && !isOverruled(floor, typed)
     ? { mm: typed.mm, isMeasured: true }
-    : { mm: feature.sizes[size], isMeasured: false };
+    : { mm: sizeOf(feature, size), isMeasured: false };
 }
 
 export const withTypedSizes = (floor: Floor, feature: Feature, typed: ReadonlyMap<FeatureSize, number>): Floor =>
