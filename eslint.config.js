@@ -63,7 +63,7 @@ const ITERATOR_HELPER =
   '[object.callee.object.name!="Object"][property.name!="next"]';
 
 /** These run in a browser, or in the web view of a device. */
-const DOM_FILES = ['**/*.web.{ts,tsx}', 'services/raster/{draw*,sheet}.ts'];
+const DOM_FILES = ['**/*.web.{ts,tsx}', 'services/raster/painting/*.ts'];
 const SOURCE = ['index.ts', ...LAYERS.flat().map((folder) => `${folder}/**/*.{ts,tsx}`)];
 
 module.exports = defineConfig([

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { drawFloor } from '@/core/drawing/drawFloor';
-import { measuredLength } from '@/core/drawing/markupLayout';
+import { measuredLength } from '@/core/drawing/labels/markupLayout';
 import { PAPER } from '@/core/drawing/palette';
 import { frameAround, textWidthPx, wrapped } from '@/core/drawing/text';
 import { newPiece } from '@/core/furniture/edits/putPieces';

@@ -21,7 +21,6 @@ const walked = (context) =>
   newest(context).polygon.map((_, i) => sideOfWalk(newest(context), context.selection.taping, i));
 const sidesDrawn = (context) => walked(context).map((side) => lengthLabel(faceLength(side), 'metric'));
 const slips = (count, px) => fc.array(fc.integer({ min: -px, max: px }), { minLength: count, maxLength: count });
-const cornerSet = (ring) => ring.map(({ x, y }) => `${x} ${y}`).sort();
 
 /** Once round, from the first corner and nearly back, with a slight wobble. */
 function strokeRound(corners, mmPerPx) {

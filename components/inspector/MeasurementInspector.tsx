@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { LengthField } from '@/components/length/LengthField';
 import { Text } from '@/components/ui/Text';
 import { WALL_LENGTH } from '@/config/limits.config';
-import { measuredLength } from '@/core/drawing/markupLayout';
+import { measuredLength } from '@/core/drawing/labels/markupLayout';
 import { pickById } from '@/core/plan/changes';
 import { changeMeasurements, withLength } from '@/core/plan/edits/markup';
 import { useEdit } from '@/hooks/useEdit';

@@ -5,8 +5,8 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent } from 'react';
 
-import { drawPdf } from '@/services/raster/drawPdf';
-import { openTiff } from '@/services/raster/drawTiff';
+import { drawPdf } from '@/services/raster/painting/drawPdf';
+import { openTiff } from '@/services/raster/painting/drawTiff';
 import { performJob } from '@/services/raster/performJob';
 import type { ViewAnswer, ViewOrder } from '@/services/raster/viewLink';
 import type { RasterInputs } from '@/types/raster';

@@ -9,13 +9,13 @@ import type { Box } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 
 import { Painter, type DisplayList } from './displayList';
-import { drawAnnotations } from './drawLabels';
 import { drawMarkup } from './drawMarkup';
 import { drawPieces } from './drawPieces';
 import { drawRooms } from './drawRooms';
 import { drawWalls, drawWallsBelow, openingOutline } from './drawWalls';
+import { drawAnnotations } from './labels/drawLabels';
 import { layOutLabels } from './labels/layout';
-import { measurementBox, noteBox } from './markupLayout';
+import { measurementBox, noteBox } from './labels/markupLayout';
 import { GREYS } from './palette';
 import type { PlanView, Shown } from './view';
 

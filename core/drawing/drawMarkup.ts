@@ -5,8 +5,8 @@ import type { Floor, Measurement } from '@/types/plan';
 
 import { polygon, polyline, type Painter } from './displayList';
 import { markupReach, type MarkupLabels } from './labels/markupLabels';
+import { measurementsNear, notesNear } from './labels/markupLayout';
 import { leaderTo } from './labels/noteCard';
-import { measurementsNear, notesNear } from './markupLayout';
 import type { Lettering } from './text';
 import { included, LAYER, type PlanView } from './view';
 

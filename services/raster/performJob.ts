@@ -1,12 +1,12 @@
 /** Runs a job where there is a DOM: in the browser, or in a device's web view. */
 import type { Raster, RasterInputs, RasterJob } from '@/types/raster';
 
-import { drawImage, openBitmap } from './drawImage';
-import type { drawPdf } from './drawPdf';
-import { openSvg } from './drawSvg';
-import { drawText } from './drawText';
-import type { openTiff } from './drawTiff';
-import { openWebp } from './drawWebp';
+import { drawImage, openBitmap } from './painting/drawImage';
+import type { drawPdf } from './painting/drawPdf';
+import { openSvg } from './painting/drawSvg';
+import { drawText } from './painting/drawText';
+import type { openTiff } from './painting/drawTiff';
+import { openWebp } from './painting/drawWebp';
 
 /** The caller supplies the large readers: a browser loads them on demand, which a web view's bundle can't. */
 interface Readers {

@@ -13,7 +13,7 @@ export function runJob(job: RasterJob, source: Uint8Array, signal?: AbortSignal)
     signal,
   };
   return performJob(job, inputs, {
-    drawPdf: async (pdfJob) => (await import('./drawPdf').catch(notLoaded)).drawPdf(pdfJob, inputs),
-    openTiff: async (bytes) => (await import('./drawTiff').catch(notLoaded)).openTiff(bytes),
+    drawPdf: async (pdfJob) => (await import('./painting/drawPdf').catch(notLoaded)).drawPdf(pdfJob, inputs),
+    openTiff: async (bytes) => (await import('./painting/drawTiff').catch(notLoaded)).openTiff(bytes),
   });
 }

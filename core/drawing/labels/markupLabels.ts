@@ -1,7 +1,6 @@
 /** Where the words of notes and measurements go, once the rooms have theirs. */
 import RBush from 'rbush';
 
-import { measuredLength, measurementsNear, notesNear } from '@/core/drawing/markupLayout';
 import { readableAngle, stacked, textWidthPx, type Lettering } from '@/core/drawing/text';
 import type { LabelStyle } from '@/core/drawing/view';
 import { boxesTouch, boxHasPoint, boxOf, growBox, pathTouchesBox } from '@/core/geometry/box';
@@ -13,6 +12,7 @@ import { planLength } from '@/core/units/format';
 import type { Box } from '@/types/geometry';
 import type { Floor, Measurement, Note } from '@/types/plan';
 
+import { measuredLength, measurementsNear, notesNear } from './markupLayout';
 import { freeCard, leaderTo, NOTE_REACH_PX, NOTE_WIDTH_PX, ownCard } from './noteCard';
 
 const TYPE_PX = 12;

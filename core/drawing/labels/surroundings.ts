@@ -1,5 +1,4 @@
 /** All that a room's labels depend on besides the room itself, as plain values that can be compared. */
-import { measurementsNear, notesNear } from '@/core/drawing/markupLayout';
 import type { LabelStyle } from '@/core/drawing/view';
 import { levelOf, swingsNear } from '@/core/furniture/fit/obstacles';
 import { pieceBox, piecesNear } from '@/core/furniture/footprint';
@@ -13,6 +12,7 @@ import { areaLabel } from '@/core/units/format';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor, FurnitureItem, Room } from '@/types/plan';
 
+import { measurementsNear, notesNear } from './markupLayout';
 import { ownCard } from './noteCard';
 
 export interface Surroundings extends Pick<LabelStyle, 'units' | 'mmPerPx' | 'isPrint'> {

@@ -3,7 +3,7 @@ import RBush from 'rbush';
 
 import { TILE_OVERLAP } from '@/config/export.config';
 import { polygon, polyline, type DisplayList } from '@/core/drawing/displayList';
-import { measurementsNear, notesNear } from '@/core/drawing/markupLayout';
+import { measurementsNear, notesNear } from '@/core/drawing/labels/markupLayout';
 import { swingsNear } from '@/core/furniture/fit/obstacles';
 import { piecesNear } from '@/core/furniture/footprint';
 import { boxAround, boxCentre, boxCorners, boxesTouch, boxHeight, boxOf, boxWidth } from '@/core/geometry/box';

@@ -1,5 +1,5 @@
 /** How measurements answer to selecting. */
-import { measurementBox, measurementsNear } from '@/core/drawing/markupLayout';
+import { measurementBox, measurementsNear } from '@/core/drawing/labels/markupLayout';
 import { boxAround, joinAll } from '@/core/geometry/box';
 import { distanceTo, line, band } from '@/core/geometry/curve';
 import { add, sub, distance } from '@/core/geometry/vector';

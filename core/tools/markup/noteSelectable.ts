@@ -1,7 +1,7 @@
 /** How notes answer to selecting. */
 import { layOutLabels } from '@/core/drawing/labels/layout';
 import { markupReach } from '@/core/drawing/labels/markupLabels';
-import { noteBox, notesNear } from '@/core/drawing/markupLayout';
+import { noteBox, notesNear } from '@/core/drawing/labels/markupLayout';
 import { boxAround, boxCorners, boxHasPoint, growBox, joinAll } from '@/core/geometry/box';
 import { distanceTo, line } from '@/core/geometry/curve';
 import { add, sub } from '@/core/geometry/vector';

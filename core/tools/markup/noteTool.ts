@@ -1,6 +1,6 @@
 /** The Note tool: a drag draws freehand, and a tap writes text or, beside handwriting, makes a dot. */
 import { NOTE_HUE } from '@/config/plan.config';
-import { noteBox, notesNear } from '@/core/drawing/markupLayout';
+import { noteBox, notesNear } from '@/core/drawing/labels/markupLayout';
 import { boxAround, boxCorners } from '@/core/geometry/box';
 import { simplified } from '@/core/geometry/clip';
 import { newId } from '@/core/plan/ids';

@@ -9,7 +9,7 @@ import type { Point, Vertex } from '@/types/geometry';
 import type { Floor, Measured, Opening, Wall } from '@/types/plan';
 
 /** Left and right swap first. Then comes a turn clockwise about the origin, and then the shift. */
-export interface Transform {
+interface Transform {
   isMirrored: boolean;
   degrees: 0 | 90;
   shift: Point;

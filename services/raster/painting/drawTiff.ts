@@ -1,8 +1,9 @@
 /** Opens the first page of a TIFF, which only Safari reads by itself. */
 import { decode, decodeImage, toRGBA8, type IFD } from 'utif2';
 
+import { RasterError } from '@/services/raster/RasterError';
+
 import type { Picture } from './drawImage';
-import { RasterError } from './RasterError';
 
 const TAG = {
   compression: 259,

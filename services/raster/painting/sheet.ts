@@ -1,10 +1,10 @@
 /** A browser canvas to draw on once and encode. */
 import { MEGABYTE } from '@/config/storage.config';
 import type { Size } from '@/core/geometry/camera';
+import { RasterError } from '@/services/raster/RasterError';
 import type { Raster, RasterFormat, SheetRequest } from '@/types/raster';
 
 import { drawnPoints } from './drawnPoints';
-import { RasterError } from './RasterError';
 
 const MIME_TYPES = { png: 'image/png', jpg: 'image/jpeg' } as const;
 const JPEG_QUALITY = 0.92;

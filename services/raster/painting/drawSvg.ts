@@ -1,8 +1,9 @@
 /** Opens an SVG as an image, which by the browser's own rules runs no script and loads nothing. */
 import { toBase64 } from '@exodus/bytes/base64.js';
 
+import { RasterError } from '@/services/raster/RasterError';
+
 import type { Picture } from './drawImage';
-import { RasterError } from './RasterError';
 
 const BYTE_ORDERS: Record<number, string> = { 0xff: 'utf-16le', 0xfe: 'utf-16be', 0xef: 'utf-8' };
 

@@ -8,9 +8,9 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 import { FILE_LIMITS, RASTER_IDLE_MS } from '@/config/storage.config';
 import { MM_PER } from '@/core/units/scale';
+import { RasterError } from '@/services/raster/RasterError';
 import type { PdfJob, Raster, RasterInputs } from '@/types/raster';
 
-import { RasterError } from './RasterError';
 import { drawSheet } from './sheet';
 
 const POINTS_PER_INCH = 72;

@@ -1,11 +1,11 @@
 /** Titles and dimension lines. */
+import type { Annotation, Dimension } from '@/core/drawing/annotations';
+import { polygon, polyline, type Painter } from '@/core/drawing/displayList';
+import { LAYER, type PlanView } from '@/core/drawing/view';
 import { curveLength, flatten, pointAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { gapsLess } from '@/core/plan/edits/openings/fitOpenings';
 
-import type { Annotation, Dimension } from './annotations';
-import { polygon, polyline, type Painter } from './displayList';
-import { LAYER, type PlanView } from './view';
 
 const ARROW_PX = { long: 6, half: 2.1 } as const;
 
