@@ -287,3 +287,15 @@ test('Lock blocks every way of moving a room', () => {
   ];
   for (const proposal of proposals) expect(gate(floor, proposal, true, 'metric')).toBe(LOCKED);
 });
+
+test('a neighbour that has lost a wall keeps the others', () => {
+  const pen = furnishedPair();
+  pen.make(SELECTABLES.wall.remove(pen.select(5099, 1000), pen.context.floor));
+  pen.make(dragged(pen, ['Hall'], [-6000, 0]));
+  for (const [x, y] of [
+    [2090, 1000],
+    [3000, -10],
+    [3000, 2010],
+  ])
+    expect(wallUnder(pen.context.floor, { x, y }, 5)).toBeTruthy();
+});

@@ -6,9 +6,17 @@ import { memoByIdentity } from '@/core/geometry/memo';
 import { distance, dot, fromHeading, sub } from '@/core/geometry/vector';
 import { pickById, sameValue } from '@/core/plan/changes';
 import { isGap, withoutGaps } from '@/core/plan/edits/rooms/moving/gaps';
-import { enclosedRoomAt, outlineArea, perimeterOf, rectangleSides, regionOf, sidesOf } from '@/core/plan/rooms/shape';
+import {
+  enclosedRoomAt,
+  outlineArea,
+  perimeterOf,
+  rectangleSides,
+  regionOf,
+  roomHolds,
+  sidesOf,
+} from '@/core/plan/rooms/shape';
 import { traceSpaces } from '@/core/plan/rooms/spaces';
-import { SIDES, wallBody, wallBox, wallsById } from '@/core/plan/walls/bodies';
+import { pointOnFace, SIDES, wallBody, wallBox, wallsById } from '@/core/plan/walls/bodies';
 import { facesThrough } from '@/core/plan/walls/corners';
 import { ENDS, hostsOf, roomBeside, TOUCH_MM, wallsAround } from '@/core/plan/walls/junctions';
 import { isLoose } from '@/core/plan/walls/network';
@@ -28,6 +36,11 @@ const sameSize = (was, now) =>
 function roomsOf(floor, opening) {
   const wall = wallsById(floor.walls).get(opening.wallId);
   return SIDES.flatMap((side) => roomBeside(floor, wall, opening.offsetAlongWall, side)?.id ?? []);
+}
+
+function opensIntoOpenRoom({ walls, rooms }, { wallId, offsetAlongWall, side }) {
+  const point = pointOnFace(wallsById(walls).get(wallId), offsetAlongWall, side === 'left' ? 1 : -1, 5);
+  return rooms.some((room) => room.kind === 'open' && roomHolds(room, point));
 }
 
 /** Pairs of straight walls that lie in each other for longer than a joint does. */
@@ -94,6 +107,7 @@ export function breachesOf(before, outcome, after, isRedrawing) {
     // Rooms that are pulled apart can't both keep a door. The one that it opens into does.
     const keepers = roomsOf(outcome.floor.laid ? withoutGaps(before) : before, opening);
     if (outcome.floor.laid && keepers.length > 1) keepers.splice(opening.side === 'left' ? 1 : 0, 1);
+    if (same && outcome.floor.laid && opensIntoOpenRoom(before, opening)) continue;
     if (!same || !keepers.every((id) => roomsOf(after, same).includes(id))) breaches.push('an opening left its room');
   }
   for (const piece of isRedrawing ? [] : before.furniture) {

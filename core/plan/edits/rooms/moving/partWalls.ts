@@ -1,12 +1,14 @@
 /** Shares a floor's walls out between the rooms that are taken and those that stay, so that all stay closed. */
 import { WALL_THICKNESS } from '@/config/limits.config';
+import { boxAround } from '@/core/geometry/box';
 import { curveLength, partOf } from '@/core/geometry/curve';
 import { meetCurves } from '@/core/geometry/meet';
 import { distance, dot, midpoint, sub } from '@/core/geometry/vector';
 import { rejoined } from '@/core/plan/edits/walls/rejoin';
 import { newId } from '@/core/plan/ids';
-import { armAt, faceOf, SIDES, wallLevelWith, withThickness } from '@/core/plan/walls/bodies';
-import { ENDS } from '@/core/plan/walls/junctions';
+import { roomHolds, roomsNear } from '@/core/plan/rooms/shape';
+import { armAt, faceOf, pointOnFace, SIDES, wallLevelWith, withThickness } from '@/core/plan/walls/bodies';
+import { ENDS, TOUCH_MM } from '@/core/plan/walls/junctions';
 import { carriesOn, isLoose, type Arm, type Network, type Stretch } from '@/core/plan/walls/network';
 import type { Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
@@ -61,13 +63,28 @@ function outdoorRuns(stretches: readonly Stretch[]): Stretch[][] {
   return runs;
 }
 
+/** A room that has lost a wall waits to be closed again, and needs the walls that it still has. */
+const bordersOpenRoom = (floor: Floor, { body, rooms }: Stretch): boolean =>
+  SIDES.some((side) => {
+    const point = pointOnFace(body, curveLength(body) / 2, side, 2 * TOUCH_MM);
+    return (
+      !rooms[side] &&
+      roomsNear(floor.rooms, boxAround(point, 0)).some((room) => room.kind === 'open' && roomHolds(room, point))
+    );
+  });
+
 /** Which stretches go, and which stay. One between a room that goes and one that stays does both. */
-function parted({ stretches }: Network, taken: ReadonlySet<Room>): { going: Stretch[]; staying: Stretch[] } {
+function parted(
+  floor: Floor,
+  { stretches }: Network,
+  taken: ReadonlySet<Room>,
+): { going: Stretch[]; staying: Stretch[] } {
   const [going, needed] = [true, false].map(
     (goes) =>
       new Set(stretches.filter(({ rooms }) => SIDES.some((side) => rooms[side] && taken.has(rooms[side]) === goes))),
   );
-  for (const run of outdoorRuns(stretches)) {
+  for (const stretch of stretches) if (bordersOpenRoom(floor, stretch)) needed.add(stretch);
+  for (const run of outdoorRuns(stretches.filter((stretch) => !needed.has(stretch)))) {
     const junctions = [...new Set(run.flatMap(({ arms }) => ENDS.map((end) => arms[end].junction)))];
     const [toGoing, toNeeded] = [going, needed].map(
       (party) => junctions.filter(({ arms }) => arms.some(({ stretch }) => party.has(stretch))).length,
@@ -90,7 +107,7 @@ interface PartedWalls {
 
 /** A wall that leaves whole keeps its id. */
 export function partWalls(floor: Floor, network: Network, taken: ReadonlySet<Room>): PartedWalls {
-  const { going, staying } = parted(network, taken);
+  const { going, staying } = parted(floor, network, taken);
   const left = new Set(going.map(({ wall }) => wall));
 
   const kept = piecesOf(staying, (room) => room !== null && !taken.has(room));
