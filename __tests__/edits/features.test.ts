@@ -226,3 +226,19 @@ test.each(CASES)('a %s of %j can be measured from the far corner', (kind, { offs
     expect([pen.type({ offset: 200 }), pen.feature().sizes.offset, pen.overruled()]).toEqual(['', 200, []]);
   }
 });
+
+test.each([
+  ['recess', { offset: 400, width: 1500, depth: 600 }, 0.9],
+  ['bay', { offset: 820, width: 2460, front: 1400, depth: 650 }, 1.2545],
+])('a room drawn behind a %s goes round it, and both still take a width and a depth', (kind, sizes, area) => {
+  const pen = inRoom();
+  pen.add(kind, FACES.right, sizes);
+  expect(pen.room('Next', [WIDTH + 100, 0], [WIDTH + 2800, DEPTH], 3000, DEPTH)).toBe('');
+  expect([Object.keys(pen.sizes()), pen.area()]).toEqual([['Room', 'Next'], expect.closeTo(20 + area, 2)]);
+  const next = pen.sizes().Next;
+  expect(12 - next).toBeGreaterThan(area);
+  expect(12 - next).toBeLessThan(1.25 * area);
+  expect([pen.size('Room', 'width', 5500), pen.size('Room', 'depth', 4400)]).toEqual(['', '']);
+  expect([pen.area(), pen.sizes().Next]).toEqual([expect.closeTo(24.2 + area, 2), expect.closeTo(next, 2)]);
+  expect([pen.overruled(), stubsOf(pen.context.floor), twinsOf(pen.context.floor)]).toEqual([[], [], []]);
+});

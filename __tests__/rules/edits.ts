@@ -51,7 +51,7 @@ const slip = (roll, most) => roll.pick([-1, 1]) * roll.between(5, most);
 const anyWay = (roll, most) => ({ x: slip(roll, most), y: slip(roll, most) });
 
 /** Edits by which the user asks for rooms to be divided, joined, opened or removed. */
-export const REDRAWING = ['remove feature', 'delete wall', 'delete room', 'swipe', 'add room'];
+export const REDRAWING = ['door across recess', 'remove feature', 'delete wall', 'delete room', 'swipe', 'add room'];
 
 export const EDITS = {
   ...FEATURE_EDITS,

@@ -1,7 +1,7 @@
 /** Bays, recesses, projections and cut corners, for the property test. */
 import { removeFeature, setFeatureSize } from '@/core/plan/edits/features/editing';
 import { featureOf } from '@/core/plan/edits/features/feature';
-import { addedFeature, featureOutcome, sizesAsked } from '@/core/tools/features/featureTools';
+import { addedFeature, doorAcross, featureOutcome, sizesAsked } from '@/core/tools/features/featureTools';
 
 const someFeature = (floor, roll) => roll.pick(floor.walls.flatMap((wall) => featureOf(floor, wall) ?? []));
 
@@ -23,6 +23,10 @@ export const FEATURE_EDITS = {
         ),
       )
     );
+  },
+  'door across recess'(floor, _, roll) {
+    const feature = someFeature(floor, roll);
+    return feature?.kind === 'recess' && doorAcross(floor, feature, roll.pick(['single', 'double', 'sliding']));
   },
   'remove feature'(floor, _, roll) {
     const feature = roll.chance(0.3) && someFeature(floor, roll);

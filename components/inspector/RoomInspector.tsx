@@ -13,12 +13,13 @@ import { pickById, restack, updateById } from '@/core/plan/changes';
 import { isFourSided } from '@/core/plan/edits/rooms/outOfSquare';
 import { measuredOfRoom } from '@/core/plan/measured/figures';
 import { roomArea } from '@/core/plan/rooms/areas';
-import { isPresent, perimeterOf, rectangleSides } from '@/core/plan/rooms/shape';
-import { shellOf } from '@/core/plan/rooms/shell';
+import { isPresent, perimeterOf } from '@/core/plan/rooms/shape';
+import { widthAndDepthOf } from '@/core/plan/rooms/shell';
 import { isTraced, NOT_TO_SCALE } from '@/core/plan/tracing';
 import { areaLabel, lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
+import { useAppSelector } from '@/hooks/useStore';
 import type { Room } from '@/types/plan';
 
 import { inspectorStyles, type InspectorProps, type RoomPartProps } from './inspectorParts';
@@ -84,6 +85,8 @@ function SeveralRooms({ floor, selection }: InspectorProps): ReactElement {
 export function RoomInspector({ floor, selection }: InspectorProps): ReactElement | null {
   const { ids } = selection;
   const { edit } = useEdit();
+  // A new room is named next, and on a phone the names must be in sight for that.
+  const isNew = useAppSelector(({ editor }) => editor.tool === 'room');
   const [room] = pickById(floor.rooms, ids);
   if (!room) return null;
   if (ids.length > 1) return <SeveralRooms floor={floor} selection={selection} />;
@@ -97,11 +100,12 @@ export function RoomInspector({ floor, selection }: InspectorProps): ReactElemen
   return (
     <View style={inspectorStyles.fields}>
       <Sizes floor={floor} selection={selection} room={room} />
-      <Figures floor={floor} room={room} />
+      {!isNew && <Figures floor={floor} room={room} />}
       <RoomNaming room={room} onChange={change} />
+      {isNew && <Figures floor={floor} room={room} />}
       {isPresent(room) && !selection.taping && <RoomActions />}
       <CeilingField floor={floor} />
-      {rectangleSides(shellOf(floor, room)) && isPresent(room) && !selection.taping && (
+      {widthAndDepthOf(floor, room) && isPresent(room) && !selection.taping && (
         <View style={inspectorStyles.row}>
           <SurveyButtons floor={floor} selection={selection} room={room} />
         </View>

@@ -12,8 +12,8 @@ import { usePalette } from '@/components/ui/usePalette';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { isFourSided } from '@/core/plan/edits/rooms/outOfSquare';
 import { isMeasured, lengthOn } from '@/core/plan/measured/figures';
-import { isInvalid, isPresent, rectangleSides } from '@/core/plan/rooms/shape';
-import { shellOf } from '@/core/plan/rooms/shell';
+import { isInvalid, isPresent } from '@/core/plan/rooms/shape';
+import { widthAndDepthOf } from '@/core/plan/rooms/shell';
 import { walkOf } from '@/core/tools/rooms/taping';
 import { typedRoomSize } from '@/core/tools/walls/selection';
 import { useEdit } from '@/hooks/useEdit';
@@ -28,7 +28,7 @@ export function SizeFields({ floor, selection, room }: RoomPartProps): ReactElem
   // A room that was just sketched has only a guess for its size.
   const isSketch = useAppSelector(({ editor }) => editor.tool === 'room') || focusKeys.width + focusKeys.depth > 0;
   if (!isPresent(room) || isInvalid(room)) return null;
-  const sides = rectangleSides(shellOf(floor, room));
+  const sides = widthAndDepthOf(floor, room);
 
   const field = (side: Curve, dimension: 'width' | 'depth', label: string, onDone?: () => void): ReactElement => (
     <LengthField

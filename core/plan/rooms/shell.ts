@@ -1,6 +1,6 @@
 /** A room as its walls alone make it, and its walls from corner to corner across whatever is let into them. */
 import { WALL_THICKNESS } from '@/config/limits.config';
-import { growBox } from '@/core/geometry/box';
+import { boxAround, growBox } from '@/core/geometry/box';
 import { overlapArea } from '@/core/geometry/clip';
 import { curveLength, curveMiddle, distanceTo, line, locate, reversed } from '@/core/geometry/curve';
 import { memoByPair } from '@/core/geometry/memo';
@@ -10,7 +10,7 @@ import { ENDS, TOUCH_MM } from '@/core/plan/walls/junctions';
 import type { Curve } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
-import { outlineArea, regionOf, roomBox, sidesOf } from './shape';
+import { outlineArea, rectangleSides, regionOf, roomBox, sidesOf } from './shape';
 import { traceSpaces } from './spaces';
 
 /** A bay, recess or chimney breast stands no further than this out of its wall, and has no more sides. */
@@ -44,6 +44,22 @@ export function excursionAfter(sides: readonly Curve[], index: number): Curve[] 
     locate(side, other.start).along > curveLength(side);
   const excursion = following.slice(0, Math.max(0, side.bulge ? 0 : following.findIndex(isInLine)));
   return excursion.some(({ end }) => Math.abs(locate(side, end).left) > FEATURE.depth) ? [] : excursion;
+}
+
+/** The sides that give a room's width and depth, if it is a rectangle but for bays, recesses and projections, its own or a neighbour's. */
+export function widthAndDepthOf(floor: Floor, room: Room): ReturnType<typeof rectangleSides> {
+  const shell = shellOf(floor, room);
+  const sides = outerSides(shell);
+  const isFeature = (side: Curve): boolean =>
+    wallsNear(floor.walls, boxAround(curveMiddle(side), TOUCH_MM)).some(({ feature }) => feature);
+  const letIn = sides.flatMap((_, i) => {
+    const excursion = excursionAfter(sides, i);
+    return excursion.every(isFeature) ? excursion : [];
+  });
+  const polygon = shell.polygon.filter(
+    (_, i) => !letIn.includes(sides[i]) && !letIn.includes(sides.at(i - 1) ?? sides[i]),
+  );
+  return rectangleSides(letIn.length ? { ...shell, polygon } : shell);
 }
 
 /** The whole wall that a straight face is part of, with the room on its right. Null where the face is no side of the room. */

@@ -16,8 +16,8 @@ import { setThickness } from '@/core/plan/edits/walls/thickness';
 import { measuredOfRoom, withoutFigures } from '@/core/plan/measured/figures';
 import { isWallEdit, type Proposal } from '@/core/plan/proposal';
 import { isRefusal, refuse } from '@/core/plan/refusal';
-import { rectangleSides, sidesOf } from '@/core/plan/rooms/shape';
-import { shellOf } from '@/core/plan/rooms/shell';
+import { sidesOf } from '@/core/plan/rooms/shape';
+import { widthAndDepthOf } from '@/core/plan/rooms/shell';
 import { SIDES, wallBox, wallsNear } from '@/core/plan/walls/bodies';
 import { faceLength, faceNear, type Face } from '@/core/plan/walls/faces';
 import { inLineAt, isAlongside, otherEnd, type End } from '@/core/plan/walls/junctions';
@@ -157,7 +157,7 @@ export function typedLength(floor: Floor, selection: Selection, lengthMm: number
 
 /** Sets a rectangular room's or zone's clear width or depth, which is one figure for both sides. */
 export function typedRoomSize(floor: Floor, room: Room, dimension: 'width' | 'depth', lengthMm: number): Outcome {
-  const side = rectangleSides(shellOf(floor, room))?.[dimension];
+  const side = widthAndDepthOf(floor, room)?.[dimension];
   if (!side) return { floor: refuse('Only a rectangular room has a width and a depth') };
   const diagonals = measuredOfRoom(floor, room).filter(({ kind }) => kind === 'diagonal');
   return { floor: setLength(withoutFigures(floor, diagonals), { ...side, room }, lengthMm), own: [room.id] };

@@ -1,6 +1,7 @@
 /** Builds a room from its clear floor: walls go outside it, and become one with the walls that they lie on or beside. */
-import { TAPE_ERROR_MM } from '@/config/limits.config';
+import { TAPE_ERROR_MM, WALL_LENGTH } from '@/config/limits.config';
 import { DEFAULT_HUE } from '@/config/plan.config';
+import { growBox } from '@/core/geometry/box';
 import { overlapArea } from '@/core/geometry/clip';
 import {
   curveLength,
@@ -15,12 +16,15 @@ import {
 import { clockwise, crossesItself, dropStraightCorners, edgesOf, toVertices } from '@/core/geometry/polygon';
 import { lowest } from '@/core/geometry/spatial';
 import { advance, clamp, directionOf, distance, intersectLines, roundPoint, sub } from '@/core/geometry/vector';
+import { cornersOf, featureOf } from '@/core/plan/edits/features/feature';
+import { gapsLess, type Gap } from '@/core/plan/edits/openings/fitOpenings';
 import { mergedWalls } from '@/core/plan/edits/walls/merge';
 import { withWalls } from '@/core/plan/edits/walls/rejoin';
 import { newId } from '@/core/plan/ids';
 import { isRefusal, type Refusal } from '@/core/plan/refusal';
 import { roomMaker } from '@/core/plan/rooms/identity';
 import { enclosedRoomAt, outlineArea, regionOf, roomBox, roomsNear } from '@/core/plan/rooms/shape';
+import { wallBox, wallsNear } from '@/core/plan/walls/bodies';
 import { wallsBehind } from '@/core/plan/walls/faces';
 import { ENDS } from '@/core/plan/walls/junctions';
 import type { Curve, Point } from '@/types/geometry';
@@ -77,11 +81,29 @@ function standApart(floor: Floor, wall: Wall, other: Wall): boolean {
   return to - from < wall.thickness + other.thickness || enclosedRoomAt(floor, between) !== null;
 }
 
+/** The parts of a new wall on either side of any neighbour's bay or recess, which it would otherwise wall off. */
+function clearOfAlcoves(floor: Floor, wall: Wall): Wall[] {
+  const mouths = wallsNear(floor.walls, growBox(wallBox(wall), WALL_LENGTH.max / 20))
+    .filter(({ feature }) => feature === 'bay' || feature === 'recess')
+    .flatMap((front) => featureOf(floor, front) ?? [])
+    .flatMap((alcove): Gap[] => {
+      const corners = cornersOf(alcove);
+      const places = [corners[0], corners[corners.length - 1]].map((corner) => locate(wall, corner));
+      const [from, to] = places.map(({ along }) => along).sort((a, b) => a - b);
+      const isAcross = places.every(({ left }) => Math.abs(left) <= wall.thickness / 2 + TAPE_ERROR_MM);
+      return isAcross ? [[from - wall.thickness / 2, to + wall.thickness / 2]] : [];
+    });
+  if (!mouths.length) return [wall];
+  return gapsLess([[0, curveLength(wall)]], mouths).map(([from, to]) => {
+    const [start, end] = [from, to].map((along) => roundPoint(pointAlong(wall, along)));
+    return { ...wall, id: newId(), start, end };
+  });
+}
+
 /** The floor, which already lists the room, with the room's walls merged into those that stand. */
 function walledIn(floor: Floor, room: Room, thickness: number, gapMm: number): Floor | Refusal {
-  const walls = mergedWalls(floor, floor.walls, wallsOutside(floor, room, thickness), gapMm, (wall, other) =>
-    standApart(floor, wall, other),
-  );
+  const fresh = wallsOutside(floor, room, thickness).flatMap((wall) => clearOfAlcoves(floor, wall));
+  const walls = mergedWalls(floor, floor.walls, fresh, gapMm, (wall, other) => standApart(floor, wall, other));
   if (isRefusal(walls)) return walls;
   return withWalls(floor, withTidyJunctions(floor, walls));
 }
