@@ -62,7 +62,6 @@ test('the flat takes at most 65 actions, and 95 with doors and windows, and surv
   await survey(user, HALL_FIRST);
   const forRooms = user.actions();
   await addOpenings(user.hand);
-  console.log(forRooms, user.actions());
   expect(forRooms).toBeLessThanOrEqual(65);
   expect(user.actions()).toBeLessThanOrEqual(95);
 
@@ -77,7 +76,6 @@ test('the flat takes at most 65 actions, and 95 with doors and windows, and surv
 test('it comes out the same with the living room drawn first @phone', async ({ page }) => {
   const user = await begin(page, 2);
   await survey(user, LIVING_FIRST);
-  console.log(user.actions());
   expect(user.actions()).toBeLessThanOrEqual(65);
   await expectFlat(page);
 });
@@ -85,7 +83,6 @@ test('it comes out the same with the living room drawn first @phone', async ({ p
 test('it comes out the same with the study drawn apart and dragged into place @phone', async ({ page }) => {
   const user = await begin(page, 3);
   await survey(user, HALL_FIRST, 'Study');
-  console.log(user.actions());
   await expectFlat(page);
   const [inPlace, study] = await Promise.all(
     ['Hall', 'Study'].map(async (name) => (await placesBy(user.hand, name))([0, 0])),

@@ -8,10 +8,11 @@ import { advance, midpoint, roundPoint } from '@/core/geometry/vector';
 import { newOpening } from '@/core/plan/edits/openings/placeOpening';
 import { withOpening } from '@/core/plan/edits/openings/wallRun';
 import { newId } from '@/core/plan/ids';
-import { isRefusal, type Refusal } from '@/core/plan/refusal';
+import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
 import { roomMaker } from '@/core/plan/rooms/identity';
 import { settled } from '@/core/plan/settle';
 import { wallsNear } from '@/core/plan/walls/bodies';
+import { TOUCH_MM } from '@/core/plan/walls/junctions';
 import type { Point } from '@/types/geometry';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
@@ -19,6 +20,7 @@ import { cornersOf, featureOf, type Feature } from './feature';
 
 /** The front is as thin as a wall can be, so that it takes next to no floor. */
 const FRONT_MM = WALL_THICKNESS.min;
+const WIDEST_LEAF_MM = 1000;
 
 /** The recess whose mouth is within `reach` of a point. */
 export function recessOpeningAt(floor: Floor, at: Point, reach: number): Feature | null {
@@ -38,6 +40,9 @@ export function withDoorAcross(
   recess: Feature,
   leaf: Opening['leaf'],
 ): { floor: Floor; door: Opening } | Refusal {
+  const { width } = recess.sizes;
+  if (Math.abs(width - recess.sizes.front) > TOUCH_MM)
+    return refuse('Only a recess with square sides takes a door across it');
   const [first, left, right, last] = cornersOf(recess);
   const inset = (point: Point, mm: number): Point => roundPoint(advance(point, recess.out, mm));
   // It ends on the centre lines of the recess's sides.
@@ -64,6 +69,12 @@ export function withDoorAcross(
   };
   const closed = settled(floor, { ...floor, walls: [...floor.walls, front], rooms: [...floor.rooms, wardrobe] });
   const inRoom = inset(midpoint(first, last), -FRONT_MM);
-  const door = newOpening(closed, front, inRoom, { kind: 'door', leaf }, recess.sizes.width);
+  const door = newOpening(
+    closed,
+    front,
+    inRoom,
+    { kind: 'door', leaf: leaf === 'single' && width > WIDEST_LEAF_MM ? 'double' : leaf },
+    width,
+  );
   return isRefusal(door) ? door : { floor: withOpening(closed, door), door };
 }
