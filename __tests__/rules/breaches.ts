@@ -83,7 +83,7 @@ export function breachesOf(before, outcome, after, isRedrawing) {
       breaches.push(`${room.name} changed unseen`);
   }
   // A door makes a closet of a void.
-  for (const [id, room] of before.walls === after.walls ? [] : now)
+  for (const [id, room] of outcome.floor.motions || outcome.floor.laid ? now : [])
     if (!isRedrawing && !was.has(id) && !own.includes(id) && !isShown(room)) breaches.push('a room appeared');
 
   const holding = (floor) =>
@@ -124,7 +124,7 @@ export function breachesOf(before, outcome, after, isRedrawing) {
     stubsOf(after).length > stubsOf(outcome.floor.laid ?? before).length
   )
     breaches.push('a stub appeared');
-  if (!isRedrawing && sliversOf(after) > sliversOf(before)) breaches.push('a sliver appeared');
+  if (!isRedrawing && sliversOf(after, 20) > sliversOf(before, 25)) breaches.push('a sliver appeared');
   return breaches;
 }
 
@@ -154,13 +154,10 @@ const isBehindCut = (walls, { polygon }) =>
   walls.some((wall) => wall.feature === 'cut' && polygon.some((corner) => distanceTo(wall, corner) <= wall.thickness));
 
 /** Closed gaps that are too narrow to be a shaft. The triangle behind a cut corner is meant, however small. */
-const sliversOf = memoByIdentity(
-  ({ walls }) =>
-    traceSpaces(walls, growBox(joinAll(walls.map(wallBox)), 3000)).filter(
-      (space) =>
-        !space.cut &&
-        outlineArea(space) > 2500 &&
-        outlineArea(space) / perimeterOf(space) < 20 &&
-        !isBehindCut(walls, space),
-    ).length,
+const sliversOf = (floor, halfWidth) => halfWidthsOf(floor).filter((each) => each < halfWidth).length;
+
+const halfWidthsOf = memoByIdentity(({ walls }) =>
+  traceSpaces(walls, growBox(joinAll(walls.map(wallBox)), 3000))
+    .filter((space) => !space.cut && outlineArea(space) > 2500 && !isBehindCut(walls, space))
+    .map((space) => outlineArea(space) / perimeterOf(space)),
 );

@@ -7,7 +7,7 @@ import { cornerAngle, setCornerAngle, setOwnSide, surveyRoom } from '@/core/plan
 import { setRise } from '@/core/plan/edits/walls/curving';
 import { moveWalls } from '@/core/plan/edits/walls/moveWalls';
 import { reachesOf, withReach } from '@/core/plan/edits/walls/partitions';
-import { deleteRoom, joinWalls } from '@/core/plan/edits/walls/splitJoin';
+import { deleteRoom, joinRun } from '@/core/plan/edits/walls/splitJoin';
 import { setOuterThickness } from '@/core/plan/edits/walls/thickness';
 import { figureBetween } from '@/core/plan/measured/figures';
 import { rectangleSides, roomsNear, sidesOf } from '@/core/plan/rooms/shape';
@@ -104,7 +104,7 @@ export const EDITS = {
   },
   'move all': (floor, _, roll) => ({ floor: moveWalls(floor, floor.walls, anyWay(roll, 3000)) }),
   split: (floor, { selection, near }) => splitSelected(floor, pickById(floor.walls, selection.ids)[0], near),
-  join: (floor, { selection }) => ({ floor: joinWalls(floor, pickById(floor.walls, selection.ids)[0]) }),
+  join: (floor, { selection }) => ({ floor: joinRun(floor, pickById(floor.walls, selection.ids)[0]) }),
   opening: (floor, { near }) => tapWith('opening', near, contextOf(floor)),
   'add room'(floor, { face, context }, roll) {
     const [from, to] = [pointAlong(face, 0, 100), pointAlong(face, curveLength(face), roll.between(1200, 3000))];

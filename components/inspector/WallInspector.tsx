@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { WALL_LENGTH } from '@/config/limits.config';
 import { curveMiddle } from '@/core/geometry/curve';
 import { pickById, updateById } from '@/core/plan/changes';
-import { joinWalls, nextToJoin } from '@/core/plan/edits/walls/splitJoin';
+import { joinRun, nextToJoin } from '@/core/plan/edits/walls/splitJoin';
 import { setOuterThickness } from '@/core/plan/edits/walls/thickness';
 import { setSpan } from '@/core/plan/edits/walls/typedLength';
 import { figuresOn, HOLDS_MM, isMeasured, lengthOn } from '@/core/plan/measured/figures';
@@ -152,7 +152,7 @@ function PlainWallInspector({ floor, selection }: InspectorProps): ReactElement 
             tone="outlined"
             label="Join"
             icon="link-outline"
-            onPress={() => apply({ floor: joinWalls(floor, joinable, among) })}
+            onPress={() => apply({ floor: joinRun(floor, joinable, among) })}
           />
         )}
       </FieldRow>

@@ -8,6 +8,7 @@ import { gapsLess, type Gap } from '@/core/plan/edits/openings/fitOpenings';
 import { rehang } from '@/core/plan/edits/openings/hanging';
 import { newId } from '@/core/plan/ids';
 import { networkNear } from '@/core/plan/measured/hold';
+import type { WallEdit } from '@/core/plan/proposal';
 import { refuse, type Refusal } from '@/core/plan/refusal';
 import { roomBox } from '@/core/plan/rooms/shape';
 import { roundWall, SIDES, wallPart, wallsEndingAt } from '@/core/plan/walls/bodies';
@@ -100,6 +101,13 @@ export function joinWalls(floor: Floor, wall: Wall, among?: readonly string[]): 
   });
   return joinWalls({ ...floor, walls, openings }, whole, among);
 }
+
+/** Join as the user's own edit, so that a figure which ended at a joint is named when it goes. */
+export const joinRun = (floor: Floor, wall: Wall, among?: readonly string[]): WallEdit => ({
+  floor: joinWalls(floor, wall, among),
+  motions: [],
+  own: [],
+});
 
 export const deleteWalls = (floor: Floor, ids: readonly string[]): Floor => ({
   ...floor,
