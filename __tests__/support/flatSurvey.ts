@@ -68,7 +68,7 @@ export const TOUCHES = {
 };
 
 /** Each is a kind, a width that is typed unless it is the usual one, and places on the walls of rooms. */
-export const OPENINGS = [
+const OPENINGS = [
   { kind: 'Door', width: '0.90', isUsual: true, places: [['Hall', 600, 5680]] },
   {
     kind: 'Door',
