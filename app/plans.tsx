@@ -15,9 +15,9 @@ import { SPACE } from '@/components/ui/theme';
 import { ImportSheet } from '@/components/underlay/ImportSheet';
 import { useImport } from '@/components/underlay/useImport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectPlanRecords } from '@/store/plansSlice';
-import { saveNow } from '@/store/planThunks';
-import { startPlanFromPicture } from '@/store/underlayThunks';
+import { selectPlanRecords } from '@/store/slices/plansSlice';
+import { saveNow } from '@/store/thunks/planThunks';
+import { startPlanFromPicture } from '@/store/thunks/underlayThunks';
 
 export function PlansScreen(): ReactElement {
   const dispatch = useAppDispatch();

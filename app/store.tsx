@@ -19,7 +19,7 @@ import { billing } from '@/services/billing/BillingService';
 import { SandboxBilling } from '@/services/billing/SandboxBilling';
 import { watchConnection } from '@/services/device/ConnectionService';
 import type { AppThunk } from '@/store';
-import { buyAddOn, restoreAddOns } from '@/store/purchaseThunks';
+import { buyAddOn, restoreAddOns } from '@/store/thunks/purchaseThunks';
 import type { TabRoutes } from '@/types/navigation';
 
 export function StoreScreen({ route }: BottomTabScreenProps<TabRoutes, 'Store'>): ReactElement {

@@ -8,7 +8,7 @@ import { reportOf } from '@/core/tools/report';
 import type { Mark, Outcome } from '@/core/tools/types';
 import type { AppStore } from '@/store';
 import { selectFloor } from '@/store/editorSelectors';
-import { applyOutcome, stepHistory } from '@/store/editThunks';
+import { applyOutcome, stepHistory } from '@/store/thunks/editThunks';
 import type { Floor } from '@/types/plan';
 
 import { useAppStore } from './useStore';

@@ -5,8 +5,8 @@ import { useCanvas } from '@/contexts/CanvasContext';
 import { useToast } from '@/contexts/ToastContext';
 import { SELECTABLES } from '@/core/tools/select/kinds';
 import { haptics } from '@/services/device/HapticsService';
-import { editorActions } from '@/store/editorSlice';
-import { stepHistory } from '@/store/editThunks';
+import { editorActions } from '@/store/slices/editorSlice';
+import { stepHistory } from '@/store/thunks/editThunks';
 import type { Point } from '@/types/geometry';
 
 import { useEdit } from './useEdit';

@@ -1,7 +1,7 @@
 /** Lets a tool or a field ask for another field to be ready for typing. */
 import { useCallback } from 'react';
 
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 
 import { useAppDispatch, useAppSelector } from './useStore';
 

@@ -8,8 +8,8 @@ import type { Listing } from '@/core/furniture/catalog/listing';
 import { carryPiece, placePiece } from '@/core/tools/furniture/addPieces';
 import { haptics } from '@/services/device/HapticsService';
 import { selectFloor } from '@/store/editorSelectors';
-import { libraryActions } from '@/store/librarySlice';
-import { selectPacks } from '@/store/purchasesSlice';
+import { libraryActions } from '@/store/slices/librarySlice';
+import { selectPacks } from '@/store/slices/purchasesSlice';
 
 import { useEdit } from './useEdit';
 import { useAppStore } from './useStore';

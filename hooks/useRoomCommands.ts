@@ -7,8 +7,8 @@ import { copyOfRooms, pasteRooms } from '@/core/tools/rooms/copying';
 import { reorientRooms } from '@/core/tools/rooms/moving';
 import { SELECTABLES } from '@/core/tools/select/kinds';
 import type { Outcome } from '@/core/tools/types';
-import { clipboardActions } from '@/store/clipboardSlice';
 import { selectFloor } from '@/store/editorSelectors';
+import { clipboardActions } from '@/store/slices/clipboardSlice';
 import type { Floor } from '@/types/plan';
 
 import { useEdit } from './useEdit';

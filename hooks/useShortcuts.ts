@@ -8,7 +8,7 @@ import { BackHandler } from 'react-native';
 
 import { useActiveField } from '@/contexts/ActiveFieldContext';
 import { selectSelection } from '@/store/editorSelectors';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 
 import { useEditorCommands } from './useEditorCommands';
 import { useAppStore } from './useStore';

@@ -3,9 +3,9 @@ import { BackupOfflineError, BackupRefusedError, BackupTimeoutError, errorText }
 import { watchConnection } from '@/services/device/ConnectionService';
 import type { PlanRecord } from '@/types/storage';
 
-import { backupActions } from './backupSlice';
-import { BACKUP_TIMEOUT_MS, uploadPlan } from './backupThunks';
 import type { AppStore } from './index';
+import { backupActions } from './slices/backupSlice';
+import { BACKUP_TIMEOUT_MS, uploadPlan } from './thunks/backupThunks';
 
 export class BackupQueue {
   private isOnline = false;

@@ -8,10 +8,10 @@ import * as storage from '@/services/storage/PlanStorageService';
 import { askToKeepStorage, isOnlyTab } from '@/services/storage/TabService';
 import type { Plan } from '@/types/plan';
 
-import { editorActions } from './editorSlice';
 import { amendmentsIn } from './otherTabChanges';
-import { plansActions, recordOf } from './plansSlice';
-import { savingActions } from './savingSlice';
+import { editorActions } from './slices/editorSlice';
+import { plansActions, recordOf } from './slices/plansSlice';
+import { savingActions } from './slices/savingSlice';
 
 const ignore = (): undefined => undefined;
 

@@ -1,17 +1,17 @@
 /** The app's one Redux store. */
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { BACKUP_SHAPE, backupSlice } from './backupSlice';
-import { clipboardSlice } from './clipboardSlice';
-import { editorSlice } from './editorSlice';
-import { librarySlice } from './librarySlice';
-import { PAPER_SHAPE, paperSlice } from './paperSlice';
 import { persistence } from './persistence';
 import { PlanSaver } from './PlanSaver';
-import { plansSlice } from './plansSlice';
-import { PURCHASES_SHAPE, purchasesSlice } from './purchasesSlice';
-import { savingSlice } from './savingSlice';
-import { settingsSlice } from './settingsSlice';
+import { BACKUP_SHAPE, backupSlice } from './slices/backupSlice';
+import { clipboardSlice } from './slices/clipboardSlice';
+import { editorSlice } from './slices/editorSlice';
+import { librarySlice } from './slices/librarySlice';
+import { PAPER_SHAPE, paperSlice } from './slices/paperSlice';
+import { plansSlice } from './slices/plansSlice';
+import { PURCHASES_SHAPE, purchasesSlice } from './slices/purchasesSlice';
+import { savingSlice } from './slices/savingSlice';
+import { settingsSlice } from './slices/settingsSlice';
 import { LIBRARY_SHAPE, PLANS_SHAPE, SETTINGS_SHAPE } from './storedShapes';
 
 function rootReducer(persisted: ReturnType<typeof persistence>) {

@@ -3,7 +3,7 @@ import { readPlanJson, writePlanJson } from '@/core/formats/planJson';
 import { sameValue } from '@/core/plan/changes';
 import type { Plan } from '@/types/plan';
 
-import type { PlanAmendment } from './editorSlice';
+import type { PlanAmendment } from './slices/editorSlice';
 
 const AMENDABLE = ['name', 'locked', 'headline', 'title', 'subtitle'] as const;
 

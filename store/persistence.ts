@@ -10,7 +10,7 @@ import type { ZodType } from 'zod';
 import { READ_PATIENCE_MS, SAVE_RETRY_MS } from '@/config/storage.config';
 import { watchOtherTabs } from '@/services/storage/TabService';
 
-import { savingActions, type StoreTrouble } from './savingSlice';
+import { savingActions, type StoreTrouble } from './slices/savingSlice';
 
 interface StoredSlice<State> {
   name: string;

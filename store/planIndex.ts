@@ -6,8 +6,8 @@ import { isOnlyTab } from '@/services/storage/TabService';
 import type { PlanRecord } from '@/types/storage';
 
 import type { AppThunk } from './index';
-import { plansActions, recordOf } from './plansSlice';
-import { savingActions } from './savingSlice';
+import { plansActions, recordOf } from './slices/plansSlice';
+import { savingActions } from './slices/savingSlice';
 
 const READ_AT_ONCE = 25;
 

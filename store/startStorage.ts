@@ -6,7 +6,7 @@ import { askBeforeClosing } from '@/services/storage/TabService';
 
 import type { AppStore } from './index';
 import { indexPlans, patiently } from './planIndex';
-import { savingActions } from './savingSlice';
+import { savingActions } from './slices/savingSlice';
 
 const started = new WeakMap<AppStore, Promise<void>>();
 

@@ -11,8 +11,8 @@ import {
   listBackups,
   restoreBackup,
   setAutoBackup,
-} from '@/store/backupThunks';
-import { createPlan, deletePlan } from '@/store/planThunks';
+} from '@/store/thunks/backupThunks';
+import { createPlan, deletePlan } from '@/store/thunks/planThunks';
 
 import { disk } from '../support/fileSystem';
 

@@ -2,9 +2,9 @@ import { MAX_OBJECTS } from '@/config/limits.config';
 import { blankPlan } from '@/core/plan/blank';
 import { makeStore } from '@/store';
 import { selectFloor } from '@/store/editorSelectors';
-import { editorActions } from '@/store/editorSlice';
-import { stepHistory, toggleLock } from '@/store/editThunks';
-import { addFloor, deleteFloor, duplicateFloor, renameFloor } from '@/store/floorThunks';
+import { editorActions } from '@/store/slices/editorSlice';
+import { stepHistory, toggleLock } from '@/store/thunks/editThunks';
+import { addFloor, deleteFloor, duplicateFloor, renameFloor } from '@/store/thunks/floorThunks';
 
 import { twoRooms } from './floors';
 import { floorWithWalls } from '../support/drawn';

@@ -15,8 +15,8 @@ import { bendDrag, cornerDrag, sidewaysDrag } from '@/core/tools/walls/drags';
 import { splitSelected, typedLength } from '@/core/tools/walls/selection';
 import { makeStore } from '@/store';
 import { selectFloor, selectSelection } from '@/store/editorSelectors';
-import { editorActions } from '@/store/editorSlice';
-import { applyOutcome, stepHistory } from '@/store/editThunks';
+import { editorActions } from '@/store/slices/editorSlice';
+import { applyOutcome, stepHistory } from '@/store/thunks/editThunks';
 
 import { twoRooms } from './floors';
 import { floorWithWalls } from '../support/drawn';

@@ -1,8 +1,8 @@
 import { keyStore, pass, restartApp, startApp } from '../support/storedApp';
 import { billing } from '@/services/billing/BillingService';
 import { SandboxBilling } from '@/services/billing/SandboxBilling';
-import { selectOwns, selectPacks } from '@/store/purchasesSlice';
-import { buyAddOn, restoreAddOns } from '@/store/purchaseThunks';
+import { selectOwns, selectPacks } from '@/store/slices/purchasesSlice';
+import { buyAddOn, restoreAddOns } from '@/store/thunks/purchaseThunks';
 
 import { billingContract } from './billingContract';
 

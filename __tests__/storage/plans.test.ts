@@ -15,8 +15,8 @@ import {
 } from '../support/storedApp';
 import { readPlanFile } from '@/core/formats/planFile';
 import { DamagedPlanError, readUnderlay, writeUnderlay } from '@/services/storage/PlanStorageService';
-import { stepHistory } from '@/store/editThunks';
-import * as plans from '@/store/planThunks';
+import { stepHistory } from '@/store/thunks/editThunks';
+import * as plans from '@/store/thunks/planThunks';
 
 import { disk, File } from '../support/fileSystem';
 import { drawingOf, fixture } from '../support/plans';

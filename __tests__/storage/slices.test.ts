@@ -11,11 +11,11 @@ import {
 import { readPlanFile } from '@/core/formats/planFile';
 import { backupStore } from '@/services/backup/BackupService';
 import { writeFile } from '@/services/files/FileService';
-import { libraryActions } from '@/store/librarySlice';
-import { createPlan, openPlan, packPlan } from '@/store/planThunks';
-import { selectPacks } from '@/store/purchasesSlice';
-import { restoreAddOns } from '@/store/purchaseThunks';
-import { settingsActions } from '@/store/settingsSlice';
+import { libraryActions } from '@/store/slices/librarySlice';
+import { createPlan, openPlan, packPlan } from '@/store/thunks/planThunks';
+import { selectPacks } from '@/store/slices/purchasesSlice';
+import { restoreAddOns } from '@/store/thunks/purchaseThunks';
+import { settingsActions } from '@/store/slices/settingsSlice';
 
 import { drawingOf, fixture } from '../support/plans';
 

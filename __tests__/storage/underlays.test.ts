@@ -9,10 +9,10 @@ import {
   startApp,
 } from '../support/storedApp';
 import { readUnderlay } from '@/services/storage/PlanStorageService';
-import { stepHistory } from '@/store/editThunks';
-import { deleteFloor, duplicateFloor } from '@/store/floorThunks';
-import { createPlan, deletePlan, duplicatePlan, openPlan } from '@/store/planThunks';
-import { layPicture, startPlanFromPicture } from '@/store/underlayThunks';
+import { stepHistory } from '@/store/thunks/editThunks';
+import { deleteFloor, duplicateFloor } from '@/store/thunks/floorThunks';
+import { createPlan, deletePlan, duplicatePlan, openPlan } from '@/store/thunks/planThunks';
+import { layPicture, startPlanFromPicture } from '@/store/thunks/underlayThunks';
 
 import { disk } from '../support/fileSystem';
 import { fixture } from '../support/plans';

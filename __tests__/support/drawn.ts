@@ -6,7 +6,7 @@ import { findRooms } from '@/core/plan/rooms/findRooms';
 import { gate } from '@/core/tools/gate';
 import { dragWith, tapWith } from '@/core/tools/registry';
 import { reportOf } from '@/core/tools/report';
-import { editorSlice } from '@/store/editorSlice';
+import { editorSlice } from '@/store/slices/editorSlice';
 
 export function floorWithWalls(walls, more = {}) {
   const floor = blankFloor('plan', 'Ground', 0);

@@ -1,6 +1,6 @@
 /** Starts, kills and restarts the store over storage in memory. Import it before any of the app's modules. */
 import { makeStore } from '@/store';
-import { applyOutcome } from '@/store/editThunks';
+import { applyOutcome } from '@/store/thunks/editThunks';
 import { startStorage } from '@/store/startStorage';
 
 import { disk } from './fileSystem';

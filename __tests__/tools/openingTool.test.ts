@@ -11,7 +11,7 @@ import { markFrame } from '@/core/tools/marks';
 import { CLEARANCE_FIELDS, openingSelectable } from '@/core/tools/openings/selectable';
 import { marksWith, tapWith } from '@/core/tools/registry';
 import { lengthLabel } from '@/core/units/format';
-import { editorActions, editorSlice } from '@/store/editorSlice';
+import { editorActions, editorSlice } from '@/store/slices/editorSlice';
 
 import { door, twoRooms } from '../edits/floors';
 import { areasOf, floorWithWalls, gated, hands, tryGate } from '../support/drawn';

@@ -11,7 +11,7 @@ import { SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { ADD_ONS } from '@/config/addOns.config';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectOwns } from '@/store/purchasesSlice';
+import { selectOwns } from '@/store/slices/purchasesSlice';
 import type { ProductId } from '@/types/purchases';
 
 const LOOKS = {

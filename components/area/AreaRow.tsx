@@ -17,7 +17,7 @@ import { areaLabel, lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { Room } from '@/types/plan';
 
 interface AreaRowProps {

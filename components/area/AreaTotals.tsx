@@ -20,8 +20,8 @@ import { areaLabel } from '@/core/units/format';
 import { systemOf } from '@/core/units/scale';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
-import { editorActions } from '@/store/editorSlice';
-import { settingsActions } from '@/store/settingsSlice';
+import { editorActions } from '@/store/slices/editorSlice';
+import { settingsActions } from '@/store/slices/settingsSlice';
 import type { Floor } from '@/types/plan';
 
 import { useHeadline } from './useHeadline';

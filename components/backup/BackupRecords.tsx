@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectPlanRecords } from '@/store/plansSlice';
+import { selectPlanRecords } from '@/store/slices/plansSlice';
 import type { BackupRecord } from '@/types/backup';
 
 const SHOWN_AT_FIRST = 5;

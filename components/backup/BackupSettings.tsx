@@ -17,8 +17,8 @@ import { errorText } from '@/services/backup/backupErrors';
 import { backupStore } from '@/services/backup/BackupService';
 import { BACKUP_FOLDER, LocalBackupStore } from '@/services/backup/LocalBackupStore';
 import type { AppThunk } from '@/store';
-import { backUpNow, connectBackup, disconnectBackup, setAutoBackup } from '@/store/backupThunks';
-import { selectPlanRecords } from '@/store/plansSlice';
+import { selectPlanRecords } from '@/store/slices/plansSlice';
+import { backUpNow, connectBackup, disconnectBackup, setAutoBackup } from '@/store/thunks/backupThunks';
 
 import { BackupRecords } from './BackupRecords';
 import { RestoreList } from './RestoreList';

@@ -17,8 +17,8 @@ import { areaLabel } from '@/core/units/format';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { errorText } from '@/services/backup/backupErrors';
-import { listBackups, removeBackup, restoreBackup } from '@/store/backupThunks';
 import { distinctName } from '@/store/distinctName';
+import { listBackups, removeBackup, restoreBackup } from '@/store/thunks/backupThunks';
 import type { BackupCopy } from '@/types/backup';
 
 interface RestoreListProps {

@@ -10,7 +10,7 @@ import { SELECTABLES } from '@/core/tools/select/kinds';
 import type { Drag, Mark, Outcome, ToolContext } from '@/core/tools/types';
 import type { AppStore } from '@/store';
 import { openFloor, selectFloor, selectFloorBelow, selectSelection } from '@/store/editorSelectors';
-import { selectPacks } from '@/store/purchasesSlice';
+import { selectPacks } from '@/store/slices/purchasesSlice';
 import type { Box, Point } from '@/types/geometry';
 import type { Floor } from '@/types/plan';
 

@@ -10,8 +10,8 @@ import type { Listing } from '@/core/furniture/catalog/listing';
 import { usePlacing } from '@/hooks/usePlacing';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { libraryActions } from '@/store/librarySlice';
-import { selectPacks } from '@/store/purchasesSlice';
+import { libraryActions } from '@/store/slices/librarySlice';
+import { selectPacks } from '@/store/slices/purchasesSlice';
 
 import { cardHeight, CatalogCard } from './CatalogCard';
 import { useCardDrag } from './useCardDrag';

@@ -15,8 +15,8 @@ import { searchListings } from '@/core/furniture/catalog/search';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
-import { editorActions } from '@/store/editorSlice';
-import { selectPacks } from '@/store/purchasesSlice';
+import { editorActions } from '@/store/slices/editorSlice';
+import { selectPacks } from '@/store/slices/purchasesSlice';
 import type { Floor } from '@/types/plan';
 
 import { CatalogGrid } from './CatalogGrid';

@@ -20,7 +20,7 @@ import { newId } from '@/core/plan/ids';
 import { isRefusal } from '@/core/plan/refusal';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
-import { libraryActions } from '@/store/librarySlice';
+import { libraryActions } from '@/store/slices/librarySlice';
 import type { SavedPiece } from '@/types/catalog';
 
 const PLAIN = CATALOG.filter(({ category }) => category === 'plain');

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SPACE, TOUCH } from '@/components/ui/theme';
 import { CATEGORIES } from '@/core/furniture/catalog/entries';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectPacks } from '@/store/purchasesSlice';
+import { selectPacks } from '@/store/slices/purchasesSlice';
 import type { ProductId } from '@/types/purchases';
 
 const LEAST_TILE_WIDTH = 112;

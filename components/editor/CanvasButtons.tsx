@@ -8,7 +8,7 @@ import { RADIUS, SPACE } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { useRoomCommands } from '@/hooks/useRoomCommands';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 
 import { toolIcon } from './ToolIcon';
 

@@ -18,7 +18,7 @@ import { lastWallOf, roomClosedBy, typeAngle, typeLength, typeRise } from '@/cor
 import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { Floor, Room } from '@/types/plan';
 
 const WALL_SHAPES = [

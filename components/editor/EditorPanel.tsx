@@ -12,7 +12,7 @@ import { useFloor } from '@/hooks/useFloor';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { KEEPS_FOCUS } from '@/services/device/FocusService';
 import { selectSelection } from '@/store/editorSelectors';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 
 import { INSPECTORS, PANELS, TOOL_PANELS } from './panelContent';
 import { PanelFrame } from './PanelFrame';

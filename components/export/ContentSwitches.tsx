@@ -6,7 +6,7 @@ import { SwitchRow } from '@/components/ui/SettingRow';
 import { SPACE } from '@/components/ui/theme';
 import { needsPicture } from '@/core/formats/pages/subject';
 import { useAppDispatch } from '@/hooks/useStore';
-import { paperActions } from '@/store/paperSlice';
+import { paperActions } from '@/store/slices/paperSlice';
 import type { PageContents } from '@/types/export';
 import type { Floor } from '@/types/plan';
 

@@ -5,7 +5,7 @@ import { Input } from '@/components/ui/Input';
 import { CAPTION_LENGTH } from '@/config/export.config';
 import { now } from '@/core/plan/blank';
 import { useAppDispatch } from '@/hooks/useStore';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { Plan } from '@/types/plan';
 
 const FIELDS = [

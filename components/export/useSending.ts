@@ -8,7 +8,7 @@ import { PlanFileError } from '@/core/formats/PlanFileError';
 import { useAppDispatch } from '@/hooks/useStore';
 import { printPdf, shareFile } from '@/services/files/ShareService';
 import { notLoaded, RasterError } from '@/services/raster/RasterError';
-import { packPlan } from '@/store/planThunks';
+import { packPlan } from '@/store/thunks/planThunks';
 import type { OutgoingFile } from '@/types/storage';
 
 /** Lets the spinner show before the work takes the thread. */

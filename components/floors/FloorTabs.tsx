@@ -11,7 +11,7 @@ import { SPACE, TOUCH } from '@/components/ui/theme';
 import { usePalette } from '@/components/ui/usePalette';
 import { sameValue } from '@/core/plan/changes';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 
 import { useFloorActions } from './useFloorActions';
 

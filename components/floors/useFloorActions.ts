@@ -10,7 +10,7 @@ import type { Reorientation } from '@/core/plan/edits/carry/transform';
 import { useAppDispatch, useAppStore } from '@/hooks/useStore';
 import type { AppThunk } from '@/store';
 import { selectFloor } from '@/store/editorSelectors';
-import { addFloor, deleteFloor, duplicateFloor, renameFloor, reorientFloors } from '@/store/floorThunks';
+import { addFloor, deleteFloor, duplicateFloor, renameFloor, reorientFloors } from '@/store/thunks/floorThunks';
 import type { Floor } from '@/types/plan';
 
 const MAX_NAME = 40;

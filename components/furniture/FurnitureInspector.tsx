@@ -16,7 +16,7 @@ import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { usePieceEdits } from '@/hooks/usePieceEdits';
 import { useAppDispatch } from '@/hooks/useStore';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { Selection } from '@/types/editor';
 import type { Floor } from '@/types/plan';
 

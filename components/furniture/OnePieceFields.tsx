@@ -19,7 +19,7 @@ import type { ChangePieces } from '@/hooks/usePieceEdits';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWideLayout } from '@/hooks/useWideLayout';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { Floor, FurnitureItem, PieceShape } from '@/types/plan';
 
 import { FitSummary } from './fit/FitSummary';

@@ -16,7 +16,7 @@ import { duplicatePieces } from '@/core/tools/furniture/addPieces';
 import { useEdit } from '@/hooks/useEdit';
 import type { ChangePieces } from '@/hooks/usePieceEdits';
 import { useAppDispatch } from '@/hooks/useStore';
-import { libraryActions } from '@/store/librarySlice';
+import { libraryActions } from '@/store/slices/librarySlice';
 import type { FurnitureItem } from '@/types/plan';
 
 import { RepeatForm } from './RepeatForm';

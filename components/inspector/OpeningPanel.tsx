@@ -10,7 +10,7 @@ import { OPENING_NAMES } from '@/core/plan/edits/openings/fitOpenings';
 import { widthFor, withWidth, type OpeningType } from '@/core/plan/edits/openings/placeOpening';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 
 import { inspectorStyles } from './inspectorParts';
 import { OpeningTypeChooser } from './OpeningTypeChooser';

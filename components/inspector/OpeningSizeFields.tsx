@@ -16,7 +16,7 @@ import { useEdit } from '@/hooks/useEdit';
 import { useFocusKey } from '@/hooks/useFocusRequest';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { Floor, Opening, Wall } from '@/types/plan';
 
 const SUBJECTS: Record<Opening['kind'], string> = {

@@ -18,7 +18,7 @@ import {
   openPlan,
   recoverPlan,
   renamePlan,
-} from '@/store/planThunks';
+} from '@/store/thunks/planThunks';
 import type { Plan } from '@/types/plan';
 import type { PlanRecord } from '@/types/storage';
 

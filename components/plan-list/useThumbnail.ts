@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from '@/hooks/useStore';
 import { fileUri } from '@/services/files/FileService';
-import { drawThumbnail } from '@/store/planThunks';
+import { drawThumbnail } from '@/store/thunks/planThunks';
 import type { PlanRecord } from '@/types/storage';
 
 /** A card that only scrolls past is not worth reading a plan for. */

@@ -11,7 +11,7 @@ import { lengthLabel } from '@/core/units/format';
 import { systemOf } from '@/core/units/scale';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch } from '@/hooks/useStore';
-import { settingsActions } from '@/store/settingsSlice';
+import { settingsActions } from '@/store/slices/settingsSlice';
 import type { Settings, UnitSystem } from '@/types/settings';
 
 import { SettingsGroup } from './SettingsGroup';

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { plansActions } from '@/store/plansSlice';
+import { plansActions } from '@/store/slices/plansSlice';
 
 import { Notice } from './Notice';
 

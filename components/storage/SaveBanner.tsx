@@ -5,8 +5,8 @@ import { PLAN_FILE } from '@/config/storage.config';
 import { useToast } from '@/contexts/ToastContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { shareFile } from '@/services/files/ShareService';
-import { rescuePlan } from '@/store/planThunks';
-import { savingActions } from '@/store/savingSlice';
+import { savingActions } from '@/store/slices/savingSlice';
+import { rescuePlan } from '@/store/thunks/planThunks';
 
 import { Notice } from './Notice';
 

@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 
 import { useAppStore } from '@/hooks/useStore';
 import { clearOldExports } from '@/services/files/ShareService';
-import { saveNow } from '@/store/planThunks';
 import { startStorage } from '@/store/startStorage';
+import { saveNow } from '@/store/thunks/planThunks';
 
 interface StorageGateProps {
   children: ReactNode;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { BackupNotice } from '@/components/backup/BackupNotice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { savingActions, type StoreTrouble } from '@/store/savingSlice';
+import { savingActions, type StoreTrouble } from '@/store/slices/savingSlice';
 
 import { LostPlansNotice } from './LostPlansNotice';
 import { Notice } from './Notice';

@@ -5,7 +5,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { restartUpdated } from '@/services/device/UpdateService';
 import { isOnlyTab } from '@/services/storage/TabService';
-import { saveNow } from '@/store/planThunks';
+import { saveNow } from '@/store/thunks/planThunks';
 
 import { Notice } from './Notice';
 

@@ -15,7 +15,7 @@ import { matchTracing } from '@/core/tools/underlay/matchTracing';
 import { useEdit } from '@/hooks/useEdit';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFloor } from '@/store/editorSelectors';
-import type { RootState } from '@/store/index';
+import type { RootState } from '@/store';
 
 const WORDS = {
   uncalibrated: 'Not calibrated: lengths traced from this picture are wrong.',

@@ -16,7 +16,7 @@ import { lengthLabel } from '@/core/units/format';
 import { useEdit } from '@/hooks/useEdit';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { paperActions } from '@/store/paperSlice';
+import { paperActions } from '@/store/slices/paperSlice';
 import type { Floor, Underlay } from '@/types/plan';
 
 import { CalibrationForm } from './CalibrationForm';

@@ -3,7 +3,7 @@ import { useCanvas } from '@/contexts/CanvasContext';
 import { boxOf } from '@/core/geometry/box';
 import { underlayCorners } from '@/core/plan/underlayShape';
 import { useAppDispatch } from '@/hooks/useStore';
-import { layPicture } from '@/store/underlayThunks';
+import { layPicture } from '@/store/thunks/underlayThunks';
 
 import { useImport, type Importing } from './useImport';
 

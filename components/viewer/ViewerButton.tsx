@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectFloor } from '@/store/editorSelectors';
-import { selectOwns } from '@/store/purchasesSlice';
+import { selectOwns } from '@/store/slices/purchasesSlice';
 
 import { ViewerSheet } from './ViewerSheet';
 

@@ -13,7 +13,7 @@ import { usePalette } from '@/components/ui/usePalette';
 import { useEditorCommands } from '@/hooks/useEditorCommands';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useCompactLayout } from '@/hooks/useWideLayout';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 
 import { LockButton } from './LockButton';
 import { useExportInMore } from './MoreMenu';

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { toggleLock } from '@/store/editThunks';
+import { toggleLock } from '@/store/thunks/editThunks';
 
 export function LockButton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const dispatch = useAppDispatch();

@@ -17,7 +17,7 @@ import { areaLabel } from '@/core/units/format';
 import { useFloor } from '@/hooks/useFloor';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { renamePlan } from '@/store/planThunks';
+import { renamePlan } from '@/store/thunks/planThunks';
 
 const MOST_TEXT_SCALE = 1.15;
 

@@ -10,7 +10,7 @@ import { usePalette } from '@/components/ui/usePalette';
 import { useKeypadOpen } from '@/contexts/ActiveFieldContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useShortLayout, useWideLayout } from '@/hooks/useWideLayout';
-import { editorActions } from '@/store/editorSlice';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { ToolName } from '@/types/editor';
 
 const TOOL_BUTTONS = [

@@ -6,7 +6,6 @@ import { curveLength, flatten, pointAlong } from '@/core/geometry/curve';
 import { memoByIdentity } from '@/core/geometry/memo';
 import { gapsLess } from '@/core/plan/edits/openings/fitOpenings';
 
-
 const ARROW_PX = { long: 6, half: 2.1 } as const;
 
 const dimensionPath = memoByIdentity(({ side, inset, gaps, mmPerPx }: Dimension): string => {

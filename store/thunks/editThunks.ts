@@ -4,11 +4,10 @@ import { countRefusal, layoutDiffers, LOCKED } from '@/core/plan/gate';
 import { isRefusal } from '@/core/plan/refusal';
 import { gate } from '@/core/tools/gate';
 import type { Outcome } from '@/core/tools/types';
+import type { AppThunk } from '@/store';
+import { selectFloor } from '@/store/editorSelectors';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { Floor } from '@/types/plan';
-
-import type { AppThunk } from './';
-import { selectFloor } from './editorSelectors';
-import { editorActions } from './editorSlice';
 
 /** Makes an undo step of floors whose content has passed the gate. */
 export const commitFloors =

@@ -2,14 +2,14 @@
 import { totalArea } from '@/core/plan/rooms/totals';
 import { BackupRefusedError, BackupTimeoutError } from '@/services/backup/backupErrors';
 import { backupStore } from '@/services/backup/BackupService';
+import type { AppThunk } from '@/store';
+import { backupActions } from '@/store/slices/backupSlice';
+import { settingsActions } from '@/store/slices/settingsSlice';
 import type { BackupCopy } from '@/types/backup';
 import type { Plan } from '@/types/plan';
 import type { PlanRecord } from '@/types/storage';
 
-import { backupActions } from './backupSlice';
-import type { AppThunk } from './index';
 import { addPlanFromFile, packPlan } from './planThunks';
-import { settingsActions } from './settingsSlice';
 
 export const BACKUP_TIMEOUT_MS = 30_000;
 

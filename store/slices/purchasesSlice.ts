@@ -3,10 +3,9 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import { z } from 'zod';
 
 import { PRODUCT_IDS } from '@/config/addOns.config';
+import type { RootState } from '@/store';
 import type { PackId } from '@/types/catalog';
 import type { Entitlement, ProductId, Transaction } from '@/types/purchases';
-
-import type { RootState } from './index';
 
 interface PurchasesState {
   entitlements: Entitlement[];

@@ -4,13 +4,12 @@ import { readPlanFile, writePlanFile } from '@/core/formats/planFile';
 import { withNewIds } from '@/core/formats/withNewIds';
 import { blankPlan, now } from '@/core/plan/blank';
 import { bundleOf, pathIn, writeThumbnail } from '@/services/storage/PlanStorageService';
+import type { AppThunk } from '@/store';
+import { distinctName } from '@/store/distinctName';
+import { patiently } from '@/store/planIndex';
+import { editorActions } from '@/store/slices/editorSlice';
+import { plansActions, recordOf, selectPlanRecords } from '@/store/slices/plansSlice';
 import type { Plan } from '@/types/plan';
-
-import { distinctName } from './distinctName';
-import { editorActions } from './editorSlice';
-import type { AppThunk } from './index';
-import { patiently } from './planIndex';
-import { plansActions, recordOf, selectPlanRecords } from './plansSlice';
 
 const THUMBNAIL_PX = 480;
 const NUMBERED_NAME = /^Plan (\d{1,6})$/;

@@ -7,12 +7,12 @@ import { ORIGIN } from '@/core/geometry/vector';
 import { blankPlan } from '@/core/plan/blank';
 import { newUnderlay, withUnderlay, type StoredPicture } from '@/core/plan/edits/underlay';
 import { writeUnderlay } from '@/services/storage/PlanStorageService';
+import type { AppThunk } from '@/store';
+import { selectFloor } from '@/store/editorSelectors';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { ImportedPicture } from '@/types/raster';
 
-import { selectFloor } from './editorSelectors';
-import { editorActions } from './editorSlice';
 import { applyOutcome } from './editThunks';
-import type { AppThunk } from './index';
 
 const MOST_NAME_CHARACTERS = 60;
 

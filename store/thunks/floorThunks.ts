@@ -13,11 +13,11 @@ import { isRefusal } from '@/core/plan/refusal';
 import { roomBox } from '@/core/plan/rooms/shape';
 import { gate } from '@/core/tools/gate';
 import { copyUnderlay } from '@/services/storage/PlanStorageService';
+import type { AppThunk } from '@/store';
+import { distinctName } from '@/store/distinctName';
+import { editorActions } from '@/store/slices/editorSlice';
 import type { Floor, Plan } from '@/types/plan';
 
-import type { AppThunk } from './';
-import { distinctName } from './distinctName';
-import { editorActions } from './editorSlice';
 import { commitFloors } from './editThunks';
 
 type FloorThunk = AppThunk<string | null>;

@@ -2,10 +2,9 @@
 import { ADD_ONS } from '@/config/addOns.config';
 import { billing } from '@/services/billing/BillingService';
 import { PurchaseStorageError } from '@/services/billing/PurchaseStorageError';
+import type { AppThunk } from '@/store';
+import { purchasesActions } from '@/store/slices/purchasesSlice';
 import type { ProductId, Transaction } from '@/types/purchases';
-
-import type { AppThunk } from './index';
-import { purchasesActions } from './purchasesSlice';
 
 const UNREACHABLE = "Can't reach the store. Check your connection and try again.";
 
