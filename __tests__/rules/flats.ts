@@ -117,6 +117,6 @@ export function generatedFlat(roll) {
     for (const dimension of ['width', 'depth'])
       floor = gated(floor, typedRoomSize(floor, room, dimension, faceLength(rectangleSides(room)[dimension])));
   }
-  if (roll.chance(0.3)) floor = gated(floor, setOuterThickness(floor, 300));
-  return furnished(floor, roll);
+  const thickened = roll.chance(0.3) ? tryGate(floor, { floor: setOuterThickness(floor, 300) }) : floor;
+  return furnished(thickened.refusal ? floor : thickened, roll);
 }

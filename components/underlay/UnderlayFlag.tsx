@@ -14,8 +14,8 @@ import { isToScale, tracedIds } from '@/core/plan/tracing';
 import { matchTracing } from '@/core/tools/underlay/matchTracing';
 import { useEdit } from '@/hooks/useEdit';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectFloor } from '@/store/editorSelectors';
 import type { RootState } from '@/store';
+import { selectFloor } from '@/store/editorSelectors';
 
 const WORDS = {
   uncalibrated: 'Not calibrated: lengths traced from this picture are wrong.',

@@ -1,6 +1,6 @@
 /** What an edit that moves walls may never do, found by comparing the floor before and after. */
-import { TAPE_ERROR_MM, WALL_THICKNESS } from '@/config/limits.config';
-import { boxAround, boxCorners, boxOf, growBox, joinAll } from '@/core/geometry/box';
+import { TAPE_ERROR_MM } from '@/config/limits.config';
+import { boxAround, boxCorners } from '@/core/geometry/box';
 import { overlapArea } from '@/core/geometry/clip';
 import { curveMiddle, locate } from '@/core/geometry/curve';
 import { meetCurves } from '@/core/geometry/meet';
@@ -9,9 +9,10 @@ import { strandedPieces } from '@/core/plan/edits/carry/furniture';
 import { noPlaceFor } from '@/core/plan/edits/openings/fitOpenings';
 import type { WallEdit } from '@/core/plan/proposal';
 import { refuse, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
+import { gainedSpaces } from '@/core/plan/rooms/findRooms';
 import { outlineArea, perimeterOf, regionOf, roomBox, roomsNear } from '@/core/plan/rooms/shape';
-import { traceSpaces, type Space } from '@/core/plan/rooms/spaces';
-import { SIDES, wallBody, wallBox, wallsById, wallsNear } from '@/core/plan/walls/bodies';
+import type { Space } from '@/core/plan/rooms/spaces';
+import { SIDES, wallBody, wallsById, wallsNear } from '@/core/plan/walls/bodies';
 import {
   crossingsOf,
   ENDS,
@@ -98,22 +99,11 @@ function leavesTwin(before: Floor, after: Floor): boolean {
   return now > 0 && now > pairs(removed, before.walls);
 }
 
-const isSkew = ({ bulge, start, end }: Wall): boolean => bulge !== 0 || (start.x !== end.x && start.y !== end.y);
-
-/** Parallel walls that come close merge. A curved or slanted one can't, so it may shut in a crack against another. */
-function leavesSliver(before: Floor, after: Floor): boolean {
-  const skew = changesBetween(before.walls, after.walls).added.filter(isSkew);
-  const window = growBox(joinAll(skew.map(wallBox)), WALL_THICKNESS.max);
-  const slivers = ({ walls }: Floor): number => {
-    const isBehindCut = ({ polygon }: Space): boolean =>
-      polygon.length === 3 && wallsNear(walls, boxOf(polygon)).some(({ feature }) => feature === 'cut');
-    const isSliver = (space: Space): boolean =>
-      outlineArea(space) > TAPE_ERROR_MM ** 2 && 2 * outlineArea(space) < TAPE_ERROR_MM * perimeterOf(space);
-    return traceSpaces(walls, window).filter((space) => !space.cut && isSliver(space) && !isBehindCut(space)).length;
-  };
-  const now = skew.length && slivers(after);
-  return now > 0 && now > slivers(before);
-}
+/** A crack between walls, too narrow for a shaft. The triangle behind a cut corner is meant, however small. */
+const isSliver = ({ walls }: Floor, space: Space): boolean =>
+  outlineArea(space) > TAPE_ERROR_MM ** 2 &&
+  2 * outlineArea(space) < TAPE_ERROR_MM * perimeterOf(space) &&
+  !(space.polygon.length === 3 && wallsNear(walls, roomBox(space)).some(({ feature }) => feature === 'cut'));
 
 /** Why an edit that moves walls can't be made: it would open, divide or cut into a room, or put something in another. */
 export function breachOf(
@@ -145,7 +135,7 @@ export function breachOf(
     motions.every(({ outlines, reshaping }) => !outlines.size || [...reshaping.bodies.keys()].every(isLoose));
   if (!movesOnlyLooseWalls && leavesStub(laid, after)) return refuse('That would leave the end of a wall hanging free');
 
-  if (leavesSliver(before, after)) return refuse('That would leave a crack between two walls');
+  if (gainedSpaces(before, after, isSliver)) return refuse('That would leave a crack between two walls');
   if (leavesTwin(before, after)) return refuse('That would lay one wall on another');
 
   for (const [was, opening] of openingsAffected(laid, after)) {

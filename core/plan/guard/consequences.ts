@@ -8,7 +8,7 @@ import { placeOf } from '@/core/plan/edits/openings/hanging';
 import { presentDistanceOf } from '@/core/plan/edits/openings/measuredPlace';
 import { clearancesOf } from '@/core/plan/edits/openings/placeOpening';
 import { HOLDS_MM, isOverruled, presentFigure } from '@/core/plan/measured/figures';
-import { isWallEdit, type WallEdit } from '@/core/plan/proposal';
+import { floorOf, isWallEdit, type WallEdit } from '@/core/plan/proposal';
 import { isPresent, outlineArea, perimeterOf, rectangleSides, regionOf, roomBox } from '@/core/plan/rooms/shape';
 import { wallsById } from '@/core/plan/walls/bodies';
 import { TOUCH_MM } from '@/core/plan/walls/junctions';
@@ -122,14 +122,15 @@ export function consequencesOf(
     after.measured.some(
       ({ mm, a, b }) => mm === figure.mm && distance(a, figure.a) + distance(b, figure.b) <= 4 * TOUCH_MM,
     );
+  const asked = floorOf(proposal).measured;
+  // Whoever deletes a wall, or divides a room, expects its figures to go.
+  const isRemoving = !edit && (changedWhole.length > 0 || after.walls.length < before.walls.length);
   return {
     overruled: [...new Set([...figures.added, ...after.measured.filter(isCurveChanged)])].filter(
       (each) => isOverruled(after, each) && !lostBefore.has(state(after, each)),
     ),
     dropped:
-      edit && edit.floor.measured.length > after.measured.length
-        ? edit.floor.measured.filter((each) => !each.onZone && !isKept(each))
-        : [],
+      !isRemoving && asked.length > after.measured.length ? asked.filter((each) => !each.onZone && !isKept(each)) : [],
     resized: pairs.filter(
       (pair) => isClosed(pair) && !own.includes(pair.was.id) && !keepsSize(pair.was, pair.now) && !isRedrawn(pair),
     ),

@@ -67,11 +67,23 @@ const isRoom = (floor: Floor, space: Outlined): boolean =>
     )) ||
   hasDoorway(floor, space);
 
+/** What the last refresh of a set of walls looked at and found, so that the guard needn't trace it again. */
+const refreshed = new WeakMap<readonly Wall[], { dirty: Box; spaces: Space[] }>();
+
+/** Whether more spaces of a kind lie where `after` has just had its rooms refreshed than lay there `before`. */
+export function gainedSpaces(before: Floor, after: Floor, counts: (floor: Floor, space: Space) => boolean): boolean {
+  const found = before.walls === after.walls ? undefined : refreshed.get(after.walls);
+  const now = found?.spaces.filter((space) => counts(after, space)).length ?? 0;
+  if (!found || !now) return false;
+  return now > enclosedSpaces(before.walls, found.dirty, found.dirty).filter((space) => counts(before, space)).length;
+}
+
 /** Finds the rooms again wherever they touch a box, and leaves the others as they are. */
 export function refreshRooms(floor: Floor, dirty: Box): Floor {
   if (isEmptyBox(dirty)) return floor;
   const touched = roomsNear(floor.rooms, dirty).filter(({ kind }) => kind !== 'zone');
   const spaces = enclosedSpaces(floor.walls, dirty, joinAll([dirty, ...touched.map(roomBox)]));
+  refreshed.set(floor.walls, { dirty, spaces });
   // A waiting room may lie far from the wall that closes it, but it can only wake inside a changed space.
   const awake = new Set(touched);
   const reach = joinAll(spaces.map(roomBox));

@@ -11,7 +11,7 @@ import { released } from '@/core/plan/edits/openings/measuredPlace';
 import { newId } from '@/core/plan/ids';
 import { HOLDS_MM, withoutFigures } from '@/core/plan/measured/figures';
 import type { Proposal } from '@/core/plan/proposal';
-import { isRefusal, refuse, type Refusal } from '@/core/plan/refusal';
+import { isRefusal, refuse, WALLS_IN_THE_WAY, type Refusal } from '@/core/plan/refusal';
 import { outerSides, wholeWallOf } from '@/core/plan/rooms/shell';
 import { settled } from '@/core/plan/settle';
 import { wallsNear } from '@/core/plan/walls/bodies';
@@ -221,7 +221,8 @@ function rebuilt(floor: Floor, was: Feature, now: Feature, typed: Map<FeatureSiz
   const bare = removed(withoutFigures(floor, [...typedSizes(floor, was).values()]), was);
   if (isRefusal(bare)) return { floor: bare, front: null };
   const plain = settled(floor, withEndsOnWalls(bare, [was.origin, ...cornersOf(was)]));
-  const [room] = pickById(plain.rooms, [was.room.id]);
+  const room = pickById(plain.rooms, [was.room.id]).at(0);
+  if (room?.kind !== 'enclosed') return { floor: WALLS_IN_THE_WAY, front: null };
   const ids = [0, 1, 2].map((i) => was.walls.at(i)?.id ?? newId());
   return laid(plain, { ...now, room }, ids, typed, (made) => rehung(made, was, now, floor));
 }
