@@ -217,6 +217,24 @@ describe('nothing else changes unseen', () => {
     }
   });
 
+  test('a free-standing wall moves without the furniture of the room round it', () => {
+    const chair = {
+      id: 'chair',
+      x: 600,
+      y: 600,
+      catalogKey: 'chair',
+      width: 450,
+      depth: 450,
+      height: 800,
+      rotation: 0,
+    };
+    const floor = floorWithWalls([...roomWalls(12_000, 12_000), segment(5500, 6000, 6500, 6000)], {
+      furniture: [{ ...chair, legs: null, seats: null }],
+    });
+    const after = gated(floor, moveWalls(floor, [floor.walls[4]], { x: 0, y: 200 }));
+    expect([after.walls[4].start.y, after.furniture]).toEqual([6200, floor.furniture]);
+  });
+
   test('a desk goes with its wall, and a wall pushes what stands in its way', () => {
     const desk = (id, x) => ({
       id,

@@ -95,7 +95,9 @@ export function motionOf(floor: Floor, reshaping: Reshaping): Motion {
   const [moved, faces] = [[...reshaping.bodies.keys()], facesByRoom(reshaping.network.stretches)];
   const [outlines, shifts] = [new Map<Room, Room>(), new Map<Room, Point>()];
   for (const room of new Set(moved.flatMap(({ rooms }) => SIDES.flatMap((side) => rooms[side] ?? [])))) {
-    const whole = commonShift(reshaping, faces.get(room) ?? []);
+    const own = faces.get(room) ?? [];
+    // Round a wall that stands free in a room, the network may not reach the room's own walls.
+    const whole = own.every(({ stretch }) => isLoose(stretch)) ? null : commonShift(reshaping, own);
     const [polygon, ...holes] = [room.polygon, ...room.holes].map((ring) =>
       whole ? shiftRing(ring, whole) : movedRing(reshaping, ring),
     );
