@@ -16,6 +16,7 @@ import { typedLength, typedRoomSize, typedSide, typedThickness } from '@/core/to
 
 import { stubsOf } from './breaches';
 import { furnished } from './flats';
+import { ORDERS, permutations, tapedFlat } from './tapedFlat';
 import { areas, roomAt, twoRooms, wallAt } from '../edits/floors';
 import { dice } from '../support/dice';
 import { floorWithWalls, gated, toldOf } from '../support/drawn';
