@@ -1,16 +1,17 @@
 /** Shares a floor's walls out between the rooms that are taken and those that stay, so that all stay closed. */
 import { WALL_THICKNESS } from '@/config/limits.config';
-import { boxAround } from '@/core/geometry/box';
-import { curveLength, partOf } from '@/core/geometry/curve';
+import { growBox } from '@/core/geometry/box';
+import { curveLength, curveMiddle, distanceTo, partOf } from '@/core/geometry/curve';
 import { meetCurves } from '@/core/geometry/meet';
+import { edgesOf } from '@/core/geometry/polygon';
 import { distance, dot, midpoint, sub } from '@/core/geometry/vector';
 import { rejoined } from '@/core/plan/edits/walls/rejoin';
 import { newId } from '@/core/plan/ids';
 import { roomHolds, roomsNear } from '@/core/plan/rooms/shape';
-import { armAt, faceOf, pointOnFace, SIDES, wallLevelWith, withThickness } from '@/core/plan/walls/bodies';
+import { armAt, faceOf, pointOnFace, SIDES, wallBox, wallLevelWith, withThickness } from '@/core/plan/walls/bodies';
 import { ENDS, TOUCH_MM } from '@/core/plan/walls/junctions';
 import { carriesOn, isLoose, type Arm, type Network, type Stretch } from '@/core/plan/walls/network';
-import type { Point } from '@/types/geometry';
+import type { Curve, Point } from '@/types/geometry';
 import type { Floor, Room, Wall } from '@/types/plan';
 
 /** A wall that tapered between two rooms becomes an even one behind the face of the room that keeps it. */
@@ -67,10 +68,10 @@ function outdoorRuns(stretches: readonly Stretch[]): Stretch[][] {
 const bordersOpenRoom = (floor: Floor, { body, rooms }: Stretch): boolean =>
   SIDES.some((side) => {
     const point = pointOnFace(body, curveLength(body) / 2, side, 2 * TOUCH_MM);
-    return (
-      !rooms[side] &&
-      roomsNear(floor.rooms, boxAround(point, 0)).some((room) => room.kind === 'open' && roomHolds(room, point))
-    );
+    const isAlongFace = (edge: Curve): boolean => distanceTo(faceOf(body, side), curveMiddle(edge)) <= TOUCH_MM;
+    const borders = (room: Room): boolean => roomHolds(room, point) || edgesOf(room.polygon).some(isAlongFace);
+    const near = rooms[side] ? [] : roomsNear(floor.rooms, growBox(wallBox(body), 2 * TOUCH_MM));
+    return near.some((room) => room.kind === 'open' && borders(room));
   });
 
 /** Which stretches go, and which stay. One between a room that goes and one that stays does both. */
