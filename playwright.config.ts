@@ -1,4 +1,6 @@
 /** Browser tests drive the built app in dist/ by touch. Those tagged @phone also run at phone size. */
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/chromium';
@@ -8,7 +10,7 @@ export default defineConfig({
   globalSetup: './e2e/support/server.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: process.env.CI ? 2 : 1,
+  workers: process.env.CI ? Math.min(3, availableParallelism()) : 1,
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
